@@ -1,0 +1,83 @@
+import checkFile from 'eslint-plugin-check-file'
+import groupBy from 'lodash/groupBy.js'
+
+// The preset calls Object.groupBy as it loads, and Node 20 has none.
+Object.groupBy ??= (items, keyOf) => groupBy([...items], keyOf)
+const { default: antfu } = await import('@antfu/eslint-config')
+
+const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**']
+
+export default antfu(
+  {
+    typescript: true,
+    react: true,
+    isInEditor: false,
+    markdown: false,
+    ignores: ['test/fixtures/*.json'],
+  },
+  {
+    files: ['**/*.{ts,tsx,js,mjs}'],
+    rules: {
+      'complexity': ['error', 12],
+      'max-lines': ['error', { max: 250, skipBlankLines: true, skipComments: true }],
+      'max-lines-per-function': ['error', { max: 80, skipBlankLines: true, skipComments: true }],
+      'max-params': ['error', 4],
+      'node/prefer-global/process': 'off',
+      'node/prefer-global/buffer': 'off',
+      'style/jsx-one-expression-per-line': ['error', { allow: 'single-line' }],
+      'perfectionist/sort-imports': ['error', {
+        type: 'natural',
+        groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index'], 'side-effect', 'type'],
+        internalPattern: ['^@/'],
+        newlinesBetween: 1,
+      }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'ts/no-explicit-any': 'error',
+      'ts/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'ts/no-use-before-define': ['error', { functions: true, variables: false }],
+    },
+  },
+  {
+    // Health data is never logged or sent.
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'no-console': ['error', { allow: ['assert'] }],
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/app/**'],
+    plugins: { 'check-file': checkFile },
+    rules: {
+      'check-file/filename-naming-convention': ['error', { '**/*': 'KEBAB_CASE' }, { ignoreMiddleExtensions: true }],
+    },
+  },
+  {
+    files: ['src/core/**/*.ts'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': ['error', {
+        patterns: [{ regex: '^(?!\\./|date-fns/|lodash/)', message: 'The rules are pure: they import each other, date-fns and lodash.' }],
+      }],
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Take `now` as an argument.' }],
+    },
+  },
+  {
+    files: ['src/app/**'],
+    rules: { 'react-refresh/only-export-components': 'off' },
+  },
+  {
+    files: ['scripts/**', 'bench/**'],
+    rules: { 'no-console': 'off', 'antfu/no-top-level-await': 'off' },
+  },
+  {
+    files: tests,
+    rules: { 'max-lines-per-function': 'off', 'ts/no-require-imports': 'off' },
+  },
+)
