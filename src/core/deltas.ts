@@ -1,0 +1,52 @@
+import { amountText, DASH, formatAmount, formatCount, roundMagnitude, shownSteps } from './measures'
+
+import type { Amount, Measure } from './measures'
+import type { FigureStatus, Units } from './types'
+
+/** One figure in one window. */
+export interface Reading {
+  value: number
+  status: FigureStatus
+}
+
+export type Delta
+  = | { kind: 'none' | 'new' | 'same' }
+    | { kind: 'up' | 'down', amount: Amount, percent: number }
+
+export function deltaOf(current: Reading, previous: Reading, measure: Measure, units: Units): Delta {
+  if (current.status !== 'known' || previous.status === 'refused' || previous.status === 'beyondHistory')
+    return { kind: 'none' }
+  if (previous.value === 0)
+    return { kind: current.value > 0 ? 'new' : 'none' }
+  const diff = current.value - previous.value
+  if (shownSteps(diff, measure, units) === 0)
+    return { kind: 'same' }
+  return {
+    kind: diff > 0 ? 'up' : 'down',
+    amount: formatAmount(Math.abs(diff), measure, units),
+    percent: roundMagnitude(diff / previous.value * 100),
+  }
+}
+
+const WORDS = { none: DASH, new: 'new', same: 'no change' }
+
+/** Ways to write a delta, the fullest first, for places that may not have room for it. */
+export function deltaForms(delta: Delta): string[] {
+  if (!('amount' in delta))
+    return [WORDS[delta.kind]]
+  const arrow = delta.kind === 'up' ? '▲' : '▼'
+  const percent = `${formatCount(delta.percent)}%`
+  return [
+    `${arrow} ${amountText(delta.amount)} · ${percent}`,
+    `${arrow} ${delta.amount.value} · ${percent}`,
+    `${arrow} ${percent}`,
+    `${arrow} ${delta.amount.value}`,
+  ]
+}
+
+/** For screen readers and the export. */
+export function deltaInWords(delta: Delta): string {
+  if (!('amount' in delta))
+    return delta.kind === 'none' ? 'no comparison' : WORDS[delta.kind]
+  return `${delta.kind} ${amountText(delta.amount)}, ${formatCount(delta.percent)}%`
+}

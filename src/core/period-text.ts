@@ -1,0 +1,65 @@
+import { format } from 'date-fns/format'
+import { isSameMonth } from 'date-fns/isSameMonth'
+import { isSameYear } from 'date-fns/isSameYear'
+
+import { shiftDays } from './calendar'
+import { startsBeforeHistory } from './figure-status'
+import { endOfLastDay, previousWindow } from './periods'
+
+import type { CountedWindow, Period, PeriodKind, RecapResult } from './types'
+
+/** The present instant, whose year goes without saying, or null to write every year. */
+type Today = number | null
+
+export function formatDate(instant: number, pattern: string, today: Today): string {
+  return format(instant, today !== null && isSameYear(instant, today) ? pattern : `${pattern} yyyy`)
+}
+
+export function formatClock(instant: number): string {
+  return format(instant, 'HH:mm')
+}
+
+function nameOf(kind: PeriodKind, start: number, today: Today): string {
+  switch (kind) {
+    case 'day': return formatDate(start, 'EEE d MMM', today)
+    case 'week': return `Week of ${formatDate(start, 'd MMM', today)}`
+    case 'month': return formatDate(start, 'MMMM', today)
+    case 'year': return format(start, 'yyyy')
+  }
+}
+
+export function periodTitle(period: Period, today: Today): string {
+  return nameOf(period.kind, period.start, today)
+}
+
+function dateRange({ start, days }: CountedWindow, today: Today): string {
+  if (days === 1)
+    return nameOf('day', start, today)
+  const last = shiftDays(start, days - 1)
+  if (isSameMonth(start, last))
+    return `${format(start, 'd')}–${formatDate(last, 'd MMM', today)}`
+  return isSameYear(start, last)
+    ? `${format(start, 'd MMM')} – ${formatDate(last, 'd MMM', today)}`
+    : `${formatDate(start, 'd MMM', null)} – ${formatDate(last, 'd MMM', null)}`
+}
+
+/** The clock time at which a window's last date is cut, or null when that date is whole. */
+export function cutoffClock(window: CountedWindow): string | null {
+  return window.end < endOfLastDay(window) ? formatClock(window.end) : null
+}
+
+/** Names the window that the deltas compare with, such as "vs 24–26 Feb, up to 14:05". */
+export function comparedLine(period: Period, today: Today): string {
+  const window = previousWindow(period)
+  const cutoff = cutoffClock(window)
+  if (cutoff)
+    return `vs ${dateRange(window, today)}, up to ${cutoff}`
+  return `vs ${period.kind === 'week' ? dateRange(window, today) : nameOf(period.kind, window.start, today)}`
+}
+
+/** Says why there are no deltas when the store withholds older data, and is null otherwise. */
+export function historyLine({ access, previous }: RecapResult): string | null {
+  return access.readableFrom !== null && startsBeforeHistory(previous.window, access)
+    ? `Data before ${formatDate(access.readableFrom, 'd MMM', null)} is unavailable`
+    : null
+}

@@ -1,0 +1,81 @@
+import { addDays } from 'date-fns/addDays'
+import { addMonths } from 'date-fns/addMonths'
+import { addWeeks } from 'date-fns/addWeeks'
+import { addYears } from 'date-fns/addYears'
+import { parseISO } from 'date-fns/parseISO'
+import { startOfDay } from 'date-fns/startOfDay'
+import { startOfMonth } from 'date-fns/startOfMonth'
+import { startOfWeek } from 'date-fns/startOfWeek'
+import { startOfYear } from 'date-fns/startOfYear'
+
+import { datesTouched, isoDate, shiftDays } from './calendar'
+
+import type { CountedWindow, Period, PeriodKind, WeekStart } from './types'
+
+/** A kind and any ISO date inside the period. With no date, the choice follows today. */
+export interface PeriodChoice {
+  kind: PeriodKind
+  date: string | null
+}
+
+/** What turns a choice into a period. */
+export interface PeriodContext {
+  now: number
+  weekStart: WeekStart
+}
+
+const ADD = { day: addDays, week: addWeeks, month: addMonths, year: addYears }
+
+function startOfPeriod(kind: PeriodKind, instant: number, weekStart: WeekStart): number {
+  if (kind === 'week')
+    return startOfWeek(instant, { weekStartsOn: weekStart === 'mon' ? 1 : 0 }).getTime()
+  return { day: startOfDay, month: startOfMonth, year: startOfYear }[kind](instant).getTime()
+}
+
+function shiftPeriods(kind: PeriodKind, instant: number, count: number): number {
+  return startOfDay(ADD[kind](startOfDay(instant), count)).getTime()
+}
+
+function instantOf({ date }: PeriodChoice, now: number): number {
+  return date === null ? now : parseISO(date).getTime()
+}
+
+export function isFuture(choice: PeriodChoice, { now, weekStart }: PeriodContext): boolean {
+  return startOfPeriod(choice.kind, instantOf(choice, now), weekStart) > now
+}
+
+/** A date that lies ahead, as after flying west, gives the current period. */
+export function periodOf(choice: PeriodChoice, { now, weekStart }: PeriodContext): Period {
+  const start = startOfPeriod(choice.kind, Math.min(instantOf(choice, now), now), weekStart)
+  const end = shiftPeriods(choice.kind, start, 1)
+  return { kind: choice.kind, start, end, inProgress: now < end, elapsedEnd: Math.min(now, end) }
+}
+
+export function stepChoice(choice: PeriodChoice, by: 1 | -1, context: PeriodContext): PeriodChoice {
+  const from = Math.min(instantOf(choice, context.now), context.now)
+  const stepped = { kind: choice.kind, date: isoDate(shiftPeriods(choice.kind, from, by)) }
+  return periodOf(stepped, context).inProgress ? { kind: choice.kind, date: null } : stepped
+}
+
+export function currentWindow({ start, end, elapsedEnd }: Period): CountedWindow {
+  return { start, end: elapsedEnd, days: datesTouched(start, Math.min(elapsedEnd, end - 1)) }
+}
+
+/** The period before, cut at the same count of days and the same clock time while `period` is in progress. */
+export function previousWindow(period: Period): CountedWindow {
+  const start = shiftPeriods(period.kind, period.start, -1)
+  const whole = { start, end: period.start, days: datesTouched(start, period.start - 1) }
+  if (!period.inProgress)
+    return whole
+  const { days } = currentWindow(period)
+  return { start, end: Math.min(shiftDays(start, days - 1, period.elapsedEnd), whole.end), days: Math.min(days, whole.days) }
+}
+
+/** The end of a window's last date, which lies past the cutoff when that date is partial. */
+export function endOfLastDay({ start, days }: CountedWindow): number {
+  return shiftDays(start, days)
+}
+
+export function periodKey({ kind, start }: Period): string {
+  return `${kind}:${isoDate(start)}`
+}

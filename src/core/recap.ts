@@ -1,0 +1,98 @@
+import { averageOf, daysRecorded, readableDays } from './averages'
+import { dailyInstants, shiftDays } from './calendar'
+import { mergeDuplicates } from './duplicates'
+import { statusOfFigures } from './figure-status'
+import { currentWindow, endOfLastDay, previousWindow } from './periods'
+import { asleepSpans, hasTimeInBed, sleepPerNight } from './sleep'
+import { startingIn } from './spans'
+import { addTypeTotals, totalsByType } from './type-totals'
+
+import type { CountedWindow, DailyQuantity, DayFigures, HealthAccess, HealthWorkout, KeptWorkout, Period, QuantityKind, RecapResult, RecapSummary, SleepSample, Span } from './types'
+
+/** Stores match on a record's start, and a duplicate can start in a neighbouring period. */
+const MARGIN_DAYS = 7
+
+export interface RecapRequest {
+  period: Period
+  excluded: readonly string[]
+}
+
+export type DailyReplies = Record<QuantityKind, readonly DailyQuantity[]>
+
+/** What the reader answered for `spansToRead`. It has left excluded sources out of all but `workouts`. */
+export interface StoreReplies {
+  access: HealthAccess
+  workouts: readonly HealthWorkout[]
+  sleep: readonly SleepSample[]
+  currentDays: DailyReplies
+  previousDays: DailyReplies
+}
+
+export function spansToRead(period: Period): Record<Exclude<keyof StoreReplies, 'access'>, Span> {
+  const previous = previousWindow(period)
+  const early = shiftDays(previous.start, -MARGIN_DAYS)
+  return {
+    workouts: { start: early, end: shiftDays(period.end, MARGIN_DAYS) },
+    sleep: { start: early, end: period.elapsedEnd },
+    // Today is read to midnight: some apps write one record for the whole day, which a cutoff would prorate.
+    currentDays: { start: period.start, end: endOfLastDay(currentWindow(period)) },
+    previousDays: previous,
+  }
+}
+
+/** `totals` are oldest first, as `dates` are. */
+function valuesOn(dates: number[], totals: readonly DailyQuantity[]): (number | null)[] {
+  let next = 0
+  return dates.map((date) => {
+    while (next < totals.length && totals[next].date < date)
+      next++
+    return next < totals.length && totals[next].date === date ? totals[next].value : null
+  })
+}
+
+function figuresPerDay(window: CountedWindow, quantities: DailyReplies, asleep: Span[]): DayFigures[] {
+  const dates = dailyInstants(window.start, window.days)
+  const steps = valuesOn(dates, quantities.steps)
+  const energy = valuesOn(dates, quantities.activeEnergy)
+  const sleep = sleepPerNight(asleep, window)
+  return dates.map((date, index) => ({ date, steps: steps[index], energyKcal: energy[index], sleepSec: sleep[index] }))
+}
+
+function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFigures[], access: HealthAccess): RecapSummary {
+  const byType = totalsByType(workouts)
+  const all = addTypeTotals(byType)
+  const days = readableDays(daily, access.readableFrom)
+  const totals = {
+    workoutCount: all.count,
+    totalDurationSec: all.durationSec,
+    totalDistanceM: all.distanceM,
+    totalEnergyKcal: all.energyKcal,
+    avgStepsPerDay: averageOf(days, 'steps'),
+    avgEnergyPerDay: averageOf(days, 'energyKcal'),
+    avgSleepSec: averageOf(days, 'sleepSec'),
+    nightsRecorded: daysRecorded(days, 'sleepSec'),
+  }
+  return { ...totals, byType, window, status: statusOfFigures(totals, window, access) }
+}
+
+export function calculateRecap({ period, excluded }: RecapRequest, replies: StoreReplies): RecapResult {
+  const { access } = replies
+  const kept = mergeDuplicates(replies.workouts.filter(workout => !excluded.includes(workout.sourceId)))
+  const asleep = asleepSpans(replies.sleep)
+
+  const window = currentWindow(period)
+  const workouts = startingIn(kept, window)
+  const daily = figuresPerDay(window, replies.currentDays, asleep)
+  const summary = summarise(window, workouts, daily, access)
+  const before = previousWindow(period)
+
+  return {
+    period,
+    ...summary,
+    workouts: workouts.reverse(),
+    daily,
+    onlyInBed: summary.nightsRecorded === 0 && hasTimeInBed(replies.sleep, window),
+    access,
+    previous: summarise(before, startingIn(kept, before), figuresPerDay(before, replies.previousDays, asleep), access),
+  }
+}

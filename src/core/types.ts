@@ -1,0 +1,141 @@
+/** Every instant is in epoch milliseconds. A span holds its start and not its end. */
+export interface Span {
+  start: number
+  end: number
+}
+
+export interface Source {
+  id: string
+  name: string
+}
+
+export interface HealthWorkout extends Span {
+  id: string
+  activityType: string
+  /** Active time: the span less its pauses. */
+  durationSec: number
+  distanceM: number | null
+  energyKcal: number | null
+  sourceId: string
+  sourceName: string
+  isFromWatch: boolean
+}
+
+export type QuantityKind = 'steps' | 'activeEnergy'
+
+export interface QuantitySample extends Span {
+  kind: QuantityKind
+  value: number
+  sourceId: string
+}
+
+/** The store's own merged total for the local day that starts at `date`. */
+export interface DailyQuantity {
+  date: number
+  value: number
+}
+
+export const SLEEP_STAGES = ['inBed', 'awake', 'asleepCore', 'asleepDeep', 'asleepREM', 'asleepUnspecified'] as const
+export type SleepStage = typeof SLEEP_STAGES[number]
+
+export interface SleepSample extends Span {
+  stage: SleepStage
+  sourceId: string
+}
+
+export const DATA_KINDS = ['workouts', 'distance', 'steps', 'activeEnergy', 'sleep'] as const
+export type DataKind = typeof DATA_KINDS[number]
+
+export interface HealthAccess {
+  store: 'available' | 'missing' | 'outdated'
+  /** Only the refusals that the store reveals. HealthKit reveals none. */
+  refused: DataKind[]
+  /** Start of the first day that can be read, or null when all history can. */
+  readableFrom: number | null
+}
+
+export const PERIOD_KINDS = ['day', 'week', 'month', 'year'] as const
+export type PeriodKind = typeof PERIOD_KINDS[number]
+export type WeekStart = 'mon' | 'sun'
+
+export interface Period extends Span {
+  kind: PeriodKind
+  inProgress: boolean
+  elapsedEnd: number
+}
+
+/** The part of a period that is counted: it ends at the cutoff and touches `days` dates. */
+export interface CountedWindow extends Span {
+  days: number
+}
+
+export interface KeptWorkout extends HealthWorkout {
+  mergedFrom: string[]
+  duplicates: HealthWorkout[]
+}
+
+export interface TypeTotals {
+  activityType: string
+  count: number
+  durationSec: number
+  distanceM: number
+  energyKcal: number
+}
+
+export interface DayFigures {
+  date: number
+  steps: number | null
+  energyKcal: number | null
+  sleepSec: number | null
+}
+
+export interface Totals {
+  workoutCount: number
+  totalDurationSec: number
+  totalDistanceM: number
+  totalEnergyKcal: number
+  avgStepsPerDay: number
+  avgEnergyPerDay: number
+  avgSleepSec: number
+  nightsRecorded: number
+}
+
+export type FigureKey = keyof Totals
+export type FigureStatus = 'known' | 'notRecorded' | 'refused' | 'beyondHistory'
+
+export interface RecapSummary extends Totals {
+  window: CountedWindow
+  byType: TypeTotals[]
+  status: Record<FigureKey | 'byType', FigureStatus>
+}
+
+export interface RecapResult extends RecapSummary {
+  period: Period
+  /** Newest first. */
+  workouts: KeptWorkout[]
+  daily: DayFigures[]
+  onlyInBed: boolean
+  access: HealthAccess
+  previous: RecapSummary
+}
+
+export interface Units {
+  distanceUnit: 'km' | 'mi'
+  energyUnit: 'kcal' | 'kJ'
+}
+
+export type Scheme = 'light' | 'dark'
+
+export interface CardOptions {
+  showWorkouts: boolean
+  showTypes: boolean
+  showDaily: boolean
+  showSleep: boolean
+  theme: Scheme
+}
+
+export interface ExportOptions {
+  includeNote: boolean
+  includeDaily: boolean
+  questionId: string | null
+}
