@@ -1,0 +1,53 @@
+import type { DataKind, Span } from '@/core/types'
+import type * as Library from 'react-native-health-connect'
+
+/** The calls that the reader makes. None of them writes. */
+export type HealthConnectApi = Pick<typeof Library, 'getSdkStatus' | 'initialize' | 'requestPermission' | 'getGrantedPermissions' | 'readRecords' | 'aggregateRecord' | 'aggregateGroupByPeriod'>
+
+/** A wrong name here would end the app: the library does not catch that exception. */
+export const RECORD_TYPES = {
+  workouts: 'ExerciseSession',
+  distance: 'Distance',
+  steps: 'Steps',
+  activeEnergy: 'ActiveCaloriesBurned',
+  sleep: 'SleepSession',
+} as const satisfies Record<DataKind, Library.RecordType>
+
+export type ReadableType = typeof RECORD_TYPES[DataKind]
+export type NativeRecord<Type extends ReadableType> = Library.RecordResult<Type>
+export type TotalType = 'Distance' | 'Steps' | 'ActiveCaloriesBurned'
+
+export function between({ start, end }: Span): { operator: 'between', startTime: string, endTime: string } {
+  return { operator: 'between', startTime: new Date(start).toISOString(), endTime: new Date(end).toISOString() }
+}
+
+export function spanOf({ startTime, endTime }: { startTime: string, endTime: string }): Span {
+  return { start: Date.parse(startTime), end: Date.parse(endTime) }
+}
+
+export function originOf({ metadata }: { metadata?: { dataOrigin?: string } }): string {
+  return metadata?.dataOrigin ?? 'unknown'
+}
+
+/** Steps, metres or kcal. */
+export function totalOf(result: Library.AggregateResult<TotalType>): number {
+  const total = result as Partial<Library.AggregateResult<'Steps'> & Library.AggregateResult<'Distance'> & Library.AggregateResult<'ActiveCaloriesBurned'>>
+  return total.COUNT_TOTAL ?? total.DISTANCE?.inMeters ?? total.ACTIVE_CALORIES_TOTAL?.inKilocalories ?? 0
+}
+
+/** Every record that starts in `span`. The last page's token is null on some versions and empty on others. */
+export async function readAllPages<Type extends ReadableType>(api: HealthConnectApi, type: Type, span: Span): Promise<NativeRecord<Type>[]> {
+  const records: NativeRecord<Type>[] = []
+  let pageToken: string | undefined
+  do {
+    const page = await api.readRecords(type, { timeRangeFilter: between(span), ...pageToken && { pageToken } })
+    records.push(...page.records)
+    pageToken = page.pageToken
+  } while (pageToken)
+  return records
+}
+
+/** The packages that wrote a type in `span`. Only an ungrouped aggregate lists them reliably. */
+export async function readOrigins(api: HealthConnectApi, recordType: TotalType, span: Span): Promise<string[]> {
+  return (await api.aggregateRecord({ recordType, timeRangeFilter: between(span) })).dataOrigins
+}

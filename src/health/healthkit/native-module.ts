@@ -1,0 +1,61 @@
+import type { Span } from '@/core/types'
+
+// The shapes that react-native-health's Objective-C replies with. Its own types are wrong for errors and sleep values.
+
+export interface NativeSource {
+  sourceId: string
+  sourceName: string
+}
+
+export interface NativeWorkout extends NativeSource {
+  id: string
+  activityId: number
+  start: string
+  end: string
+  /** Seconds, without pauses. */
+  duration: number
+  /** Miles. */
+  distance: number
+  calories: number
+  /** A product type such as `Watch6,1`. */
+  device: string
+}
+
+export interface NativeRange {
+  startDate: string
+  endDate: string
+}
+
+export interface NativeSleep extends NativeSource, NativeRange {
+  value: string
+}
+
+export interface NativeBucket extends NativeRange {
+  /** The store's merged total. */
+  value: number
+  metadata: (NativeSource & { quantity: number })[]
+}
+
+export type NativeCallback<Reply> = (error: { message: string } | null, reply: Reply) => void
+type Query<Options, Reply> = (options: Options, callback: NativeCallback<Reply>) => void
+
+export interface HealthKitModule {
+  initHealthKit: Query<{ permissions: { read: string[], write: never[] } }, boolean>
+  getAnchoredWorkouts: Query<NativeRange, { data: NativeWorkout[] }>
+  getSleepSamples: Query<NativeRange, NativeSleep[]>
+  getDailyStepCountSamples: Query<NativeRange & { period: number }, NativeBucket[]>
+  getActiveEnergyBurned: Query<NativeRange & { period: number }, NativeBucket[]>
+}
+
+export function ask<Reply>(send: (callback: NativeCallback<Reply>) => void): Promise<Reply> {
+  return new Promise((resolve, reject) => send((error, reply) => error ? reject(new Error(error.message)) : resolve(reply)))
+}
+
+export function nativeRange({ start, end }: Span): NativeRange {
+  return { startDate: new Date(start).toISOString(), endDate: new Date(end).toISOString() }
+}
+
+/** Replies end in `+0100`, and the language promises to parse only `+01:00`. NaN for anything else. */
+export function parseNativeTime(text: string): number {
+  return typeof text === 'string' ? Date.parse(`${text.slice(0, -2)}:${text.slice(-2)}`) : Number.NaN
+}

@@ -1,0 +1,23 @@
+import { Linking, PermissionsAndroid } from 'react-native'
+import * as healthConnect from 'react-native-health-connect'
+
+import { firstGrant } from '@/stores/first-grant'
+
+import { createHealthConnectReader } from './health-connect/health-connect-reader'
+
+import type { PlatformStore } from './health-reader'
+import type { Permission } from 'react-native'
+
+export const platformStore: PlatformStore = {
+  reader: createHealthConnectReader({
+    api: healthConnect,
+    hasHistoryPermission: () => PermissionsAndroid.check('android.permission.health.READ_HEALTH_DATA_HISTORY' as Permission),
+    firstGrant,
+    now: Date.now,
+  }),
+  accessDirections: 'In Health Connect, tap App permissions, then Workout Recap. Past data is under Additional access.',
+  // Opening the settings of a Health Connect that is not there would end the app.
+  openAccessSettings: async ({ store }) => store === 'available'
+    ? healthConnect.openHealthConnectSettings()
+    : Linking.openURL('market://details?id=com.google.android.apps.healthdata'),
+}

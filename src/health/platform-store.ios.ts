@@ -1,0 +1,12 @@
+import { Linking, NativeModules } from 'react-native'
+
+import { createHealthKitReader } from './healthkit/healthkit-reader'
+
+import type { PlatformStore } from './health-reader'
+
+export const platformStore: PlatformStore = {
+  // The package's own export copies the module with Object.assign, which loses its methods on the New Architecture.
+  reader: createHealthKitReader(NativeModules.AppleHealthKit, Date.now),
+  accessDirections: 'In the Health app, tap your picture, then Apps under Privacy, then Workout Recap.',
+  openAccessSettings: () => Linking.openURL('x-apple-health://'),
+}
