@@ -28,6 +28,11 @@ export function deltaOf(current: Reading, previous: Reading, measure: Measure, u
   }
 }
 
+/** A rise is highlighted. A drop is no failure, so it stays neutral and nothing is red. */
+export function isRise({ kind }: Delta): boolean {
+  return kind === 'up' || kind === 'new'
+}
+
 const WORDS = { none: DASH, new: 'new', same: 'no change' }
 
 /** Ways to write a delta, the fullest first, for places that may not have room for it. */

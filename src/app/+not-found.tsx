@@ -1,0 +1,1 @@
+export { UnknownLinkScreen as default } from '@/components/shell/unknown-link-screen'

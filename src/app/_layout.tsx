@@ -1,0 +1,1 @@
+export { RecapApp as default } from '@/providers/recap-app'

@@ -1,0 +1,1 @@
+export { WorkoutListScreen as default } from '@/components/workouts/workout-list-screen'

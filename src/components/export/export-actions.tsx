@@ -1,0 +1,27 @@
+import { PillAction } from '@/components/ui/pill-action'
+import { Row } from '@/components/ui/row'
+import { useSingleFlight } from '@/hooks/use-single-flight'
+import { copyText, shareText } from '@/lib/share-text'
+import { showToast } from '@/stores/toast'
+import { GAP } from '@/theme/metrics'
+
+import type { ReactElement } from 'react'
+
+function copy(text: string): Promise<void> {
+  return copyText(text).then(() => showToast('Copied'), () => showToast('Couldn’t copy. Select the text and copy it by hand.'))
+}
+
+function share(text: string): Promise<void> {
+  return shareText(text).catch(() => showToast('Sharing isn’t available here. Use Copy instead.'))
+}
+
+/** `text` is the previewed string, or null while there is none to send. */
+export function ExportActions({ text }: { text: string | null }): ReactElement {
+  const [, run] = useSingleFlight()
+  return (
+    <Row gap={GAP.m}>
+      <PillAction grow primary label="Copy" glyph="content-copy" disabled={text === null} onPress={() => text && copy(text)} />
+      <PillAction grow label="Share" glyph="export-variant" disabled={text === null} onPress={() => text && run(() => share(text))} />
+    </Row>
+  )
+}

@@ -1,0 +1,45 @@
+import { PeriodPicker } from '@/components/recap/period-picker'
+import { Label } from '@/components/ui/label'
+import { Page } from '@/components/ui/page'
+import { Panel } from '@/components/ui/panel'
+import { PendingRead } from '@/components/ui/pending-read'
+import { ScrollBody } from '@/components/ui/scroll-body'
+import { SwitchRow } from '@/components/ui/switch-row'
+import { exportText } from '@/core/export-text'
+import { periodKey } from '@/core/periods'
+import { useRecap } from '@/hooks/queries/use-recap'
+import { useExportOptions } from '@/stores/export-options'
+import { useMoment } from '@/stores/moment'
+import { useNote } from '@/stores/notes'
+import { chooseExportPeriod, useSelection } from '@/stores/selection'
+import { useUnits } from '@/stores/settings'
+import { GAP } from '@/theme/metrics'
+
+import { ExportActions } from './export-actions'
+import { QuestionPicker } from './question-picker'
+
+import type { ReactElement } from 'react'
+
+export function ExportScreen(): ReactElement {
+  const choice = useSelection(selection => selection.exportChoice ?? selection.choice)
+  const { period, state } = useRecap(choice)
+  const options = useExportOptions()
+  const units = useUnits()
+  const timeZone = useMoment(moment => moment.timeZone)
+  const note = useNote(periodKey(period))
+  const text = state.data ? exportText({ recap: state.data, note, options, units, timeZone }) : null
+
+  return (
+    <Page title="Export" footer={<ExportActions text={state.status === 'ready' ? text : null} />}>
+      <ScrollBody>
+        <PeriodPicker choice={choice} period={period} onChoose={chooseExportPeriod} />
+        <Panel style={{ gap: 0, paddingVertical: GAP.xs }}>
+          <SwitchRow label="Include note" on={options.includeNote} onChange={includeNote => useExportOptions.setState({ includeNote })} />
+          <SwitchRow label="Include daily data" on={options.includeDaily} onChange={includeDaily => useExportOptions.setState({ includeDaily })} />
+          <QuestionPicker />
+        </Panel>
+        {text === null ? <PendingRead state={state} /> : <Panel title="Preview"><Label testID="export-text" selectable look="small">{text}</Label></Panel>}
+      </ScrollBody>
+    </Page>
+  )
+}

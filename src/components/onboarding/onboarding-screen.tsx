@@ -1,0 +1,56 @@
+import noop from 'lodash/noop'
+import { View } from 'react-native'
+
+import { DISCLAIMER } from '@/components/settings/promises'
+import { AppMark } from '@/components/ui/app-mark'
+import { GlyphBadge } from '@/components/ui/glyph-badge'
+import { Label } from '@/components/ui/label'
+import { Page } from '@/components/ui/page'
+import { PillAction } from '@/components/ui/pill-action'
+import { Row } from '@/components/ui/row'
+import { ScrollBody } from '@/components/ui/scroll-body'
+import { platformStore } from '@/health/platform-store'
+import { useSingleFlight } from '@/hooks/use-single-flight'
+import { renewMoment } from '@/stores/moment'
+import { useSettings } from '@/stores/settings'
+import { GAP } from '@/theme/metrics'
+
+import type { ReactElement } from 'react'
+
+const POINTS = [
+  { glyph: 'eye-outline', title: 'Read-only', text: 'It reads workouts, steps, active energy, distance and sleep, and never changes them.' },
+  { glyph: 'cellphone-lock', title: 'On this phone only', text: 'No account and no internet. Nothing leaves until you tap Share or Copy.' },
+  { glyph: 'call-merge', title: 'Counted once', text: 'A workout or a night that two apps recorded is never added twice.' },
+] as const
+
+/** Whatever the answer, Recap comes next: it explains a refusal or a failure, and offers the way out. */
+async function allowAccess(): Promise<void> {
+  await platformStore.reader.requestRead().catch(noop)
+  renewMoment()
+  useSettings.setState({ onboarded: true })
+}
+
+export function OnboardingScreen(): ReactElement {
+  const [asking, run] = useSingleFlight()
+  return (
+    <Page outsideTabs footer={<PillAction primary label="Allow Health access" disabled={asking} onPress={() => run(allowAccess)} />}>
+      <ScrollBody contentContainerStyle={{ justifyContent: 'center', gap: GAP.xl, paddingHorizontal: GAP.xl }}>
+        <AppMark size={72} />
+        <View style={{ gap: GAP.s }}>
+          <Label role="heading" look="title">Workout Recap</Label>
+          <Label tone="muted">Look back on any day, week, month or year, next to the one before.</Label>
+        </View>
+        {POINTS.map(({ glyph, title, text }) => (
+          <Row key={title} gap={GAP.l} style={{ alignItems: 'flex-start' }}>
+            <GlyphBadge name={glyph} />
+            <View style={{ flex: 1 }}>
+              <Label look="strong">{title}</Label>
+              <Label look="small" tone="muted">{text}</Label>
+            </View>
+          </Row>
+        ))}
+        <Label look="small" tone="muted">{DISCLAIMER}</Label>
+      </ScrollBody>
+    </Page>
+  )
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router'
+
+import { Notice } from '@/components/ui/notice'
+import { useSources } from '@/hooks/queries/use-sources'
+import { useExclusions } from '@/stores/exclusions'
+
+import { AccessNotice } from './access-notice'
+
+import type { HealthAccess } from '@/core/types'
+import type { ReactElement } from 'react'
+
+/** HealthKit answers a refusal with empty results, so a year with nothing in it is the only sign of one. */
+export function BlankYearHint({ access }: { access: HealthAccess }): ReactElement | null {
+  const { data: sources } = useSources()
+  const excluded = useExclusions(exclusions => exclusions.sources)
+
+  if (sources?.length === 0)
+    return <AccessNotice access={access} title="Check Health access" text="Nothing was found in the last year, so access may be off." />
+  if (sources?.every(source => excluded.some(({ id }) => id === source.id)))
+    return <Notice title="Every source is excluded" text="Switch a source back on to see its data." action="Choose sources" onAction={() => router.navigate('/settings')} />
+  return null
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+
+import { Panel } from '@/components/ui/panel'
+import { PillAction } from '@/components/ui/pill-action'
+import { WorkoutRow } from '@/components/workouts/workout-row'
+import { typeLabel } from '@/core/activity-types'
+import { formatCount } from '@/core/measures'
+import { useListedType, useListedWorkouts } from '@/hooks/use-listed-workouts'
+import { listType } from '@/stores/selection'
+
+import type { RecapResult } from '@/core/types'
+import type { ReactElement } from 'react'
+
+/** A longer list would bury the sections below, so it goes on in a screen of its own. */
+const MOST_ROWS = 7
+
+export function LatestWorkouts({ recap }: { recap: RecapResult }): ReactElement {
+  const type = useListedType(recap)
+  const workouts = useListedWorkouts(recap)
+  return (
+    <Panel testID="workout-list" title={type === null ? 'Workout list' : `${typeLabel(type)} only`} glyph="format-list-bulleted">
+      <View>
+        {workouts.slice(0, MOST_ROWS).map((workout, index) => <WorkoutRow key={workout.id} workout={workout} first={index === 0} />)}
+      </View>
+      {workouts.length > MOST_ROWS && <PillAction label={`Show all ${formatCount(workouts.length)}`} onPress={() => router.push('/workouts')} />}
+      {type !== null && <PillAction label="Clear filter" onPress={() => listType(null)} />}
+    </Panel>
+  )
+}

@@ -1,0 +1,62 @@
+import { useFocusEffect } from 'expo-router'
+import { useState } from 'react'
+import { TextInput } from 'react-native'
+
+import { Label } from '@/components/ui/label'
+import { Panel } from '@/components/ui/panel'
+import { formatCount } from '@/core/measures'
+import { NOTE_LIMIT, noteLength } from '@/core/notes'
+import { useColors } from '@/hooks/use-colors'
+import { MANUAL_TEXT_SCALE } from '@/lib/text-scale'
+import { saveNotes, typeNote, useNote } from '@/stores/notes'
+import { TEXT_LOOKS } from '@/theme/fonts'
+import { CORNER, GAP } from '@/theme/metrics'
+
+import type { ReactElement } from 'react'
+
+function saveOnLeaving(): () => void {
+  return saveNotes
+}
+
+/** Give it `periodKey` as its key too: then a late keystroke can never land under another period. */
+export function NoteField({ periodKey }: { periodKey: string }): ReactElement {
+  const colors = useColors()
+  const text = useNote(periodKey)
+  const [excess, setExcess] = useState(0)
+  useFocusEffect(saveOnLeaving)
+
+  // An edit past the limit is refused whole. `maxLength` would cut a paste without a word.
+  function edit(edited: string): void {
+    const over = noteLength(edited) - Math.max(NOTE_LIMIT, noteLength(text))
+    setExcess(over)
+    if (over <= 0)
+      typeNote(periodKey, edited)
+  }
+
+  return (
+    <Panel title="Note" glyph="pencil-outline">
+      <TextInput
+        multiline
+        aria-label="Note for this period"
+        placeholder="How did it go?"
+        placeholderTextColor={colors.muted}
+        value={text}
+        onChangeText={edit}
+        onBlur={saveNotes}
+        maxFontSizeMultiplier={2}
+        style={{
+          height: 120,
+          padding: GAP.m,
+          borderRadius: CORNER.inner,
+          backgroundColor: colors.inset,
+          color: colors.ink,
+          fontFamily: TEXT_LOOKS.body.fontFamily,
+          fontSize: TEXT_LOOKS.body.fontSize * MANUAL_TEXT_SCALE,
+          textAlignVertical: 'top',
+        }}
+      />
+      {excess > 0 && <Label role="alert" look="smallStrong">{`Not added: that would be ${formatCount(excess)} over the limit of ${formatCount(NOTE_LIMIT)} characters.`}</Label>}
+      <Label look="fine" tone="muted" tabular style={{ alignSelf: 'flex-end' }}>{`${formatCount(noteLength(text))} / ${formatCount(NOTE_LIMIT)}`}</Label>
+    </Panel>
+  )
+}

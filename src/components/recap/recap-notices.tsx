@@ -1,0 +1,32 @@
+import { historyLine } from '@/core/period-text'
+import { isBlank } from '@/core/sections'
+import { DATA_KINDS } from '@/core/types'
+
+import { AccessNotice } from './access-notice'
+import { BlankYearHint } from './blank-year-hint'
+
+import type { DataKind, RecapResult } from '@/core/types'
+import type { ReactElement } from 'react'
+
+const KIND_NAMES: Record<DataKind, string> = { workouts: 'workouts', distance: 'distance', steps: 'steps', activeEnergy: 'active energy', sleep: 'sleep' }
+const STORE_TITLES = { missing: 'Health Connect is missing', outdated: 'Health Connect needs an update' }
+
+/** Why figures may be absent, where the user can do something about it. */
+export function RecapNotices({ recap }: { recap: RecapResult }): ReactElement {
+  const { access } = recap
+  if (access.store !== 'available')
+    return <AccessNotice access={access} title={STORE_TITLES[access.store]} text="Workout Recap reads your data from it. Install its latest version, then come back." />
+  if (access.refused.length === DATA_KINDS.length)
+    return <AccessNotice access={access} title="Health access is off" text="Workout Recap can show nothing until you let it read." />
+
+  const history = historyLine(recap)
+  return (
+    <>
+      {access.refused.length > 0 && (
+        <AccessNotice access={access} title="Some access is off" text={`Not allowed: ${access.refused.map(kind => KIND_NAMES[kind]).join(', ')}.`} />
+      )}
+      {history && <AccessNotice access={access} title={history} text="Figures leave it out and nothing is compared until you allow access to past data." />}
+      {access.refused.length === 0 && isBlank(recap) && <BlankYearHint access={access} />}
+    </>
+  )
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react'
+import { ActivityIndicator, RefreshControl } from 'react-native'
+
+import { Label } from '@/components/ui/label'
+import { Page } from '@/components/ui/page'
+import { PendingRead } from '@/components/ui/pending-read'
+import { Row } from '@/components/ui/row'
+import { ScrollBody } from '@/components/ui/scroll-body'
+import { comparedLine } from '@/core/period-text'
+import { periodKey } from '@/core/periods'
+import { useRecap } from '@/hooks/queries/use-recap'
+import { useColors } from '@/hooks/use-colors'
+import { useEndAboveKeyboard } from '@/hooks/use-end-above-keyboard'
+import { renewMoment, useMoment } from '@/stores/moment'
+import { choosePeriod, useSelection } from '@/stores/selection'
+
+import { NoteField } from './note-field'
+import { PeriodPicker } from './period-picker'
+import { RecapSections } from './recap-sections'
+
+import type { ReactElement } from 'react'
+
+export function RecapScreen(): ReactElement {
+  const colors = useColors()
+  const choice = useSelection(selection => selection.choice)
+  const { now, serial } = useMoment()
+  const { period, state } = useRecap(choice)
+  const scrolling = useEndAboveKeyboard()
+  const [pulledSerial, setPulledSerial] = useState<number>()
+  const refreshing = state.status === 'refreshing'
+  const pulled = pulledSerial === serial
+
+  function pull(): void {
+    setPulledSerial(serial + 1)
+    renewMoment()
+  }
+
+  return (
+    <Page>
+      <ScrollBody {...scrolling} refreshControl={<RefreshControl refreshing={refreshing && pulled} onRefresh={pull} tintColor={colors.muted} />}>
+        <PeriodPicker choice={choice} period={period} onChoose={choosePeriod} />
+        <Row style={{ justifyContent: 'center' }}>
+          <Label testID="compared-line" look="small" tone="muted" centered>{comparedLine(period, now)}</Label>
+          {refreshing && !pulled && <ActivityIndicator aria-label="Refreshing" color={colors.muted} />}
+        </Row>
+        {state.data ? <RecapSections recap={state.data} /> : <PendingRead state={state} />}
+        <NoteField key={periodKey(period)} periodKey={periodKey(period)} />
+      </ScrollBody>
+    </Page>
+  )
+}

@@ -1,0 +1,52 @@
+import { View } from 'react-native'
+
+import { BandBackdrop } from './band-backdrop'
+import { px, useCardColors } from './card-context'
+import { BLOCK_PADDING, CARD_MARGIN, INNER_WIDTH } from './card-layout'
+import { CardRow } from './card-row'
+import { CardStat } from './card-stat'
+import { CardText } from './card-text'
+import { HeroNumber } from './hero-number'
+
+import type { CardLayout } from './card-layout'
+import type { CardContent } from '@/core/card-content'
+import type { ReactElement } from 'react'
+
+const TOP = 48
+const BOTTOM = 32
+const TITLE_HEIGHT = 64
+const FIGURES_HEIGHT = 150
+const COLUMN_GAP = 20
+
+/** The coloured top of the card: the period, the hero number and its supporting figures. */
+export function CardBand({ content, layout }: { content: CardContent, layout: CardLayout }): ReactElement {
+  const colors = useCardColors()
+  const [hero] = content.sections
+  const heroHeight = layout.bandHeight - TOP - TITLE_HEIGHT - BOTTOM - (layout.bandFigures ? FIGURES_HEIGHT : 0)
+  const columns = Math.max(hero.supporting.length, 2)
+  const columnWidth = (INNER_WIDTH - (columns - 1) * COLUMN_GAP) / columns
+
+  return (
+    <View style={{ height: px(layout.bandHeight), overflow: 'hidden', borderBottomLeftRadius: px(56), borderBottomRightRadius: px(56) }}>
+      <BandBackdrop height={layout.bandHeight} />
+      <View style={{ paddingTop: px(TOP), paddingHorizontal: px(CARD_MARGIN + BLOCK_PADDING) }}>
+        <CardRow spread style={{ height: px(TITLE_HEIGHT), alignItems: 'center' }}>
+          <CardText bold size={52} tone="onBand">{content.title}</CardText>
+          {content.inProgress && (
+            <View style={{ paddingHorizontal: px(22), paddingVertical: px(6), borderRadius: px(40), borderWidth: px(2), borderColor: colors.onBandMuted }}>
+              <CardText tone="onBand">in progress</CardText>
+            </View>
+          )}
+        </CardRow>
+        <View style={{ height: px(heroHeight), justifyContent: 'center', paddingTop: px(12) }}>
+          <HeroNumber section={hero} height={heroHeight} />
+        </View>
+        {layout.bandFigures && (
+          <CardRow gap={COLUMN_GAP} style={{ alignItems: 'flex-start' }}>
+            {hero.supporting.map(figure => <CardStat key={figure.label} onBand figure={figure} size={56} width={columnWidth} />)}
+          </CardRow>
+        )}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,13 @@
+import { isRise } from '@/core/deltas'
+
+import { CardText } from './card-text'
+import { fitDelta } from './text-fit'
+
+import type { Delta } from '@/core/deltas'
+import type { ReactElement } from 'react'
+
+export function CardDelta({ delta, width, onBand }: { delta: Delta, width: number, onBand?: boolean }): ReactElement | null {
+  const text = fitDelta(delta, width)
+  const tone = isRise(delta) ? 'accent' : 'muted'
+  return text ? <CardText tone={onBand ? 'onBandMuted' : tone}>{text}</CardText> : null
+}

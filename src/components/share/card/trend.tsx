@@ -1,0 +1,60 @@
+import { View } from 'react-native'
+
+import { SECTION_TITLES } from '@/core/sections'
+
+import { BriefFigure } from './brief-figure'
+import { CardChart } from './card-chart'
+import { px } from './card-context'
+import { CardDelta } from './card-delta'
+import { HALF_INNER_WIDTH, INNER_WIDTH } from './card-layout'
+import { CardRow } from './card-row'
+import { CardStat } from './card-stat'
+import { CardText } from './card-text'
+
+import type { CardSection } from '@/core/card-content'
+import type { ReactElement } from 'react'
+
+interface TrendProps {
+  section: CardSection
+  height: number
+  half?: boolean
+}
+
+/** Below this, a full-width section has its chart beside its figures and not under them. */
+const STACKED_HEIGHT = 400
+
+/** A section that is not the first: its figures with its chart, or its empty line. */
+export function Trend({ section: { id, lead, supporting, chart, emptyLine }, height, half }: TrendProps): ReactElement {
+  if (!lead || !chart) {
+    return (
+      <View style={{ flex: 1, justifyContent: 'center', gap: px(6) }}>
+        <CardRow>
+          <CardText>{SECTION_TITLES[id]}</CardText>
+          {id === 'sleep' && lead && <CardDelta delta={lead.delta} width={HALF_INNER_WIDTH - 120} />}
+        </CardRow>
+        <CardText bold lines={2} size={40} tone="ink">{emptyLine}</CardText>
+      </View>
+    )
+  }
+
+  if (!half && height >= STACKED_HEIGHT) {
+    return (
+      <View style={{ flex: 1, gap: px(20) }}>
+        <CardRow gap={0} style={{ alignItems: 'flex-start' }}>
+          {[lead, ...supporting].map(figure => <CardStat key={figure.label} figure={figure} size={80} width={INNER_WIDTH / 2} />)}
+        </CardRow>
+        <CardChart chart={chart} />
+      </View>
+    )
+  }
+
+  return (
+    <View style={{ flex: 1, flexDirection: half ? 'column' : 'row', gap: px(12) }}>
+      <View style={{ width: px(HALF_INNER_WIDTH), justifyContent: 'space-between', gap: px(4) }}>
+        <CardStat figure={lead} size={half ? 64 : 92} width={HALF_INNER_WIDTH} />
+        {supporting.map(figure => <BriefFigure key={figure.label} figure={figure} width={HALF_INNER_WIDTH} />)}
+      </View>
+      <CardChart chart={chart} bare={half} />
+    </View>
+  )
+}

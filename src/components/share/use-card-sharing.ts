@@ -1,0 +1,45 @@
+import { useRef, useState } from 'react'
+
+import { useSingleFlight } from '@/hooks/use-single-flight'
+import { shareCardImage } from '@/lib/card-image'
+import { showToast } from '@/stores/toast'
+
+import type { CardContent } from '@/core/card-content'
+import type { RefObject } from 'react'
+import type { View } from 'react-native'
+
+interface CardSharing {
+  cardRef: RefObject<View | null>
+  /** What to draw. While sharing, it is what the user saw at the tap, even if the recap has been read again. */
+  shown: CardContent | null
+  sharing: boolean
+  share: () => void
+}
+
+/** A capture can be quicker than a double tap, so Share rests at least this long. */
+const DOUBLE_TAP_MS = 500
+
+async function shareOrExplain(card: View): Promise<void> {
+  const rest = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS))
+  const outcome = await shareCardImage(card).catch(() => 'failed' as const)
+  if (outcome !== 'shared')
+    showToast(outcome === 'failed' ? 'Couldn’t share the card. Try again.' : 'Sharing isn’t available on this device.')
+  await rest
+}
+
+export function useCardSharing(content: CardContent | null): CardSharing {
+  const cardRef = useRef<View>(null)
+  const [sharing, run] = useSingleFlight()
+  const [held, setHeld] = useState(content)
+
+  function share(): void {
+    const card = cardRef.current
+    if (card) {
+      run(() => {
+        setHeld(content)
+        return shareOrExplain(card)
+      })
+    }
+  }
+  return { cardRef, shown: sharing ? held : content, sharing, share }
+}

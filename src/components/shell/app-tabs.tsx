@@ -1,0 +1,51 @@
+import { Tabs } from 'expo-router/js-tabs'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Glyph } from '@/components/ui/glyph'
+import { useColors } from '@/hooks/use-colors'
+import { TEXT_LOOKS } from '@/theme/fonts'
+import { TAB_BAR_HEIGHT } from '@/theme/metrics'
+
+import { WhileFocused } from './while-focused'
+
+import type { ReactElement } from 'react'
+
+const TABS = [
+  { name: 'index', title: 'Recap', glyph: 'chart-box' },
+  { name: 'share', title: 'Share', glyph: 'image' },
+  { name: 'export', title: 'Export', glyph: 'text-box' },
+  { name: 'settings', title: 'Settings', glyph: 'cog' },
+] as const
+
+export function AppTabs(): ReactElement {
+  const colors = useColors()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tabs
+      // Recap stays mounted, to keep its scroll position.
+      screenLayout={({ route, children }) => route.name === 'index' ? children : <WhileFocused>{children}</WhileFocused>}
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { backgroundColor: colors.page },
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: TEXT_LOOKS.fine,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: colors.panel, borderColor: colors.line },
+      }}
+    >
+      {TABS.map(({ name, title, glyph }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => <Glyph name={focused ? glyph : `${glyph}-outline`} size={24} tone={focused ? 'accent' : 'muted'} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  )
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native'
+
+import { Label } from '@/components/ui/label'
+import { previewHistory } from '@/health/fake/preview-history'
+import { useColors } from '@/hooks/use-colors'
+
+import type { PropsWithChildren, ReactNode } from 'react'
+
+const WIDEST_PHONE = 430
+
+/** Holds the app to a phone's width, and says that its data is not the visitor's. */
+export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
+  const colors = useColors()
+  return (
+    <View style={{ flex: 1, alignItems: 'center', backgroundColor: colors.track }}>
+      <View style={{ flex: 1, width: '100%', maxWidth: WIDEST_PHONE, overflow: 'hidden' }}>
+        <View style={{ padding: 2, backgroundColor: colors.accentWash }}>
+          <Label look="fine" tone="accent" centered maxScale={1}>{previewHistory.problem ?? 'Sample data'}</Label>
+        </View>
+        {children}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router'
+import { KeyboardAvoidingView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useColors } from '@/hooks/use-colors'
+import { GAP } from '@/theme/metrics'
+
+import { GlyphAction } from './glyph-action'
+import { Label } from './label'
+import { Row } from './row'
+
+import type { ReactElement, ReactNode } from 'react'
+
+interface PageProps {
+  title?: string
+  /** A screen without the tab bar keeps clear of the home bar by itself. */
+  outsideTabs?: boolean
+  /** Adds a way back, which also works when a link opened the screen. */
+  back?: boolean
+  /** Stays in view under the content. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+function goBack(): void {
+  if (router.canGoBack())
+    router.back()
+  else
+    router.replace('/')
+}
+
+export function Page({ title, back, outsideTabs = back, footer, children }: PageProps): ReactElement {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
+      <View style={{ flex: 1, paddingTop: insets.top, paddingBottom: outsideTabs ? insets.bottom : 0 }}>
+        {title && (
+          <Row gap={GAP.m} style={{ paddingHorizontal: GAP.l, paddingTop: GAP.m, paddingBottom: GAP.xs }}>
+            {back && <GlyphAction label="Back" glyph="chevron-left" onPress={goBack} />}
+            <Label role="heading" look={back ? 'heading' : 'title'} maxScale={1.4}>{title}</Label>
+          </Row>
+        )}
+        {children}
+        {footer && <View style={{ gap: GAP.s, paddingHorizontal: GAP.l, paddingVertical: GAP.m }}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

@@ -1,0 +1,30 @@
+import { ActivityIndicator, View } from 'react-native'
+
+import { useColors } from '@/hooks/use-colors'
+import { GAP } from '@/theme/metrics'
+
+import { Label } from './label'
+import { Notice } from './notice'
+
+import type { ReadState } from '@/hooks/queries/read-state'
+import type { ReactElement } from 'react'
+
+const READING = 'Reading Health data'
+
+/** What stands in for data that is not there: a spinner, or the failure with Retry. */
+export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElement {
+  const colors = useColors()
+  if (state.status === 'failed') {
+    return (
+      <View role="alert">
+        <Notice title="Couldn't read Health data" text="The health store failed or took too long. Nothing was changed." glyph="alert-circle-outline" action="Retry" onAction={state.retry} />
+      </View>
+    )
+  }
+  return (
+    <View style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.m, padding: GAP.xxl }}>
+      <ActivityIndicator aria-label={READING} size="large" color={colors.bar} />
+      <Label look="small" tone="muted" centered>{`${READING}…`}</Label>
+    </View>
+  )
+}

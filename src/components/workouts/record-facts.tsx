@@ -1,0 +1,27 @@
+import { Label } from '@/components/ui/label'
+import { Row } from '@/components/ui/row'
+import { dateAndClock, workoutFigures } from '@/core/workout-text'
+import { useUnits } from '@/stores/settings'
+import { GAP } from '@/theme/metrics'
+
+import type { HealthWorkout } from '@/core/types'
+import type { ReactElement } from 'react'
+
+export function RecordFacts({ record }: { record: HealthWorkout }): ReactElement {
+  const facts = {
+    Source: record.sourceName,
+    Start: dateAndClock(record.start, null),
+    End: dateAndClock(record.end, null),
+    ...workoutFigures(record, useUnits()),
+  }
+  return (
+    <>
+      {Object.entries(facts).map(([name, value]) => (
+        <Row key={name} spread wrap gap={GAP.l}>
+          <Label look="small" tone="muted">{name}</Label>
+          <Label look="smallStrong" tabular={name !== 'Source'}>{value}</Label>
+        </Row>
+      ))}
+    </>
+  )
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native'
+
+import { GlyphBadge } from '@/components/ui/glyph-badge'
+import { Label } from '@/components/ui/label'
+import { Panel } from '@/components/ui/panel'
+import { Row } from '@/components/ui/row'
+import { typeIcon, typeLabel } from '@/core/activity-types'
+import { mergedLine } from '@/core/workout-text'
+import { GAP } from '@/theme/metrics'
+
+import { RecordFacts } from './record-facts'
+
+import type { KeptWorkout } from '@/core/types'
+import type { ReactElement } from 'react'
+
+export function WorkoutDetail({ workout }: { workout: KeptWorkout }): ReactElement {
+  return (
+    <>
+      <Panel>
+        <Row gap={GAP.m}>
+          <GlyphBadge name={typeIcon(workout.activityType)} size={52} />
+          <Label role="heading" look="title" maxScale={1.2}>{typeLabel(workout.activityType)}</Label>
+        </Row>
+        <RecordFacts record={workout} />
+      </Panel>
+      {workout.duplicates.length > 0 && (
+        <View style={{ gap: GAP.xs, marginTop: GAP.s }}>
+          <Label look="strong">{mergedLine(workout)}</Label>
+          <Label look="small" tone="muted">The same workout was recorded more than once. Only the record above is counted.</Label>
+        </View>
+      )}
+      {workout.duplicates.map(duplicate => <Panel key={duplicate.id} testID="dropped-record"><RecordFacts record={duplicate} /></Panel>)}
+    </>
+  )
+}

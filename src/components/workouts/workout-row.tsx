@@ -1,0 +1,41 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+
+import { Glyph } from '@/components/ui/glyph'
+import { GlyphBadge } from '@/components/ui/glyph-badge'
+import { Label } from '@/components/ui/label'
+import { Tappable } from '@/components/ui/tappable'
+import { typeIcon, typeLabel } from '@/core/activity-types'
+import { formatDate } from '@/core/period-text'
+import { workoutFigures } from '@/core/workout-text'
+import { useColors } from '@/hooks/use-colors'
+import { useUnits } from '@/stores/settings'
+import { GAP } from '@/theme/metrics'
+
+import type { KeptWorkout } from '@/core/types'
+import type { ReactElement } from 'react'
+
+export function WorkoutRow({ workout, first }: { workout: KeptWorkout, first: boolean }): ReactElement {
+  const colors = useColors()
+  const name = typeLabel(workout.activityType)
+  // The period's title carries the year.
+  const date = formatDate(workout.start, 'EEE d MMM', workout.start)
+  const figures = Object.values(workoutFigures(workout, useUnits()))
+  const merged = workout.duplicates.length > 0
+
+  return (
+    <Tappable
+      label={[name, date, ...figures, workout.sourceName, ...merged ? ['merged'] : []].join(', ')}
+      onPress={() => router.push({ pathname: '/workout/[id]', params: { id: workout.id } })}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s, borderTopWidth: first ? 0 : 1, borderColor: colors.line }}
+    >
+      <GlyphBadge name={typeIcon(workout.activityType)} />
+      <View style={{ flex: 1 }}>
+        <Label look="strong">{name}</Label>
+        <Label look="small" tabular>{figures.map(figure => figure.replace(' ', '\u00A0')).join(' · ')}</Label>
+        <Label look="fine" tone="muted" numberOfLines={2}>{`${date}${merged ? ' · merged' : ''} · ${workout.sourceName}`}</Label>
+      </View>
+      <Glyph name="chevron-right" size={18} tone="muted" />
+    </Tappable>
+  )
+}

@@ -1,0 +1,29 @@
+import { useEffect, useRef } from 'react'
+import { Keyboard } from 'react-native'
+
+import type { RefObject } from 'react'
+import type { ScrollView } from 'react-native'
+
+interface EndAboveKeyboard {
+  ref: RefObject<ScrollView | null>
+  onLayout: () => void
+  onContentSizeChange: () => void
+}
+
+/** Props for a scroll view whose one text field comes last, to keep that field in view while the keyboard is up. */
+export function useEndAboveKeyboard(): EndAboveKeyboard {
+  const scrollRef = useRef<ScrollView>(null)
+
+  function reveal(): void {
+    if (Keyboard.isVisible())
+      scrollRef.current?.scrollToEnd()
+  }
+
+  // The view shrinks before this event on iOS and after it on Android, so both it and the layout scroll.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd())
+    return () => subscription.remove()
+  }, [])
+
+  return { ref: scrollRef, onLayout: reveal, onContentSizeChange: reveal }
+}

@@ -1,0 +1,54 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useFonts } from 'expo-font'
+import { hide, preventAutoHideAsync } from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { setBackgroundColorAsync } from 'expo-system-ui'
+import noop from 'lodash/noop'
+import { useEffect } from 'react'
+import { View } from 'react-native'
+
+import { AppStack } from '@/components/shell/app-stack'
+import { PreviewFrame } from '@/components/shell/preview-frame'
+import { ToastHost } from '@/components/shell/toast-host'
+import { healthCache } from '@/hooks/queries/health-cache'
+import { useAppLifecycle } from '@/hooks/use-app-lifecycle'
+import { useColors } from '@/hooks/use-colors'
+import { prepareCardImages } from '@/lib/card-image'
+import { FONT_FILES } from '@/theme/fonts'
+
+import type { ReactElement } from 'react'
+
+preventAutoHideAsync().catch(noop)
+
+export function RecapApp(): ReactElement | null {
+  const { page } = useColors()
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font })
+  const ready = fontsLoaded || fontError !== null
+  useAppLifecycle()
+
+  useEffect(() => {
+    setBackgroundColorAsync(page).catch(noop)
+  }, [page])
+
+  useEffect(() => {
+    if (ready) {
+      hide()
+      prepareCardImages().catch(noop)
+    }
+  }, [ready])
+
+  if (!ready)
+    return null
+  return (
+    <QueryClientProvider client={healthCache}>
+      <StatusBar style="auto" />
+      <PreviewFrame>
+        <View style={{ flex: 1 }}>
+          <AppStack />
+          <ToastHost />
+        </View>
+      </PreviewFrame>
+    </QueryClientProvider>
+  )
+}

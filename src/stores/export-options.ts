@@ -1,0 +1,13 @@
+import * as z from 'zod/mini'
+
+import { createStoredChoices } from './stored-json'
+
+import type { ExportOptions } from '@/core/types'
+
+const schema = z.object({
+  includeNote: z.catch(z.boolean(), true),
+  includeDaily: z.catch(z.boolean(), true),
+  questionId: z.catch(z.nullable(z.string()), null),
+})
+
+export const useExportOptions = createStoredChoices<ExportOptions>('export-options', schema, { missing: schema.parse({}) })

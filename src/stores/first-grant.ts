@@ -1,0 +1,11 @@
+import * as z from 'zod/mini'
+
+import { readJson, writeJson } from './stored-json'
+
+const KEY = 'first-grant'
+
+/** When the app first saw a Health Connect permission. Its limit on history counts from then. */
+export const firstGrant = {
+  read: (): number | null => readJson<number | null>(KEY, z.number(), { missing: null }),
+  write: (instant: number | null): void => void writeJson(KEY, instant),
+}
