@@ -78,6 +78,7 @@ export default antfu(
   },
   {
     files: tests,
-    rules: { 'max-lines-per-function': 'off', 'ts/no-require-imports': 'off' },
+    languageOptions: { globals: { jest: 'readonly' } },
+    rules: { 'max-lines-per-function': 'off', 'max-params': 'off', 'ts/no-require-imports': 'off' },
   },
 )

@@ -10,18 +10,12 @@ import { parseIsoTime, readDataFile } from '@/health/fake/data-file'
 import { FakeHealthReader } from '@/health/fake/fake-health-reader'
 import { loadRecap } from '@/health/load-recap'
 
+import { oneOf, refuse } from './lib/arguments'
+
 import type { Period, RecapResult } from '@/core/types'
 import type { HealthHistory } from '@/health/fake/health-history'
 
 const USAGE = 'npm run -s recap -- FILE --kind week --date 2025-03-03 --now 2025-03-05T14:00:00+01:00 [--week-start sun] [--exclude ID]...'
-
-function refuse(option: string, value: string | undefined, wanted: string): never {
-  throw new Error(`--${option} ${value === undefined ? 'is missing; it must be' : `is "${value}" but must be`} ${wanted}`)
-}
-
-function oneOf<Name extends string>(option: string, value: string | undefined, names: readonly Name[]): Name {
-  return names.find(name => name === value) ?? refuse(option, value, `one of ${names.join(', ')}`)
-}
 
 /** JavaScript's Date reads the years 0 to 99 as 1900 to 1999, and no health store is older than 1970. */
 function instantOf(option: string, value: string | undefined, suffix: string, wanted: string): number {

@@ -40,7 +40,7 @@ export async function openPreview(page: Page, { history, now, stored = { setting
       localStorage.setItem(prefix + key, localStorage.getItem(prefix + key) ?? value)
   }, { data: history && dataFileText(history), entries: Object.entries(stored), prefix: STORAGE_PREFIX })
   await page.goto(path)
-  await page.getByText('Sample data').waitFor()
+  await page.getByRole('heading').first().waitFor()
 }
 
 export async function openTab(page: Page, name: 'Recap' | 'Share' | 'Export' | 'Settings'): Promise<void> {

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy'
 import { typeLabel } from './activity-types'
 import { dayChartOf, leadingActivity } from './day-chart'
 import { figureOf, typeFigureOf } from './figures'
-import { amountText, roundMagnitude } from './measures'
+import { amountText, roundMagnitude, withNoun } from './measures'
 import { comparedLine, historyLine, periodTitle } from './period-text'
 import { emptyLineOf } from './sections'
 
@@ -27,19 +27,24 @@ export interface CardFigure {
   delta: Delta
 }
 
+export interface SupportingFigure extends Figure {
+  /** The number with a unit that needs no label, such as "412 kcal/day" or "7 nights". */
+  brief: Amount
+}
+
 export interface CardTypeRow {
   label: string
   value: string
   delta: Delta
-  /** The bar's length, from 0 to 1. */
-  length: number
+  /** Of all workout time, from 0 to 1. */
+  share: number
 }
 
 export interface CardSection {
   id: SectionId
   /** Null when there is no number to lead with. The section then has an empty line. */
   lead: CardFigure | null
-  supporting: Figure[]
+  supporting: SupportingFigure[]
   rows: CardTypeRow[]
   chart: DayChart | null
   emptyLine: string | null
@@ -72,7 +77,11 @@ export function visibleSections(options: CardOptions): SectionId[] {
 /** A card has no room for dashes: it shows the figures that were recorded, and the zeros that are a drop. */
 function figuresBody({ recap, units }: CardInput, keys: FigureKey[]): SectionBody {
   const [lead = null, ...supporting] = keys
-    .map(key => figureOf(recap, key, units))
+    .map((key): SupportingFigure => {
+      const figure = figureOf(recap, key, units)
+      const { value, unit } = withNoun(figure.current, figure.noun)
+      return { ...figure, brief: { value, unit: key === 'avgEnergyPerDay' ? `${unit}/day` : unit } }
+    })
     .filter(({ raw }) => raw.current !== null && (raw.current > 0 || raw.previous))
   return { lead, supporting }
 }
@@ -89,12 +98,12 @@ function typesBody({ recap, options, units }: CardInput): SectionBody {
 
   const rows = groups.map((group, index): CardTypeRow => {
     const label = group.length === 1 ? typeLabel(group[0].activityType) : `${group.length} more types`
-    const length = shares[index] / (Math.max(...shares) || 1)
+    const share = shares[index] / 100
     // Hours would add up to the hidden total, so without Workouts a row holds its share and nothing else.
     if (!options.showWorkouts)
-      return { label, length, value: shares[index] === 0 && timeOf(group) > 0 ? '<1%' : `${shares[index]}%`, delta: NO_DELTA }
+      return { label, share, value: shares[index] === 0 && timeOf(group) > 0 ? '<1%' : `${shares[index]}%`, delta: NO_DELTA }
     const { current, delta } = typeFigureOf(recap, group.map(type => type.activityType), 'durationSec', units)
-    return { label, length, value: amountText(current), delta }
+    return { label, share, value: amountText(current), delta }
   })
   return { rows, lead: { label: `${rows[0].label}, share of time`, current: { value: String(shares[0]), unit: '%' }, delta: NO_DELTA } }
 }

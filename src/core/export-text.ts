@@ -4,7 +4,7 @@ import { typeLabel } from './activity-types'
 import { isoDate, shiftDays } from './calendar'
 import { deltaInWords } from './deltas'
 import { figureOf, typeFigureOf } from './figures'
-import { amountText, formatWithUnit } from './measures'
+import { amountText, formatWithUnit, withNoun } from './measures'
 import { isBlankNote } from './notes'
 import { cutoffClock, historyLine, periodTitle } from './period-text'
 import { emptyLineOf, SECTION_FIGURES, SECTION_TITLES } from './sections'
@@ -12,7 +12,7 @@ import { emptyLineOf, SECTION_FIGURES, SECTION_TITLES } from './sections'
 import type { Figure } from './figures'
 import type { Measure } from './measures'
 import type { FigureSectionId } from './sections'
-import type { CountedWindow, ExportOptions, FigureKey, RecapResult, Units } from './types'
+import type { CountedWindow, ExportOptions, RecapResult, Units } from './types'
 
 export const QUESTIONS = [
   { id: 'compare', text: 'How did my training go compared with last period?' },
@@ -30,17 +30,12 @@ export interface ExportInput {
 }
 
 const NO_DATA = 'no data'
-const COUNTED: Partial<Record<FigureKey, string>> = { workoutCount: 'workout', avgStepsPerDay: 'step', nightsRecorded: 'night' }
-
-function withNoun(text: string, noun?: string): string {
-  return noun ? `${text} ${noun}${text === '1' ? '' : 's'}` : text
-}
 
 function windowText(window: CountedWindow): string {
   const last = shiftDays(window.start, window.days - 1)
   const cutoff = cutoffClock(window)
   const dates = window.days === 1 ? isoDate(last) : `${isoDate(window.start)} to ${isoDate(last)}`
-  return `${dates}${cutoff ? `, up to ${cutoff}` : ''} (${withNoun(String(window.days), 'day')})`
+  return `${dates}${cutoff ? `, up to ${cutoff}` : ''} (${amountText(withNoun({ value: String(window.days), unit: '' }, 'day'))})`
 }
 
 function periodPart({ recap, timeZone }: ExportInput): string[] {
@@ -59,10 +54,10 @@ function notePart({ note, options }: ExportInput): string[] {
   return options.includeNote && !isBlankNote(note) ? note.split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/).map(line => `    ${line}`) : []
 }
 
-function figureLine({ label, current, previous, delta, raw }: Figure, noun?: string): string {
-  const now = raw.current === null ? NO_DATA : withNoun(amountText(current), noun)
-  const before = raw.previous === null ? NO_DATA : withNoun(amountText(previous), noun)
-  const counted = noun && 'amount' in delta ? { ...delta, amount: { value: withNoun(delta.amount.value, noun), unit: '' } } : delta
+function figureLine({ label, noun, current, previous, delta, raw }: Figure): string {
+  const now = raw.current === null ? NO_DATA : amountText(withNoun(current, noun))
+  const before = raw.previous === null ? NO_DATA : amountText(withNoun(previous, noun))
+  const counted = 'amount' in delta ? { ...delta, amount: withNoun(delta.amount, noun) } : delta
   return `- ${label}: ${now} (previous: ${before}${delta.kind === 'none' ? '' : `; ${deltaInWords(counted)}`})`
 }
 
@@ -70,7 +65,7 @@ function sectionLines({ recap, units }: ExportInput, section: FigureSectionId): 
   const emptyLine = emptyLineOf(recap, section)
   return [
     `${SECTION_TITLES[section]}:${emptyLine ? ` ${emptyLine}` : ''}`,
-    ...SECTION_FIGURES[section].map(key => figureLine(figureOf(recap, key, units), COUNTED[key])),
+    ...SECTION_FIGURES[section].map(key => figureLine(figureOf(recap, key, units))),
   ]
 }
 
@@ -79,11 +74,10 @@ function typeLines({ recap, units }: ExportInput): string[] {
   const types = union(...[recap, recap.previous].map(summary => summary.byType.map(type => type.activityType)))
   return types.flatMap(type => [
     `By type, ${typeLabel(type)}:`,
-    figureLine(typeFigureOf(recap, [type], 'count', units), COUNTED.workoutCount),
-    ...(['durationSec', 'distanceM', 'energyKcal'] as const)
+    ...(['count', 'durationSec', 'distanceM', 'energyKcal'] as const)
       .map(key => typeFigureOf(recap, [type], key, units))
       .filter(({ raw }) => raw.current || raw.previous)
-      .map(figure => figureLine(figure)),
+      .map(figureLine),
   ])
 }
 

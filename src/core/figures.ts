@@ -10,6 +10,7 @@ import type { FigureKey, RecapResult, RecapSummary, TypeTotals, Units } from './
 /** A figure as the screens, the card and the export all show it. */
 export interface Figure {
   label: string
+  noun?: string
   current: Amount
   previous: Amount
   delta: Delta
@@ -20,17 +21,19 @@ export interface Figure {
 interface FigureKind {
   label: string
   measure: Measure
+  /** What a count counts, which is its unit. */
+  noun?: string
 }
 
 export const FIGURE_KINDS: Record<FigureKey, FigureKind> = {
-  workoutCount: { label: 'Workouts', measure: 'count' },
+  workoutCount: { label: 'Workouts', measure: 'count', noun: 'workout' },
   totalDurationSec: { label: 'Workout time', measure: 'duration' },
   totalDistanceM: { label: 'Distance', measure: 'distance' },
   totalEnergyKcal: { label: 'Active energy', measure: 'energy' },
-  avgStepsPerDay: { label: 'Steps per day', measure: 'count' },
+  avgStepsPerDay: { label: 'Steps per day', measure: 'count', noun: 'step' },
   avgEnergyPerDay: { label: 'Active energy per day', measure: 'energy' },
   avgSleepSec: { label: 'Average asleep', measure: 'duration' },
-  nightsRecorded: { label: 'Nights recorded', measure: 'count' },
+  nightsRecorded: { label: 'Nights recorded', measure: 'count', noun: 'night' },
 }
 
 export type TypeFigureKey = Exclude<keyof TypeTotals, 'activityType'>
@@ -48,12 +51,13 @@ function shownValue({ value, status }: Reading): number | null {
 }
 
 function compare(recap: RecapResult, read: (summary: RecapSummary) => Reading, key: FigureKey, units: Units): Figure {
-  const { label, measure } = FIGURE_KINDS[key]
+  const { label, measure, noun } = FIGURE_KINDS[key]
   const current = read(recap)
   const previous = read(recap.previous)
   const raw = { current: shownValue(current), previous: previous.status === 'known' ? previous.value : null }
   return {
     label,
+    noun,
     current: formatAmount(raw.current, measure, units),
     previous: formatAmount(raw.previous, measure, units),
     delta: deltaOf(current, previous, measure, units),

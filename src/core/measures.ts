@@ -56,6 +56,11 @@ export function formatAmount(raw: number | null, measure: Measure, units: Units)
   return { value, unit: unitOf(measure, units) }
 }
 
+/** Gives a count its noun as a unit: "1 night", "7 nights". */
+export function withNoun(amount: Amount, noun?: string): Amount {
+  return noun ? { value: amount.value, unit: amount.value === '1' ? noun : `${noun}s` } : amount
+}
+
 export function amountText({ value, unit }: Amount): string {
   return unit ? `${value} ${unit}` : value
 }

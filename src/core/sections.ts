@@ -17,10 +17,10 @@ export const SECTION_FIGURES = {
 
 export type FigureSectionId = keyof typeof SECTION_FIGURES
 
-function explain(statuses: FigureStatus[], subject: string): string {
+function explain(statuses: FigureStatus[], subject: string, missing = subject): string {
   if (statuses.every(status => status === 'refused'))
     return `No access to ${subject}`
-  return statuses.includes('beyondHistory') ? 'Older data is unavailable' : `No ${subject} in this period`
+  return statuses.includes('beyondHistory') ? 'Older data is unavailable' : `No ${missing} in this period`
 }
 
 /** Why a section has nothing to show, or null when it has. Each case reads that section's fields alone. */
@@ -32,11 +32,11 @@ export function emptyLineOf(recap: RecapResult, section: SectionId): string | nu
     case 'types':
       return recap.byType.length > 0 ? null : explain([status.byType], 'workouts')
     case 'daily':
-      return recap.avgStepsPerDay + recap.avgEnergyPerDay > 0 ? null : explain([status.avgStepsPerDay, status.avgEnergyPerDay], 'daily activity')
+      return recap.avgStepsPerDay + recap.avgEnergyPerDay > 0 ? null : explain([status.avgStepsPerDay, status.avgEnergyPerDay], 'daily activity', 'activity recorded')
     case 'sleep':
       if (recap.nightsRecorded > 0)
         return null
-      return recap.onlyInBed ? 'Only time in bed was recorded' : explain([status.nightsRecorded], 'sleep')
+      return recap.onlyInBed ? 'Only time in bed was recorded' : explain([status.nightsRecorded], 'sleep', 'sleep recorded')
   }
 }
 

@@ -11,6 +11,7 @@ const light = {
   track: zinc[200],
   raised: white,
   line: zinc[200],
+  grid: zinc[200],
   ink: zinc[950],
   muted: zinc[600],
   /** Shapes that must stand out from a panel, but never text. */
@@ -37,6 +38,7 @@ const dark: Colors = {
   track: zinc[800],
   raised: zinc[600],
   line: zinc[800],
+  grid: zinc[700],
   ink: zinc[50],
   muted: zinc[400],
   accent: blue[300],

@@ -30,7 +30,7 @@ export function ShareScreen(): ReactElement {
   return (
     <Page title="Share" footer={<PillAction primary label="Share" glyph="export-variant" disabled={allHidden || sharing || state.status !== 'ready'} onPress={share} />}>
       <ScrollBody contentContainerStyle={{ paddingBottom: 0 }}>
-        <View style={{ flexGrow: 1, minHeight: 240, justifyContent: 'center' }} onLayout={event => setRoom(event.nativeEvent.layout)}>
+        <View testID="card-room" style={{ flexGrow: 1, minHeight: 240, justifyContent: 'center' }} onLayout={event => setRoom(event.nativeEvent.layout)}>
           {shown && room && (
             <View style={[StyleSheet.absoluteFill, { justifyContent: 'center' }]}>
               <CardPreview content={shown} room={room} cardRef={cardRef} />

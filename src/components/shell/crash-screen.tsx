@@ -1,22 +1,25 @@
-import { router } from 'expo-router'
+import { useEffect } from 'react'
 
 import { Notice } from '@/components/ui/notice'
 import { Page } from '@/components/ui/page'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { renewMoment } from '@/stores/moment'
+import { goToRecap } from '@/lib/navigation'
+import { renewMoment, useMoment } from '@/stores/moment'
 import { choosePeriod, THIS_WEEK } from '@/stores/selection'
 
 import type { ErrorBoundaryProps } from 'expo-router'
 import type { ReactElement } from 'react'
 
+function startOver(): void {
+  choosePeriod(THIS_WEEK)
+  renewMoment()
+  goToRecap()
+}
+
 /** The error's own message is not shown, since it could quote health data. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  function startOver(): void {
-    choosePeriod(THIS_WEEK)
-    renewMoment()
-    router.dismissTo('/')
-    void retry()
-  }
+  // One fault can bring down several screens. Each tries again with the next reading of the store.
+  useEffect(() => useMoment.subscribe(retry), [retry])
 
   return (
     <Page outsideTabs>

@@ -27,6 +27,7 @@ export function Label({ look = 'body', tone = 'ink', tabular, centered, maxScale
     lineHeight: lineHeight * scale,
     color: colors[tone],
     flexShrink: 1,
+    minWidth: 0,
     textAlign: centered ? 'center' : 'left',
     fontVariant: tabular ? ['tabular-nums'] : undefined,
   }

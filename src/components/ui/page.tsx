@@ -1,8 +1,8 @@
-import { router } from 'expo-router'
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useColors } from '@/hooks/use-colors'
+import { goBack } from '@/lib/navigation'
 import { GAP } from '@/theme/metrics'
 
 import { GlyphAction } from './glyph-action'
@@ -20,13 +20,6 @@ interface PageProps {
   /** Stays in view under the content. */
   footer?: ReactNode
   children: ReactNode
-}
-
-function goBack(): void {
-  if (router.canGoBack())
-    router.back()
-  else
-    router.replace('/')
 }
 
 export function Page({ title, back, outsideTabs = back, footer, children }: PageProps): ReactElement {

@@ -1,10 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 
 import { Notice } from '@/components/ui/notice'
 import { Page } from '@/components/ui/page'
 import { PendingRead } from '@/components/ui/pending-read'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { useSelectedRecap } from '@/hooks/queries/use-recap'
+import { goToRecap } from '@/lib/navigation'
 
 import { WorkoutDetail } from './workout-detail'
 
@@ -21,7 +22,7 @@ export function WorkoutDetailScreen(): ReactElement {
         {!state.data && <PendingRead state={state} />}
         {workout && <WorkoutDetail workout={workout} />}
         {state.data && !workout && (
-          <Notice title="Workout not found" text="It is not in the selected period, or it has been removed." action="Back to Recap" onAction={() => router.dismissTo('/')} />
+          <Notice title="Workout not found" text="It is not in the selected period, or it has been removed." action="Back to Recap" onAction={goToRecap} />
         )}
       </ScrollBody>
     </Page>

@@ -1,0 +1,74 @@
+import { daysOf, HOUR_MS } from '@/core/calendar'
+import { currentWindow, periodOf, previousWindow } from '@/core/periods'
+import { EMPTY_HISTORY } from '@/health/fake/health-history'
+
+import type { PreviewSetup } from './preview-page'
+import type { HealthWorkout, PeriodKind, QuantitySample, SleepSample, Span } from '@/core/types'
+import type { HealthHistory } from '@/health/fake/health-history'
+
+export const SCENES = ['sample', 'one-workout', 'none', 'stopped', 'extreme'] as const
+export type Scene = typeof SCENES[number]
+
+export const SAMPLE_NOW = '2026-10-16T14:05:00+02:00'
+/** The week before it spans two years, which makes the longest footer. */
+const NEW_YEAR_NOW = '2025-01-08T14:05:00+01:00'
+
+const SOURCE = { id: 'watch', name: 'Watch' }
+const TWELVE_TYPES = ['australianFootball', 'americanFootball', 'strengthTraining', 'running', 'cycling', 'swimming', 'yoga', 'rowing', 'hiking', 'tennis', 'golf', 'dance']
+
+/** 1,234:05 hours and six-digit kJ in twelve types when `scale` is 1. */
+function extremeRecords(window: Span, scale: number): Omit<HealthHistory, 'sources'> {
+  const sourceId = SOURCE.id
+  const start = window.start + 6 * HOUR_MS
+  const days = daysOf(window)
+  return {
+    workouts: TWELVE_TYPES.map((activityType, index): HealthWorkout => ({
+      id: `${activityType}-${start}`,
+      activityType,
+      start,
+      end: start + HOUR_MS,
+      durationSec: scale * (index === 0 ? 1124 * 3600 + 300 : 10 * 3600),
+      distanceM: scale * 1_890_000,
+      energyKcal: scale * 17_700,
+      sourceId,
+      sourceName: SOURCE.name,
+      isFromWatch: true,
+    })),
+    quantities: days.flatMap((day): QuantitySample[] => [
+      { kind: 'steps', start: day.start, end: day.start + HOUR_MS, value: scale * 188_888, sourceId },
+      { kind: 'activeEnergy', start: day.start, end: day.start + HOUR_MS, value: scale * 49_900, sourceId },
+    ]),
+    sleep: days.map((day): SleepSample => ({ stage: 'asleepCore', start: day.start, end: day.start + scale * 12.5 * HOUR_MS, sourceId })),
+  }
+}
+
+/** A preview whose current period of `kind` shows the scene. */
+export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup {
+  if (scene === 'sample')
+    return { now: SAMPLE_NOW }
+  if (scene === 'none')
+    return { now: NEW_YEAR_NOW, history: EMPTY_HISTORY }
+
+  // The dates are Berlin's, as the preview's are, whichever zone this process was started in.
+  process.env.TZ = 'Europe/Berlin'
+  const period = periodOf({ kind, date: null }, { now: Date.parse(NEW_YEAR_NOW), weekStart: 'mon' })
+  const current = extremeRecords(currentWindow(period), 1)
+  if (scene === 'one-workout') {
+    const run = { ...current.workouts[0], activityType: 'running', durationSec: 1800, distanceM: 5200, energyKcal: 340 }
+    return { now: NEW_YEAR_NOW, history: { ...EMPTY_HISTORY, sources: [SOURCE], workouts: [run] } }
+  }
+  if (scene === 'stopped')
+    return { now: NEW_YEAR_NOW, history: { sources: [SOURCE], ...extremeRecords(previousWindow(period), 1) } }
+  // A 25th of everything makes each delta +2,400%.
+  const before = extremeRecords(previousWindow(period), 1 / 25)
+  return {
+    now: NEW_YEAR_NOW,
+    stored: { settings: '{"onboarded":true,"energyUnit":"kJ"}' },
+    history: {
+      sources: [SOURCE],
+      workouts: [...before.workouts, ...current.workouts],
+      quantities: [...before.quantities, ...current.quantities],
+      sleep: [...before.sleep, ...current.sleep],
+    },
+  }
+}

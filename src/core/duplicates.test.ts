@@ -1,0 +1,77 @@
+import { arbitraryHistory, shuffled } from '@test/arbitraries'
+import { app, keptOf, recapOf, workout } from '@test/builders'
+import fc from 'fast-check'
+
+import { areDuplicates, mergeDuplicates } from './duplicates'
+
+const TRAIL = app('Trail')
+const CLUB = app('Club')
+const on = (id, clock, minutes, fields) => workout(id, `2025-03-04T${clock}`, minutes, fields)
+
+it.each([
+  ['the watch wins over longer copies', [on('b', '07:05', 35, TRAIL), on('a', '07:00', 40), on('c', '06:58', 47, CLUB)], { a: ['b', 'c'] }],
+  ['a watch that died early still wins', [on('a', '07:00', 10), on('b', '07:00', 60, TRAIL)], { a: ['b'] }],
+  ['of two watches the longer wins', [on('a', '07:00', 30), on('b', '07:00', 31)], { b: ['a'] }],
+  ['longer means more active time', [on('a', '07:00', 90, { ...CLUB, durationSec: 2400 }), on('b', '07:00', 50, TRAIL)], { b: ['a'] }],
+  ['equals go by start', [on('a', '07:01', 30, TRAIL), on('b', '07:00', 30, CLUB)], { b: ['a'] }],
+  ['copies from one source go by id', ['c', 'a', 'd', 'b'].map(id => on(id, '18:00', 30, TRAIL)), { a: ['b', 'c', 'd'] }],
+  ['exactly half merges', [on('a', '07:00', 40), on('b', '07:20', 40, TRAIL)], { a: ['b'] }],
+  ['a second under half does not', [on('a', '07:00', 40), on('b', '07:20:01', 40, TRAIL)], { a: [], b: [] }],
+  ['a chain keeps both ends', [on('a', '07:00', 40), on('b', '07:20', 40, TRAIL), on('c', '07:40', 40, CLUB)], { a: ['b'], c: [] }],
+  ['a copy of two goes to the better', [on('a', '07:00', 30), on('b', '07:30', 40), on('c', '07:00', 70, TRAIL)], { a: [], b: ['c'] }],
+  ['zero length never merges', [on('a', '07:00', 40), on('b', '07:10', 0, TRAIL), on('c', '07:10', 0, TRAIL)], { a: [], b: [], c: [] }],
+  ['a run inside a walk stays', [on('a', '09:00', 120, { activityType: 'walking' }), on('b', '09:30', 30, CLUB)], { a: [], b: [] }],
+  ['"other" matches only "other"', [on('a', '07:00', 40), on('b', '07:00', 40, { activityType: 'other' }), on('c', '07:00', 30, { activityType: 'other' })], { a: [], b: ['c'] }],
+])('%s', async (_, workouts, kept) => {
+  expect(keptOf(await recapOf({ workouts }))).toEqual(kept)
+})
+
+it.each([
+  ['traditionalStrengthTraining', 'functionalStrengthTraining', 'strengthTraining'],
+  ['crossTraining', 'mixedCardio', 'mixedCardio'],
+  ['downhillSkiing', 'snowboarding', 'snowSports'],
+  ['stairs', 'stairClimbing', 'stairClimbing'],
+  ['indoorCycling', 'cyclingOutdoor', 'cycling'],
+  ['outdoorRun', 'runningTreadmill', 'running'],
+  ['constructor', 'constructor', 'constructor'],
+])('%s and %s are one type', async (first, second, activityType) => {
+  const recap = await recapOf({ workouts: [on('a', '07:00', 40, { activityType: first }), on('b', '07:00', 40, { ...TRAIL, activityType: second })] })
+  expect(recap.byType).toMatchObject([{ activityType, count: 1 }])
+})
+
+it('leaves the kept record\'s figures as they are, and holds on to the dropped one', async () => {
+  const copy = on('b', '07:00', 60, { ...TRAIL, distanceM: 9000, energyKcal: 500 })
+  const recap = await recapOf({ workouts: [on('a', '07:00', 10), copy] })
+  expect(recap).toMatchObject({ totalDurationSec: 600, totalDistanceM: 0, workouts: [{ distanceM: null, duplicates: [copy] }] })
+})
+
+it('promotes the other copy when the watch is excluded', async () => {
+  const recap = await recapOf({ workouts: [on('a', '07:00', 40, { distanceM: 8000 }), on('b', '07:05', 35, { ...TRAIL, distanceM: 7400 })] }, { excluded: ['watch'] })
+  expect([keptOf(recap), recap.totalDistanceM]).toEqual([{ b: [] }, 7400])
+})
+
+it('merges before cutting, so a copy across the week\'s edge counts nowhere', async () => {
+  const before = await recapOf({ workouts: [workout('a', '2025-03-02T23:58', 42), workout('b', '2025-03-03T00:01', 39, TRAIL)] })
+  expect([before.workoutCount, before.previous.workoutCount]).toEqual([0, 1])
+  const after = await recapOf({ workouts: [workout('a', '2025-03-10T00:01', 39), workout('b', '2025-03-09T23:58', 42, TRAIL)] })
+  expect(after.workoutCount).toBe(0)
+})
+
+describe('for any workouts', () => {
+  const workouts = arbitraryHistory('2025-03-03', 3).map(history => history.workouts)
+
+  it('the input\'s order never matters', () => {
+    fc.assert(fc.property(workouts.chain(list => fc.tuple(fc.constant(list), shuffled(list))), ([list, reordered]) => {
+      expect(mergeDuplicates(reordered)).toEqual(mergeDuplicates(list))
+    }))
+  })
+
+  it('no two kept are duplicates, and every record is kept or dropped into its duplicate', () => {
+    fc.assert(fc.property(workouts, (list) => {
+      const kept = mergeDuplicates(list)
+      expect(kept.filter(a => kept.some(b => a !== b && areDuplicates(a, b)))).toEqual([])
+      expect(kept.every(best => best.duplicates.every(copy => areDuplicates(best, copy)))).toBe(true)
+      expect(kept.flatMap(best => [best.id, ...best.mergedFrom]).sort()).toEqual(list.map(({ id }) => id).sort())
+    }))
+  })
+})

@@ -1,0 +1,88 @@
+import { at, energy, METRIC, recapOf, sleep, steps, workout } from '@test/builders'
+
+import { exportText } from './export-text'
+
+const EVERYTHING = { includeNote: true, includeDaily: true, questionId: 'compare' }
+const HEADINGS = ['Period', 'Notes', 'Retrospective results', 'Daily data', 'Question']
+
+async function textOf({ note = 'Legs felt heavy.', options, units = METRIC, access } = {}) {
+  const recap = await recapOf({
+    workouts: [
+      workout('a', '2025-03-03T07:00', 45, { distanceM: 8000, energyKcal: 500, sourceName: 'Robin’s Watch' }),
+      workout('b', '2025-02-24T07:00', 30, { distanceM: 5000, energyKcal: 500 }),
+      workout('c', '2025-02-24T19:00', 30, { activityType: 'yoga' }),
+    ],
+    quantities: [steps('2025-03-03T09:00', 60, 9000), steps('2025-02-24T09:00', 60, 6000), energy('2025-03-04T09:00', 60, 400)],
+    sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:05')],
+  }, { now: '2025-03-04T14:05', access })
+  return exportText({ recap, note, options: { ...EVERYTHING, ...options }, units, timeZone: 'Europe/Berlin' })
+}
+
+const headingsOf = text => text.split(/[\n\v\f\r\u0085\u2028\u2029]/).filter(line => HEADINGS.includes(line))
+
+it('writes every part, with units and the previous value beside each delta', async () => {
+  expect(await textOf()).toBe(`Period
+Week of 3 Mar 2025 (in progress)
+Dates: 2025-03-03 to 2025-03-04, up to 14:05 (2 days)
+Compared with: 2025-02-24 to 2025-02-25, up to 14:05 (2 days)
+Time zone: Europe/Berlin
+
+Notes
+    Legs felt heavy.
+
+Retrospective results
+Times are hours:minutes. Duplicate workouts count once. Workout energy is not additional to daily energy.
+Workouts:
+- Workouts: 1 workout (previous: 2 workouts; down 1 workout, 50%)
+- Workout time: 0:45 h (previous: 1:00 h; down 0:15 h, 25%)
+- Distance: 8.0 km (previous: 5.0 km; up 3.0 km, 60%)
+- Active energy: 500 kcal (previous: 500 kcal; no change)
+By type, Running:
+- Workouts: 1 workout (previous: 1 workout; no change)
+- Workout time: 0:45 h (previous: 0:30 h; up 0:15 h, 50%)
+- Distance: 8.0 km (previous: 5.0 km; up 3.0 km, 60%)
+- Active energy: 500 kcal (previous: 500 kcal; no change)
+By type, Yoga:
+- Workouts: 0 workouts (previous: 1 workout; down 1 workout, 100%)
+- Workout time: 0:00 h (previous: 0:30 h; down 0:30 h, 100%)
+Daily activity:
+- Steps per day: 4,500 steps (previous: 3,000 steps; up 1,500 steps, 50%)
+- Active energy per day: 200 kcal (previous: no data; new)
+Sleep:
+- Average asleep: 7:05 h (previous: no data; new)
+- Nights recorded: 1 night (previous: 0 nights; new)
+
+Daily data
+2025-03-03: steps 9,000; active energy no data; sleep no data
+2025-03-04 (today, partial): steps no data; active energy 400 kcal; sleep 7:05 h
+
+Question
+How did my training go compared with last period?`)
+})
+
+it.each([
+  [{ options: { includeNote: false } }, 'Notes'],
+  [{ note: ' \n\t' }, 'Notes'],
+  [{ options: { includeDaily: false } }, 'Daily data'],
+  [{ options: { questionId: null } }, 'Question'],
+  [{ options: { questionId: 'withdrawn' } }, 'Question'],
+])('leaves a part out whole for %j', async (input, absent) => {
+  expect(headingsOf(await textOf(input))).toEqual(HEADINGS.filter(heading => heading !== absent))
+})
+
+it.each(['\n', '\r', '\r\n', '\u2028', '\u0085', '\f'])('keeps a note from posing as a heading after %j', async (lineBreak) => {
+  const text = await textOf({ note: `Question${lineBreak}Daily data`, options: { includeDaily: false, questionId: null } })
+  expect(headingsOf(text)).toEqual(['Period', 'Notes', 'Retrospective results'])
+})
+
+it('uses the chosen units throughout', async () => {
+  const text = await textOf({ units: { distanceUnit: 'mi', energyUnit: 'kJ' } })
+  expect(text).toContain('- Distance: 5.0 mi (previous: 3.1 mi; up 1.9 mi, 60%)')
+  expect(text).not.toMatch(/km|kcal/)
+})
+
+it('says that older data is unavailable, and compares nothing', async () => {
+  const text = await textOf({ access: { readableFrom: at('2025-03-01') } })
+  expect(text).toContain('Data before 1 Mar 2025 is unavailable')
+  expect(text).not.toMatch(/; (?:new|up|down|no change)/)
+})

@@ -1,0 +1,173 @@
+import { app, at, energy, sleep, steps, workout } from '@test/builders'
+import { android } from '@test/phone-readers'
+import { measureRecord, nativeTimes } from '@test/stand-ins/health-connect-records'
+import range from 'lodash/range'
+
+import { figureOf } from '@/core/figures'
+
+import { createHealthConnectReader } from './health-connect-reader'
+
+const DAY = { kind: 'day' }
+const NOW = '2025-03-20T12:00'
+const HOUR = 3_600_000
+
+describe('access', () => {
+  it('asks to read five types and the history, one request at a time', async () => {
+    const phone = android({})
+    const { api } = phone.native.host
+    const requestPermission = jest.fn(api.requestPermission)
+    const reader = createHealthConnectReader({ ...phone.native.host, api: { ...api, requestPermission } })
+    await Promise.all([reader.requestRead(), reader.requestRead()])
+    expect(requestPermission.mock.calls).toEqual([[
+      ['ExerciseSession', 'Distance', 'Steps', 'ActiveCaloriesBurned', 'SleepSession', 'ReadHealthDataHistory'].map(recordType => ({ accessType: 'read', recordType })),
+    ]])
+  })
+
+  it.each([[1, 'missing'], [2, 'outdated']])('goes no further than status %i, which means %s', async (sdkStatus, store) => {
+    const phone = android({}, NOW, { sdkStatus })
+    await phone.reader.requestRead()
+    expect((await phone.recap()).access.store).toBe(store)
+    expect(new Set(phone.native.calls.map(call => call.name))).toEqual(new Set(['getSdkStatus']))
+  })
+
+  it('gives the rest when sleep and distance are refused, and all once they are granted', async () => {
+    const phone = android({ workouts: [workout('a', '2025-03-04T07:00', 30, { distanceM: 5000 })], sleep: [sleep('2025-03-04T00:00', '2025-03-04T06:00')] })
+    const all = phone.native.granted
+    phone.native.granted = ['ExerciseSession', 'Steps', 'ActiveCaloriesBurned']
+    expect(await phone.recap()).toMatchObject({ workoutCount: 1, status: { workoutCount: 'known', totalDistanceM: 'refused', nightsRecorded: 'refused' } })
+    phone.native.granted = all
+    expect(await phone.recap()).toMatchObject({ totalDistanceM: 5000, nightsRecorded: 1 })
+  })
+})
+
+describe('the 30-day limit', () => {
+  const records = () => ({ workouts: [workout('old', '2025-02-03T07:00', 30), workout('new', '2025-03-04T07:00', 30)] })
+
+  it('withholds the delta, and keeps counting from the first grant', async () => {
+    const phone = android(records(), NOW, { historyGranted: false })
+    const recap = await phone.recap({ kind: 'month' })
+    expect([recap.access.readableFrom, recap.workoutCount, figureOf(recap, 'workoutCount', {}).delta.kind]).toEqual([at('2025-02-19'), 1, 'none'])
+    phone.native.now = at('2025-06-01')
+    expect((await phone.reader.getAccess()).readableFrom).toBe(at('2025-02-19'))
+  })
+
+  it('is lifted by finding an older record, where Android does not report the grant', async () => {
+    const recap = await android(records(), NOW, { reportsHistoryGrant: false }).recap({ kind: 'month' })
+    expect([recap.access.readableFrom, recap.previous.workoutCount]).toEqual([null, 1])
+  })
+
+  it('starts again after every permission was taken away', async () => {
+    const phone = android({}, NOW, { granted: [], storedFirstGrant: at('2024-01-01') })
+    await phone.reader.getAccess()
+    expect(phone.native.storedFirstGrant).toBeNull()
+  })
+})
+
+describe('workouts', () => {
+  it.each([null, ''])('reads every page and stops at the token %j', async (lastPageToken) => {
+    const phone = android({ workouts: range(1001).map(index => workout(`w${index}`, at('2025-03-03') + index * 300_000, 4)) }, NOW, { lastPageToken })
+    expect((await phone.recap()).workoutCount).toBe(1001)
+    expect(phone.calls('readRecords').filter(call => call.request.recordType === 'ExerciseSession')).toHaveLength(2)
+  })
+
+  it('dates a walk at 00:51 in UTC+1 on that local date only', async () => {
+    setTimeZone('Europe/Berlin')
+    const recap = await android({ workouts: [workout('a', '2025-03-02T23:51Z', 20, { activityType: 'walking' })] }).recap(DAY)
+    expect([recap.workoutCount, recap.previous.workoutCount]).toEqual([1, 0])
+  })
+
+  it.each([[56, 57, 'running'], [8, 9, 'cycling'], [70, 81, 'strengthTraining'], [73, 74, 'swimming'], [53, 54, 'rowing'], [68, 69, 'stairClimbing'], [0, 999, 'other']])('reads types %i and %i as %s', async (first, second, activityType) => {
+    const recap = await android({ workouts: [first, second].map(exerciseType => workout(`w${exerciseType}`, '2025-03-04T07:00', 30, { native: { exerciseType } })) }).recap()
+    expect(recap.byType).toMatchObject([{ activityType, count: 1 }])
+  })
+
+  it.each([[{ type: 1 }, true], [{ type: 6 }, true], [{ type: 2 }, false], [null, false]])('takes the device %j for a watch: %s', async (device, isFromWatch) => {
+    expect((await android({ workouts: [workout('a', '2025-03-04T07:00', 30, { native: { metadata: { id: 'a', device } } })] }).recap()).workouts).toMatchObject([{ isFromWatch }])
+  })
+
+  it.each([
+    ['the record with its bounds', [['07:00', 60, 300], ['07:00', 30, 140]], 300],
+    ['the records inside it', [['06:30', 30, 9], ['07:00', 30, 140], ['07:30', 30, 100], ['08:00', 30, 9]], 240],
+    ['overlapping time once', [['07:00', 40, 400], ['07:20', 40, 400], ['07:10', 10, 77]], 600],
+    ['nothing from a whole-day total', [['00:00', 1439, 2000]], null],
+  ])('gives a session %s', async (_, parts, energyKcal) => {
+    const quantities = [...parts.map(([clock, minutes, value]) => energy(`2025-03-04T${clock}`, minutes, value)), energy('2025-03-04T07:00', 60, 999, 'other-app')]
+    expect((await android({ workouts: [workout('a', '2025-03-04T07:00', 60)], quantities }).recap()).workouts).toMatchObject([{ energyKcal }])
+  })
+
+  it('falls back to aggregates when a page rejects', async () => {
+    const phone = android({ workouts: [workout('a', '2025-03-04T07:00', 30, { distanceM: 5000 })] }, NOW, { unreadable: ['Distance'] })
+    expect((await phone.recap()).totalDistanceM).toBe(5000)
+  })
+
+  it.each([['by pages', 8, 0], ['by aggregates when pages settle too few', 72, 8]])('reads an app that writes every minute %s', async (_, hoursApart, aggregates) => {
+    const workouts = range(10).map(index => workout(`w${index}`, at('2025-02-02') + index * hoursApart * HOUR * 1.1, 30))
+    const phone = android({ workouts }, NOW)
+    phone.native.records.Distance = range(35 * 1440).map(minute => measureRecord(steps(at('2025-02-02') + minute * 60_000, 1, 0, 'watch'), 100))
+    expect((await phone.reader.getWorkouts(at('2025-02-01'), at(NOW))).map(({ distanceM }) => distanceM)).toEqual(range(10).map(() => 3000))
+    expect(phone.calls('aggregateRecord')).toHaveLength(aggregates)
+  })
+
+  it('reads a year and its comparison, with 600 workouts a year from three apps, in at most 40 calls', async () => {
+    const apps = ['One', 'Two', 'Three'].map(app)
+    const workouts = range(1200).map(index => workout(`w${index}`, at('2023-01-01') + index * 14.62 * HOUR, 40, { ...apps[index % 3], distanceM: 5000, energyKcal: 300 }))
+    const nights = range(731).map(night => sleep(at('2023-01-01') + night * 24 * HOUR, at('2023-01-01') + (night * 24 + 7) * HOUR))
+    const phone = android({ workouts, sleep: nights }, NOW, { reportsHistoryGrant: false })
+    const recap = await phone.recap({ kind: 'year', date: '2024-01-01', excluded: ['phone'] })
+    expect([recap.totalDistanceM + recap.previous.totalDistanceM, recap.totalEnergyKcal + recap.previous.totalEnergyKcal]).toEqual([6_000_000, 360_000])
+    expect(phone.native.calls.length).toBeLessThanOrEqual(40)
+  })
+})
+
+describe('steps', () => {
+  const quantities = () => [steps('2025-03-03T10:00', 10, 900, 'android'), steps('2025-03-03T11:00', 10, 100, 'com.android.healthconnect.phone.j7a1'), steps('2025-03-03T12:00', 10, 50, 'com.strava')]
+
+  it('counts one record for 00:00–23:59 whole at noon', async () => {
+    expect((await android({ quantities: [steps('2025-03-03', 1439, 9000)] }, '2025-03-03T12:00').recap(DAY)).avgStepsPerDay).toBe(9000)
+  })
+
+  it('shows the phone\'s two packages as one source, and excludes both', async () => {
+    const phone = android({ quantities: [...quantities(), steps('2025-02-03T12:00', 10, 50, 'org.example.steps')] })
+    expect(await phone.reader.listSources(at('2025-01-01'))).toEqual([{ id: 'android', name: 'This phone' }, { id: 'com.strava', name: 'Strava' }, { id: 'org.example.steps', name: 'org.example.steps' }])
+    expect((await phone.recap({ ...DAY, excluded: ['android'] })).avgStepsPerDay).toBe(50)
+  })
+
+  it('makes no grouped call when every origin is excluded, since an empty filter means all', async () => {
+    const phone = android({ quantities: quantities() })
+    expect(await phone.reader.getDailyQuantity('steps', at('2025-03-03'), at('2025-03-04'), ['android', 'com.strava'])).toEqual([])
+    expect(phone.calls('aggregateGroupByPeriod')).toEqual([])
+  })
+})
+
+describe('sleep', () => {
+  function session(from, to, sourceId, stages = []) {
+    const fields = { stages: stages.map(([start, end, stage]) => ({ ...nativeTimes(sleep(`2025-03-03T${start}`, `2025-03-03T${end}`)), stage })) }
+    return { ...sleep(from, to), sourceId, fields }
+  }
+
+  async function minutesAsleep(sessions, excluded = []) {
+    const phone = android({})
+    phone.native.records.SleepSession = sessions
+    const { avgSleepSec, nightsRecorded } = await phone.recap({ ...DAY, excluded })
+    return [avgSleepSec / 60, nightsRecorded]
+  }
+
+  it('gives the morning\'s date 8:10 for 23:10–07:20', async () => {
+    expect(await minutesAsleep([session('2025-03-02T23:10', '2025-03-03T07:20', 'ring')])).toEqual([490, 1])
+  })
+
+  it('adds two sessions of 5:07 and 4:31 into one night of 9:38', async () => {
+    expect(await minutesAsleep([session('2025-03-02T21:00', '2025-03-03T02:07', 'ring'), session('2025-03-03T03:00', '2025-03-03T07:31', 'ring')])).toEqual([578, 1])
+  })
+
+  it('takes waking stages, but not unknown ones, out of a session with no asleep stage', async () => {
+    const stages = [['01:00', '01:10', 1], ['02:00', '02:10', 3], ['03:00', '03:10', 7], ['04:00', '04:10', 0]]
+    expect(await minutesAsleep([session('2025-03-03T00:00', '2025-03-03T08:00', 'ring', stages)])).toEqual([450, 1])
+  })
+
+  it('lets an unstaged session count only when no kept staged one overlaps it', async () => {
+    const sessions = [session('2025-03-03T00:00', '2025-03-03T08:00', 'ring'), session('2025-03-03T01:00', '2025-03-03T07:00', 'watch', [['01:00', '04:00', 4], ['04:00', '05:00', 1], ['05:00', '07:00', 6]])]
+    expect(await minutesAsleep(sessions)).toEqual([300, 1])
+    expect(await minutesAsleep(sessions, ['watch'])).toEqual([480, 1])
+  })
+})

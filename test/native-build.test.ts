@@ -1,0 +1,85 @@
+import { execFileSync } from 'node:child_process'
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+
+// Generates the native projects in a scratch folder and exports both phone bundles. Nothing native is compiled.
+
+const scratch = mkdtempSync(path.join(tmpdir(), 'native-build-'))
+const read = (...parts) => readFileSync(path.join(scratch, ...parts), 'utf8')
+
+function expo(cwd, ...args) {
+  execFileSync(process.execPath, [path.resolve('scripts/expo.mjs'), ...args], { cwd, env: { ...process.env, NODE_ENV: 'production', CI: '1' }, stdio: 'pipe' })
+}
+
+beforeAll(() => {
+  for (const entry of ['package.json', 'app.config.ts', 'plugins', 'src/assets'])
+    cpSync(entry, path.join(scratch, entry), { recursive: true })
+  symlinkSync(path.resolve('node_modules'), path.join(scratch, 'node_modules'), 'junction')
+  expo(scratch, 'prebuild', '--no-install')
+  expo('.', 'export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', 'out/phone-bundles')
+}, 900_000)
+
+afterAll(() => rmSync(scratch, { recursive: true }))
+
+describe('android', () => {
+  const manifest = () => read('android/app/src/main/AndroidManifest.xml')
+
+  it('asks for these permissions and no others', () => {
+    const asked = manifest().match(/<uses-permission [^>]*>/g).filter(tag => !tag.includes('tools:node="remove"'))
+    expect(asked.map(tag => tag.match(/android\.permission\.([\w.]+)/)[1]).sort()).toEqual([
+      'INTERNET',
+      'VIBRATE',
+      'health.READ_ACTIVE_CALORIES_BURNED',
+      'health.READ_DISTANCE',
+      'health.READ_EXERCISE',
+      'health.READ_HEALTH_DATA_HISTORY',
+      'health.READ_SLEEP',
+      'health.READ_STEPS',
+    ])
+  })
+
+  it('removes INTERNET from a release', () => {
+    expect(read('android/app/src/release/AndroidManifest.xml')).toMatch(/android\.permission\.INTERNET" tools:node="remove"/)
+  })
+
+  it('has no backup, and the least SDK that Health Connect needs', () => {
+    expect(manifest()).toContain('android:allowBackup="false"')
+    expect(read('android/gradle.properties')).toContain('android.minSdkVersion=26')
+  })
+
+  it.each(['androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE', 'android.intent.action.VIEW_PERMISSION_USAGE'])('turns %s into the privacy link', (action) => {
+    const activity = read('android/app/src/main/java/app/workoutrecap/MainActivity.kt')
+    expect(manifest()).toContain(action)
+    expect(activity).toContain(action)
+    expect(activity).toContain('workoutrecap://privacy')
+    expect(activity).toMatch(/fun onCreate\(.*\n\s+intent = asPrivacyLink\(intent\)/)
+  })
+})
+
+describe('iOS', () => {
+  it('has HealthKit, with no background delivery or clinical records', () => {
+    expect(read('ios/WorkoutRecap/WorkoutRecap.entitlements').match(/(?<=<key>)[^<]+/g)).toEqual(['com.apple.developer.healthkit', 'com.apple.developer.healthkit.access'])
+    expect(read('ios/WorkoutRecap/Info.plist')).not.toMatch(/UIBackgroundModes|Clinical/)
+  })
+
+  it('says what it reads, and that it never writes', () => {
+    expect(read('ios/WorkoutRecap/Info.plist')).toMatch(/NSHealthShareUsageDescription<\/key>\s*<string>Workout Recap reads/)
+    expect(read('ios/WorkoutRecap/Info.plist')).toMatch(/NSHealthUpdateUsageDescription<\/key>\s*<string>Workout Recap never writes/)
+  })
+
+  it('has the patch to react-native-health applied', () => {
+    const source = name => read('node_modules/react-native-health/RCTAppleHealthKit', name)
+    expect(source('RCTAppleHealthKit.m')).not.toContain('setBridge:')
+    expect(source('RCTAppleHealthKit+Queries.m')).toMatch(/calculating the statistics.*\n\s+completionHandler\(nil, error\);/)
+  })
+})
+
+it.each([
+  ['ios', 'getAnchoredWorkouts', 'aggregateGroupByPeriod'],
+  ['android', 'aggregateGroupByPeriod', 'getAnchoredWorkouts'],
+])('the %s bundle holds its own reader, and neither the fake nor the sample', (platform, own, foreign) => {
+  const folder = `out/phone-bundles/_expo/static/js/${platform}`
+  const bundle = readdirSync(folder).map(name => readFileSync(path.join(folder, name), 'utf8')).join('')
+  expect([own, foreign, 'FakeHealthReader', 'previewHealthData', 'sample.watch', 'Sample data'].filter(text => bundle.includes(text))).toEqual([own])
+})

@@ -1,0 +1,45 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
+import { AppState } from 'react-native'
+
+import { FakeHealthReader } from '@/health/fake/fake-health-reader'
+import { platformStore } from '@/health/platform-store'
+import { useCardOptions } from '@/stores/card-options'
+import { renewMoment } from '@/stores/moment'
+import { choosePeriod, THIS_WEEK } from '@/stores/selection'
+import { useSettings } from '@/stores/settings'
+import { useToast } from '@/stores/toast'
+
+import { at, historyOf } from './builders'
+
+/** Starts the whole app as a phone would, on Wednesday 5 March 2025, over a fake store. */
+export async function launchApp(records = {}, { url = '/', onboarded = true, access = {} } = {}) {
+  jest.useFakeTimers({ now: at('2025-03-05T14:00') })
+  const reader = new FakeHealthReader(historyOf(records), () => Date.now())
+  reader.access = { ...reader.access, ...access }
+  platformStore.reader = reader
+  AppState.addEventListener.mockClear()
+  useSettings.setState({ onboarded })
+  useCardOptions.setState(useCardOptions.getInitialState())
+  useToast.setState({ message: null })
+  choosePeriod(THIS_WEEK)
+  renewMoment()
+  renderRouter('src/app', { initialUrl: url })
+  await settle()
+  return reader
+}
+
+/** React renders as each round ends, and a render can start a read that the next round answers. */
+export async function settle(ms = 10) {
+  for (const round of [1, ms, 1])
+    await act(() => jest.advanceTimersByTimeAsync(round))
+}
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name })[0])
+  await settle()
+}
+
+export async function setAppState(state) {
+  act(() => AppState.addEventListener.mock.calls.filter(([event]) => event === 'change').forEach(([, listener]) => listener(state)))
+  await settle()
+}

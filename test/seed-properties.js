@@ -1,0 +1,1 @@
+require('fast-check').configureGlobal({ seed: 20250303, numRuns: 60 })

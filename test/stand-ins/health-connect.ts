@@ -1,0 +1,138 @@
+import { format } from 'date-fns/format'
+import uniq from 'lodash/uniq'
+
+import { DAY_MS, shiftDays } from '@/core/calendar'
+import { byStart, overlapMs } from '@/core/spans'
+import { mergeQuantities } from '@/health/fake/merge-quantities'
+
+import { nativeTimes, toStoredRecords } from './health-connect-records'
+
+import type { StoredRecord } from './health-connect-records'
+import type { Span } from '@/core/types'
+import type { HealthHistory } from '@/health/fake/health-history'
+import type { HealthConnectHost } from '@/health/health-connect/access'
+import type { HealthConnectApi, ReadableType } from '@/health/health-connect/native-api'
+
+interface Request {
+  recordType: ReadableType
+  timeRangeFilter: { startTime: string, endTime: string }
+  dataOriginFilter?: string[]
+  pageSize?: number
+  pageToken?: string
+}
+
+const TYPES: ReadableType[] = ['ExerciseSession', 'Distance', 'Steps', 'ActiveCaloriesBurned', 'SleepSession']
+
+function fail(code: string, message: string): never {
+  throw Object.assign(new Error(message), { code })
+}
+
+function resultOf(recordType: ReadableType, total: number, dataOrigins: string[]): object {
+  if (recordType === 'Steps')
+    return { COUNT_TOTAL: total, dataOrigins }
+  return { dataOrigins, ...recordType === 'Distance' ? { DISTANCE: { inMeters: total } } : { ACTIVE_CALORIES_TOTAL: { inKilocalories: total, inCalories: total * 1000 } } }
+}
+
+/** Replies as react-native-health-connect does, going by its Kotlin and Health Connect's documented behaviour. */
+export class HealthConnectStandIn {
+  calls: { name: string, request?: Request }[] = []
+  sdkStatus = 3
+  granted = [...TYPES]
+  historyGranted = true
+  /** Android 14 and later tell whether history is granted. */
+  reportsHistoryGrant = true
+  lastPageToken: '' | null = null
+  /** Types whose raw pages hold a record that the native side cannot read. */
+  unreadable: ReadableType[] = []
+  storedFirstGrant: number | null = null
+  grantedAt: number
+  now: number
+  records: Record<ReadableType, StoredRecord[]>
+  private initialized = false
+  private readonly priority: string[]
+
+  constructor(history: HealthHistory, now: number) {
+    this.records = toStoredRecords(history)
+    this.priority = history.sources.map(({ id }) => id)
+    this.grantedAt = this.now = now
+  }
+
+  get host(): HealthConnectHost {
+    const api = {
+      getSdkStatus: async () => this.count('getSdkStatus', this.sdkStatus),
+      initialize: async () => this.count('initialize', this.initialized = this.sdkStatus === 3 || fail('SERVICE_UNAVAILABLE', 'Service not available')),
+      requestPermission: async (permissions: object[]) => this.count('requestPermission', permissions),
+      getGrantedPermissions: async () => this.count('getGrantedPermissions', this.granted.map(recordType => ({ accessType: 'read', recordType }))),
+      readRecords: async (recordType: ReadableType, options: Request) => this.readPage({ ...options, recordType }),
+      aggregateRecord: async (request: Request) => this.aggregate(request),
+      aggregateGroupByPeriod: async (request: Request) => this.aggregateByDay(request),
+    }
+    return {
+      api: api as unknown as HealthConnectApi,
+      hasHistoryPermission: async () => this.count('checkHistory', this.historyGranted && this.reportsHistoryGrant),
+      firstGrant: { read: () => this.storedFirstGrant, write: instant => this.storedFirstGrant = instant },
+      now: () => this.now,
+    }
+  }
+
+  private count<Reply>(name: string, reply: Reply): Reply {
+    this.calls.push({ name })
+    return reply
+  }
+
+  private open(name: string, request: Request): { span: Span, records: StoredRecord[] } {
+    this.calls.push({ name, request })
+    const span = { start: Date.parse(request.timeRangeFilter.startTime), end: Date.parse(request.timeRangeFilter.endTime) }
+    if (!this.initialized)
+      fail('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized')
+    if (!this.granted.includes(request.recordType))
+      fail('PERMISSION_ERROR', `Caller doesn't have permission to read ${request.recordType}`)
+    if (!(span.end > span.start) || (request.pageSize ?? 0) > 5000)
+      fail('ARGUMENT_VALIDATION_ERROR', 'The range is empty or the page is too large')
+    const oldest = this.historyGranted ? -Infinity : this.grantedAt - 30 * DAY_MS
+    const origins = request.dataOriginFilter ?? []
+    const records = this.records[request.recordType].filter(({ start, sourceId }) => start >= oldest && start < this.now && (origins.length === 0 || origins.includes(sourceId)))
+    return { span, records }
+  }
+
+  private readPage(request: Request): object {
+    const { span, records } = this.open('readRecords', request)
+    if (this.unreadable.includes(request.recordType))
+      fail('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime')
+    const matches = records.filter(({ start }) => start >= span.start && start < span.end).sort(byStart)
+    const from = Number(request.pageToken ?? 0)
+    const to = from + (request.pageSize ?? 1000)
+    return {
+      pageToken: to < matches.length ? String(to) : this.lastPageToken,
+      records: matches.slice(from, to).map(({ fields: { count, distance, energy, ...fields }, ...record }) => ({
+        ...nativeTimes(record),
+        ...fields,
+        ...{ Steps: { count }, Distance: { distance }, ActiveCaloriesBurned: { energy } }[request.recordType as string],
+        metadata: { ...fields.metadata, dataOrigin: record.sourceId },
+      })),
+    }
+  }
+
+  private totals(records: StoredRecord[], buckets: Span[]): number[] {
+    return mergeQuantities(records.map(record => ({ ...record, kind: 'steps' })), this.priority, buckets)
+  }
+
+  private aggregate(request: Request): object {
+    const { span, records } = this.open('aggregateRecord', request)
+    const inside = records.filter(record => overlapMs(record, span) > 0)
+    return resultOf(request.recordType, this.totals(inside, [span])[0], uniq(inside.map(record => record.sourceId)))
+  }
+
+  /** Buckets repeat the start's local clock time. Their times carry no zone, and their origins are empty. */
+  private aggregateByDay(request: Request): object[] {
+    const { span, records } = this.open('aggregateGroupByPeriod', request)
+    const edge = (day: number): number => Math.min(shiftDays(span.start, day, span.start), span.end)
+    const buckets: Span[] = []
+    for (let day = 0; edge(day) < span.end; day++)
+      buckets.push({ start: edge(day), end: edge(day + 1) })
+    const local = (instant: number): string => format(instant, 'yyyy-MM-dd\'T\'HH:mm')
+    return this.totals(records, buckets).map((total, index) => (
+      { startTime: local(buckets[index].start), endTime: local(buckets[index].end), result: resultOf(request.recordType, total, []) }
+    ))
+  }
+}
