@@ -5,16 +5,18 @@ import { CardRow } from './card-row'
 import { CardText } from './card-text'
 import { FINE_TEXT, textWidth } from './text-fit'
 
-import type { CardFigure } from '@/core/card-content'
+import type { SupportingFigure } from '@/core/card-content'
 import type { ReactElement } from 'react'
 
-/** The supporting figure of Daily activity or Sleep on one line, such as "412 kcal/day" or "7 nights". */
-export function BriefFigure({ figure: { current, delta }, width }: { figure: CardFigure, width: number }): ReactElement {
-  const text = current.unit ? `${amountText(current)}/day` : `${current.value} ${current.value === '1' ? 'night' : 'nights'}`
+const GAP = 14
+
+/** A supporting figure and its delta on one line. */
+export function BriefFigure({ figure, width }: { figure: SupportingFigure, width: number }): ReactElement {
+  const text = amountText(figure.brief)
   return (
-    <CardRow wrap gap={14}>
+    <CardRow wrap gap={GAP}>
       <CardText tone="ink">{text}</CardText>
-      <CardDelta delta={delta} width={width - textWidth(text, FINE_TEXT) - 14} />
+      <CardDelta delta={figure.delta} width={width - textWidth(text, FINE_TEXT) - GAP} />
     </CardRow>
   )
 }

@@ -1,6 +1,7 @@
+import { px } from './card-context'
 import { CardRow } from './card-row'
 import { CardText } from './card-text'
-import { FINE_TEXT, textWidth } from './text-fit'
+import { FINE_TEXT, lineHeightOf, textWidth } from './text-fit'
 
 import type { Amount } from '@/core/measures'
 import type { ReactElement } from 'react'
@@ -21,7 +22,8 @@ export function CardAmount({ amount: { value, unit }, size, width, onBand }: Car
   const unitWidth = unit ? textWidth(` ${unit}`, unitSize(size)) : 0
   const fitted = Math.max(FINE_TEXT, Math.floor(Math.min(size, (width - unitWidth) / textWidth(value, 1))))
   return (
-    <CardRow gap={unitSize(fitted) * 0.25}>
+    // A number that had to shrink keeps the line of its neighbours.
+    <CardRow gap={unitSize(fitted) * 0.25} style={{ paddingVertical: px(size > 100 ? 0 : (lineHeightOf(size) - lineHeightOf(fitted)) / 2) }}>
       <CardText bold size={fitted} tone={onBand ? 'onBand' : 'ink'}>{value}</CardText>
       {unit !== '' && <CardText size={unitSize(fitted)} tone={onBand ? 'onBandMuted' : 'muted'}>{unit}</CardText>}
     </CardRow>

@@ -1,10 +1,11 @@
 import { View } from 'react-native'
 
 import { BandBackdrop } from './band-backdrop'
+import { CardAmount } from './card-amount'
 import { px, useCardColors } from './card-context'
+import { CardDelta } from './card-delta'
 import { BLOCK_PADDING, CARD_MARGIN, INNER_WIDTH } from './card-layout'
 import { CardRow } from './card-row'
-import { CardStat } from './card-stat'
 import { CardText } from './card-text'
 import { HeroNumber } from './hero-number'
 
@@ -13,9 +14,9 @@ import type { CardContent } from '@/core/card-content'
 import type { ReactElement } from 'react'
 
 const TOP = 48
-const BOTTOM = 32
+const BOTTOM = 40
 const TITLE_HEIGHT = 64
-const FIGURES_HEIGHT = 150
+const FIGURES_HEIGHT = 112
 const COLUMN_GAP = 20
 
 /** The coloured top of the card: the period, the hero number and its supporting figures. */
@@ -27,7 +28,7 @@ export function CardBand({ content, layout }: { content: CardContent, layout: Ca
   const columnWidth = (INNER_WIDTH - (columns - 1) * COLUMN_GAP) / columns
 
   return (
-    <View style={{ height: px(layout.bandHeight), overflow: 'hidden', borderBottomLeftRadius: px(56), borderBottomRightRadius: px(56) }}>
+    <View testID="card-band" style={{ height: px(layout.bandHeight), overflow: 'hidden', borderBottomLeftRadius: px(56), borderBottomRightRadius: px(56) }}>
       <BandBackdrop height={layout.bandHeight} />
       <View style={{ paddingTop: px(TOP), paddingHorizontal: px(CARD_MARGIN + BLOCK_PADDING) }}>
         <CardRow spread style={{ height: px(TITLE_HEIGHT), alignItems: 'center' }}>
@@ -38,12 +39,19 @@ export function CardBand({ content, layout }: { content: CardContent, layout: Ca
             </View>
           )}
         </CardRow>
-        <View style={{ height: px(heroHeight), justifyContent: 'center', paddingTop: px(12) }}>
-          <HeroNumber section={hero} height={heroHeight} />
+        <View style={{ height: px(heroHeight), justifyContent: 'center', paddingTop: px(20) }}>
+          {hero.lead
+            ? <HeroNumber figure={{ ...hero.lead, label: hero.emptyLine ?? hero.lead.label }} height={heroHeight} />
+            : <CardText bold lines={3} size={heroHeight > 440 ? 104 : 68} tone="onBand">{hero.emptyLine}</CardText>}
         </View>
         {layout.bandFigures && (
           <CardRow gap={COLUMN_GAP} style={{ alignItems: 'flex-start' }}>
-            {hero.supporting.map(figure => <CardStat key={figure.label} onBand figure={figure} size={56} width={columnWidth} />)}
+            {hero.supporting.map(({ label, brief, delta }) => (
+              <View key={label} style={{ width: px(columnWidth), alignItems: 'flex-start' }}>
+                <CardAmount onBand amount={brief} size={58} width={columnWidth} />
+                <CardDelta onBand delta={delta} width={columnWidth} />
+              </View>
+            ))}
           </CardRow>
         )}
       </View>

@@ -18,7 +18,7 @@ export function CardChart({ chart, captioned, bare }: { chart: DayChart, caption
   return (
     <View style={{ flex: 1, gap: px(16) }}>
       {captioned && <CardText tone="ink">{chart.caption}</CardText>}
-      <DayBars chart={chart} colors={colors} lineHeight={px(lineHeightOf(FINE_TEXT))} renderLabel={axisLabel} hideValueAxis={bare} />
+      <DayBars chart={chart} colors={colors} lineHeight={px(lineHeightOf(FINE_TEXT))} renderLabel={axisLabel} bare={bare} />
     </View>
   )
 }

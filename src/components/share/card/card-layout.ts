@@ -54,7 +54,7 @@ function pairUp(parts: Part[]): Part[] {
     return parts
   const [types, daily, sleep] = parts
   const filled = daily.kind === 'trend' || sleep.kind === 'trend'
-  return [types, { kind: 'pair', sections: [...daily.sections, ...sleep.sections], least: filled ? 412 : 220, growth: filled ? 1 : 0.15 }]
+  return [types, { kind: 'pair', sections: [...daily.sections, ...sleep.sections], least: filled ? 420 : 220, growth: filled ? 1 : 0.15 }]
 }
 
 /** Shares the card's height among the visible sections, so that they grow into the room that hidden ones leave. */
@@ -62,7 +62,7 @@ export function layOutCard({ sections }: CardContent): CardLayout {
   const parts = pairUp(sections.flatMap((section, index) => partOf(section, index === 0, sections.length === 1)))
   const [hero] = sections
   const bandFigures = hero.supporting.length > 0 && parts[0]?.kind !== 'comparisons'
-  const band: Need = { least: bandFigures ? 524 : 380, growth: 0.8 }
+  const band: Need = { least: bandFigures ? 516 : 380, growth: 0.8 }
 
   const needs = [band, ...parts]
   const spare = CARD_SIZE.height - FOOTER_HEIGHT - parts.length * BLOCK_GAP - sumBy(needs, need => need.least)

@@ -26,7 +26,7 @@ export function Comparisons({ figures }: { figures: Figure[] }): ReactElement {
               <View style={{ flex: 1, gap: px(10) }}>
                 <LevelBar length={(current ?? 0) / longest} height={px(36)} color={colors.bar} track={colors.inset} />
                 <LevelBar length={previous / longest} height={px(16)} color={colors.faint} track={colors.inset} />
-                <CardText>{`before: ${amountText(figure.previous)}`}</CardText>
+                <CardText>{`was ${amountText(figure.previous)}`}</CardText>
               </View>
             )}
           </CardRow>

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy'
+
 import { deltaForms } from '@/core/deltas'
 
 import type { Delta } from '@/core/deltas'
@@ -5,8 +7,11 @@ import type { Delta } from '@/core/deltas'
 /** The smallest text on the card, in pixels of the image. */
 export const FINE_TEXT = 34
 
+/** Inter's own. A tighter line would clip glyphs on a phone. */
+export const LINE_HEIGHT = 1.2
+
 export function lineHeightOf(size: number): number {
-  return Math.round(size * (size > 100 ? 1.08 : 1.2))
+  return Math.round(size * LINE_HEIGHT)
 }
 
 /** Upper bounds for the widths of Inter Bold's characters, in ems. */
@@ -30,5 +35,5 @@ export function fitDelta(delta: Delta, width: number, size = FINE_TEXT): string 
   if (delta.kind === 'none')
     return null
   const forms = deltaForms(delta)
-  return forms.find(form => textWidth(form, size) <= width) ?? forms[forms.length - 1]
+  return forms.find(form => textWidth(form, size) <= width) ?? sortBy(forms, form => form.length)[0]
 }

@@ -48,13 +48,24 @@ export function Trend({ section: { id, lead, supporting, chart, emptyLine }, hei
     )
   }
 
-  return (
-    <View style={{ flex: 1, flexDirection: half ? 'column' : 'row', gap: px(12) }}>
-      <View style={{ width: px(HALF_INNER_WIDTH), justifyContent: 'space-between', gap: px(4) }}>
-        <CardStat figure={lead} size={half ? 64 : 92} width={HALF_INNER_WIDTH} />
-        {supporting.map(figure => <BriefFigure key={figure.label} figure={figure} width={HALF_INNER_WIDTH} />)}
+  const briefs = supporting.map(figure => <BriefFigure key={figure.label} figure={figure} width={HALF_INNER_WIDTH} />)
+  if (half) {
+    return (
+      <View style={{ flex: 1, gap: px(10) }}>
+        <CardStat figure={lead} size={64} width={HALF_INNER_WIDTH} />
+        <CardChart bare chart={chart} />
+        {briefs}
       </View>
-      <CardChart chart={chart} bare={half} />
+    )
+  }
+
+  return (
+    <View style={{ flex: 1, flexDirection: 'row', gap: px(12) }}>
+      <View style={{ width: px(HALF_INNER_WIDTH), justifyContent: 'center', gap: px((height - 240) / 4) }}>
+        <CardStat figure={lead} size={Math.min(Math.round(height * 0.31), 100)} width={HALF_INNER_WIDTH} />
+        {briefs}
+      </View>
+      <CardChart chart={chart} />
     </View>
   )
 }
