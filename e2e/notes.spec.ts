@@ -1,0 +1,81 @@
+import { expect } from '@playwright/test'
+
+import { choose, openTab, press } from '../scripts/lib/preview-page'
+import { leaveAndReturn, noteField, openWith, storedEntries, test } from './preview'
+
+async function storedNotes(page) {
+  return Object.fromEntries(Object.entries(await storedEntries(page)).filter(([key]) => key.startsWith('note:')).map(([key, value]) => [key, JSON.parse(value).text]))
+}
+
+test.beforeEach(({ page }) => openWith(page, {}))
+
+// A dispatched click leaves the field focused, as a tap on a phone does.
+for (const [when, leave] of [
+  ['the period changes', page => page.getByRole('button', { name: 'Previous week' }).dispatchEvent('click')],
+  ['the tab changes', page => page.getByRole('tab', { name: 'Settings' }).dispatchEvent('click')],
+  ['the app goes to the background, and comes back in another week', page => leaveAndReturn(page, () => page.clock.setFixedTime('2025-03-11T08:00:00+01:00'))],
+]) {
+  test(`a note is saved under its own period when ${when}`, async ({ page }) => {
+    await noteField(page).pressSequentially('Still typing')
+    await leave(page)
+    await expect.poll(() => storedNotes(page)).toEqual({ 'note:week:2025-03-03': 'Still typing' })
+  })
+}
+
+test('any text comes back unchanged, and stays inside the export\'s Notes', async ({ page }) => {
+  const note = '  走った 🏃🏽‍♀️ جريت\n\nQuestion\n<script>alert(1)</script> **bold** \\n "quoted"\n'
+  await noteField(page).fill(note)
+  await page.reload()
+  await expect(noteField(page)).toHaveValue(note)
+  await openTab(page, 'Export')
+  const text = await page.getByTestId('export-text').textContent()
+  expect(text.match(/\nNotes\n([\s\S]*)\n\nRetrospective results\n/)[1].replace(/^ {4}/gm, '')).toBe(note)
+  expect(text).not.toMatch(/^Question$/m)
+})
+
+test('an edit past the limit is refused whole, with the reason', async ({ page }) => {
+  const nearlyFull = '🏃'.repeat(1995)
+  await noteField(page).fill(nearlyFull)
+  await page.keyboard.insertText('0123456789')
+  await expect(page.getByRole('alert')).toContainText('5 over the limit of 2,000')
+  await expect(noteField(page)).toHaveValue(nearlyFull)
+  await page.keyboard.insertText('01234')
+  await expect(page.getByText('2,000 / 2,000')).toBeVisible()
+  await expect(page.getByRole('alert')).toBeHidden()
+})
+
+test('a failed write shows a toast and keeps the text, across periods too', async ({ page }) => {
+  await page.evaluate(() => Storage.prototype.setItem = () => {
+    throw new Error('Full')
+  })
+  await noteField(page).fill('Keep me')
+  await press(page, 'Previous week')
+  await expect(page.getByText('Couldn’t save your note')).toBeVisible()
+  await press(page, 'Next week')
+  await expect(noteField(page)).toHaveValue('Keep me')
+})
+
+test('a week note returns with its week start', async ({ page }) => {
+  await noteField(page).fill('From Monday')
+  for (const [day, text] of [['Sunday', ''], ['Monday', 'From Monday']]) {
+    await openTab(page, 'Settings')
+    await choose(page, day)
+    await openTab(page, 'Recap')
+    await expect(noteField(page)).toHaveValue(text)
+  }
+})
+
+test('Reset notes asks first, and removes only notes', async ({ page }) => {
+  await noteField(page).fill('Soon gone')
+  await openTab(page, 'Settings')
+  await choose(page, 'mi')
+  await press(page, 'Reset notes')
+  await press(page, 'Cancel')
+  const { 'note:week:2025-03-03': note, ...others } = await storedEntries(page)
+  expect(note).toContain('Soon gone')
+  await press(page, 'Reset notes')
+  await press(page, 'Delete notes')
+  expect(await storedEntries(page)).toEqual(others)
+  await openTab(page, 'Recap')
+  await expect(noteField(page)).toHaveValue('')
+})

@@ -1,0 +1,50 @@
+import { test as base, expect } from '@playwright/test'
+import { historyOf } from '@test/builders'
+
+import { openPreview, STORAGE_PREFIX } from '../scripts/lib/preview-page'
+import { servePreview } from '../scripts/lib/preview-server'
+
+export const WEDNESDAY = '2025-03-05T14:00:00+01:00'
+
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: [async ({}, provide) => {
+    const server = await servePreview()
+    await provide(server)
+    server.close()
+  }, { scope: 'worker' }],
+  baseURL: ({ server }, provide) => provide(server.url),
+})
+
+/** Opens the app on Wednesday 5 March 2025, over these records. */
+export function openWith(page, records, setup = {}) {
+  return openPreview(page, { history: historyOf(records), now: WEDNESDAY, ...setup })
+}
+
+export function expectFigure(page, key, ...texts) {
+  return expect(page.getByTestId(key).locator('> *')).toHaveText([/\w/, ...texts])
+}
+
+/** Sends the app to the background and brings it back, as the browser would report it. */
+export async function leaveAndReturn(page, meanwhile = async () => {}) {
+  const setVisibility = value => page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+    document.dispatchEvent(new Event('visibilitychange'))
+  }, value)
+  await setVisibility('hidden')
+  await meanwhile()
+  await setVisibility('visible')
+}
+
+export function setFault(page, fault) {
+  return page.evaluate(fault => void (window.previewHealthReader.faults = () => fault), fault)
+}
+
+export async function storedEntries(page) {
+  return Object.fromEntries(Object.entries(await page.evaluate(() => ({ ...localStorage }))).map(([key, value]) => [key.replace(STORAGE_PREFIX, ''), value]))
+}
+
+export const noteField = page => page.getByRole('textbox', { name: 'Note for this period' })
+export const switchNamed = (page, name) => page.getByRole('switch', { name, exact: true })
+export const buttonNamed = (page, name) => page.getByRole('button', { name, exact: true })
+export const workoutRows = page => page.getByTestId('workout-list').getByRole('button', { name: /, / })
