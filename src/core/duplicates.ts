@@ -16,6 +16,11 @@ function byRank(a: HealthWorkout, b: HealthWorkout): number {
   return Number(b.isFromWatch) - Number(a.isFromWatch) || b.durationSec - a.durationSec || byStart(a, b) || byId(a, b)
 }
 
+/** Copied field by field: a spread that adds fields costs more than all the rest of the merge. */
+function asKept({ id, activityType, start, end, durationSec, distanceM, energyKcal, sourceId, sourceName, isFromWatch }: HealthWorkout): KeptWorkout {
+  return { id, activityType, start, end, durationSec, distanceM, energyKcal, sourceId, sourceName, isFromWatch, mergedFrom: [], duplicates: [] }
+}
+
 function keepBest(group: HealthWorkout[]): KeptWorkout[] {
   const kept: KeptWorkout[] = []
   for (const workout of group.sort(byRank)) {
@@ -23,7 +28,7 @@ function keepBest(group: HealthWorkout[]): KeptWorkout[] {
     if (original)
       original.duplicates.push(workout)
     else
-      kept.push({ ...workout, mergedFrom: [], duplicates: [] })
+      kept.push(asKept(workout))
   }
   for (const workout of kept)
     workout.mergedFrom = workout.duplicates.sort(byId).map(duplicate => duplicate.id)
