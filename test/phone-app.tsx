@@ -5,7 +5,7 @@ import { FakeHealthReader } from '@/health/fake/fake-health-reader'
 import { platformStore } from '@/health/platform-store'
 import { useCardOptions } from '@/stores/card-options'
 import { renewMoment } from '@/stores/moment'
-import { choosePeriod, THIS_WEEK } from '@/stores/selection'
+import { changePeriod, THIS_WEEK } from '@/stores/selection'
 import { useSettings } from '@/stores/settings'
 import { useToast } from '@/stores/toast'
 
@@ -21,7 +21,7 @@ export async function launchApp(records = {}, { url = '/', onboarded = true, acc
   useSettings.setState({ onboarded })
   useCardOptions.setState(useCardOptions.getInitialState())
   useToast.setState({ message: null })
-  choosePeriod(THIS_WEEK)
+  changePeriod(() => THIS_WEEK)
   renewMoment()
   renderRouter('src/app', { initialUrl: url })
   await settle()

@@ -19,8 +19,8 @@ export interface ChartBar {
 export interface DayChart {
   caption: string
   bars: ChartBar[]
-  /** Labels of the value axis: its top, middle and bottom. */
-  axis: [string, string, string]
+  /** Labels of the value axis: its top and its middle. */
+  axis: [string, string]
   /** The chart in words. */
   summary: string
 }
@@ -87,7 +87,7 @@ export function dayChartOf(recap: RecapResult, metric: DayMetric, units: Units):
   return {
     caption,
     bars: slots.map(({ value, tick }) => ({ height: value === null ? null : inUserUnit(value, measure, units) / top, tick })),
-    axis: [axisLabel(top), axisLabel(top / 2), '0'],
+    axis: [axisLabel(top), axisLabel(top / 2)],
     summary: `${caption}. Highest: ${formatWithUnit(peak.value, measure, units)}, ${format(peak.date, kind === 'year' ? 'MMMM' : 'EEE d MMM')}.`,
   }
 }

@@ -6,23 +6,25 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import noop from 'lodash/noop'
 import { useEffect } from 'react'
-import { View } from 'react-native'
+import { useColorScheme, View } from 'react-native'
 
 import { AppStack } from '@/components/shell/app-stack'
 import { PreviewFrame } from '@/components/shell/preview-frame'
 import { ToastHost } from '@/components/shell/toast-host'
 import { healthCache } from '@/hooks/queries/health-cache'
 import { useAppLifecycle } from '@/hooks/use-app-lifecycle'
-import { useColors } from '@/hooks/use-colors'
 import { prepareCardImages } from '@/lib/card-image'
 import { FONT_FILES } from '@/theme/fonts'
+import { SCHEME_COLORS } from '@/theme/palette'
+import { SchemeContext } from '@/theme/scheme-context'
 
 import type { ReactElement } from 'react'
 
 preventAutoHideAsync().catch(noop)
 
 export function RecapApp(): ReactElement | null {
-  const { page } = useColors()
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const { page } = SCHEME_COLORS[scheme]
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font })
   const ready = fontsLoaded || fontError !== null
   useAppLifecycle()
@@ -43,12 +45,14 @@ export function RecapApp(): ReactElement | null {
   return (
     <QueryClientProvider client={healthCache}>
       <StatusBar style="auto" />
-      <PreviewFrame>
-        <View style={{ flex: 1 }}>
-          <AppStack />
-          <ToastHost />
-        </View>
-      </PreviewFrame>
+      <SchemeContext value={scheme}>
+        <PreviewFrame>
+          <View style={{ flex: 1 }}>
+            <AppStack />
+            <ToastHost />
+          </View>
+        </PreviewFrame>
+      </SchemeContext>
     </QueryClientProvider>
   )
 }

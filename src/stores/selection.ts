@@ -11,16 +11,22 @@ interface Selection {
   listedType: string | null
 }
 
+export type ChoiceChange = (choice: PeriodChoice) => PeriodChoice
+
 export const THIS_WEEK: PeriodChoice = { kind: 'week', date: null }
 
 export const useSelection = create<Selection>(() => ({ choice: THIS_WEEK, exportChoice: null, listedType: null }))
 
-export function choosePeriod(choice: PeriodChoice): void {
-  useSelection.setState({ choice, exportChoice: null, listedType: null })
+export function changePeriod(change: ChoiceChange): void {
+  useSelection.setState(({ choice }) => ({ choice: change(choice), exportChoice: null, listedType: null }))
 }
 
-export function chooseExportPeriod(exportChoice: PeriodChoice): void {
-  useSelection.setState({ exportChoice })
+export function exportChoiceOf({ exportChoice, choice }: Selection): PeriodChoice {
+  return exportChoice ?? choice
+}
+
+export function changeExportPeriod(change: ChoiceChange): void {
+  useSelection.setState(selection => ({ exportChoice: change(exportChoiceOf(selection)) }))
 }
 
 export function listType(listedType: string | null): void {

@@ -11,7 +11,7 @@ import { useRecap } from '@/hooks/queries/use-recap'
 import { useExportOptions } from '@/stores/export-options'
 import { useMoment } from '@/stores/moment'
 import { useNote } from '@/stores/notes'
-import { chooseExportPeriod, useSelection } from '@/stores/selection'
+import { changeExportPeriod, exportChoiceOf, useSelection } from '@/stores/selection'
 import { useUnits } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 
@@ -21,8 +21,7 @@ import { QuestionPicker } from './question-picker'
 import type { ReactElement } from 'react'
 
 export function ExportScreen(): ReactElement {
-  const choice = useSelection(selection => selection.exportChoice ?? selection.choice)
-  const { period, state } = useRecap(choice)
+  const { period, state } = useRecap(useSelection(exportChoiceOf))
   const options = useExportOptions()
   const units = useUnits()
   const timeZone = useMoment(moment => moment.timeZone)
@@ -32,7 +31,7 @@ export function ExportScreen(): ReactElement {
   return (
     <Page title="Export" footer={<ExportActions text={state.status === 'ready' ? text : null} />}>
       <ScrollBody>
-        <PeriodPicker choice={choice} period={period} onChoose={chooseExportPeriod} />
+        <PeriodPicker period={period} onChange={changeExportPeriod} />
         <Panel style={{ gap: 0, paddingVertical: GAP.xs }}>
           <SwitchRow label="Include note" on={options.includeNote} onChange={includeNote => useExportOptions.setState({ includeNote })} />
           <SwitchRow label="Include daily data" on={options.includeDaily} onChange={includeDaily => useExportOptions.setState({ includeDaily })} />

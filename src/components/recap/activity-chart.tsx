@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import { DayBars } from '@/components/ui/day-bars'
+import { Divided } from '@/components/ui/divided'
 import { Label } from '@/components/ui/label'
 import { dayChartOf, leadingActivity } from '@/core/day-chart'
 import { useColors } from '@/hooks/use-colors'
@@ -19,11 +20,10 @@ export function ActivityChart({ recap }: { recap: RecapResult }): ReactElement {
   const colors = useColors()
   const chart = dayChartOf(recap, leadingActivity(recap), useUnits())
   return (
-    <View style={{ gap: GAP.s, marginTop: GAP.xs, paddingTop: GAP.m, borderTopWidth: 1, borderColor: colors.line }}>
-      <Label look="fine" tone="muted">{chart.caption}</Label>
-      <View style={{ height: 148 }}>
+    <Divided caption={chart.caption}>
+      <View style={{ height: 148, marginTop: GAP.s }}>
         <DayBars chart={chart} colors={colors} lineHeight={TEXT_LOOKS.fine.lineHeight} renderLabel={axisLabel} />
       </View>
-    </View>
+    </Divided>
   )
 }

@@ -1,5 +1,3 @@
-import { View } from 'react-native'
-
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { Row } from '@/components/ui/row'
@@ -9,7 +7,7 @@ import { useCramped } from '@/hooks/use-cramped'
 import { useUnits } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 
-import { DeltaChip } from './delta-chip'
+import { FigureTile } from './figure-tile'
 
 import type { GlyphName } from '@/components/ui/glyph'
 import type { FigureSectionId } from '@/core/sections'
@@ -34,19 +32,7 @@ export function FigureSection({ recap, section, children }: FigureSectionProps):
     <Panel title={SECTION_TITLES[section]} glyph={GLYPHS[section]}>
       {emptyLine && <Label look="small" tone="muted">{emptyLine}</Label>}
       <Row wrap spread gap={0} style={{ rowGap: GAP.l, alignItems: 'stretch' }}>
-        {SECTION_FIGURES[section].map((key) => {
-          const { label, current, delta } = figureOf(recap, key, units)
-          return (
-            <View key={key} testID={key} style={{ width: cramped ? '100%' : '49%', alignItems: 'flex-start', gap: 2 }}>
-              <Label look="fine" tone="muted" style={{ flexGrow: 1 }}>{label}</Label>
-              <Label look="title" tabular maxScale={1.6}>
-                {current.value}
-                {current.unit !== '' && <Label look="smallStrong" tone="muted">{` ${current.unit}`}</Label>}
-              </Label>
-              <DeltaChip delta={delta} />
-            </View>
-          )
-        })}
+        {SECTION_FIGURES[section].map(key => <FigureTile key={key} testID={key} figure={figureOf(recap, key, units)} wide={cramped} />)}
       </Row>
       {emptyLine === null && children}
     </Panel>

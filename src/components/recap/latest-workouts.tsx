@@ -21,7 +21,10 @@ export function LatestWorkouts({ recap }: { recap: RecapResult }): ReactElement 
   return (
     <Panel testID="workout-list" title={type === null ? 'Workout list' : `${typeLabel(type)} only`} glyph="format-list-bulleted">
       <View>
-        {workouts.slice(0, MOST_ROWS).map((workout, index) => <WorkoutRow key={workout.id} workout={workout} first={index === 0} />)}
+        {workouts.slice(0, MOST_ROWS).map((workout, place) => (
+          // eslint-disable-next-line react/no-array-index-key -- A step refills the rows, which is quicker than rebuilding them.
+          <WorkoutRow key={place} workout={workout} first={place === 0} />
+        ))}
       </View>
       {workouts.length > MOST_ROWS && <PillAction label={`Show all ${formatCount(workouts.length)}`} onPress={() => router.push('/workouts')} />}
       {type !== null && <PillAction label="Clear filter" onPress={() => listType(null)} />}

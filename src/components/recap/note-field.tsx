@@ -3,16 +3,29 @@ import { useState } from 'react'
 import { TextInput } from 'react-native'
 
 import { Label } from '@/components/ui/label'
-import { Panel } from '@/components/ui/panel'
 import { formatCount } from '@/core/measures'
 import { NOTE_LIMIT, noteLength } from '@/core/notes'
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { MANUAL_TEXT_SCALE } from '@/lib/text-scale'
 import { saveNotes, typeNote, useNote } from '@/stores/notes'
 import { TEXT_LOOKS } from '@/theme/fonts'
 import { CORNER, GAP } from '@/theme/metrics'
 
 import type { ReactElement } from 'react'
+
+const useStyles = schemeStyles(colors => ({
+  field: {
+    height: 120,
+    padding: GAP.m,
+    borderRadius: CORNER.inner,
+    backgroundColor: colors.inset,
+    color: colors.ink,
+    fontFamily: TEXT_LOOKS.body.fontFamily,
+    fontSize: TEXT_LOOKS.body.fontSize * MANUAL_TEXT_SCALE,
+    textAlignVertical: 'top',
+  },
+  counter: { alignSelf: 'flex-end' },
+}))
 
 function saveOnLeaving(): () => void {
   return saveNotes
@@ -21,6 +34,7 @@ function saveOnLeaving(): () => void {
 /** Give it `periodKey` as its key too: then a late keystroke can never land under another period. */
 export function NoteField({ periodKey }: { periodKey: string }): ReactElement {
   const colors = useColors()
+  const styles = useStyles()
   const text = useNote(periodKey)
   const [excess, setExcess] = useState(0)
   useFocusEffect(saveOnLeaving)
@@ -34,7 +48,7 @@ export function NoteField({ periodKey }: { periodKey: string }): ReactElement {
   }
 
   return (
-    <Panel title="Note" glyph="pencil-outline">
+    <>
       <TextInput
         multiline
         aria-label="Note for this period"
@@ -44,19 +58,10 @@ export function NoteField({ periodKey }: { periodKey: string }): ReactElement {
         onChangeText={edit}
         onBlur={saveNotes}
         maxFontSizeMultiplier={2}
-        style={{
-          height: 120,
-          padding: GAP.m,
-          borderRadius: CORNER.inner,
-          backgroundColor: colors.inset,
-          color: colors.ink,
-          fontFamily: TEXT_LOOKS.body.fontFamily,
-          fontSize: TEXT_LOOKS.body.fontSize * MANUAL_TEXT_SCALE,
-          textAlignVertical: 'top',
-        }}
+        style={styles.field}
       />
       {excess > 0 && <Label role="alert" look="smallStrong">{`Not added: that would be ${formatCount(excess)} over the limit of ${formatCount(NOTE_LIMIT)} characters.`}</Label>}
-      <Label look="fine" tone="muted" tabular style={{ alignSelf: 'flex-end' }}>{`${formatCount(noteLength(text))} / ${formatCount(NOTE_LIMIT)}`}</Label>
-    </Panel>
+      <Label look="fine" tone="muted" tabular style={styles.counter}>{`${formatCount(noteLength(text))} / ${formatCount(NOTE_LIMIT)}`}</Label>
+    </>
   )
 }

@@ -10,30 +10,30 @@ import { stepChoice } from '@/core/periods'
 import { usePeriodContext } from '@/hooks/use-period-context'
 import { GAP } from '@/theme/metrics'
 
-import type { PeriodChoice } from '@/core/periods'
 import type { Period } from '@/core/types'
+import type { ChoiceChange } from '@/stores/selection'
 import type { ReactElement } from 'react'
 
 const KIND_NAMES = { day: 'Day', week: 'Week', month: 'Month', year: 'Year' }
 
 interface PeriodPickerProps {
-  choice: PeriodChoice
   period: Period
-  onChoose: (choice: PeriodChoice) => void
+  /** Takes a change and not a choice, so that the controls need not be redrawn with each step. */
+  onChange: (change: ChoiceChange) => void
 }
 
-export function PeriodPicker({ choice, period, onChoose }: PeriodPickerProps): ReactElement {
+export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
   const context = usePeriodContext()
   return (
     <View style={{ gap: GAP.m }}>
-      <ChoiceBar label="Period kind" names={KIND_NAMES} value={choice.kind} onChange={kind => onChoose({ ...choice, kind })} />
+      <ChoiceBar label="Period kind" names={KIND_NAMES} value={period.kind} onChange={kind => onChange(choice => ({ ...choice, kind }))} />
       <Row style={{ minHeight: 48 }}>
-        <GlyphAction label={`Previous ${choice.kind}`} glyph="chevron-left" onPress={() => onChoose(stepChoice(choice, -1, context))} />
+        <GlyphAction label={`Previous ${period.kind}`} glyph="chevron-left" onPress={() => onChange(choice => stepChoice(choice, -1, context))} />
         <View style={{ flex: 1, alignItems: 'center', gap: 2 }}>
           <Label testID="period-title" role="heading" look="heading" centered maxScale={1.5}>{periodTitle(period, context.now)}</Label>
           {period.inProgress && <Chip highlighted text="in progress" label="in progress" />}
         </View>
-        <GlyphAction label={`Next ${choice.kind}`} glyph="chevron-right" disabled={period.inProgress} onPress={() => onChoose(stepChoice(choice, 1, context))} />
+        <GlyphAction label={`Next ${period.kind}`} glyph="chevron-right" disabled={period.inProgress} onPress={() => onChange(choice => stepChoice(choice, 1, context))} />
       </Row>
     </View>
   )

@@ -3,16 +3,18 @@ import { ActivityIndicator, RefreshControl } from 'react-native'
 
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
+import { Panel } from '@/components/ui/panel'
 import { PendingRead } from '@/components/ui/pending-read'
 import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { comparedLine } from '@/core/period-text'
 import { periodKey } from '@/core/periods'
-import { useRecap } from '@/hooks/queries/use-recap'
+import { useSelectedRecap } from '@/hooks/queries/use-recap'
 import { useColors } from '@/hooks/use-colors'
 import { useEndAboveKeyboard } from '@/hooks/use-end-above-keyboard'
+import { useWithoutFlash } from '@/hooks/use-without-flash'
 import { renewMoment, useMoment } from '@/stores/moment'
-import { choosePeriod, useSelection } from '@/stores/selection'
+import { changePeriod } from '@/stores/selection'
 
 import { NoteField } from './note-field'
 import { PeriodPicker } from './period-picker'
@@ -22,9 +24,8 @@ import type { ReactElement } from 'react'
 
 export function RecapScreen(): ReactElement {
   const colors = useColors()
-  const choice = useSelection(selection => selection.choice)
   const { now, serial } = useMoment()
-  const { period, state } = useRecap(choice)
+  const { period, state } = useWithoutFlash(useSelectedRecap())
   const scrolling = useEndAboveKeyboard()
   const [pulledSerial, setPulledSerial] = useState<number>()
   const refreshing = state.status === 'refreshing'
@@ -38,13 +39,15 @@ export function RecapScreen(): ReactElement {
   return (
     <Page>
       <ScrollBody {...scrolling} refreshControl={<RefreshControl refreshing={refreshing && pulled} onRefresh={pull} tintColor={colors.muted} />}>
-        <PeriodPicker choice={choice} period={period} onChoose={choosePeriod} />
+        <PeriodPicker period={period} onChange={changePeriod} />
         <Row style={{ justifyContent: 'center' }}>
           <Label testID="compared-line" look="small" tone="muted" centered>{comparedLine(period, now)}</Label>
           {refreshing && !pulled && <ActivityIndicator aria-label="Refreshing" color={colors.muted} />}
         </Row>
         {state.data ? <RecapSections recap={state.data} /> : <PendingRead state={state} />}
-        <NoteField key={periodKey(period)} periodKey={periodKey(period)} />
+        <Panel title="Note" glyph="pencil-outline">
+          <NoteField key={periodKey(period)} periodKey={periodKey(period)} />
+        </Panel>
       </ScrollBody>
     </Page>
   )

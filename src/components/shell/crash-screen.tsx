@@ -5,13 +5,13 @@ import { Page } from '@/components/ui/page'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { goToRecap } from '@/lib/navigation'
 import { renewMoment, useMoment } from '@/stores/moment'
-import { choosePeriod, THIS_WEEK } from '@/stores/selection'
+import { changePeriod, THIS_WEEK } from '@/stores/selection'
 
 import type { ErrorBoundaryProps } from 'expo-router'
 import type { ReactElement } from 'react'
 
 function startOver(): void {
-  choosePeriod(THIS_WEEK)
+  changePeriod(() => THIS_WEEK)
   renewMoment()
   goToRecap()
 }

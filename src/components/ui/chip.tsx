@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
 
 import { Label } from './label'
@@ -14,15 +14,15 @@ interface ChipProps {
   highlighted?: boolean
 }
 
+const useStyles = schemeStyles(colors => ({
+  chip: { flexShrink: 1, paddingHorizontal: GAP.s, paddingVertical: 3, borderRadius: CORNER.inner, backgroundColor: colors.inset },
+  highlighted: { backgroundColor: colors.accentWash },
+}))
+
 export function Chip({ text, label, highlighted }: ChipProps): ReactElement {
-  const colors = useColors()
+  const styles = useStyles()
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={{ flexShrink: 1, paddingHorizontal: GAP.s, paddingVertical: 3, borderRadius: CORNER.inner, backgroundColor: highlighted ? colors.accentWash : colors.inset }}
-    >
+    <View accessible role="img" aria-label={label} style={[styles.chip, highlighted && styles.highlighted]}>
       <Label look="fine" tone={highlighted ? 'accent' : 'muted'} tabular>{text}</Label>
     </View>
   )

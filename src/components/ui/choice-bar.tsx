@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
 
 import { Label } from './label'
@@ -17,10 +17,17 @@ interface ChoiceBarProps<Value extends string> {
   disabled?: boolean
 }
 
+const useStyles = schemeStyles(colors => ({
+  bar: { flexDirection: 'row', borderRadius: CORNER.pill, backgroundColor: colors.track },
+  option: { flexGrow: 1, padding: GAP.xs },
+  pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP.s, borderRadius: CORNER.pill },
+  chosen: { backgroundColor: colors.raised },
+}))
+
 export function ChoiceBar<Value extends string>({ label, names, value, onChange, disabled }: ChoiceBarProps<Value>): ReactElement {
-  const colors = useColors()
+  const styles = useStyles()
   return (
-    <View role="radiogroup" aria-label={label} style={{ flexDirection: 'row', borderRadius: CORNER.pill, backgroundColor: colors.track }}>
+    <View role="radiogroup" aria-label={label} style={styles.bar}>
       {(Object.keys(names) as Value[]).map(option => (
         <Tappable
           key={option}
@@ -29,9 +36,9 @@ export function ChoiceBar<Value extends string>({ label, names, value, onChange,
           checked={option === value}
           disabled={disabled}
           onPress={() => option !== value && onChange(option)}
-          style={{ flexGrow: 1, padding: GAP.xs }}
+          style={styles.option}
         >
-          <View style={{ flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP.s, borderRadius: CORNER.pill, backgroundColor: option === value ? colors.raised : undefined }}>
+          <View style={[styles.pill, option === value && styles.chosen]}>
             <Label look="smallStrong" tone={option === value ? 'ink' : 'muted'} centered maxScale={1.25}>{names[option]}</Label>
           </View>
         </Tappable>

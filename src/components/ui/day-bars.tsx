@@ -15,18 +15,35 @@ interface DayBarsProps {
   bare?: boolean
 }
 
+type PartProps = Pick<DayBarsProps, 'lineHeight' | 'renderLabel'>
+
 const LOWEST_BAR = 0.015
+const GRID_LINES = ['top', 'middle', 'bottom']
 
 function percent(share: number): `${number}%` {
   return `${Number((share * 100).toFixed(3))}%`
 }
 
+function ValueAxis({ top, middle, lineHeight, renderLabel }: PartProps & { top: string, middle: string }): ReactElement {
+  return (
+    <View style={{ justifyContent: 'space-between', alignItems: 'flex-end', marginBottom: lineHeight * 0.7 }}>
+      {renderLabel(top)}
+      {renderLabel(middle)}
+      {renderLabel('0')}
+    </View>
+  )
+}
+
+function Tick({ text, middle, lineHeight, renderLabel }: PartProps & { text: string, middle: number }): ReactElement {
+  const width = lineHeight * (0.45 + text.length * 0.5)
+  return <View style={{ position: 'absolute', left: percent(middle), width, marginLeft: -width / 2, alignItems: 'center' }}>{renderLabel(text)}</View>
+}
+
 /** Fills the height that its parent gives it. */
 export function DayBars({ chart, colors, lineHeight, renderLabel, bare }: DayBarsProps): ReactElement {
-  const slots = chart.bars.map((bar, index) => ({ ...bar, middle: (index + 0.5) / chart.bars.length }))
+  const shared = { lineHeight, renderLabel }
+  const slots = chart.bars.map(({ height, tick }, index) => ({ height, tick, middle: (index + 0.5) / chart.bars.length }))
   const barWidth = Math.min(0.68 / slots.length, 0.26)
-  const hairline = lineHeight / 18
-  const tickWidth = (tick: string): number => lineHeight * (0.45 + tick.length * 0.5)
 
   function column(middle: number, height: number, fill: string): ReactElement {
     const corner = lineHeight * (slots.length > 12 ? 0.1 : 0.2)
@@ -35,25 +52,17 @@ export function DayBars({ chart, colors, lineHeight, renderLabel, bare }: DayBar
 
   return (
     <View accessible role="img" aria-label={chart.summary} style={{ flex: 1, flexDirection: 'row', columnGap: lineHeight * 0.4 }}>
-      {!bare && (
-        <View style={{ justifyContent: 'space-between', alignItems: 'flex-end', marginBottom: lineHeight * 0.7 }}>
-          {chart.axis.map(text => <View key={text}>{renderLabel(text)}</View>)}
-        </View>
-      )}
+      {!bare && <ValueAxis {...shared} top={chart.axis[0]} middle={chart.axis[1]} />}
       <View style={{ flex: 1, paddingTop: bare ? 0 : lineHeight / 2 }}>
         <View style={{ flex: 1, justifyContent: 'space-between' }}>
-          {!bare && chart.axis.map(text => <View key={text} style={{ height: hairline, backgroundColor: colors.grid }} />)}
+          {!bare && GRID_LINES.map(line => <View key={line} style={{ height: lineHeight / 18, backgroundColor: colors.grid }} />)}
           <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
             {bare && slots.map(({ middle }) => column(middle, 1, colors.inset))}
             {slots.map(({ height, middle }) => height !== null && column(middle, Math.max(height, LOWEST_BAR), colors.bar))}
           </Svg>
         </View>
         <View style={{ height: lineHeight, marginTop: lineHeight * 0.2 }}>
-          {slots.map(({ tick, middle }) => tick !== null && (
-            <View key={middle} style={{ position: 'absolute', left: percent(middle), width: tickWidth(tick), marginLeft: -tickWidth(tick) / 2, alignItems: 'center' }}>
-              {renderLabel(tick)}
-            </View>
-          ))}
+          {slots.map(({ tick, middle }) => tick !== null && <Tick key={middle} {...shared} text={tick} middle={middle} />)}
         </View>
       </View>
     </View>

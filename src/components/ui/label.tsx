@@ -1,11 +1,13 @@
-import { Text } from 'react-native'
+import mapValues from 'lodash/mapValues'
+import memoize from 'lodash/memoize'
+import { StyleSheet, Text } from 'react-native'
 
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { MANUAL_TEXT_SCALE } from '@/lib/text-scale'
 import { TEXT_LOOKS } from '@/theme/fonts'
 
 import type { ReactElement } from 'react'
-import type { TextProps, TextStyle } from 'react-native'
+import type { TextProps } from 'react-native'
 
 interface LabelProps extends TextProps {
   look?: keyof typeof TEXT_LOOKS
@@ -17,19 +19,21 @@ interface LabelProps extends TextProps {
   maxScale?: number
 }
 
+const looksAtScale = memoize((scale: number) => StyleSheet.create(mapValues(TEXT_LOOKS, ({ fontFamily, fontSize, lineHeight }) => (
+  { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale, flexShrink: 1, minWidth: 0, textAlign: 'left' as const }
+))))
+
+const useStyles = schemeStyles(colors => ({
+  ink: { color: colors.ink },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  onSolid: { color: colors.onSolid },
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+}))
+
 export function Label({ look = 'body', tone = 'ink', tabular, centered, maxScale = 2, style, ...props }: LabelProps): ReactElement {
-  const colors = useColors()
-  const { fontFamily, fontSize, lineHeight } = TEXT_LOOKS[look]
-  const scale = Math.min(MANUAL_TEXT_SCALE, maxScale)
-  const text: TextStyle = {
-    fontFamily,
-    fontSize: fontSize * scale,
-    lineHeight: lineHeight * scale,
-    color: colors[tone],
-    flexShrink: 1,
-    minWidth: 0,
-    textAlign: centered ? 'center' : 'left',
-    fontVariant: tabular ? ['tabular-nums'] : undefined,
-  }
-  return <Text maxFontSizeMultiplier={maxScale} style={[text, style]} {...props} />
+  const styles = useStyles()
+  const looks = looksAtScale(Math.min(MANUAL_TEXT_SCALE, maxScale))
+  return <Text maxFontSizeMultiplier={maxScale} style={[looks[look], styles[tone], tabular && styles.tabular, centered && styles.centered, style]} {...props} />
 }

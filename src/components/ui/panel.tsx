@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
 
 import { Glyph } from './glyph'
@@ -16,15 +16,14 @@ interface PanelProps extends ViewProps {
   glyph?: GlyphName
 }
 
+const useStyles = schemeStyles(colors => ({
+  panel: { gap: GAP.m, padding: GAP.l, borderRadius: CORNER.panel, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.panel },
+}))
+
 export function Panel({ title, glyph, style, children, ...props }: PanelProps): ReactElement {
-  const colors = useColors()
+  const styles = useStyles()
   return (
-    <View
-      role={title ? 'region' : undefined}
-      aria-label={title}
-      style={[{ gap: GAP.m, padding: GAP.l, borderRadius: CORNER.panel, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.panel }, style]}
-      {...props}
-    >
+    <View role={title ? 'region' : undefined} aria-label={title} style={[styles.panel, style]} {...props}>
       {title && (
         <Row>
           {glyph && <Glyph name={glyph} size={20} tone="accent" />}

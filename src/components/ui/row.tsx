@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { GAP } from '@/theme/metrics'
 
@@ -12,11 +12,12 @@ interface RowProps extends ViewProps {
   wrap?: boolean
 }
 
-export function Row({ gap = GAP.s, spread, wrap, style, ...props }: RowProps): ReactElement {
-  return (
-    <View
-      style={[{ flexDirection: 'row', alignItems: 'center', columnGap: gap, flexWrap: wrap ? 'wrap' : 'nowrap', justifyContent: spread ? 'space-between' : 'flex-start' }, style]}
-      {...props}
-    />
-  )
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: GAP.s },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+})
+
+export function Row({ gap, spread, wrap, style, ...props }: RowProps): ReactElement {
+  return <View style={[styles.row, spread && styles.spread, wrap && styles.wrap, gap !== undefined && { columnGap: gap }, style]} {...props} />
 }

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics'
 import noop from 'lodash/noop'
-import { Pressable } from 'react-native'
+import { Pressable, StyleSheet } from 'react-native'
 
 import { TOUCH_SIZE } from '@/theme/metrics'
 
@@ -17,6 +17,12 @@ interface TappableProps {
   children: ReactNode
 }
 
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+})
+
 /** Every control is one of these, so each has a role, a label, a thumb-sized target and a pressed look. */
 export function Tappable({ label, role = 'button', checked, disabled, onPress, style, children }: TappableProps): ReactElement {
   function press(): void {
@@ -31,7 +37,7 @@ export function Tappable({ label, role = 'button', checked, disabled, onPress, s
       aria-checked={checked}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [{ minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, opacity: disabled ? 0.4 : pressed ? 0.6 : 1 }, style]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled, style]}
     >
       {children}
     </Pressable>

@@ -18,7 +18,7 @@ export function WorkoutDetail({ workout }: { workout: KeptWorkout }): ReactEleme
     <>
       <Panel>
         <Row gap={GAP.m}>
-          <GlyphBadge name={typeIcon(workout.activityType)} size={52} />
+          <GlyphBadge name={typeIcon(workout.activityType)} />
           <Label role="heading" look="title" maxScale={1.2}>{typeLabel(workout.activityType)}</Label>
         </Row>
         <RecordFacts record={workout} />

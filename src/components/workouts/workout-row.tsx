@@ -8,15 +8,21 @@ import { Tappable } from '@/components/ui/tappable'
 import { typeIcon, typeLabel } from '@/core/activity-types'
 import { formatDate } from '@/core/period-text'
 import { workoutFigures } from '@/core/workout-text'
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { useUnits } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 
 import type { KeptWorkout } from '@/core/types'
 import type { ReactElement } from 'react'
 
+const useStyles = schemeStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s },
+  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  text: { flex: 1 },
+}))
+
 export function WorkoutRow({ workout, first }: { workout: KeptWorkout, first: boolean }): ReactElement {
-  const colors = useColors()
+  const styles = useStyles()
   const name = typeLabel(workout.activityType)
   // The period's title carries the year.
   const date = formatDate(workout.start, 'EEE d MMM', workout.start)
@@ -27,10 +33,10 @@ export function WorkoutRow({ workout, first }: { workout: KeptWorkout, first: bo
     <Tappable
       label={[name, date, ...figures, workout.sourceName, ...merged ? ['merged'] : []].join(', ')}
       onPress={() => router.push({ pathname: '/workout/[id]', params: { id: workout.id } })}
-      style={{ flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s, borderTopWidth: first ? 0 : 1, borderColor: colors.line }}
+      style={[styles.row, !first && styles.ruled]}
     >
       <GlyphBadge name={typeIcon(workout.activityType)} />
-      <View style={{ flex: 1 }}>
+      <View style={styles.text}>
         <Label look="strong">{name}</Label>
         <Label look="small" tabular>{figures.map(figure => figure.replace(' ', '\u00A0')).join(' · ')}</Label>
         <Label look="fine" tone="muted" numberOfLines={2}>{`${date}${merged ? ' · merged' : ''} · ${workout.sourceName}`}</Label>

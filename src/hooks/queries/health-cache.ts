@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query'
+import { notifyManager, QueryClient } from '@tanstack/react-query'
 import sortBy from 'lodash/sortBy'
 
 import { useMoment } from '@/stores/moment'
@@ -19,6 +19,9 @@ export const healthCache = new QueryClient({
     },
   },
 })
+
+// The default timer lets a frame go by between an answer and its drawing.
+notifyManager.setScheduler(callback => void Promise.resolve().then(callback))
 
 useMoment.subscribe(() => healthCache.clear())
 

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native'
+
+import { Glyph } from '@/components/ui/glyph'
+import { Label } from '@/components/ui/label'
+import { LevelBar } from '@/components/ui/level-bar'
+import { Row } from '@/components/ui/row'
+import { Tappable } from '@/components/ui/tappable'
+import { typeIcon, typeLabel } from '@/core/activity-types'
+import { deltaInWords } from '@/core/deltas'
+import { amountText } from '@/core/measures'
+import { useColors } from '@/hooks/use-colors'
+import { listType } from '@/stores/selection'
+import { GAP } from '@/theme/metrics'
+
+import { DeltaChip } from './delta-chip'
+
+import type { Figure } from '@/core/figures'
+import type { ReactElement } from 'react'
+
+interface TypeRowProps {
+  type: string
+  time: Figure
+  /** The bar's length, from 0 to 1. */
+  length: number
+  /** The type that the list is narrowed to. */
+  listed: string | null
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6, paddingTop: GAP.m },
+  name: { flexGrow: 1 },
+})
+
+export function TypeRow({ type, time, length, listed }: TypeRowProps): ReactElement {
+  const colors = useColors()
+  const chosen = type === listed
+  return (
+    <Tappable
+      role="checkbox"
+      checked={chosen}
+      label={`${typeLabel(type)}, ${amountText(time.current)}, ${deltaInWords(time.delta)}`}
+      onPress={() => listType(chosen ? null : type)}
+      style={styles.row}
+    >
+      <Row wrap>
+        <Glyph name={chosen ? 'check-circle' : typeIcon(type)} size={18} tone={chosen ? 'accent' : 'muted'} />
+        <Label look="smallStrong" tone={chosen ? 'accent' : 'ink'} style={styles.name}>{typeLabel(type)}</Label>
+        <Label look="smallStrong" tabular>{amountText(time.current)}</Label>
+        <DeltaChip delta={time.delta} />
+      </Row>
+      <LevelBar length={length} height={8} color={listed === null || chosen ? colors.bar : colors.faint} track={colors.inset} />
+    </Tappable>
+  )
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react'
+
+import { periodKey } from '@/core/periods'
+
+import type { RecapRead } from './queries/use-recap'
+
+const GRACE_MS = 80
+
+/**
+ * On a step, stays on the period before, title and numbers together, until the next is read or the grace runs out.
+ * A quick read then redraws the sections in place, where a flash of the spinner would have torn them down.
+ */
+export function useWithoutFlash(read: RecapRead): RecapRead {
+  const [held, setHeld] = useState<RecapRead | null>(null)
+  const loading = read.state.status === 'loading'
+  if (!loading && read.state.data !== held?.state.data)
+    setHeld(read.state.data ? read : null)
+
+  useEffect(() => {
+    const timer = loading ? setTimeout(setHeld, GRACE_MS, null) : undefined
+    return () => clearTimeout(timer)
+  }, [loading])
+
+  return loading && held && periodKey(held.period) !== periodKey(read.period) ? held : read
+}
