@@ -21,6 +21,7 @@ jest.mock('expo-file-system', () => ({
   },
 }))
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }))
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }))
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }))
 jest.mock('expo-clipboard', () => ({ setStringAsync: async text => globalThis.recorder.copied.push(text) > 0 }))

@@ -1,5 +1,6 @@
 import { at, workout } from '@test/builders'
 import { launchApp, setAppState, settle, tap } from '@test/phone-app'
+import { reloadAppAsync } from 'expo'
 import { act, fireEvent, screen, within } from 'expo-router/testing-library'
 import { Keyboard, RefreshControl, ScrollView } from 'react-native'
 
@@ -52,6 +53,15 @@ it('takes a new now on pull to refresh', async () => {
   expect(control().refreshing).toBe(false)
   expect(count().getByText('1')).toBeOnTheScreen()
   expect(screen.getByText('vs 24–26 Feb, up to 16:00')).toBeOnTheScreen()
+})
+
+it('restarts the engine after a change of time zone, and only then', async () => {
+  await launchApp()
+  await setAppState('active')
+  expect(reloadAppAsync).not.toHaveBeenCalled()
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => ({ resolvedOptions: () => ({ timeZone: 'Pacific/Chatham' }) }))
+  await setAppState('active')
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1)
 })
 
 it('keeps a bounded number of recaps, the ones seen last', async () => {
