@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './src/assets/icon.png' },
 
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './src/assets/icon-foreground.png', imageWidth: 220, backgroundColor: BRAND_BLUE, dark: { backgroundColor: '#09090B' } }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['react-native-health', {

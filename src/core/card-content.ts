@@ -75,7 +75,7 @@ export function visibleSections(options: CardOptions): SectionId[] {
 }
 
 /** A card has no room for dashes: it shows the figures that were recorded, and the zeros that are a drop. */
-function figuresBody({ recap, units }: CardInput, keys: FigureKey[]): SectionBody {
+function figuresBody({ recap, units }: CardInput, keys: FigureKey[], empty: boolean): SectionBody {
   const [lead = null, ...supporting] = keys
     .map((key): SupportingFigure => {
       const figure = figureOf(recap, key, units)
@@ -83,7 +83,8 @@ function figuresBody({ recap, units }: CardInput, keys: FigureKey[]): SectionBod
       return { ...figure, brief: { value, unit: key === 'avgEnergyPerDay' ? `${unit}/day` : unit } }
     })
     .filter(({ raw }) => raw.current !== null && (raw.current > 0 || raw.previous))
-  return { lead, supporting }
+  // The empty line takes the place of the lead's label, so the number has to explain itself.
+  return { lead: lead && empty ? { ...lead, current: lead.brief } : lead, supporting }
 }
 
 function typesBody({ recap, options, units }: CardInput): SectionBody {
@@ -112,13 +113,13 @@ function bodyOf(input: CardInput, id: SectionId, empty: boolean): SectionBody {
   const { recap, units } = input
   switch (id) {
     case 'workouts':
-      return figuresBody(input, ['totalDurationSec', 'workoutCount', 'totalDistanceM', 'totalEnergyKcal'])
+      return figuresBody(input, ['totalDurationSec', 'workoutCount', 'totalDistanceM', 'totalEnergyKcal'], empty)
     case 'types':
       return typesBody(input)
     case 'daily':
-      return { ...figuresBody(input, ['avgStepsPerDay', 'avgEnergyPerDay']), chart: empty ? null : dayChartOf(recap, leadingActivity(recap), units) }
+      return { ...figuresBody(input, ['avgStepsPerDay', 'avgEnergyPerDay'], empty), chart: empty ? null : dayChartOf(recap, leadingActivity(recap), units) }
     case 'sleep':
-      return { ...figuresBody(input, ['avgSleepSec', 'nightsRecorded']), chart: empty ? null : dayChartOf(recap, 'sleepSec', units) }
+      return { ...figuresBody(input, ['avgSleepSec', 'nightsRecorded'], empty), chart: empty ? null : dayChartOf(recap, 'sleepSec', units) }
   }
 }
 

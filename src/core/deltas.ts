@@ -49,6 +49,12 @@ export function deltaForms(delta: Delta): string[] {
   ]
 }
 
+/** Amount and percentage, without the unit that the figure beside it already shows. */
+export function deltaText(delta: Delta): string {
+  const [full, withoutUnit = full] = deltaForms(delta)
+  return withoutUnit
+}
+
 /** For screen readers and the export. */
 export function deltaInWords(delta: Delta): string {
   if (!('amount' in delta))

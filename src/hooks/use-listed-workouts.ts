@@ -2,9 +2,9 @@ import { useSelection } from '@/stores/selection'
 
 import type { KeptWorkout, RecapResult } from '@/core/types'
 
-/** The list's type filter, which lapses when the recap no longer holds that type. */
+/** The list's type filter, which lapses when the period moves on or no longer holds that type. */
 export function useListedType(recap: RecapResult): string | null {
-  const type = useSelection(selection => selection.listedType)
+  const type = useSelection(({ filter }) => filter?.periodStart === recap.period.start ? filter.type : null)
   return recap.byType.some(totals => totals.activityType === type) ? type : null
 }
 

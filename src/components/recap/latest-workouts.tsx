@@ -27,7 +27,7 @@ export function LatestWorkouts({ recap }: { recap: RecapResult }): ReactElement 
         ))}
       </View>
       {workouts.length > MOST_ROWS && <PillAction label={`Show all ${formatCount(workouts.length)}`} onPress={() => router.push('/workouts')} />}
-      {type !== null && <PillAction label="Clear filter" onPress={() => listType(null)} />}
+      {type !== null && <PillAction label="Clear filter" onPress={() => listType(null, recap.period)} />}
     </Panel>
   )
 }

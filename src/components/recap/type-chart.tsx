@@ -17,7 +17,7 @@ export function TypeChart({ recap }: { recap: RecapResult }): ReactElement {
     <Divided role="group" aria-label="Time by type" caption="Time by type · tap one to filter the list">
       {recap.byType.map(({ activityType, durationSec }, place) => (
         // eslint-disable-next-line react/no-array-index-key -- A step refills the rows, which is quicker than rebuilding them.
-        <TypeRow key={place} type={activityType} time={typeFigureOf(recap, [activityType], 'durationSec', units)} length={durationSec / longest} listed={listed} />
+        <TypeRow key={place} type={activityType} time={typeFigureOf(recap, [activityType], 'durationSec', units)} length={durationSec / longest} listed={listed} period={recap.period} />
       ))}
     </Divided>
   )

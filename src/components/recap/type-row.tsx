@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Glyph } from '@/components/ui/glyph'
 import { Label } from '@/components/ui/label'
@@ -15,6 +15,7 @@ import { GAP } from '@/theme/metrics'
 import { DeltaChip } from './delta-chip'
 
 import type { Figure } from '@/core/figures'
+import type { Period } from '@/core/types'
 import type { ReactElement } from 'react'
 
 interface TypeRowProps {
@@ -24,14 +25,16 @@ interface TypeRowProps {
   length: number
   /** The type that the list is narrowed to. */
   listed: string | null
+  period: Period
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingTop: GAP.m },
+  row: { gap: 2, paddingTop: GAP.m },
   name: { flexGrow: 1 },
+  bar: { width: '70%', paddingVertical: GAP.xs },
 })
 
-export function TypeRow({ type, time, length, listed }: TypeRowProps): ReactElement {
+export function TypeRow({ type, time, length, listed, period }: TypeRowProps): ReactElement {
   const colors = useColors()
   const chosen = type === listed
   return (
@@ -39,16 +42,20 @@ export function TypeRow({ type, time, length, listed }: TypeRowProps): ReactElem
       role="checkbox"
       checked={chosen}
       label={`${typeLabel(type)}, ${amountText(time.current)}, ${deltaInWords(time.delta)}`}
-      onPress={() => listType(chosen ? null : type)}
+      onPress={() => listType(chosen ? null : type, period)}
       style={styles.row}
     >
       <Row wrap>
         <Glyph name={chosen ? 'check-circle' : typeIcon(type)} size={18} tone={chosen ? 'accent' : 'muted'} />
         <Label look="smallStrong" tone={chosen ? 'accent' : 'ink'} style={styles.name}>{typeLabel(type)}</Label>
-        <Label look="smallStrong" tabular>{amountText(time.current)}</Label>
         <DeltaChip delta={time.delta} />
       </Row>
-      <LevelBar length={length} height={8} color={listed === null || chosen ? colors.bar : colors.faint} track={colors.inset} />
+      <Row wrap spread>
+        <View style={styles.bar}>
+          <LevelBar length={length} height={8} color={listed === null || chosen ? colors.bar : colors.faint} track={colors.inset} />
+        </View>
+        <Label look="smallStrong" tabular>{amountText(time.current)}</Label>
+      </Row>
     </Tappable>
   )
 }

@@ -23,7 +23,7 @@ export function CardPreview({ content, room, cardRef }: CardPreviewProps): React
   const scale = Math.min((room.width - 2) / full.width, (room.height - 2) / full.height)
   return (
     <View role="group" aria-label="Card preview" style={{ alignSelf: 'center', overflow: 'hidden', borderRadius: CORNER.inner, borderWidth: 1, borderColor: colors.line }}>
-      <View style={{ width: full.width * scale, height: full.height * scale }}>
+      <View style={{ direction: 'ltr', width: full.width * scale, height: full.height * scale }}>
         <View style={{ position: 'absolute', ...full, transformOrigin: 'top left', transform: [{ scale }] }}>
           <RecapCard ref={cardRef} content={content} />
         </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Glyph } from '@/components/ui/glyph'
 import { GlyphBadge } from '@/components/ui/glyph-badge'
 import { Label } from '@/components/ui/label'
+import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { typeIcon, typeLabel } from '@/core/activity-types'
 import { formatDate } from '@/core/period-text'
@@ -37,11 +38,13 @@ export function WorkoutRow({ workout, first }: { workout: KeptWorkout, first: bo
     >
       <GlyphBadge name={typeIcon(workout.activityType)} />
       <View style={styles.text}>
-        <Label look="strong">{name}</Label>
+        <Row spread>
+          <Label look="strong">{name}</Label>
+          <Glyph name="chevron-right" size={18} tone="muted" />
+        </Row>
         <Label look="small" tabular>{figures.map(figure => figure.replace(' ', '\u00A0')).join(' · ')}</Label>
         <Label look="fine" tone="muted" numberOfLines={2}>{`${date}${merged ? ' · merged' : ''} · ${workout.sourceName}`}</Label>
       </View>
-      <Glyph name="chevron-right" size={18} tone="muted" />
     </Tappable>
   )
 }

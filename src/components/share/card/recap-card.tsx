@@ -19,7 +19,7 @@ export function RecapCard({ content, ref }: { content: CardContent, ref: Ref<Vie
   const layout = layOutCard(content)
   return (
     <CardColorsContext value={colors}>
-      <View ref={ref} collapsable={false} testID="card" style={{ width: px(CARD_SIZE.width), height: px(CARD_SIZE.height), direction: 'ltr', backgroundColor: colors.page }}>
+      <View ref={ref} collapsable={false} testID="card" style={{ width: px(CARD_SIZE.width), height: px(CARD_SIZE.height), backgroundColor: colors.page }}>
         <CardBand content={content} layout={layout} />
         {layout.blocks.map(block => <CardPanels key={block.sections[0].id} block={block} />)}
         <CardRow spread style={{ flex: 1, alignItems: 'center', paddingHorizontal: px(CARD_MARGIN + BLOCK_PADDING) }}>

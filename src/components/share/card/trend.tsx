@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { amountText } from '@/core/measures'
 import { SECTION_TITLES } from '@/core/sections'
 
 import { BriefFigure } from './brief-figure'
@@ -29,8 +30,8 @@ export function Trend({ section: { id, lead, supporting, chart, emptyLine }, hei
     return (
       <View style={{ flex: 1, justifyContent: 'center', gap: px(6) }}>
         <CardRow>
-          <CardText>{SECTION_TITLES[id]}</CardText>
-          {id === 'sleep' && lead && <CardDelta delta={lead.delta} width={HALF_INNER_WIDTH - 120} />}
+          <CardText>{lead ? amountText(lead.current) : SECTION_TITLES[id]}</CardText>
+          {lead && <CardDelta delta={lead.delta} width={HALF_INNER_WIDTH - 160} />}
         </CardRow>
         <CardText bold lines={2} size={40} tone="ink">{emptyLine}</CardText>
       </View>
