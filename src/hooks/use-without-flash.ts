@@ -13,13 +13,15 @@ const GRACE_MS = 80
 export function useWithoutFlash(read: RecapRead): RecapRead {
   const [held, setHeld] = useState<RecapRead | null>(null)
   const loading = read.state.status === 'loading'
-  if (!loading && read.state.data !== held?.state.data)
-    setHeld(read.state.data ? read : null)
+  const answered = read.state.data ? read : null
+  if (!loading && (answered?.state.data !== held?.state.data || answered?.state.status !== held?.state.status))
+    setHeld(answered)
 
   useEffect(() => {
     const timer = loading ? setTimeout(setHeld, GRACE_MS, null) : undefined
     return () => clearTimeout(timer)
   }, [loading])
 
-  return loading && held && periodKey(held.period) !== periodKey(read.period) ? held : read
+  // Handing back the same object before and during the wait spares the screen a redraw.
+  return held && (!loading || periodKey(held.period) !== periodKey(read.period)) ? held : read
 }
