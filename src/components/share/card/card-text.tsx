@@ -1,4 +1,5 @@
-import { Text } from 'react-native'
+import memoize from 'lodash/memoize'
+import { StyleSheet, Text } from 'react-native'
 
 import { FONT } from '@/theme/fonts'
 
@@ -17,22 +18,18 @@ interface CardTextProps {
   children: ReactNode
 }
 
-export function CardText({ size = FINE_TEXT, tone = 'muted', bold, lines = 1, children }: CardTextProps): ReactElement {
+const styleOf = memoize((size: number, bold: boolean, color: string) => StyleSheet.create({
+  text: {
+    fontFamily: bold ? FONT.bold : FONT.medium,
+    fontSize: px(size),
+    lineHeight: px(lineHeightOf(size)),
+    letterSpacing: px(size * (bold ? -0.025 : -0.01)),
+    color,
+    includeFontPadding: false,
+  },
+}).text, (...key) => key.join())
+
+export function CardText({ size = FINE_TEXT, tone = 'muted', bold = false, lines = 1, children }: CardTextProps): ReactElement {
   const colors = useCardColors()
-  return (
-    <Text
-      allowFontScaling={false}
-      numberOfLines={lines}
-      style={{
-        fontFamily: bold ? FONT.bold : FONT.medium,
-        fontSize: px(size),
-        lineHeight: px(lineHeightOf(size)),
-        letterSpacing: px(size * (bold ? -0.025 : -0.01)),
-        color: colors[tone],
-        includeFontPadding: false,
-      }}
-    >
-      {children}
-    </Text>
-  )
+  return <Text allowFontScaling={false} numberOfLines={lines} style={styleOf(size, bold, colors[tone])}>{children}</Text>
 }
