@@ -4,6 +4,7 @@ import { AppState } from 'react-native'
 import { FakeHealthReader } from '@/health/fake/fake-health-reader'
 import { platformStore } from '@/health/platform-store'
 import { useCardOptions } from '@/stores/card-options'
+import { useExclusions } from '@/stores/exclusions'
 import { renewMoment } from '@/stores/moment'
 import { changePeriod, THIS_WEEK } from '@/stores/selection'
 import { useSettings } from '@/stores/settings'
@@ -20,6 +21,7 @@ export async function launchApp(records = {}, { url = '/', onboarded = true, acc
   AppState.addEventListener.mockClear()
   useSettings.setState({ onboarded })
   useCardOptions.setState(useCardOptions.getInitialState())
+  useExclusions.setState({ sources: [] })
   useToast.setState({ message: null })
   changePeriod(() => THIS_WEEK)
   renewMoment()

@@ -6,6 +6,10 @@ import type { RecapRead } from './queries/use-recap'
 
 const GRACE_MS = 80
 
+function isStep(from: RecapRead, to: RecapRead): boolean {
+  return from.basis === to.basis && periodKey(from.period) !== periodKey(to.period)
+}
+
 /**
  * On a step, stays on the period before, title and numbers together, until the next is read or the grace runs out.
  * A quick read then redraws the sections in place, where a flash of the spinner would have torn them down.
@@ -23,5 +27,5 @@ export function useWithoutFlash(read: RecapRead): RecapRead {
   }, [loading])
 
   // Handing back the same object before and during the wait spares the screen a redraw.
-  return held && (!loading || periodKey(held.period) !== periodKey(read.period)) ? held : read
+  return held && (!loading || isStep(held, read)) ? held : read
 }

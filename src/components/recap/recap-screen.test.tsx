@@ -1,4 +1,4 @@
-import { at, workout } from '@test/builders'
+import { app, at, workout } from '@test/builders'
 import { launchApp, setAppState, settle, tap } from '@test/phone-app'
 import { reloadAppAsync } from 'expo'
 import { act, fireEvent, screen, within } from 'expo-router/testing-library'
@@ -7,6 +7,7 @@ import { Keyboard, RefreshControl, ScrollView } from 'react-native'
 import { DATA_KINDS } from '@/core/types'
 import { platformStore } from '@/health/platform-store'
 import { CACHED_RECAPS, healthCache } from '@/hooks/queries/health-cache'
+import { setExcluded } from '@/stores/exclusions'
 
 const RUN = { workouts: [workout('a', '2025-03-04T07:00', 30)] }
 const count = () => within(screen.getByTestId('workoutCount'))
@@ -53,6 +54,35 @@ it('takes a new now on pull to refresh', async () => {
   expect(control().refreshing).toBe(false)
   expect(count().getByText('1')).toBeOnTheScreen()
   expect(screen.getByText('vs 24–26 Feb, up to 16:00')).toBeOnTheScreen()
+})
+
+describe('while a step waits for its numbers', () => {
+  const extra = { id: 'extra', name: 'Extra' }
+  const moves = {
+    step: () => tap('Previous week'),
+    exclude: async () => act(() => setExcluded(extra, true)),
+  }
+
+  beforeEach(async () => {
+    const reader = await launchApp({ workouts: [workout('x', '2025-03-04T07:00', 30, app(extra.name))] })
+    reader.faults = () => ({ delayMs: 500 })
+  })
+
+  it('stays on the period before for a moment, then shows the spinner', async () => {
+    await moves.step()
+    expect(screen.getByTestId('period-title')).toHaveTextContent('Week of 3 Mar')
+    expect(count().getByText('1')).toBeOnTheScreen()
+    await settle(100)
+    expect(screen.getByTestId('period-title')).toHaveTextContent('Week of 24 Feb')
+    expect(screen.queryByTestId('workoutCount')).toBeNull()
+  })
+
+  it.each([['step', 'exclude'], ['exclude', 'step']])('shows nothing of an excluded source after %s, then %s', async (first, second) => {
+    await moves[first]()
+    await moves[second]()
+    expect(screen.queryByTestId('workoutCount')).toBeNull()
+    expect(screen.getByTestId('period-title')).toHaveTextContent('Week of 24 Feb')
+  })
 })
 
 it('restarts the engine after a change of time zone, and only then', async () => {

@@ -16,6 +16,8 @@ import type { Period, RecapResult } from '@/core/types'
 export interface RecapRead {
   /** The period to name on screen. It is always the one that `state.data` belongs to. */
   period: Period
+  /** Everything but the period that the numbers depend on. Once it changes, no earlier numbers may stay on screen. */
+  basis: string
   state: ReadState<RecapResult>
 }
 
@@ -23,7 +25,8 @@ export function useRecap(choice: PeriodChoice): RecapRead {
   const context = usePeriodContext()
   const excluded = useExclusions(exclusions => exclusions.sources).map(source => source.id).sort()
   const period = periodOf(choice, context)
-  const question = JSON.stringify([period.kind, period.start, context.timeZone, excluded])
+  const basis = JSON.stringify([context.timeZone, excluded])
+  const question = `${period.kind} ${period.start} ${basis}`
 
   const state = readStateOf(useQuery({
     queryKey: ['recap', question, context.serial],
@@ -31,7 +34,7 @@ export function useRecap(choice: PeriodChoice): RecapRead {
     // A refresh keeps the screen and its scroll position. Another period or other sources never borrow numbers.
     placeholderData: (earlier, query) => query?.queryKey[1] === question ? earlier : undefined,
   }))
-  return { period: state.data?.period ?? period, state }
+  return { period: state.data?.period ?? period, basis, state }
 }
 
 /** The recap of the period that is selected on the Recap tab. */
