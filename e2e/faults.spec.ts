@@ -113,11 +113,15 @@ function watchUnderFaults(faults) {
   }).observe(document.body, { subtree: true, childList: true, characterData: true })
 }
 
+const FRAME_MS = 16
+
 for (const seed of [1, 2]) {
   test(`a random walk under faults never mixes periods or shows an excluded source (seed ${seed})`, async ({ page }) => {
     const random = seededRandom(seed)
     const pick = list => list[Math.floor(random.between(0, list.length))]
     await openWith(page, SIGNED_WEEKS)
+    // From here only the walk moves the clock, so a seed gives one order of events on a quick machine and a slow one.
+    await page.clock.pauseAt(WEDNESDAY)
     await page.evaluate(watchUnderFaults, range(997).map(() => ({
       delayMs: random.chance(0.2) ? Math.round(random.between(1, 250)) : 0,
       outcome: random.chance(0.04) ? pick(['throw', 'hang']) : undefined,
@@ -128,15 +132,17 @@ for (const seed of [1, 2]) {
       ...['Previous week', 'Previous week', 'Previous week', 'Next week', 'Next week', 'Retry'].map(name => () => tapIfAble(name)),
       ...['Recap', 'Recap', 'Share', 'Export'].map(name => () => openTab(page, name)),
       () => leaveAndReturn(page),
-      () => page.waitForTimeout(260),
+      () => page.clock.runFor(260),
       async () => {
         await openTab(page, 'Settings')
         await switchNamed(page, 'Extra').click()
         await openTab(page, pick(['Recap', 'Share', 'Export']))
       },
     ]
-    for (let step = 0; step < 160; step++)
+    for (let step = 0; step < 160; step++) {
       await pick(moves)()
+      await page.clock.runFor(FRAME_MS)
+    }
 
     const { wrong, ...checks } = await page.evaluate(() => window.seen)
     expect(wrong).toEqual([])
