@@ -1,5 +1,3 @@
-import { View } from 'react-native'
-
 import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
 
@@ -15,15 +13,11 @@ interface ChipProps {
 }
 
 const useStyles = schemeStyles(colors => ({
-  chip: { flexShrink: 1, paddingHorizontal: GAP.s, paddingVertical: 3, borderRadius: CORNER.inner, backgroundColor: colors.inset },
+  chip: { paddingHorizontal: GAP.s, paddingVertical: 3, borderRadius: CORNER.inner, backgroundColor: colors.inset },
   highlighted: { backgroundColor: colors.accentWash },
 }))
 
 export function Chip({ text, label, highlighted }: ChipProps): ReactElement {
   const styles = useStyles()
-  return (
-    <View accessible role="img" aria-label={label} style={[styles.chip, highlighted && styles.highlighted]}>
-      <Label look="fine" tone={highlighted ? 'accent' : 'muted'} tabular>{text}</Label>
-    </View>
-  )
+  return <Label accessible role="img" aria-label={label} look="fine" tone={highlighted ? 'accent' : 'muted'} tabular style={[styles.chip, highlighted && styles.highlighted]}>{text}</Label>
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native'
 import { Glyph } from '@/components/ui/glyph'
 import { GlyphBadge } from '@/components/ui/glyph-badge'
 import { Label } from '@/components/ui/label'
-import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { typeIcon, typeLabel } from '@/core/activity-types'
 import { formatDate } from '@/core/period-text'
@@ -20,6 +19,8 @@ const useStyles = schemeStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   text: { flex: 1 },
+  name: { marginRight: GAP.xl },
+  chevron: { position: 'absolute', top: 2, right: 0 },
 }))
 
 export function WorkoutRow({ workout, first }: { workout: KeptWorkout, first: boolean }): ReactElement {
@@ -38,10 +39,8 @@ export function WorkoutRow({ workout, first }: { workout: KeptWorkout, first: bo
     >
       <GlyphBadge name={typeIcon(workout.activityType)} />
       <View style={styles.text}>
-        <Row spread>
-          <Label look="strong">{name}</Label>
-          <Glyph name="chevron-right" size={18} tone="muted" />
-        </Row>
+        <Label look="strong" style={styles.name}>{name}</Label>
+        <Glyph name="chevron-right" size={18} tone="muted" style={styles.chevron} />
         <Label look="small" tabular>{figures.map(figure => figure.replace(' ', '\u00A0')).join(' · ')}</Label>
         <Label look="fine" tone="muted" numberOfLines={2}>{`${date}${merged ? ' · merged' : ''} · ${workout.sourceName}`}</Label>
       </View>
