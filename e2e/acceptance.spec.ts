@@ -100,6 +100,7 @@ test('9. The export shows the chosen parts, and Copy gives the same text', async
   await noteField(page).fill('Windy all week')
   await openTab(page, 'Export')
   await switchNamed(page, 'Include daily data').uncheck()
+  await press(page, 'Question: None')
   await choose(page, 'How did my training go compared with last period?')
   const text = await page.getByTestId('export-text').textContent()
   expect(text).toMatch(/^Period\n[\s\S]*\n\nNotes\n {4}Windy all week\n\nRetrospective results\n[\s\S]*\n\nQuestion\nHow did my training go compared with last period\?$/)

@@ -74,6 +74,19 @@ test('Export starts at Recap\'s period and moves by itself', async ({ page }) =>
   await expect(page.getByTestId('period-title')).toHaveText('Week of 24 Feb')
 })
 
+for (const [width, height] of [[320, 568], [375, 667], [390, 844]]) {
+  test(`the export's text is in view with Copy at ${width} × ${height}, also after choosing a question`, async ({ page }) => {
+    await page.setViewportSize({ width, height })
+    await openWith(page, MIXED)
+    await openTab(page, 'Export')
+    await expect(page.getByTestId('export-text')).toBeInViewport()
+    await press(page, 'Question: None')
+    await page.getByRole('radio').last().click()
+    await expect(page.getByTestId('export-text')).toContainText('Question')
+    await expect(page.getByTestId('export-text')).toBeInViewport()
+  })
+}
+
 test('Share, Export, a change of units and a step back read nothing', async ({ page }) => {
   await openWith(page, MIXED)
   await press(page, 'Previous week')

@@ -29,6 +29,10 @@ async function walkScreens(page, look) {
     await openTab(page, tab)
     await content.waitFor()
     await look(tab)
+    if (tab === 'Export') {
+      await press(page, 'Question: None')
+      await look('Export questions')
+    }
   }
 }
 

@@ -1,4 +1,5 @@
-import { View } from 'react-native'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { Glyph } from '@/components/ui/glyph'
 import { Label } from '@/components/ui/label'
@@ -9,26 +10,42 @@ import { GAP } from '@/theme/metrics'
 
 import type { ReactElement } from 'react'
 
-const CHOICES = [{ id: null, text: 'No question' }, ...QUESTIONS]
+const CHOICES = [{ id: null, text: 'None' }, ...QUESTIONS]
 
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: 2 },
+  name: { flexShrink: 0 },
+  chosen: { flex: 1, textAlign: 'right' },
+})
+
+/** One row until it is opened, which leaves room for the preview above Copy on a small phone. */
 export function QuestionPicker(): ReactElement {
+  const [open, setOpen] = useState(false)
   const questionId = useExportOptions(options => options.questionId)
   const chosen = CHOICES.find(choice => choice.id === questionId) ?? CHOICES[0]
+
+  function pick(id: string | null): void {
+    useExportOptions.setState({ questionId: id })
+    setOpen(false)
+  }
+
   return (
-    <View role="radiogroup" aria-label="Question for the assistant">
-      {CHOICES.map(choice => (
-        <Tappable
-          key={choice.text}
-          role="radio"
-          label={choice.text}
-          checked={choice === chosen}
-          onPress={() => useExportOptions.setState({ questionId: choice.id })}
-          style={{ flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: 2 }}
-        >
-          <Glyph name={choice === chosen ? 'radiobox-marked' : 'radiobox-blank'} tone={choice === chosen ? 'accent' : 'muted'} />
-          <Label look="small">{choice.text}</Label>
-        </Tappable>
-      ))}
-    </View>
+    <>
+      <Tappable label={`Question: ${chosen.text}`} expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
+        <Label look="strong" style={styles.name}>Question</Label>
+        <Label look="small" tone="muted" numberOfLines={2} style={styles.chosen}>{chosen.text}</Label>
+        <Glyph name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
+      </Tappable>
+      {open && (
+        <View role="radiogroup" aria-label="Question for the assistant">
+          {CHOICES.map(choice => (
+            <Tappable key={choice.text} role="radio" label={choice.text} checked={choice === chosen} onPress={() => pick(choice.id)} style={styles.row}>
+              <Glyph name={choice === chosen ? 'radiobox-marked' : 'radiobox-blank'} tone={choice === chosen ? 'accent' : 'muted'} />
+              <Label look="small">{choice.text}</Label>
+            </Tappable>
+          ))}
+        </View>
+      )}
+    </>
   )
 }

@@ -11,6 +11,7 @@ interface TappableProps {
   label: string
   role?: 'button' | 'radio' | 'switch' | 'checkbox'
   checked?: boolean
+  expanded?: boolean
   disabled?: boolean
   onPress: () => void
   style?: StyleProp<ViewStyle>
@@ -24,7 +25,7 @@ const styles = StyleSheet.create({
 })
 
 /** Every control is one of these, so each has a role, a label, a thumb-sized target and a pressed look. */
-export function Tappable({ label, role = 'button', checked, disabled, onPress, style, children }: TappableProps): ReactElement {
+export function Tappable({ label, role = 'button', checked, expanded, disabled, onPress, style, children }: TappableProps): ReactElement {
   function press(): void {
     selectionAsync().catch(noop)
     onPress()
@@ -35,6 +36,7 @@ export function Tappable({ label, role = 'button', checked, disabled, onPress, s
       role={role}
       aria-label={label}
       aria-checked={checked}
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled, style]}
