@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises'
+
 import { expect } from '@playwright/test'
 import { app, sleep, steps, workout } from '@test/builders'
 
@@ -119,7 +121,10 @@ test('10. Offline, Recap, Share and Export work, and no request leaves loopback'
   await openPreview(page, { now: '2025-03-05T14:00:00+01:00' })
   await openTab(page, 'Share')
   const online = await downloadCard(page)
-  await page.reload({ waitUntil: 'networkidle' })
+  // Slow fonts, so that whatever the launch has not waited for is cut off.
+  await page.route('**/*.ttf', route => delay(1000).then(() => route.continue()))
+  await page.reload()
+  await page.getByTestId('card').waitFor()
   await context.setOffline(true)
 
   expect((await downloadCard(page)).equals(online)).toBe(true)

@@ -1,7 +1,4 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { QueryClientProvider } from '@tanstack/react-query'
-import { useFonts } from 'expo-font'
-import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import noop from 'lodash/noop'
@@ -13,34 +10,23 @@ import { PreviewFrame } from '@/components/shell/preview-frame'
 import { ToastHost } from '@/components/shell/toast-host'
 import { healthCache } from '@/hooks/queries/health-cache'
 import { useAppLifecycle } from '@/hooks/use-app-lifecycle'
-import { prepareCardImages } from '@/lib/card-image'
-import { FONT_FILES } from '@/theme/fonts'
+import { useLaunched } from '@/hooks/use-launched'
 import { SCHEME_COLORS } from '@/theme/palette'
 import { SchemeContext } from '@/theme/scheme-context'
 
 import type { ReactElement } from 'react'
 
-preventAutoHideAsync().catch(noop)
-
 export function RecapApp(): ReactElement | null {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const { page } = SCHEME_COLORS[scheme]
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font })
-  const ready = fontsLoaded || fontError !== null
+  const launched = useLaunched()
   useAppLifecycle()
 
   useEffect(() => {
     setBackgroundColorAsync(page).catch(noop)
   }, [page])
 
-  useEffect(() => {
-    if (ready) {
-      hide()
-      prepareCardImages().catch(noop)
-    }
-  }, [ready])
-
-  if (!ready)
+  if (!launched)
     return null
   return (
     <QueryClientProvider client={healthCache}>

@@ -1,0 +1,28 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { loadAsync } from 'expo-font'
+import { hide, preventAutoHideAsync } from 'expo-splash-screen'
+import noop from 'lodash/noop'
+import { useEffect, useState } from 'react'
+
+import { prepareCardImages } from '@/lib/card-image'
+import { FONT_FILES } from '@/theme/fonts'
+
+preventAutoHideAsync().catch(noop)
+
+/** A failure of either step is no reason to keep the app shut. */
+async function prepareLaunch(): Promise<void> {
+  await loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font }).catch(noop)
+  await prepareCardImages().catch(noop)
+}
+
+/** False, with the splash screen up, until a card can be both drawn and captured. */
+export function useLaunched(): boolean {
+  const [launched, setLaunched] = useState(false)
+  useEffect(() => {
+    if (launched)
+      hide()
+    else
+      void prepareLaunch().then(() => setLaunched(true))
+  }, [launched])
+  return launched
+}
