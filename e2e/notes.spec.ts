@@ -79,3 +79,13 @@ test('Reset notes asks first, and removes only notes', async ({ page }) => {
   await openTab(page, 'Recap')
   await expect(noteField(page)).toHaveValue('')
 })
+
+test('Undo brings nothing of one period\'s note into another', async ({ page }) => {
+  await noteField(page).pressSequentially('This week')
+  await press(page, 'Previous week')
+  await expect(noteField(page)).toHaveValue('')
+  await noteField(page).press('ControlOrMeta+z')
+  await expect(noteField(page)).toHaveValue('')
+  await press(page, 'Next week')
+  await expect(noteField(page)).toHaveValue('This week')
+})

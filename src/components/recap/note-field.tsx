@@ -31,8 +31,8 @@ function saveOnLeaving(): () => void {
   return saveNotes
 }
 
-/** Give it `periodKey` as its key too: then a late keystroke can never land under another period. */
-export function NoteField({ periodKey }: { periodKey: string }): ReactElement {
+/** Saves when it is removed. `onUse` is called on focus and on each edit. */
+export function NoteField({ periodKey, onUse }: { periodKey: string, onUse: () => void }): ReactElement {
   const colors = useColors()
   const styles = useStyles()
   const text = useNote(periodKey)
@@ -41,6 +41,7 @@ export function NoteField({ periodKey }: { periodKey: string }): ReactElement {
 
   // An edit past the limit is refused whole. `maxLength` would cut a paste without a word.
   function edit(edited: string): void {
+    onUse()
     const over = noteLength(edited) - Math.max(NOTE_LIMIT, noteLength(text))
     setExcess(over)
     if (over <= 0)
@@ -56,6 +57,7 @@ export function NoteField({ periodKey }: { periodKey: string }): ReactElement {
         placeholderTextColor={colors.muted}
         value={text}
         onChangeText={edit}
+        onFocus={onUse}
         onBlur={saveNotes}
         maxFontSizeMultiplier={2}
         style={styles.field}

@@ -115,3 +115,18 @@ it('saves a note on going to the background, and scrolls it clear of the keyboar
   await setAppState('background')
   expect(JSON.parse(stored.get('note:week:2025-03-03')).text).toBe('Typed')
 })
+
+it('keeps a keystroke that arrives after a step under the period it was typed for', async () => {
+  await launchApp()
+  const field = () => screen.getByLabelText('Note for this period')
+  await tap('Previous week')
+  const focused = field()
+  fireEvent(focused, 'focus')
+  const { onChangeText } = focused.props
+  await tap('Previous week')
+  expect(focused).not.toBeOnTheScreen()
+  act(() => onChangeText('Late'))
+  expect(field()).toHaveDisplayValue('')
+  await tap('Next week')
+  expect(field()).toHaveDisplayValue('Late')
+})

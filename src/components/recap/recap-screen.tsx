@@ -3,7 +3,6 @@ import { ActivityIndicator, RefreshControl } from 'react-native'
 
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
-import { Panel } from '@/components/ui/panel'
 import { PendingRead } from '@/components/ui/pending-read'
 import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
@@ -16,7 +15,7 @@ import { useWithoutFlash } from '@/hooks/use-without-flash'
 import { renewMoment, useMoment } from '@/stores/moment'
 import { changePeriod } from '@/stores/selection'
 
-import { NoteField } from './note-field'
+import { NotePanel } from './note-panel'
 import { PeriodPicker } from './period-picker'
 import { RecapSections } from './recap-sections'
 
@@ -45,9 +44,7 @@ export function RecapScreen(): ReactElement {
           {refreshing && !pulled && <ActivityIndicator aria-label="Refreshing" color={colors.muted} />}
         </Row>
         {state.data ? <RecapSections recap={state.data} /> : <PendingRead state={state} />}
-        <Panel title="Note" glyph="pencil-outline">
-          <NoteField key={periodKey(period)} periodKey={periodKey(period)} />
-        </Panel>
+        <NotePanel periodKey={periodKey(period)} />
       </ScrollBody>
     </Page>
   )
