@@ -59,13 +59,22 @@ export default antfu(
     },
   },
   {
-    files: ['src/core/**/*.ts'],
+    files: ['src/{core,report}/**/*.ts'],
     ignores: tests,
     rules: {
       'no-restricted-imports': ['error', {
-        patterns: [{ regex: '^(?!\\./|date-fns/|lodash/)', message: 'The rules are pure: they import each other, date-fns and lodash.' }],
+        patterns: [{ regex: '^(?!\\./|@/core/|date-fns/|lodash/)', message: 'The rules and the report are pure: they import their own folder, the rules, date-fns and lodash.' }],
       }],
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Take `now` as an argument.' }],
+    },
+  },
+  {
+    files: ['src/health/**/*.ts'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': ['error', {
+        patterns: [{ regex: '^@/(stores|hooks|components|report)/', message: 'Data flows from the readers to the app, never back.' }],
+      }],
     },
   },
   {

@@ -10,7 +10,7 @@ module.exports = {
     ...ZONES.map(timeZone => ({
       ...onNode,
       displayName: timeZone,
-      testMatch: ['<rootDir>/src/{core,health}/**/*.test.ts'],
+      testMatch: ['<rootDir>/src/{core,report,health}/**/*.test.ts'],
       testEnvironment: '<rootDir>/test/zone-environment.js',
       testEnvironmentOptions: { timeZone },
       setupFiles: ['<rootDir>/test/seed-properties.js'],
@@ -22,7 +22,7 @@ module.exports = {
       preset: 'jest-expo',
       moduleNameMapper,
       roots: onNode.roots,
-      testMatch: ['<rootDir>/src/{components,hooks,lib,stores,theme}/**/*.test.{ts,tsx}'],
+      testMatch: ['<rootDir>/src/{components,hooks,lib,providers,stores,theme}/**/*.test.{ts,tsx}'],
       setupFiles: ['<rootDir>/test/phone-setup.js'],
     },
   ],

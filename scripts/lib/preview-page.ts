@@ -2,14 +2,14 @@ import { readFile } from 'node:fs/promises'
 
 import { chromium } from '@playwright/test'
 
-import { CARD_SWITCHES } from '@/core/card-content'
-import { SECTION_TITLES } from '@/core/sections'
+import { CARD_SWITCHES } from '@/report/card-content'
+import { SECTION_TITLES } from '@/report/sections'
 
 import { chromiumOptions } from './chromium'
 import { servePreview } from './preview-server'
 
-import type { SectionId } from '@/core/sections'
 import type { HealthHistory } from '@/health/fake/health-history'
+import type { SectionId } from '@/report/sections'
 import type { BrowserContextOptions, Page } from '@playwright/test'
 
 // Drives the browser preview, for the browser tests, the benchmark and the picture scripts.

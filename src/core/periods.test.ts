@@ -2,7 +2,7 @@ import { at } from '@test/builders'
 import fc from 'fast-check'
 
 import { daysOf, isoDate } from './calendar'
-import { currentWindow, isFuture, periodKey, periodOf, previousWindow, stepChoice } from './periods'
+import { currentWindow, isFuture, periodKey, periodOf, previousWindow, shiftChoice } from './periods'
 import { PERIOD_KINDS } from './types'
 
 function current(kind, now, weekStart = 'mon') {
@@ -62,7 +62,7 @@ describe('previousWindow', () => {
   })
 })
 
-describe('stepChoice', () => {
+describe('shiftChoice', () => {
   const now = fc.integer({ min: Date.UTC(2019, 0), max: Date.UTC(2030, 0) })
 
   it('walks periods that touch, and comes back to following today', () => {
@@ -71,13 +71,13 @@ describe('stepChoice', () => {
       let choice = { kind, date: null }
       for (let step = 0; step < 15; step++) {
         const later = periodOf(choice, context)
-        choice = stepChoice(choice, -1, context)
+        choice = shiftChoice(choice, -1, context)
         const earlier = periodOf(choice, context)
         expect([earlier.start, earlier.end]).toEqual([previousWindow(later).start, later.start])
         expect(new Set(daysOf(earlier).map(day => isoDate(day.start))).size).toBe(currentWindow(earlier).days)
       }
       for (let step = 0; step < 15; step++)
-        choice = stepChoice(choice, 1, context)
+        choice = shiftChoice(choice, 1, context)
       expect(choice).toEqual({ kind, date: null })
     }), { numRuns: 25 })
   })

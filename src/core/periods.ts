@@ -51,7 +51,7 @@ export function periodOf(choice: PeriodChoice, { now, weekStart }: PeriodContext
   return { kind: choice.kind, start, end, inProgress: now < end, elapsedEnd: Math.min(now, end) }
 }
 
-export function stepChoice(choice: PeriodChoice, by: 1 | -1, context: PeriodContext): PeriodChoice {
+export function shiftChoice(choice: PeriodChoice, by: 1 | -1, context: PeriodContext): PeriodChoice {
   const from = Math.min(instantOf(choice, context.now), context.now)
   const stepped = { kind: choice.kind, date: isoDate(shiftPeriods(choice.kind, from, by)) }
   return periodOf(stepped, context).inProgress ? { kind: choice.kind, date: null } : stepped

@@ -26,14 +26,18 @@ export interface StoreReplies {
   sleep: readonly SleepSample[]
   currentDays: DailyReplies
   previousDays: DailyReplies
+  /** The kinds whose last day in `previousDays` was cut out of a whole-day record, which a store can only prorate. */
+  prorated: readonly QuantityKind[]
+  /** The store refused to hand over some workouts or sleep. The rest is here. */
+  someUnreadable: boolean
 }
 
-export function spansToRead(period: Period): Record<Exclude<keyof StoreReplies, 'access'>, Span> {
+export function spansToRead(period: Period): Record<'workouts' | 'sleep' | 'currentDays' | 'previousDays', Span> {
   const previous = previousWindow(period)
-  const early = shiftDays(previous.start, -MARGIN_DAYS)
+  const withMargin = { start: shiftDays(previous.start, -MARGIN_DAYS), end: shiftDays(period.end, MARGIN_DAYS) }
   return {
-    workouts: { start: early, end: shiftDays(period.end, MARGIN_DAYS) },
-    sleep: { start: early, end: period.elapsedEnd },
+    workouts: withMargin,
+    sleep: withMargin,
     // Today is read to midnight: some apps write one record for the whole day, which a cutoff would prorate.
     currentDays: { start: period.start, end: endOfLastDay(currentWindow(period)) },
     previousDays: previous,
@@ -92,6 +96,7 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
     workouts: workouts.reverse(),
     daily,
     onlyInBed: summary.nightsRecorded === 0 && hasTimeInBed(replies.sleep, window),
+    someUnreadable: replies.someUnreadable,
     access,
     previous: summarise(before, startingIn(kept, before), figuresPerDay(before, replies.previousDays, asleep), access),
   }

@@ -2,7 +2,7 @@ import { arbitraryHistory, shuffled } from '@test/arbitraries'
 import { recapOf, sleep } from '@test/builders'
 import fc from 'fast-check'
 
-import { emptyLineOf } from './sections'
+import { emptyLineOf } from '@/report/sections'
 
 const HOUR = 3600
 const hoursPerNight = recap => recap.daily.map(day => day.sleepSec && day.sleepSec / HOUR)

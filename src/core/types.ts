@@ -41,10 +41,17 @@ export type SleepStage = typeof SLEEP_STAGES[number]
 export interface SleepSample extends Span {
   stage: SleepStage
   sourceId: string
+  /** A reader always gives it. A data file's row takes it from `sources`. */
+  sourceName?: string
 }
 
 export const DATA_KINDS = ['workouts', 'distance', 'steps', 'activeEnergy', 'sleep'] as const
 export type DataKind = typeof DATA_KINDS[number]
+
+export interface SeenSource extends Source {
+  /** What it has written, in the order of `DATA_KINDS`. */
+  supplies: DataKind[]
+}
 
 export interface HealthAccess {
   store: 'available' | 'missing' | 'outdated'
@@ -115,6 +122,7 @@ export interface RecapResult extends RecapSummary {
   workouts: KeptWorkout[]
   daily: DayFigures[]
   onlyInBed: boolean
+  someUnreadable: boolean
   access: HealthAccess
   previous: RecapSummary
 }

@@ -33,7 +33,7 @@ export async function readReplies(reader: HealthReader, { period, excluded }: Re
     readDays(spans.currentDays),
     readDays(spans.previousDays),
   ])
-  return { access, workouts, sleep, currentDays, previousDays }
+  return { access, workouts, sleep, currentDays, previousDays, prorated: [], someUnreadable: false }
 }
 
 /** The one way to a RecapResult. If any read fails or hangs, so does the recap. */

@@ -1,7 +1,7 @@
 import { Linking, PermissionsAndroid } from 'react-native'
 import * as healthConnect from 'react-native-health-connect'
 
-import { firstGrant } from '@/stores/first-grant'
+import { firstGrant } from '@/lib/first-grant'
 
 import { createHealthConnectReader } from './health-connect/health-connect-reader'
 

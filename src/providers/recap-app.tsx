@@ -8,11 +8,12 @@ import { useColorScheme, View } from 'react-native'
 import { AppStack } from '@/components/shell/app-stack'
 import { PreviewFrame } from '@/components/shell/preview-frame'
 import { ToastHost } from '@/components/shell/toast-host'
-import { healthCache } from '@/hooks/queries/health-cache'
-import { useAppLifecycle } from '@/hooks/use-app-lifecycle'
-import { useLaunched } from '@/hooks/use-launched'
+import { healthCache } from '@/lib/health-cache'
 import { SCHEME_COLORS } from '@/theme/palette'
 import { SchemeContext } from '@/theme/scheme-context'
+
+import { useAppLifecycle } from './use-app-lifecycle'
+import { useLaunched } from './use-launched'
 
 import type { ReactElement } from 'react'
 

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact'
 import * as z from 'zod/mini'
 
-import { createStoredChoices } from './stored-json'
+import { createStoredChoices } from './stored-choices'
 
 import type { Source } from '@/core/types'
 

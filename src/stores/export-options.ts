@@ -1,6 +1,6 @@
 import * as z from 'zod/mini'
 
-import { createStoredChoices } from './stored-json'
+import { createStoredChoices } from './stored-choices'
 
 import type { ExportOptions } from '@/core/types'
 

@@ -3,8 +3,8 @@ import { create } from 'zustand'
 
 import { isBlankNote } from '@/core/notes'
 import { keyValue } from '@/lib/key-value'
+import { readJson, writeJson } from '@/lib/stored-json'
 
-import { readJson, writeJson } from './stored-json'
 import { showToast } from './toast'
 
 const PREFIX = 'note:'
@@ -27,7 +27,7 @@ export function useNote(periodKey: string): string {
   return useNoteTexts(texts => texts[periodKey] ?? '')
 }
 
-export function typeNote(periodKey: string, text: string): void {
+export function editNote(periodKey: string, text: string): void {
   unsaved.add(periodKey)
   useNoteTexts.setState({ [periodKey]: text })
 }

@@ -30,6 +30,6 @@ export function changeExportPeriod(change: ChoiceChange): void {
   useSelection.setState(selection => ({ exportChoice: change(exportChoiceOf(selection)) }))
 }
 
-export function listType(type: string | null, period: Period): void {
+export function setTypeFilter(type: string | null, period: Period): void {
   useSelection.setState({ filter: { type, periodStart: period.start } })
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini'
 import { useShallow } from 'zustand/react/shallow'
 
-import { createStoredChoices } from './stored-json'
+import { createStoredChoices } from './stored-choices'
 
 import type { Units } from '@/core/types'
 

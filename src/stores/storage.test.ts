@@ -44,8 +44,8 @@ it('writes format 1', () => {
   app.useExportOptions.setState(STORED.export)
   app.setExcluded(STORED.excluded[0], true)
   app.firstGrant.write(STORED.firstGrant)
-  app.typeNote('week:2025-03-02', STORED.notes[0])
-  app.typeNote('year:2024-01-01', STORED.notes[1])
+  app.editNote('week:2025-03-02', STORED.notes[0])
+  app.editNote('year:2024-01-01', STORED.notes[1])
   app.saveNotes()
   expect(Object.fromEntries(stored)).toEqual(formatOne)
 })
@@ -67,7 +67,7 @@ it.each([
 
 it('resets the notes and nothing else', () => {
   const app = restart(formatOne)
-  app.typeNote('day:2025-03-05', 'Not yet saved')
+  app.editNote('day:2025-03-05', 'Not yet saved')
   app.resetNotes()
   app.saveNotes()
   expect([...stored.keys()]).toEqual(Object.keys(formatOne).filter(key => !key.startsWith('note:')))
@@ -79,7 +79,7 @@ it('keeps a note whose write fails, says so, and saves it at the next chance', (
   jest.spyOn(stored, 'set').mockImplementationOnce(() => {
     throw new Error('Disk full')
   })
-  app.typeNote('day:2025-03-05', 'Keep me')
+  app.editNote('day:2025-03-05', 'Keep me')
   app.saveNotes()
   expect([app.useNote('day:2025-03-05'), app.useToast().message]).toEqual(['Keep me', expect.stringContaining('Couldn’t save')])
   app.saveNotes()
@@ -88,7 +88,7 @@ it('keeps a note whose write fails, says so, and saves it at the next chance', (
 
 it('removes a note that was emptied', () => {
   const app = restart(formatOne)
-  app.typeNote('year:2024-01-01', '  ')
+  app.editNote('year:2024-01-01', '  ')
   app.saveNotes()
   expect(stored.has('note:year:2024-01-01')).toBe(false)
 })

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format'
 import range from 'lodash/range'
 
-import { METRES_PER_MILE } from '@/core/measures'
+import { METRES_PER_MILE } from '@/core/units'
 import { mergeQuantities } from '@/health/fake/merge-quantities'
 import { TYPE_BY_ACTIVITY_ID } from '@/health/healthkit/activity-ids'
 

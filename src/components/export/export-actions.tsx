@@ -1,4 +1,4 @@
-import { PillAction } from '@/components/ui/pill-action'
+import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { useSingleFlight } from '@/hooks/use-single-flight'
 import { copyText, shareText } from '@/lib/share-text'
@@ -20,8 +20,8 @@ export function ExportActions({ text }: { text: string | null }): ReactElement {
   const [, run] = useSingleFlight()
   return (
     <Row gap={GAP.m}>
-      <PillAction grow primary label="Copy" glyph="content-copy" disabled={text === null} onPress={() => text && copy(text)} />
-      <PillAction grow label="Share" glyph="export-variant" disabled={text === null} onPress={() => text && run(() => share(text))} />
+      <PillButton grow primary label="Copy" icon="content-copy" disabled={text === null} onPress={() => text && copy(text)} />
+      <PillButton grow label="Share" icon="export-variant" disabled={text === null} onPress={() => text && run(() => share(text))} />
     </Row>
   )
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Tappable } from '@/components/ui/tappable'
-import { QUESTIONS } from '@/core/export-text'
+import { QUESTIONS } from '@/report/export-text'
 import { useExportOptions } from '@/stores/export-options'
 import { GAP } from '@/theme/metrics'
 
@@ -34,13 +34,13 @@ export function QuestionPicker(): ReactElement {
       <Tappable label={`Question: ${chosen.text}`} expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
         <Label look="strong" style={styles.name}>Question</Label>
         <Label look="small" tone="muted" numberOfLines={2} style={styles.chosen}>{chosen.text}</Label>
-        <Glyph name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
       </Tappable>
       {open && (
         <View role="radiogroup" aria-label="Question for the assistant">
           {CHOICES.map(choice => (
             <Tappable key={choice.text} role="radio" label={choice.text} checked={choice === chosen} onPress={() => pick(choice.id)} style={styles.row}>
-              <Glyph name={choice === chosen ? 'radiobox-marked' : 'radiobox-blank'} tone={choice === chosen ? 'accent' : 'muted'} />
+              <Icon name={choice === chosen ? 'radiobox-marked' : 'radiobox-blank'} tone={choice === chosen ? 'accent' : 'muted'} />
               <Label look="small">{choice.text}</Label>
             </Tappable>
           ))}

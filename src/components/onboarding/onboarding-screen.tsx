@@ -1,12 +1,11 @@
 import noop from 'lodash/noop'
 import { View } from 'react-native'
 
-import { DISCLAIMER } from '@/components/settings/promises'
-import { AppMark } from '@/components/ui/app-mark'
-import { GlyphBadge } from '@/components/ui/glyph-badge'
+import { DISCLAIMER } from '@/components/settings/privacy-statement'
+import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
-import { PillAction } from '@/components/ui/pill-action'
+import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { platformStore } from '@/health/platform-store'
@@ -15,12 +14,14 @@ import { renewMoment } from '@/stores/moment'
 import { useSettings } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 
+import { AppMark } from './app-mark'
+
 import type { ReactElement } from 'react'
 
 const POINTS = [
-  { glyph: 'eye-outline', title: 'Read-only', text: 'It reads workouts, steps, active energy, distance and sleep, and never changes them.' },
-  { glyph: 'cellphone-lock', title: 'On this phone only', text: 'No account and no internet. Nothing leaves until you tap Share or Copy.' },
-  { glyph: 'call-merge', title: 'Counted once', text: 'A workout or a night that two apps recorded is never added twice.' },
+  { icon: 'eye-outline', title: 'Read-only', text: 'It reads workouts, steps, active energy, distance and sleep, and never changes them.' },
+  { icon: 'cellphone-lock', title: 'On this phone only', text: 'No account and no internet. Nothing leaves until you tap Share or Copy.' },
+  { icon: 'call-merge', title: 'Counted once', text: 'A workout or a night that two apps recorded is never added twice.' },
 ] as const
 
 /** Whatever the answer, Recap comes next: it explains a refusal or a failure, and offers the way out. */
@@ -33,16 +34,16 @@ async function allowAccess(): Promise<void> {
 export function OnboardingScreen(): ReactElement {
   const [asking, run] = useSingleFlight()
   return (
-    <Page outsideTabs footer={<PillAction primary label="Allow Health access" disabled={asking} onPress={() => run(allowAccess)} />}>
+    <Page outsideTabs footer={<PillButton primary label="Allow Health access" disabled={asking} onPress={() => run(allowAccess)} />}>
       <ScrollBody contentContainerStyle={{ justifyContent: 'center', gap: GAP.xl, paddingHorizontal: GAP.xl }}>
         <AppMark size={72} />
         <View style={{ gap: GAP.s }}>
           <Label role="heading" look="title">Workout Recap</Label>
           <Label tone="muted">Look back on any day, week, month or year, next to the one before.</Label>
         </View>
-        {POINTS.map(({ glyph, title, text }) => (
+        {POINTS.map(({ icon, title, text }) => (
           <Row key={title} gap={GAP.l} style={{ alignItems: 'flex-start' }}>
-            <GlyphBadge name={glyph} />
+            <IconBadge name={icon} />
             <View style={{ flex: 1 }}>
               <Label look="strong">{title}</Label>
               <Label look="small" tone="muted">{text}</Label>

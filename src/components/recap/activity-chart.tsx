@@ -1,10 +1,10 @@
 import { View } from 'react-native'
 
 import { DayBars } from '@/components/ui/day-bars'
-import { Divided } from '@/components/ui/divided'
 import { Label } from '@/components/ui/label'
-import { dayChartOf, leadingActivity } from '@/core/day-chart'
+import { PanelSection } from '@/components/ui/panel-section'
 import { useColors } from '@/hooks/use-colors'
+import { dayChartOf, leadingActivity } from '@/report/day-chart'
 import { useUnits } from '@/stores/settings'
 import { TEXT_LOOKS } from '@/theme/fonts'
 import { GAP } from '@/theme/metrics'
@@ -20,10 +20,10 @@ export function ActivityChart({ recap }: { recap: RecapResult }): ReactElement {
   const colors = useColors()
   const chart = dayChartOf(recap, leadingActivity(recap), useUnits())
   return (
-    <Divided caption={chart.caption}>
+    <PanelSection caption={chart.caption}>
       <View style={{ height: 148, marginTop: GAP.s }}>
         <DayBars chart={chart} colors={colors} lineHeight={TEXT_LOOKS.fine.lineHeight} renderLabel={axisLabel} />
       </View>
-    </Divided>
+    </PanelSection>
   )
 }

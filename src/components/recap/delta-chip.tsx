@@ -1,7 +1,7 @@
 import { Chip } from '@/components/ui/chip'
-import { deltaInWords, deltaText, isRise } from '@/core/deltas'
+import { deltaInWords, deltaText, isRise } from '@/report/deltas'
 
-import type { Delta } from '@/core/deltas'
+import type { Delta } from '@/report/deltas'
 import type { ReactElement } from 'react'
 
 export function DeltaChip({ delta }: { delta: Delta }): ReactElement {

@@ -4,7 +4,7 @@ import { Label } from '@/components/ui/label'
 
 import { DeltaChip } from './delta-chip'
 
-import type { Figure } from '@/core/figures'
+import type { Figure } from '@/report/figures'
 import type { ReactElement } from 'react'
 
 const styles = StyleSheet.create({

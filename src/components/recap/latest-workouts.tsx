@@ -2,12 +2,12 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 
 import { Panel } from '@/components/ui/panel'
-import { PillAction } from '@/components/ui/pill-action'
+import { PillButton } from '@/components/ui/pill-button'
+import { useListedType, useListedWorkouts } from '@/components/workouts/use-listed-workouts'
 import { WorkoutRow } from '@/components/workouts/workout-row'
 import { typeLabel } from '@/core/activity-types'
-import { formatCount } from '@/core/measures'
-import { useListedType, useListedWorkouts } from '@/hooks/use-listed-workouts'
-import { listType } from '@/stores/selection'
+import { formatCount } from '@/report/measures'
+import { setTypeFilter } from '@/stores/selection'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -19,15 +19,15 @@ export function LatestWorkouts({ recap }: { recap: RecapResult }): ReactElement 
   const type = useListedType(recap)
   const workouts = useListedWorkouts(recap)
   return (
-    <Panel testID="workout-list" title={type === null ? 'Workout list' : `${typeLabel(type)} only`} glyph="format-list-bulleted">
+    <Panel testID="workout-list" title={type === null ? 'Workout list' : `${typeLabel(type)} only`} icon="format-list-bulleted">
       <View>
         {workouts.slice(0, MOST_ROWS).map((workout, place) => (
           // eslint-disable-next-line react/no-array-index-key -- A step refills the rows, which is quicker than rebuilding them.
           <WorkoutRow key={place} workout={workout} first={place === 0} />
         ))}
       </View>
-      {workouts.length > MOST_ROWS && <PillAction label={`Show all ${formatCount(workouts.length)}`} onPress={() => router.push('/workouts')} />}
-      {type !== null && <PillAction label="Clear filter" onPress={() => listType(null, recap.period)} />}
+      {workouts.length > MOST_ROWS && <PillButton label={`Show all ${formatCount(workouts.length)}`} onPress={() => router.push('/workouts')} />}
+      {type !== null && <PillButton label="Clear filter" onPress={() => setTypeFilter(null, recap.period)} />}
     </Panel>
   )
 }

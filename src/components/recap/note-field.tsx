@@ -3,11 +3,11 @@ import { useState } from 'react'
 import { TextInput } from 'react-native'
 
 import { Label } from '@/components/ui/label'
-import { formatCount } from '@/core/measures'
 import { NOTE_LIMIT, noteLength } from '@/core/notes'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { MANUAL_TEXT_SCALE } from '@/lib/text-scale'
-import { saveNotes, typeNote, useNote } from '@/stores/notes'
+import { formatCount } from '@/report/measures'
+import { editNote, saveNotes, useNote } from '@/stores/notes'
 import { TEXT_LOOKS } from '@/theme/fonts'
 import { CORNER, GAP } from '@/theme/metrics'
 
@@ -45,7 +45,7 @@ export function NoteField({ periodKey, onUse }: { periodKey: string, onUse: () =
     const over = noteLength(edited) - Math.max(NOTE_LIMIT, noteLength(text))
     setExcess(over)
     if (over <= 0)
-      typeNote(periodKey, edited)
+      editNote(periodKey, edited)
   }
 
   return (

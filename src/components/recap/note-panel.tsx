@@ -19,7 +19,7 @@ export function NotePanel({ periodKey }: { periodKey: string }): ReactElement {
   }
 
   return (
-    <Panel title="Note" glyph="pencil-outline">
+    <Panel title="Note" icon="pencil-outline">
       <NoteField key={serial} periodKey={periodKey} onUse={() => setUsedFor(periodKey)} />
     </Panel>
   )

@@ -6,7 +6,7 @@ import { Keyboard, RefreshControl, ScrollView } from 'react-native'
 
 import { DATA_KINDS } from '@/core/types'
 import { platformStore } from '@/health/platform-store'
-import { CACHED_RECAPS, healthCache } from '@/hooks/queries/health-cache'
+import { CACHED_RECAPS, healthCache } from '@/lib/health-cache'
 import { setExcluded } from '@/stores/exclusions'
 
 const RUN = { workouts: [workout('a', '2025-03-04T07:00', 30)] }

@@ -1,23 +1,23 @@
 import { useState } from 'react'
 import { ActivityIndicator, RefreshControl } from 'react-native'
 
+import { PendingRead } from '@/components/notices/pending-read'
+import { PeriodPicker } from '@/components/period/period-picker'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
-import { PendingRead } from '@/components/ui/pending-read'
 import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { comparedLine } from '@/core/period-text'
 import { periodKey } from '@/core/periods'
 import { useSelectedRecap } from '@/hooks/queries/use-recap'
 import { useColors } from '@/hooks/use-colors'
-import { useEndAboveKeyboard } from '@/hooks/use-end-above-keyboard'
-import { useWithoutFlash } from '@/hooks/use-without-flash'
+import { comparedLine } from '@/report/period-text'
 import { renewMoment, useMoment } from '@/stores/moment'
 import { changePeriod } from '@/stores/selection'
 
 import { NotePanel } from './note-panel'
-import { PeriodPicker } from './period-picker'
 import { RecapSections } from './recap-sections'
+import { useEndAboveKeyboard } from './use-end-above-keyboard'
+import { useWithoutFlash } from './use-without-flash'
 
 import type { ReactElement } from 'react'
 

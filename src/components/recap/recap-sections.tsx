@@ -1,7 +1,8 @@
+import { RecapNotices } from '@/components/notices/recap-notices'
+
 import { ActivityChart } from './activity-chart'
 import { FigureSection } from './figure-section'
 import { LatestWorkouts } from './latest-workouts'
-import { RecapNotices } from './recap-notices'
 import { TypeChart } from './type-chart'
 
 import type { RecapResult } from '@/core/types'

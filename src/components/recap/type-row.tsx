@@ -1,21 +1,21 @@
 import { StyleSheet, View } from 'react-native'
 
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { LevelBar } from '@/components/ui/level-bar'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { typeIcon, typeLabel } from '@/core/activity-types'
-import { deltaInWords } from '@/core/deltas'
-import { amountText } from '@/core/measures'
 import { useColors } from '@/hooks/use-colors'
-import { listType } from '@/stores/selection'
+import { deltaInWords } from '@/report/deltas'
+import { amountText } from '@/report/measures'
+import { setTypeFilter } from '@/stores/selection'
 import { GAP } from '@/theme/metrics'
 
 import { DeltaChip } from './delta-chip'
 
-import type { Figure } from '@/core/figures'
 import type { Period } from '@/core/types'
+import type { Figure } from '@/report/figures'
 import type { ReactElement } from 'react'
 
 interface TypeRowProps {
@@ -42,11 +42,11 @@ export function TypeRow({ type, time, length, listed, period }: TypeRowProps): R
       role="checkbox"
       checked={chosen}
       label={`${typeLabel(type)}, ${amountText(time.current)}, ${deltaInWords(time.delta)}`}
-      onPress={() => listType(chosen ? null : type, period)}
+      onPress={() => setTypeFilter(chosen ? null : type, period)}
       style={styles.row}
     >
       <Row wrap>
-        <Glyph name={chosen ? 'check-circle' : typeIcon(type)} size={18} tone={chosen ? 'accent' : 'muted'} />
+        <Icon name={chosen ? 'check-circle' : typeIcon(type)} size={18} tone={chosen ? 'accent' : 'muted'} />
         <Label look="smallStrong" tone={chosen ? 'accent' : 'ink'} style={styles.name}>{typeLabel(type)}</Label>
         <DeltaChip delta={time.delta} />
       </Row>

@@ -17,16 +17,16 @@ export function Preferences(): ReactElement {
   const settings = useSettings()
   return (
     <View style={{ gap: GAP.m, paddingTop: GAP.m }}>
-      <Panel title="Week starts on" glyph="calendar-blank-outline">
+      <Panel title="Week starts on" icon="calendar-blank-outline">
         <ChoiceBar label="Week start" names={{ mon: 'Monday', sun: 'Sunday' }} value={settings.weekStart} onChange={weekStart => useSettings.setState({ weekStart })} />
         <Label look="small" tone="muted">Week notes belong to the start day they were written under. They return when you switch back.</Label>
       </Panel>
-      <Panel title="Units" glyph="ruler">
+      <Panel title="Units" icon="ruler">
         <ChoiceBar label="Distance unit" names={{ km: 'km', mi: 'mi' }} value={settings.distanceUnit} onChange={distanceUnit => useSettings.setState({ distanceUnit })} />
         <ChoiceBar label="Energy unit" names={{ kcal: 'kcal', kJ: 'kJ' }} value={settings.energyUnit} onChange={energyUnit => useSettings.setState({ energyUnit })} />
       </Panel>
       <ResetNotes />
-      <Panel title="About" glyph="information-outline">
+      <Panel title="About" icon="information-outline">
         <Label look="smallStrong">{`Workout Recap ${Constants.expoConfig?.version}`}</Label>
         <PrivacyText />
       </Panel>

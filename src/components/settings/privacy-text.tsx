@@ -1,6 +1,6 @@
 import { Label } from '@/components/ui/label'
 
-import { DISCLAIMER, PRIVACY_TEXT } from './promises'
+import { DISCLAIMER, PRIVACY_TEXT } from './privacy-statement'
 
 import type { ReactElement } from 'react'
 

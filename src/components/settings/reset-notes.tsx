@@ -1,9 +1,10 @@
 import { useState } from 'react'
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Panel } from '@/components/ui/panel'
-import { PillAction } from '@/components/ui/pill-action'
+import { PillButton } from '@/components/ui/pill-button'
 import { resetNotes } from '@/stores/notes'
+
+import { ConfirmDialog } from './confirm-dialog'
 
 import type { ReactElement } from 'react'
 
@@ -17,8 +18,8 @@ export function ResetNotes(): ReactElement {
   }
 
   return (
-    <Panel title="Notes" glyph="pencil-outline">
-      <PillAction label="Reset notes" onPress={() => setAsking(true)} />
+    <Panel title="Notes" icon="pencil-outline">
+      <PillButton label="Reset notes" onPress={() => setAsking(true)} />
       {asking && <ConfirmDialog title="Delete all notes?" text="The note of every period will be gone for good. Your settings stay." action="Delete notes" onClose={close} />}
     </Panel>
   )

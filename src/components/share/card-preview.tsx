@@ -7,7 +7,7 @@ import { CORNER } from '@/theme/metrics'
 import { px } from './card/card-context'
 import { RecapCard } from './card/recap-card'
 
-import type { CardContent } from '@/core/card-content'
+import type { CardContent } from '@/report/card-content'
 import type { ReactElement, Ref } from 'react'
 
 interface CardPreviewProps {

@@ -1,17 +1,17 @@
 import { Panel } from '@/components/ui/panel'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { CARD_SWITCHES } from '@/core/card-content'
-import { SECTION_TITLES } from '@/core/sections'
-import { useCramped } from '@/hooks/use-cramped'
+import { useSingleColumn } from '@/hooks/use-single-column'
+import { CARD_SWITCHES } from '@/report/card-content'
+import { SECTION_TITLES } from '@/report/sections'
 import { useCardOptions } from '@/stores/card-options'
 import { GAP } from '@/theme/metrics'
 
-import type { SectionId } from '@/core/sections'
+import type { SectionId } from '@/report/sections'
 import type { ReactElement } from 'react'
 
 export function SectionSwitches({ locked }: { locked: boolean }): ReactElement {
   const options = useCardOptions()
-  const cramped = useCramped()
+  const singleColumn = useSingleColumn()
   return (
     <Panel style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingVertical: GAP.xs, paddingHorizontal: GAP.xs }}>
       {Object.entries(CARD_SWITCHES).map(([section, option]) => (
@@ -22,7 +22,7 @@ export function SectionSwitches({ locked }: { locked: boolean }): ReactElement {
           on={options[option]}
           disabled={locked}
           onChange={on => useCardOptions.setState({ [option]: on })}
-          style={{ width: cramped ? '100%' : '50%', paddingHorizontal: GAP.s }}
+          style={{ width: singleColumn ? '100%' : '50%', paddingHorizontal: GAP.s }}
         />
       ))}
     </Panel>

@@ -1,14 +1,14 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { PendingRead } from '@/components/notices/pending-read'
 import { ChoiceBar } from '@/components/ui/choice-bar'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
-import { PendingRead } from '@/components/ui/pending-read'
-import { PillAction } from '@/components/ui/pill-action'
+import { PillButton } from '@/components/ui/pill-button'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { cardContentOf, visibleSections } from '@/core/card-content'
 import { useSelectedRecap } from '@/hooks/queries/use-recap'
+import { cardContentOf, visibleSections } from '@/report/card-content'
 import { useCardOptions } from '@/stores/card-options'
 import { useUnits } from '@/stores/settings'
 
@@ -28,7 +28,7 @@ export function ShareScreen(): ReactElement {
   const { cardRef, shown, sharing, share } = useCardSharing(state.data && !allHidden ? cardContentOf(state.data, options, units) : null)
 
   return (
-    <Page title="Share" footer={<PillAction primary label="Share" glyph="export-variant" disabled={allHidden || sharing || state.status !== 'ready'} onPress={share} />}>
+    <Page title="Share" footer={<PillButton primary label="Share" icon="export-variant" disabled={allHidden || sharing || state.status !== 'ready'} onPress={share} />}>
       <ScrollBody contentContainerStyle={{ paddingBottom: 0 }}>
         <View testID="card-room" style={{ flexGrow: 1, minHeight: 240, justifyContent: 'center' }} onLayout={event => setRoom(event.nativeEvent.layout)}>
           {shown && room && (

@@ -4,7 +4,7 @@ import { useSingleFlight } from '@/hooks/use-single-flight'
 import { shareCardImage } from '@/lib/card-image'
 import { showToast } from '@/stores/toast'
 
-import type { CardContent } from '@/core/card-content'
+import type { CardContent } from '@/report/card-content'
 import type { RefObject } from 'react'
 import type { View } from 'react-native'
 

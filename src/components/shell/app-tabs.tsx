@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { useColors } from '@/hooks/use-colors'
 import { TEXT_LOOKS } from '@/theme/fonts'
 import { TAB_BAR_HEIGHT } from '@/theme/metrics'
@@ -11,10 +11,10 @@ import { WhileFocused } from './while-focused'
 import type { ReactElement } from 'react'
 
 const TABS = [
-  { name: 'index', title: 'Recap', glyph: 'chart-box' },
-  { name: 'share', title: 'Share', glyph: 'image' },
-  { name: 'export', title: 'Export', glyph: 'text-box' },
-  { name: 'settings', title: 'Settings', glyph: 'cog' },
+  { name: 'index', title: 'Recap', icon: 'chart-box' },
+  { name: 'share', title: 'Share', icon: 'image' },
+  { name: 'export', title: 'Export', icon: 'text-box' },
+  { name: 'settings', title: 'Settings', icon: 'cog' },
 ] as const
 
 export function AppTabs(): ReactElement {
@@ -35,14 +35,14 @@ export function AppTabs(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: colors.panel, borderColor: colors.line },
       }}
     >
-      {TABS.map(({ name, title, glyph }) => (
+      {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
             title,
             tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ focused }) => <Glyph name={focused ? glyph : `${glyph}-outline`} size={24} tone={focused ? 'accent' : 'muted'} />,
+            tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} size={24} tone={focused ? 'accent' : 'muted'} />,
           }}
         />
       ))}

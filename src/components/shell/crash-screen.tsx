@@ -24,7 +24,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Page outsideTabs>
       <ScrollBody>
-        <Notice title="Something went wrong" text="Your notes and settings are safe." glyph="alert-circle-outline" action="Back to Recap" onAction={startOver} />
+        <Notice title="Something went wrong" text="Your notes and settings are safe." icon="alert-circle-outline" action="Back to Recap" onAction={startOver} />
       </ScrollBody>
     </Page>
   )

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
 
-import type { DayChart } from '@/core/day-chart'
+import type { DayChart } from '@/report/day-chart'
 import type { Colors } from '@/theme/palette'
 import type { ReactElement } from 'react'
 

@@ -1,24 +1,24 @@
 import { Label } from './label'
 import { Panel } from './panel'
-import { PillAction } from './pill-action'
+import { PillButton } from './pill-button'
 
-import type { GlyphName } from './glyph'
+import type { IconName } from './icon'
 import type { ReactElement } from 'react'
 
 interface NoticeProps {
   title: string
   text: string
-  glyph?: GlyphName
+  icon?: IconName
   action: string
   onAction: () => void
 }
 
 /** Says what is wrong and offers the next step. */
-export function Notice({ title, text, glyph = 'information-outline', action, onAction }: NoticeProps): ReactElement {
+export function Notice({ title, text, icon = 'information-outline', action, onAction }: NoticeProps): ReactElement {
   return (
-    <Panel title={title} glyph={glyph}>
+    <Panel title={title} icon={icon}>
       <Label look="small" tone="muted">{text}</Label>
-      <PillAction label={action} onPress={onAction} />
+      <PillButton label={action} onPress={onAction} />
     </Panel>
   )
 }

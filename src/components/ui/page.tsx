@@ -5,7 +5,7 @@ import { useColors } from '@/hooks/use-colors'
 import { goBack } from '@/lib/navigation'
 import { GAP } from '@/theme/metrics'
 
-import { GlyphAction } from './glyph-action'
+import { IconButton } from './icon-button'
 import { Label } from './label'
 import { Row } from './row'
 
@@ -30,7 +30,7 @@ export function Page({ title, back, outsideTabs = back, footer, children }: Page
       <View style={{ flex: 1, paddingTop: insets.top, paddingBottom: outsideTabs ? insets.bottom : 0 }}>
         {title && (
           <Row gap={GAP.m} style={{ paddingHorizontal: GAP.l, paddingTop: GAP.m, paddingBottom: GAP.xs }}>
-            {back && <GlyphAction label="Back" glyph="chevron-left" onPress={goBack} />}
+            {back && <IconButton label="Back" icon="chevron-left" onPress={goBack} />}
             <Label role="heading" look={back ? 'heading' : 'title'} maxScale={1.4}>{title}</Label>
           </Row>
         )}

@@ -1,6 +1,6 @@
 import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
-import { dateAndClock, workoutFigures } from '@/core/workout-text'
+import { dateAndClock, workoutFigures } from '@/report/workout-text'
 import { useUnits } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 
+import { PendingRead } from '@/components/notices/pending-read'
 import { Notice } from '@/components/ui/notice'
 import { Page } from '@/components/ui/page'
-import { PendingRead } from '@/components/ui/pending-read'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { useSelectedRecap } from '@/hooks/queries/use-recap'
 import { goToRecap } from '@/lib/navigation'

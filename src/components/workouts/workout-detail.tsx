@@ -1,11 +1,11 @@
 import { View } from 'react-native'
 
-import { GlyphBadge } from '@/components/ui/glyph-badge'
+import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { Row } from '@/components/ui/row'
 import { typeIcon, typeLabel } from '@/core/activity-types'
-import { mergedLine } from '@/core/workout-text'
+import { mergedLine } from '@/report/workout-text'
 import { GAP } from '@/theme/metrics'
 
 import { RecordFacts } from './record-facts'
@@ -18,7 +18,7 @@ export function WorkoutDetail({ workout }: { workout: KeptWorkout }): ReactEleme
     <>
       <Panel>
         <Row gap={GAP.m}>
-          <GlyphBadge name={typeIcon(workout.activityType)} />
+          <IconBadge name={typeIcon(workout.activityType)} />
           <Label role="heading" look="title" maxScale={1.2}>{typeLabel(workout.activityType)}</Label>
         </Row>
         <RecordFacts record={workout} />

@@ -1,8 +1,8 @@
+import { PendingRead } from '@/components/notices/pending-read'
 import { Page } from '@/components/ui/page'
-import { PendingRead } from '@/components/ui/pending-read'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { periodTitle } from '@/core/period-text'
 import { useSelectedRecap } from '@/hooks/queries/use-recap'
+import { periodTitle } from '@/report/period-text'
 
 import { WorkoutList } from './workout-list'
 

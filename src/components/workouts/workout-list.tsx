@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list'
 
 import { Label } from '@/components/ui/label'
 import { typeLabel } from '@/core/activity-types'
-import { emptyLineOf } from '@/core/sections'
-import { useListedType, useListedWorkouts } from '@/hooks/use-listed-workouts'
+import { emptyLineOf } from '@/report/sections'
 import { GAP } from '@/theme/metrics'
 
+import { useListedType, useListedWorkouts } from './use-listed-workouts'
 import { WorkoutRow } from './workout-row'
 
 import type { RecapResult } from '@/core/types'

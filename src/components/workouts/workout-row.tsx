@@ -1,14 +1,14 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 
-import { Glyph } from '@/components/ui/glyph'
-import { GlyphBadge } from '@/components/ui/glyph-badge'
+import { Icon } from '@/components/ui/icon'
+import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Tappable } from '@/components/ui/tappable'
 import { typeIcon, typeLabel } from '@/core/activity-types'
-import { formatDate } from '@/core/period-text'
-import { workoutFigures } from '@/core/workout-text'
 import { schemeStyles } from '@/hooks/use-colors'
+import { formatDate } from '@/report/period-text'
+import { workoutFigures } from '@/report/workout-text'
 import { useUnits } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 
@@ -37,10 +37,10 @@ export function WorkoutRow({ workout, first }: { workout: KeptWorkout, first: bo
       onPress={() => router.push({ pathname: '/workout/[id]', params: { id: workout.id } })}
       style={[styles.row, !first && styles.ruled]}
     >
-      <GlyphBadge name={typeIcon(workout.activityType)} />
+      <IconBadge name={typeIcon(workout.activityType)} />
       <View style={styles.text}>
         <Label look="strong" style={styles.name}>{name}</Label>
-        <Glyph name="chevron-right" size={18} tone="muted" style={styles.chevron} />
+        <Icon name="chevron-right" size={18} tone="muted" style={styles.chevron} />
         <Label look="small" tabular>{figures.map(figure => figure.replace(' ', '\u00A0')).join(' · ')}</Label>
         <Label look="fine" tone="muted" numberOfLines={2}>{`${date}${merged ? ' · merged' : ''} · ${workout.sourceName}`}</Label>
       </View>

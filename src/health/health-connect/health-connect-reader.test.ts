@@ -3,7 +3,7 @@ import { android } from '@test/phone-readers'
 import { measureRecord, nativeTimes } from '@test/stand-ins/health-connect-records'
 import range from 'lodash/range'
 
-import { figureOf } from '@/core/figures'
+import { figureOf } from '@/report/figures'
 
 import { createHealthConnectReader } from './health-connect-reader'
 

@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy'
 
-import { METRES_PER_MILE } from '@/core/measures'
+import { METRES_PER_MILE } from '@/core/units'
 
 import { OPEN_ACCESS } from '../health-reader'
 import { checkedWorkouts, isValidSpan } from '../record-checks'

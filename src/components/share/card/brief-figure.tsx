@@ -1,11 +1,11 @@
-import { amountText } from '@/core/measures'
+import { amountText } from '@/report/measures'
 
 import { CardDelta } from './card-delta'
 import { CardRow } from './card-row'
 import { CardText } from './card-text'
 import { FINE_TEXT, textWidth } from './text-fit'
 
-import type { SupportingFigure } from '@/core/card-content'
+import type { SupportingFigure } from '@/report/card-content'
 import type { ReactElement } from 'react'
 
 const GAP = 14

@@ -3,7 +3,7 @@ import { CardRow } from './card-row'
 import { CardText } from './card-text'
 import { FINE_TEXT, lineHeightOf, textWidth } from './text-fit'
 
-import type { Amount } from '@/core/measures'
+import type { Amount } from '@/report/measures'
 import type { ReactElement } from 'react'
 
 interface CardAmountProps {

@@ -10,7 +10,7 @@ import { CardText } from './card-text'
 import { HeroNumber } from './hero-number'
 
 import type { CardLayout } from './card-layout'
-import type { CardContent } from '@/core/card-content'
+import type { CardContent } from '@/report/card-content'
 import type { ReactElement } from 'react'
 
 const TOP = 48

@@ -6,7 +6,7 @@ import { px, useCardColors } from './card-context'
 import { CardText } from './card-text'
 import { FINE_TEXT, lineHeightOf } from './text-fit'
 
-import type { DayChart } from '@/core/day-chart'
+import type { DayChart } from '@/report/day-chart'
 import type { ReactElement } from 'react'
 
 function axisLabel(text: string): ReactElement {

@@ -1,9 +1,9 @@
-import { isRise } from '@/core/deltas'
+import { isRise } from '@/report/deltas'
 
 import { CardText } from './card-text'
 import { fitDelta } from './text-fit'
 
-import type { Delta } from '@/core/deltas'
+import type { Delta } from '@/report/deltas'
 import type { ReactElement } from 'react'
 
 export function CardDelta({ delta, width, onBand }: { delta: Delta, width: number, onBand?: boolean }): ReactElement | null {

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy'
 
 import { CARD_SIZE } from '@/theme/card-size'
 
-import type { CardContent, CardSection } from '@/core/card-content'
+import type { CardContent, CardSection } from '@/report/card-content'
 
 // All in pixels of the image.
 export const CARD_MARGIN = 40

@@ -8,7 +8,7 @@ import { Trend } from './trend'
 import { TypeBars } from './type-bars'
 
 import type { CardBlock } from './card-layout'
-import type { CardSection } from '@/core/card-content'
+import type { CardSection } from '@/report/card-content'
 import type { ReactElement } from 'react'
 
 const BORDER = 2

@@ -5,7 +5,7 @@ import { px } from './card-context'
 import { CardDelta } from './card-delta'
 import { CardText } from './card-text'
 
-import type { CardFigure } from '@/core/card-content'
+import type { CardFigure } from '@/report/card-content'
 import type { ReactElement } from 'react'
 
 interface CardStatProps {

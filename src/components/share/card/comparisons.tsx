@@ -1,14 +1,14 @@
 import { View } from 'react-native'
 
 import { LevelBar } from '@/components/ui/level-bar'
-import { amountText } from '@/core/measures'
+import { amountText } from '@/report/measures'
 
 import { px, useCardColors } from './card-context'
 import { CardRow } from './card-row'
 import { CardStat } from './card-stat'
 import { CardText } from './card-text'
 
-import type { Figure } from '@/core/figures'
+import type { Figure } from '@/report/figures'
 import type { ReactElement } from 'react'
 
 /** Each figure beside two bars: this period and the one before. */

@@ -7,7 +7,7 @@ import { CardRow } from './card-row'
 import { CardText } from './card-text'
 import { fitDelta, LINE_HEIGHT, textWidth } from './text-fit'
 
-import type { CardFigure } from '@/core/card-content'
+import type { CardFigure } from '@/report/card-content'
 import type { ReactElement } from 'react'
 
 const PILL_PADDING = 22

@@ -10,7 +10,7 @@ import { CardPanels } from './card-panels'
 import { CardRow } from './card-row'
 import { CardText } from './card-text'
 
-import type { CardContent } from '@/core/card-content'
+import type { CardContent } from '@/report/card-content'
 import type { ReactElement, Ref } from 'react'
 
 /** The view that is previewed and captured. It reads no store: `content` is all that it can show. */

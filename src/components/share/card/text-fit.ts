@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy'
 
-import { deltaForms } from '@/core/deltas'
+import { deltaForms } from '@/report/deltas'
 
-import type { Delta } from '@/core/deltas'
+import type { Delta } from '@/report/deltas'
 
 /** The smallest text on the card, in pixels of the image. */
 export const FINE_TEXT = 34

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
-import { amountText } from '@/core/measures'
-import { SECTION_TITLES } from '@/core/sections'
+import { amountText } from '@/report/measures'
+import { SECTION_TITLES } from '@/report/sections'
 
 import { BriefFigure } from './brief-figure'
 import { CardChart } from './card-chart'
@@ -12,7 +12,7 @@ import { CardRow } from './card-row'
 import { CardStat } from './card-stat'
 import { CardText } from './card-text'
 
-import type { CardSection } from '@/core/card-content'
+import type { CardSection } from '@/report/card-content'
 import type { ReactElement } from 'react'
 
 interface TrendProps {

@@ -9,7 +9,7 @@ import { CardRow } from './card-row'
 import { CardText } from './card-text'
 import { FINE_TEXT, textWidth } from './text-fit'
 
-import type { CardTypeRow } from '@/core/card-content'
+import type { CardTypeRow } from '@/report/card-content'
 import type { ReactElement } from 'react'
 
 /** Room for the percentage alone, which keeps a row to two numbers. */

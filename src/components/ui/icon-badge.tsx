@@ -3,19 +3,19 @@ import { View } from 'react-native'
 import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER } from '@/theme/metrics'
 
-import { Glyph } from './glyph'
+import { Icon } from './icon'
 
-import type { GlyphName } from './glyph'
+import type { IconName } from './icon'
 import type { ReactElement } from 'react'
 
 const useStyles = schemeStyles(colors => ({
   badge: { width: 40, height: 40, borderRadius: CORNER.inner, backgroundColor: colors.accentWash, alignItems: 'center', justifyContent: 'center' },
 }))
 
-export function GlyphBadge({ name }: { name: GlyphName }): ReactElement {
+export function IconBadge({ name }: { name: IconName }): ReactElement {
   return (
     <View style={useStyles().badge}>
-      <Glyph name={name} tone="accent" />
+      <Icon name={name} tone="accent" />
     </View>
   )
 }

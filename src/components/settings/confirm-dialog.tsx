@@ -1,11 +1,10 @@
 import { Modal, View } from 'react-native'
 
+import { Label } from '@/components/ui/label'
+import { Panel } from '@/components/ui/panel'
+import { PillButton } from '@/components/ui/pill-button'
 import { useColors } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
-
-import { Label } from './label'
-import { Panel } from './panel'
-import { PillAction } from './pill-action'
 
 import type { ReactElement } from 'react'
 
@@ -24,8 +23,8 @@ export function ConfirmDialog({ title, text, action, onClose }: ConfirmDialogPro
       <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center', padding: GAP.xl, backgroundColor: colors.scrim }}>
         <Panel title={title} style={{ width: '100%', maxWidth: 360 }}>
           <Label look="small" tone="muted" maxScale={1.5}>{text}</Label>
-          <PillAction primary label={action} onPress={() => onClose(true)} />
-          <PillAction label="Cancel" onPress={() => onClose(false)} />
+          <PillButton primary label={action} onPress={() => onClose(true)} />
+          <PillButton label="Cancel" onPress={() => onClose(false)} />
         </Panel>
       </View>
     </Modal>

@@ -1,7 +1,8 @@
 import { at } from '@test/builders'
 
+import { periodOf } from '@/core/periods'
+
 import { comparedLine, periodTitle } from './period-text'
-import { periodOf } from './periods'
 
 it.each([
   ['week', null, '2025-03-05T14:05', 'Week of 3 Mar', 'vs 24–26 Feb, up to 14:05'],

@@ -2,11 +2,11 @@ import { format } from 'date-fns/format'
 import { isSameMonth } from 'date-fns/isSameMonth'
 import { isSameYear } from 'date-fns/isSameYear'
 
-import { shiftDays } from './calendar'
-import { startsBeforeHistory } from './figure-status'
-import { endOfLastDay, previousWindow } from './periods'
+import { shiftDays } from '@/core/calendar'
+import { startsBeforeHistory } from '@/core/figure-status'
+import { endOfLastDay, previousWindow } from '@/core/periods'
 
-import type { CountedWindow, Period, PeriodKind, RecapResult } from './types'
+import type { CountedWindow, Period, PeriodKind, RecapResult } from '@/core/types'
 
 /** The present instant, whose year goes without saying, or null to write every year. */
 type Today = number | null

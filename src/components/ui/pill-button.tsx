@@ -1,17 +1,17 @@
 import { useColors } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
 
-import { Glyph } from './glyph'
+import { Icon } from './icon'
 import { Label } from './label'
 import { Tappable } from './tappable'
 
-import type { GlyphName } from './glyph'
+import type { IconName } from './icon'
 import type { ReactElement } from 'react'
 
-interface PillActionProps {
+interface PillButtonProps {
   label: string
   onPress: () => void
-  glyph?: GlyphName
+  icon?: IconName
   /** The main action of its screen. */
   primary?: boolean
   /** Shares a row's width with its neighbours. */
@@ -19,7 +19,7 @@ interface PillActionProps {
   disabled?: boolean
 }
 
-export function PillAction({ label, onPress, glyph, primary, grow, disabled }: PillActionProps): ReactElement {
+export function PillButton({ label, onPress, icon, primary, grow, disabled }: PillButtonProps): ReactElement {
   const colors = useColors()
   const tone = primary ? 'onSolid' : 'ink'
   return (
@@ -40,7 +40,7 @@ export function PillAction({ label, onPress, glyph, primary, grow, disabled }: P
         backgroundColor: primary ? colors.solid : colors.track,
       }}
     >
-      {glyph && <Glyph name={glyph} size={20} tone={tone} />}
+      {icon && <Icon name={icon} size={20} tone={tone} />}
       <Label look="strong" tone={tone} centered maxScale={1.5}>{label}</Label>
     </Tappable>
   )

@@ -1,7 +1,7 @@
-import { amountText, DASH, formatAmount, formatCount, roundMagnitude, shownSteps } from './measures'
+import { amountText, DASH, formatAmount, formatCount, inShownUnits, roundMagnitude } from './measures'
 
 import type { Amount, Measure } from './measures'
-import type { FigureStatus, Units } from './types'
+import type { FigureStatus, Units } from '@/core/types'
 
 /** One figure in one window. */
 export interface Reading {
@@ -19,7 +19,7 @@ export function deltaOf(current: Reading, previous: Reading, measure: Measure, u
   if (previous.value === 0)
     return { kind: current.value > 0 ? 'new' : 'none' }
   const diff = current.value - previous.value
-  if (shownSteps(diff, measure, units) === 0)
+  if (inShownUnits(diff, measure, units) === 0)
     return { kind: 'same' }
   return {
     kind: diff > 0 ? 'up' : 'down',

@@ -1,24 +1,24 @@
 import { useColors } from '@/hooks/use-colors'
 import { CORNER } from '@/theme/metrics'
 
-import { Glyph } from './glyph'
+import { Icon } from './icon'
 import { Tappable } from './tappable'
 
-import type { GlyphName } from './glyph'
+import type { IconName } from './icon'
 import type { ReactElement } from 'react'
 
-interface GlyphActionProps {
+interface IconButtonProps {
   label: string
-  glyph: GlyphName
+  icon: IconName
   onPress: () => void
   disabled?: boolean
 }
 
-export function GlyphAction({ glyph, ...props }: GlyphActionProps): ReactElement {
+export function IconButton({ icon, ...props }: IconButtonProps): ReactElement {
   const colors = useColors()
   return (
     <Tappable {...props} style={{ alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.pill, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.panel }}>
-      <Glyph name={glyph} size={26} />
+      <Icon name={icon} size={26} />
     </Tappable>
   )
 }

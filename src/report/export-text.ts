@@ -1,18 +1,19 @@
 import union from 'lodash/union'
 
-import { typeLabel } from './activity-types'
-import { isoDate, shiftDays } from './calendar'
+import { typeLabel } from '@/core/activity-types'
+import { isoDate, shiftDays } from '@/core/calendar'
+import { isBlankNote } from '@/core/notes'
+
 import { deltaInWords } from './deltas'
 import { figureOf, typeFigureOf } from './figures'
 import { amountText, formatWithUnit, withNoun } from './measures'
-import { isBlankNote } from './notes'
 import { cutoffClock, historyLine, periodTitle } from './period-text'
 import { emptyLineOf, SECTION_FIGURES, SECTION_TITLES } from './sections'
 
 import type { Figure } from './figures'
 import type { Measure } from './measures'
 import type { FigureSectionId } from './sections'
-import type { CountedWindow, ExportOptions, RecapResult, Units } from './types'
+import type { CountedWindow, ExportOptions, RecapResult, Units } from '@/core/types'
 
 export const QUESTIONS = [
   { id: 'compare', text: 'How did my training go compared with last period?' },

@@ -2,13 +2,14 @@ import { format } from 'date-fns/format'
 import groupBy from 'lodash/groupBy'
 import range from 'lodash/range'
 
-import { averageOf, readableDays } from './averages'
-import { dailyInstants, datesTouched } from './calendar'
+import { averageOf, readableDays } from '@/core/averages'
+import { dailyInstants, datesTouched } from '@/core/calendar'
+
 import { FIGURE_KINDS, figureOf } from './figures'
 import { formatCount, formatWithUnit, inUserUnit, unitOf } from './measures'
 
-import type { DayMetric } from './averages'
-import type { FigureKey, RecapResult, Units } from './types'
+import type { DayMetric } from '@/core/averages'
+import type { FigureKey, RecapResult, Units } from '@/core/types'
 
 export interface ChartBar {
   /** A share of the value axis, or null where nothing was recorded or the date is still to come. */

@@ -1,11 +1,12 @@
+import { isRecordedSum } from '@/core/figure-status'
+import { addTypeTotals } from '@/core/type-totals'
+
 import { deltaOf } from './deltas'
-import { isRecordedSum } from './figure-status'
 import { formatAmount } from './measures'
-import { addTypeTotals } from './type-totals'
 
 import type { Delta, Reading } from './deltas'
 import type { Amount, Measure } from './measures'
-import type { FigureKey, RecapResult, RecapSummary, TypeTotals, Units } from './types'
+import type { FigureKey, RecapResult, RecapSummary, TypeTotals, Units } from '@/core/types'
 
 /** A figure as the screens, the card and the export all show it. */
 export interface Figure {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 
 import { periodKey } from '@/core/periods'
 
-import type { RecapRead } from './queries/use-recap'
+import type { RecapRead } from '@/hooks/queries/use-recap'
 
 const GRACE_MS = 80
 

@@ -18,7 +18,7 @@ export function AccessNotice({ title, text, access }: AccessNoticeProps): ReactE
     <Notice
       title={title}
       text={available ? `${text} ${platformStore.accessDirections}` : text}
-      glyph="lock-outline"
+      icon="lock-outline"
       action={available ? 'Open Health settings' : 'Get Health Connect'}
       onAction={() => platformStore.openAccessSettings(access).catch(() => showToast('Couldn’t open the settings from here.'))}
     />

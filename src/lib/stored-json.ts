@@ -1,17 +1,12 @@
-import { create } from 'zustand'
-
-import { keyValue } from '@/lib/key-value'
-
-import { showToast } from './toast'
+import { keyValue } from './key-value'
 
 import type * as z from 'zod/mini'
-import type { StoreApi, UseBoundStore } from 'zustand'
 
 /** Raise this, and migrate, before changing the meaning of anything stored. */
 const FORMAT_VERSION = '1'
 const FORMAT_KEY = 'format-version'
 
-interface Fallbacks<Value> {
+export interface Fallbacks<Value> {
   missing: Value
   /** For a value that is there but unreadable. It defaults to `missing`. */
   damaged?: Value
@@ -43,14 +38,4 @@ export function writeJson(key: string, value: unknown): boolean {
   catch {
     return false
   }
-}
-
-/** A store that is read before the first frame, and written whole on each change. */
-export function createStoredChoices<Value extends object>(key: string, schema: z.ZodMiniType<Value>, fallbacks: Fallbacks<Value>): UseBoundStore<StoreApi<Value>> {
-  const useStore = create<Value>(() => readJson(key, schema, fallbacks))
-  useStore.subscribe((value) => {
-    if (!writeJson(key, value))
-      showToast('Couldn’t save that choice. It holds until the app closes.')
-  })
-  return useStore
 }

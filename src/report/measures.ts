@@ -1,7 +1,6 @@
-import type { Units } from './types'
+import { KJ_PER_KCAL, METRES_PER_MILE } from '@/core/units'
 
-export const METRES_PER_MILE = 1609.344
-const KJ_PER_KCAL = 4.184
+import type { Units } from '@/core/types'
 
 /** Shown where nothing was recorded. */
 export const DASH = '—'
@@ -36,8 +35,8 @@ export function inUserUnit(raw: number, measure: Measure, units: Units): number 
   }
 }
 
-/** The magnitude as a whole number of the smallest step that is shown, such as minutes or tenths of a km. */
-export function shownSteps(raw: number, measure: Measure, units: Units): number {
+/** The magnitude as a whole number of the smallest unit that is shown, such as minutes or tenths of a km. */
+export function inShownUnits(raw: number, measure: Measure, units: Units): number {
   return roundMagnitude(inUserUnit(raw, measure, units) * (measure === 'duration' ? 60 : 10 ** DECIMALS[measure]))
 }
 
@@ -48,11 +47,11 @@ export function unitOf(measure: Measure, units: Units): string {
 export function formatAmount(raw: number | null, measure: Measure, units: Units): Amount {
   if (raw === null)
     return { value: DASH, unit: '' }
-  const steps = shownSteps(raw, measure, units)
+  const shown = inShownUnits(raw, measure, units)
   const decimals = DECIMALS[measure]
   const value = measure === 'duration'
-    ? `${formatCount(Math.floor(steps / 60))}:${String(steps % 60).padStart(2, '0')}`
-    : NUMBER_FORMATS[decimals].format(steps / 10 ** decimals)
+    ? `${formatCount(Math.floor(shown / 60))}:${String(shown % 60).padStart(2, '0')}`
+    : NUMBER_FORMATS[decimals].format(shown / 10 ** decimals)
   return { value, unit: unitOf(measure, units) }
 }
 

@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy'
 import { formatWithUnit } from './measures'
 import { formatClock, formatDate } from './period-text'
 
-import type { HealthWorkout, KeptWorkout, Units } from './types'
+import type { HealthWorkout, KeptWorkout, Units } from '@/core/types'
 
 export function workoutFigures(workout: HealthWorkout, units: Units): Record<'Duration' | 'Distance' | 'Active energy', string> {
   return {

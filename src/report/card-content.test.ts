@@ -4,9 +4,10 @@ import fc from 'fast-check'
 import pick from 'lodash/pick'
 import range from 'lodash/range'
 
+import { PERIOD_KINDS } from '@/core/types'
+
 import { CARD_SWITCHES, cardContentOf } from './card-content'
 import { SECTION_FIGURES } from './sections'
-import { PERIOD_KINDS } from './types'
 
 const SECTIONS = Object.keys(CARD_SWITCHES)
 const COMBINATIONS = range(1, 16).map(bits => SECTIONS.filter((_, bit) => bits & (1 << bit)))

@@ -1,10 +1,9 @@
 import { ActivityIndicator, View } from 'react-native'
 
+import { Label } from '@/components/ui/label'
+import { Notice } from '@/components/ui/notice'
 import { useColors } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
-
-import { Label } from './label'
-import { Notice } from './notice'
 
 import type { ReadState } from '@/hooks/queries/read-state'
 import type { ReactElement } from 'react'
@@ -17,7 +16,7 @@ export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElem
   if (state.status === 'failed') {
     return (
       <View role="alert">
-        <Notice title="Couldn't read Health data" text="The health store failed or took too long. Nothing was changed." glyph="alert-circle-outline" action="Retry" onAction={state.retry} />
+        <Notice title="Couldn't read Health data" text="The health store failed or took too long. Nothing was changed." icon="alert-circle-outline" action="Retry" onAction={state.retry} />
       </View>
     )
   }

@@ -1,4 +1,4 @@
-import type { FigureKey, FigureStatus, RecapResult } from './types'
+import type { FigureKey, FigureStatus, RecapResult } from '@/core/types'
 
 export type SectionId = 'workouts' | 'types' | 'daily' | 'sleep'
 

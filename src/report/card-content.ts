@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy'
 
-import { typeLabel } from './activity-types'
+import { typeLabel } from '@/core/activity-types'
+
 import { dayChartOf, leadingActivity } from './day-chart'
 import { figureOf, typeFigureOf } from './figures'
 import { amountText, roundMagnitude, withNoun } from './measures'
@@ -12,7 +13,7 @@ import type { Delta } from './deltas'
 import type { Figure } from './figures'
 import type { Amount } from './measures'
 import type { SectionId } from './sections'
-import type { CardOptions, FigureKey, RecapResult, Scheme, TypeTotals, Units } from './types'
+import type { CardOptions, FigureKey, RecapResult, Scheme, TypeTotals, Units } from '@/core/types'
 
 export const CARD_SWITCHES = {
   workouts: 'showWorkouts',

@@ -1,6 +1,6 @@
-import { historyLine } from '@/core/period-text'
-import { isBlank } from '@/core/sections'
 import { DATA_KINDS } from '@/core/types'
+import { historyLine } from '@/report/period-text'
+import { isBlank } from '@/report/sections'
 
 import { AccessNotice } from './access-notice'
 import { BlankYearHint } from './blank-year-hint'

@@ -2,12 +2,12 @@ import { View } from 'react-native'
 
 import { Chip } from '@/components/ui/chip'
 import { ChoiceBar } from '@/components/ui/choice-bar'
-import { GlyphAction } from '@/components/ui/glyph-action'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
-import { periodTitle } from '@/core/period-text'
-import { stepChoice } from '@/core/periods'
+import { shiftChoice } from '@/core/periods'
 import { usePeriodContext } from '@/hooks/use-period-context'
+import { periodTitle } from '@/report/period-text'
 import { GAP } from '@/theme/metrics'
 
 import type { Period } from '@/core/types'
@@ -28,12 +28,12 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
     <View style={{ gap: GAP.m }}>
       <ChoiceBar label="Period kind" names={KIND_NAMES} value={period.kind} onChange={kind => onChange(choice => ({ ...choice, kind }))} />
       <Row style={{ minHeight: 48 }}>
-        <GlyphAction label={`Previous ${period.kind}`} glyph="chevron-left" onPress={() => onChange(choice => stepChoice(choice, -1, context))} />
+        <IconButton label={`Previous ${period.kind}`} icon="chevron-left" onPress={() => onChange(choice => shiftChoice(choice, -1, context))} />
         <View style={{ flex: 1, alignItems: 'center', gap: 2 }}>
           <Label testID="period-title" role="heading" look="heading" centered maxScale={1.5}>{periodTitle(period, context.now)}</Label>
           {period.inProgress && <Chip highlighted text="in progress" label="in progress" />}
         </View>
-        <GlyphAction label={`Next ${period.kind}`} glyph="chevron-right" disabled={period.inProgress} onPress={() => onChange(choice => stepChoice(choice, 1, context))} />
+        <IconButton label={`Next ${period.kind}`} icon="chevron-right" disabled={period.inProgress} onPress={() => onChange(choice => shiftChoice(choice, 1, context))} />
       </Row>
     </View>
   )

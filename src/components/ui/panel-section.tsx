@@ -13,7 +13,7 @@ const useStyles = schemeStyles(colors => ({
 }))
 
 /** The lower part of a panel, under a rule and a caption. */
-export function Divided({ caption, children, ...props }: ViewProps & { caption: string }): ReactElement {
+export function PanelSection({ caption, children, ...props }: ViewProps & { caption: string }): ReactElement {
   return (
     <View style={useStyles().part} {...props}>
       <Label look="fine" tone="muted">{caption}</Label>
