@@ -18,6 +18,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    // Without this key, iOS leaves Save Image out of the share sheet or ends the app on it.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Workout Recap adds a card to your photos when you choose Save Image.' },
   },
 
   android: {
@@ -38,7 +40,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './src/assets/icon-foreground.png', imageWidth: 220, backgroundColor: BRAND_BLUE, dark: { backgroundColor: '#09090B' } }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // A build from Xcode 27 ends at launch without the scene lifecycle.
+    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
     ['react-native-health', {
       healthSharePermission: 'Workout Recap reads your workouts, steps, active energy, distance and sleep to calculate recaps on this phone. It sends them nowhere.',
       // The App Store rejects an upload without this key, even from an app that only reads.
