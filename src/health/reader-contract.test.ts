@@ -1,8 +1,13 @@
-import { app, at, energy, historyOf, keptOf, recapOf, sleep, steps, workout } from '@test/builders'
+import { app, at, energy, historyOf, keptOf, LATER, recapFrom, recapOf, sleep, steps, workout } from '@test/builders'
 import { android, iphone } from '@test/phone-readers'
+import range from 'lodash/range'
+import sortBy from 'lodash/sortBy'
 
+import { periodOf } from '@/core/periods'
+
+import { FakeHealthReader } from './fake/fake-health-reader'
 import { sampleHistory } from './fake/sample-history'
-import { loadSources } from './load-recap'
+import { loadSources, readReplies } from './load-recap'
 
 // The same histories go through the fake and through each phone reader on a stand-in for its native module.
 
@@ -38,15 +43,6 @@ describe.each([['iPhone', iphone], ['Android', android]])('the reader on %s', (_
       expect(comparable(await phone.recap({ ...ask, excluded }))).toEqual(comparable(await recapOf(history, { ...ask, excluded })))
   })
 
-  it('lists the sources of the last year, whatever they wrote', async () => {
-    const { reader } = phoneWith({
-      workouts: [workout('a', '2025-03-04T07:00', 30, app('Trail')), workout('b', '2024-11-01T07:00', 30, app('Gone'))],
-      quantities: [steps('2025-03-04T07:00', 30, 100, 'phone'), energy('2025-03-04T07:00', 30, 100, 'band')],
-      sleep: [sleep('2025-03-04T00:00', '2025-03-04T06:00', 'inBed', 'clock')],
-    })
-    expect((await loadSources(reader, at('2025-12-01'))).map(({ id }) => id).sort()).toEqual(['band', 'clock', 'phone', 'trail'])
-  })
-
   it('leaves pauses out of a duration', async () => {
     expect((await phoneWith({ workouts: [workout('a', '2025-03-04T07:00', 60, { durationSec: 2400 })] }).recap()).totalDurationSec).toBe(2400)
   })
@@ -70,23 +66,99 @@ describe.each([['iPhone', iphone], ['Android', android]])('the reader on %s', (_
   })
 })
 
-describe('where a platform must differ', () => {
-  it('an iPhone undercounts two kept sources that walked in the same hour as each other, once a third is excluded', async () => {
-    const records = { quantities: [steps('2025-03-03T10:00', 10, 500, 'watch'), steps('2025-03-03T10:30', 10, 300, 'phone'), steps('2025-03-03T10:50', 5, 50, 'ring')] }
-    const ask = { kind: 'day', excluded: ['ring'] }
-    const recaps = await Promise.all([recapOf(records, ask), android(records).recap(ask), iphone(records).recap(ask)])
-    expect(recaps.map(recap => recap.avgStepsPerDay)).toEqual([800, 800, 500])
+function fake(records, now = LATER) {
+  const reader = new FakeHealthReader(historyOf(records), () => at(now))
+  return { reader, recap: ask => recapFrom(reader, { now, ...ask }) }
+}
+
+describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('on %s', (_, storeWith) => {
+  it('lists the sources since a date, with what each supplies', async () => {
+    const { reader } = storeWith({
+      workouts: [
+        workout('a', '2022-03-04T07:00', 30, { ...app('Trail'), distanceM: 5000 }),
+        workout('b', '2025-03-04T07:00', 30, app('Gym')),
+        workout('c', '2021-11-01T07:00', 30, app('Gone')),
+      ],
+      quantities: [steps('2025-03-04T07:00', 30, 100, 'phone'), energy('2025-03-04T07:00', 30, 100, 'band'), steps('2025-03-04T07:00', 30, 100, 'band')],
+      sleep: [sleep('2025-03-04T00:00', '2025-03-04T06:00', 'inBed', 'phone')],
+    })
+    expect(sortBy(await loadSources(reader, at('2021-12-01')), 'id').map(({ id, supplies }) => [id, supplies])).toEqual([
+      ['band', ['steps', 'activeEnergy']],
+      ['gym', ['workouts']],
+      ['phone', ['steps', 'sleep']],
+      ['trail', ['workouts', 'distance']],
+    ])
   })
 
+  it('names the source of each sleep sample', async () => {
+    const { reader } = storeWith({ sleep: [{ ...sleep('2025-03-04T00:00', '2025-03-04T06:00', 'asleepCore', 'com.ouraring.oura'), sourceName: 'Oura' }] })
+    expect(await reader.getSleepSamples(at('2025-03-03'), at('2025-03-05'), [])).toMatchObject([{ sourceName: 'Oura' }])
+  })
+
+  it.each([['steps', steps, 'avgStepsPerDay'], ['energy', energy, 'avgEnergyPerDay']])('merges the %s of two kept sources in one hour while a third is excluded', async (_, sample, figure) => {
+    const quantities = [sample('2025-03-03T10:00', 10, 2000, 'watch'), sample('2025-03-03T10:30', 10, 1500, 'phone'), sample('2025-03-03T10:00', 60, 4000, 'ring')]
+    const store = storeWith({ quantities })
+    const totalWithout = async (...excluded) => (await store.recap({ kind: 'day', excluded }))[figure]
+    expect([await totalWithout('ring'), await totalWithout('ring', 'watch'), await totalWithout('ring', 'watch', 'phone')]).toEqual([3500, 1500, 0])
+  })
+
+  it.each([
+    [{ durationSec: -60 }, { durationSec: 1800 }],
+    [{ durationSec: Number.NaN }, { durationSec: 1800 }],
+    [{ durationSec: Infinity }, { durationSec: 1800 }],
+    [{ energyKcal: -1 }, { energyKcal: null }],
+    [{ energyKcal: Infinity }, { energyKcal: null }],
+    [{ distanceM: -1 }, { distanceM: null }],
+    [{ distanceM: Number.NaN }, { distanceM: null }],
+  ])('keeps a ride with %p, and its sound fields', async (bad, mended) => {
+    const sound = { activityType: 'cycling', durationSec: 1800, distanceM: 1609.344, energyKcal: 200 }
+    expect((await storeWith({ workouts: [workout('a', '2025-03-04T07:00', 30, { ...sound, ...bad })] }).recap()).workouts).toMatchObject([{ ...sound, ...mended }])
+  })
+
+  describe('the day that is cut for the comparison', () => {
+    const byTheMinute = range(1440).map(minute => steps(at('2025-03-02') + minute * 60_000, 1, 5, 'watch'))
+
+    async function prorated(quantities, { kind = 'day', now = '2025-03-03T09:00', excluded = [] } = {}) {
+      const period = periodOf({ kind, date: null }, { now: at(now), weekStart: 'mon' })
+      return (await readReplies(storeWith({ quantities }, now).reader, { period, excluded })).prorated
+    }
+
+    it.each([
+      ['a record for 00:00–24:00', [steps('2025-03-02', 1440, 10_000)], ['steps']],
+      ['records of both kinds for 00:00–23:59', [steps('2025-03-02', 1439, 10_000), energy('2025-03-02', 1439, 500)], ['steps', 'activeEnergy']],
+      ['a record of 22 hours', [energy('2025-03-02T01:00', 1320, 500)], ['activeEnergy']],
+      ['another zone\'s day', [steps('2025-03-01T19:00', 1440, 10_000)], ['steps']],
+      ['a whole-day record beside a stream', [steps('2025-03-02', 1440, 10_000), ...byTheMinute], ['steps']],
+      ['a record of under 22 hours', [steps('2025-03-02T01:00', 1319, 10_000)], []],
+      ['a stream', byTheMinute, []],
+      ['whole-day records on the days around it', [steps('2025-03-01', 1440, 10_000), steps('2025-03-03', 1440, 1000)], []],
+      ['a whole-day record of nothing', [steps('2025-03-02', 1440, 0)], []],
+    ])('with %s', async (_, quantities, kinds) => {
+      expect(await prorated(quantities)).toEqual(kinds)
+    })
+
+    it('is not prorated from an excluded source', async () => {
+      const quantities = [steps('2025-03-02', 1440, 10_000, 'ring'), steps('2025-03-02T08:00', 10, 1000)]
+      expect([await prorated(quantities, { excluded: ['ring'] }), await prorated(quantities, { excluded: ['phone'] })]).toEqual([[], ['steps']])
+    })
+
+    it('is the same day of the week before', async () => {
+      expect(await prorated([steps('2025-02-26', 1440, 10_000)], { kind: 'week', now: '2025-03-05T09:00' })).toEqual(['steps'])
+    })
+
+    it.each([['at midnight', 'day', '2025-03-01T00:00'], ['when the month before is shorter', 'month', '2025-03-31T09:00']])('is not looked for %s', async (_, kind, now) => {
+      const { reader } = storeWith({ quantities: [steps('2025-02-27T12:00', 1440, 10_000), steps('2025-02-28T12:00', 1440, 10_000)] }, now)
+      const look = jest.spyOn(reader, 'cutsWholeDayRecord')
+      const replies = await readReplies(reader, { period: periodOf({ kind, date: null }, { now: at(now), weekStart: 'mon' }), excluded: [] })
+      expect([replies.prorated, look.mock.calls]).toEqual([[], []])
+    })
+  })
+})
+
+describe('where a platform must differ', () => {
   it('on Android a workout\'s energy is a record of active energy, so the store counts it in the day', async () => {
     const history = historyOf({ workouts: [workout('a', '2025-03-03T07:00', 30, { energyKcal: 300 })] })
     const recaps = await Promise.all([iphone(history).recap({ kind: 'day' }), android(history).recap({ kind: 'day' })])
     expect(recaps.map(recap => [recap.totalEnergyKcal, recap.avgEnergyPerDay])).toEqual([[300, 0], [300, 300]])
-  })
-
-  it('a negative distance drops the workout on an iPhone, and only the distance record on Android', async () => {
-    const records = { workouts: [workout('a', '2025-03-03T07:00', 30, { distanceM: -1 })] }
-    expect((await iphone(records).recap()).workouts).toEqual([])
-    expect((await android(records).recap()).workouts).toMatchObject([{ distanceM: null }])
   })
 })

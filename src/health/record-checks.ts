@@ -1,4 +1,5 @@
 import { unifyType } from '@/core/activity-types'
+import { lengthOf } from '@/core/spans'
 
 import type { DailyQuantity, HealthWorkout, Span } from '@/core/types'
 
@@ -13,15 +14,21 @@ export function isValidAmount(value: number): boolean {
   return Number.isFinite(value) && value >= 0
 }
 
-/** Also unifies the types, and reads a distance or energy of 0 as missing, which is what stores mean by it. */
+/** Stores say 0 where they mean missing. */
+function recordedAmount(value: number | null): number | null {
+  return value && isValidAmount(value) ? value : null
+}
+
+/** Only bad times remove a workout: a bad duration becomes its span, and a bad amount is missing. Also unifies the types. */
 export function checkedWorkouts(workouts: readonly HealthWorkout[]): HealthWorkout[] {
   return workouts
-    .filter(workout => isValidSpan(workout) && [workout.durationSec, workout.distanceM ?? 0, workout.energyKcal ?? 0].every(isValidAmount))
+    .filter(isValidSpan)
     .map(workout => ({
       ...workout,
       activityType: unifyType(workout.activityType),
-      distanceM: workout.distanceM || null,
-      energyKcal: workout.energyKcal || null,
+      durationSec: isValidAmount(workout.durationSec) ? workout.durationSec : lengthOf(workout) / 1000,
+      distanceM: recordedAmount(workout.distanceM),
+      energyKcal: recordedAmount(workout.energyKcal),
     }))
 }
 

@@ -11,6 +11,10 @@ import type { ReadableType } from '@/health/health-connect/native-api'
 export interface StoredRecord extends Span {
   sourceId: string
   value: number
+  /** When the store received it. By default, as it ended. */
+  written?: number
+  /** The native side cannot construct it, which rejects any page that holds it. */
+  malformed?: boolean
   /** The reply's fields besides its times. */
   fields: { metadata?: object } & Record<string, unknown>
 }
@@ -33,7 +37,7 @@ function exerciseSession(workout: HealthWorkout & { native?: object }): StoredRe
     ...measureRecord(workout, 0),
     fields: {
       exerciseType: [...TYPE_BY_EXERCISE_CODE].find(([, type]) => type === workout.activityType)?.[0] ?? 0,
-      segments: pause.end > pause.start ? [{ ...nativeTimes(pause), segmentType: 39 }] : [],
+      segments: pause.start >= workout.start && pause.end > pause.start ? [{ ...nativeTimes(pause), segmentType: 39 }] : [],
       metadata: { id: workout.id, device: workout.isFromWatch ? { type: 1 } : null },
       ...workout.native,
     },

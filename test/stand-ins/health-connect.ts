@@ -2,10 +2,11 @@ import { format } from 'date-fns/format'
 import uniq from 'lodash/uniq'
 
 import { DAY_MS, shiftDays } from '@/core/calendar'
-import { byStart, overlapMs } from '@/core/spans'
+import { overlapMs } from '@/core/spans'
 import { mergeQuantities } from '@/health/fake/merge-quantities'
 
 import { nativeTimes, toStoredRecords } from './health-connect-records'
+import { recordsNear, totalOfOneApp } from './health-connect-table'
 
 import type { StoredRecord } from './health-connect-records'
 import type { Span } from '@/core/types'
@@ -18,7 +19,15 @@ interface Request {
   timeRangeFilter: { startTime: string, endTime: string }
   dataOriginFilter?: string[]
   pageSize?: number
+  ascendingOrder?: boolean
   pageToken?: string
+}
+
+export interface Call {
+  name: string
+  request?: Request
+  /** How many records the reply held. */
+  records?: number
 }
 
 const TYPES: ReadableType[] = ['ExerciseSession', 'Distance', 'Steps', 'ActiveCaloriesBurned', 'SleepSession']
@@ -35,15 +44,19 @@ function resultOf(recordType: ReadableType, total: number, dataOrigins: string[]
 
 /** Replies as react-native-health-connect does, going by its Kotlin and Health Connect's documented behaviour. */
 export class HealthConnectStandIn {
-  calls: { name: string, request?: Request }[] = []
+  calls: Call[] = []
+  /** Runs before each query of the data. It can wait, or throw. */
+  beforeQuery: (call: Call) => Promise<void> | void = () => {}
   sdkStatus = 3
   granted = [...TYPES]
   historyGranted = true
   /** Android 14 and later tell whether history is granted. */
   reportsHistoryGrant = true
   lastPageToken: '' | null = null
-  /** Types whose raw pages hold a record that the native side cannot read. */
+  /** Types of which every raw read rejects, as if it held a malformed record. */
   unreadable: ReadableType[] = []
+  /** Apps that aggregates leave out. */
+  offPriorityList: string[] = []
   storedFirstGrant: number | null = null
   grantedAt: number
   now: number
@@ -63,9 +76,9 @@ export class HealthConnectStandIn {
       initialize: async () => this.count('initialize', this.initialized = this.sdkStatus === 3 || fail('SERVICE_UNAVAILABLE', 'Service not available')),
       requestPermission: async (permissions: object[]) => this.count('requestPermission', permissions),
       getGrantedPermissions: async () => this.count('getGrantedPermissions', this.granted.map(recordType => ({ accessType: 'read', recordType }))),
-      readRecords: async (recordType: ReadableType, options: Request) => this.readPage({ ...options, recordType }),
-      aggregateRecord: async (request: Request) => this.aggregate(request),
-      aggregateGroupByPeriod: async (request: Request) => this.aggregateByDay(request),
+      readRecords: (recordType: ReadableType, options: Request) => this.readPage({ ...options, recordType }),
+      aggregateRecord: (request: Request) => this.aggregate(request),
+      aggregateGroupByPeriod: (request: Request) => this.aggregateByDay(request),
     }
     return {
       api: api as unknown as HealthConnectApi,
@@ -80,8 +93,10 @@ export class HealthConnectStandIn {
     return reply
   }
 
-  private open(name: string, request: Request): { span: Span, records: StoredRecord[] } {
-    this.calls.push({ name, request })
+  private async open(name: string, request: Request): Promise<{ call: Call, span: Span, records: StoredRecord[] }> {
+    const call = { name, request }
+    this.calls.push(call)
+    await this.beforeQuery(call)
     const span = { start: Date.parse(request.timeRangeFilter.startTime), end: Date.parse(request.timeRangeFilter.endTime) }
     if (!this.initialized)
       fail('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized')
@@ -91,41 +106,49 @@ export class HealthConnectStandIn {
       fail('ARGUMENT_VALIDATION_ERROR', 'The range is empty or the page is too large')
     const oldest = this.historyGranted ? -Infinity : this.grantedAt - 30 * DAY_MS
     const origins = request.dataOriginFilter ?? []
-    const records = this.records[request.recordType].filter(({ start, sourceId }) => start >= oldest && start < this.now && (origins.length === 0 || origins.includes(sourceId)))
-    return { span, records }
+    const hidden = name === 'readRecords' ? [] : this.offPriorityList
+    const records = recordsNear(this.records[request.recordType], span)
+      .filter(({ start, sourceId }) => start >= oldest && start < this.now && (origins.length === 0 || origins.includes(sourceId)) && !hidden.includes(sourceId))
+    return { call, span, records }
   }
 
-  private readPage(request: Request): object {
-    const { span, records } = this.open('readRecords', request)
-    if (this.unreadable.includes(request.recordType))
-      fail('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime')
-    const matches = records.filter(({ start }) => start >= span.start && start < span.end).sort(byStart)
+  private async readPage(request: Request): Promise<object> {
+    const { call, span, records } = await this.open('readRecords', request)
+    const matches = records.filter(({ start }) => start >= span.start)
+    if (request.ascendingOrder === false)
+      matches.reverse()
     const from = Number(request.pageToken ?? 0)
     const to = from + (request.pageSize ?? 1000)
+    const page = matches.slice(from, to)
+    if (this.unreadable.includes(request.recordType) || page.some(record => record.malformed))
+      fail('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime')
+    call.records = page.length
     return {
       pageToken: to < matches.length ? String(to) : this.lastPageToken,
-      records: matches.slice(from, to).map(({ fields: { count, distance, energy, ...fields }, ...record }) => ({
+      records: page.map(({ fields: { count, distance, energy, ...fields }, ...record }) => ({
         ...nativeTimes(record),
         ...fields,
         ...{ Steps: { count }, Distance: { distance }, ActiveCaloriesBurned: { energy } }[request.recordType as string],
-        metadata: { ...fields.metadata, dataOrigin: record.sourceId },
+        metadata: { ...fields.metadata, dataOrigin: record.sourceId, lastModifiedTime: new Date(record.written ?? (record.end || 0)).toISOString() },
       })),
     }
   }
 
+  /** Merges as the fake does, so that the two can be compared on one history. */
   private totals(records: StoredRecord[], buckets: Span[]): number[] {
     return mergeQuantities(records.map(record => ({ ...record, kind: 'steps' })), this.priority, buckets)
   }
 
-  private aggregate(request: Request): object {
-    const { span, records } = this.open('aggregateRecord', request)
+  private async aggregate(request: Request): Promise<object> {
+    const { span, records } = await this.open('aggregateRecord', request)
     const inside = records.filter(record => overlapMs(record, span) > 0)
-    return resultOf(request.recordType, this.totals(inside, [span])[0], uniq(inside.map(record => record.sourceId)))
+    const total = request.dataOriginFilter?.length === 1 ? totalOfOneApp(inside, span) : this.totals(inside, [span])[0]
+    return resultOf(request.recordType, total, uniq(inside.map(record => record.sourceId)))
   }
 
   /** Buckets repeat the start's local clock time. Their times carry no zone, and their origins are empty. */
-  private aggregateByDay(request: Request): object[] {
-    const { span, records } = this.open('aggregateGroupByPeriod', request)
+  private async aggregateByDay(request: Request): Promise<object[]> {
+    const { span, records } = await this.open('aggregateGroupByPeriod', request)
     const edge = (day: number): number => Math.min(shiftDays(span.start, day, span.start), span.end)
     const buckets: Span[] = []
     for (let day = 0; edge(day) < span.end; day++)

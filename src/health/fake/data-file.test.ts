@@ -1,6 +1,7 @@
 import { readDataFile } from './data-file'
 
 const ROW = { kind: 'steps', start: '2025-03-03T10:00:00+01:00', end: '2025-03-03T10:10:00+01:00', value: 5, sourceId: 'phone' }
+const RIDE = { ...ROW, id: 'a', activityType: 'cycling', durationSec: 600, sourceName: 'Phone', isFromWatch: false }
 const fileWith = fields => ({ sources: [], workouts: [], sleep: [], quantities: [ROW, { ...ROW, ...fields }], checks: 'ignored' })
 
 it.each(['2025-03-03T09:00:00Z', '2025-03-03T10:00+01:00', '2025-03-03T10:00:00.000+0100', '2025-03-03 10:00:00+01'])('reads the time %s', (start) => {
@@ -18,6 +19,8 @@ it.each([
   [fileWith({ value: -1 }), 'quantities[1].value must be a number, 0 or more'],
   [fileWith({ value: '5' }), 'quantities[1].value must be a number, 0 or more'],
   [fileWith({ kind: 'floors' }), 'quantities[1].kind must be one of steps, activeEnergy'],
+  [{ ...fileWith({}), workouts: [{ ...RIDE, durationSec: -60 }] }, 'workouts[0].durationSec must be a number, 0 or more'],
+  [{ ...fileWith({}), workouts: [{ ...RIDE, energyKcal: -1 }] }, 'workouts[0].energyKcal must be a number, 0 or more'],
   [{ name: 'another file' }, 'sources must be a list'],
   [null, 'the data must be an object'],
 ])('names the first bad value (%#)', (file, message) => {

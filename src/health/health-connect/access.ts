@@ -1,6 +1,7 @@
 import { shiftDays } from '@/core/calendar'
 import { DATA_KINDS } from '@/core/types'
 
+import { READ_STOPPED } from '../reading'
 import { between, RECORD_TYPES } from './native-api'
 
 import type { HealthConnectApi } from './native-api'
@@ -32,8 +33,11 @@ async function connect(api: HealthConnectApi): Promise<HealthAccess['store']> {
 async function findsRecordBefore(api: HealthConnectApi, granted: DataKind[], end: number): Promise<boolean> {
   const timeRangeFilter = between({ start: 0, end })
   // A look that fails proves nothing. If the store is really failing, the recap's own reads say so.
-  const looks = await Promise.allSettled(granted.map(kind => api.readRecords(RECORD_TYPES[kind], { timeRangeFilter, pageSize: 1 })))
-  return looks.some(look => look.status === 'fulfilled' && look.value.records.length > 0)
+  const looks = await Promise.all(granted.map(kind => api.readRecords(RECORD_TYPES[kind], { timeRangeFilter, pageSize: 1 }).then(
+    page => page.records.length > 0,
+    error => error === READ_STOPPED && Promise.reject(error),
+  )))
+  return looks.includes(true)
 }
 
 async function readableFrom(host: HealthConnectHost, granted: DataKind[]): Promise<number | null> {

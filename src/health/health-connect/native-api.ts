@@ -1,3 +1,4 @@
+import type { Reading } from '../reading'
 import type { DataKind, Span } from '@/core/types'
 import type * as Library from 'react-native-health-connect'
 
@@ -17,6 +18,24 @@ export type ReadableType = typeof RECORD_TYPES[DataKind]
 export type NativeRecord<Type extends ReadableType> = Library.RecordResult<Type>
 export type TotalType = 'Distance' | 'Steps' | 'ActiveCaloriesBurned'
 
+/** The same calls, each made through `reading`. */
+export function watchedApi(api: HealthConnectApi, { call }: Reading): HealthConnectApi {
+  return {
+    getSdkStatus: () => call(() => api.getSdkStatus()),
+    initialize: () => call(() => api.initialize()),
+    requestPermission: api.requestPermission,
+    getGrantedPermissions: () => call(() => api.getGrantedPermissions()),
+    readRecords: (type, options) => call(() => api.readRecords(type, options)),
+    aggregateRecord: request => call(() => api.aggregateRecord(request)),
+    aggregateGroupByPeriod: request => call(() => api.aggregateGroupByPeriod(request)),
+  }
+}
+
+/** Null when the reply was lost to a malformed record: its constructor throws, and takes the whole page with it. */
+export function unlessMalformed<Reply>(reply: Promise<Reply>): Promise<Reply | null> {
+  return reply.catch((error: { code?: string }) => error.code === 'ARGUMENT_VALIDATION_ERROR' ? null : Promise.reject(error))
+}
+
 export function between({ start, end }: Span): { operator: 'between', startTime: string, endTime: string } {
   return { operator: 'between', startTime: new Date(start).toISOString(), endTime: new Date(end).toISOString() }
 }
@@ -29,6 +48,11 @@ export function originOf({ metadata }: { metadata?: { dataOrigin?: string } }): 
   return metadata?.dataOrigin ?? 'unknown'
 }
 
+/** When the store last received the record, or 0 if it does not say. */
+export function writtenAt({ metadata }: { metadata?: { lastModifiedTime?: string } }): number {
+  return Date.parse(metadata?.lastModifiedTime ?? '') || 0
+}
+
 /** Steps, metres or kcal. */
 export function totalOf(result: Library.AggregateResult<TotalType>): number {
   const total = result as Partial<Library.AggregateResult<'Steps'> & Library.AggregateResult<'Distance'> & Library.AggregateResult<'ActiveCaloriesBurned'>>
@@ -36,11 +60,11 @@ export function totalOf(result: Library.AggregateResult<TotalType>): number {
 }
 
 /** Every record that starts in `span`. The last page's token is null on some versions and empty on others. */
-export async function readAllPages<Type extends ReadableType>(api: HealthConnectApi, type: Type, span: Span): Promise<NativeRecord<Type>[]> {
+export async function readAllPages<Type extends ReadableType>(api: HealthConnectApi, type: Type, span: Span, origins?: string[]): Promise<NativeRecord<Type>[]> {
   const records: NativeRecord<Type>[] = []
   let pageToken: string | undefined
   do {
-    const page = await api.readRecords(type, { timeRangeFilter: between(span), ...pageToken && { pageToken } })
+    const page = await api.readRecords(type, { timeRangeFilter: between(span), ...origins && { dataOriginFilter: origins }, ...pageToken && { pageToken } })
     records.push(...page.records)
     pageToken = page.pageToken
   } while (pageToken)
@@ -48,6 +72,6 @@ export async function readAllPages<Type extends ReadableType>(api: HealthConnect
 }
 
 /** The packages that wrote a type in `span`. Only an ungrouped aggregate lists them reliably. */
-export async function readOrigins(api: HealthConnectApi, recordType: TotalType, span: Span): Promise<string[]> {
+export async function readOrigins(api: HealthConnectApi, recordType: ReadableType, span: Span): Promise<string[]> {
   return (await api.aggregateRecord({ recordType, timeRangeFilter: between(span) })).dataOrigins
 }

@@ -1,89 +1,154 @@
 import chunk from 'lodash/chunk'
 import partition from 'lodash/partition'
 
-import { HOUR_MS } from '@/core/calendar'
-import { byStart, lengthOf, startingIn } from '@/core/spans'
+import { byStart, lengthOf } from '@/core/spans'
 
-import { isValidAmount, isValidSpan } from '../record-checks'
-import { between, spanOf, totalOf } from './native-api'
+import { isWholeDay, WHOLE_DAY_MS } from '../whole-day'
+import { OWN_BOUNDS_MS, ownTotal, streamTotal, toMeasures } from './measures'
+import { between, readAllPages, totalOf, unlessMalformed } from './native-api'
 
-import type { HealthConnectApi, NativeRecord } from './native-api'
+import type { Measure } from './measures'
+import type { HealthConnectApi } from './native-api'
 import type { Span } from '@/core/types'
 
-type SessionTotalType = 'Distance' | 'ActiveCaloriesBurned'
+interface Session extends Span {
+  /** It takes nothing from records that only overlap it. */
+  ownRecordOnly: boolean
+  found: (total: number) => void
+}
 
-/** One type of record from one app. Such records are tied to its sessions only by time. */
-interface Feed {
+/** One type of record from one app, and that app's sessions. The two are tied only by time. */
+export interface Feed {
   api: HealthConnectApi
-  recordType: SessionTotalType
+  recordType: 'Distance' | 'ActiveCaloriesBurned'
   origin: string
+  sessions: Session[]
 }
 
-interface Measured extends Span {
-  value: number
+interface Page {
+  measures: Measure[]
+  /** It holds every record that starts before this. */
+  completeUntil: number
 }
 
-const LARGEST_PAGE = 5000
-const BOUNDS_TOLERANCE_MS = 1000
-const WHOLE_DAY_MS = 22 * HOUR_MS
-/** When a full page settles fewer sessions than this, an aggregate for each is cheaper. */
-const LEAST_SESSIONS_PER_PAGE = 3
-const AGGREGATES_AT_ONCE = 4
-
-function toMeasured(record: NativeRecord<SessionTotalType>): Measured {
-  const { distance, energy } = record as Partial<NativeRecord<'Distance'> & NativeRecord<'ActiveCaloriesBurned'>>
-  return { ...spanOf(record), value: distance?.inMeters ?? energy?.inKilocalories ?? Number.NaN }
+/** How an app writes, going by a page of its records. */
+interface Habit {
+  typicalMs: number
+  longestMs: number
+  writesWholeDays: boolean
 }
 
-/** A record with the session's own bounds is its total. Otherwise those inside it add up, overlapping time once. */
-function totalWithin(session: Span, sorted: Measured[]): number {
-  const bounds = { start: session.start - BOUNDS_TOLERANCE_MS, end: session.end + BOUNDS_TOLERANCE_MS }
-  const inside = startingIn(sorted, bounds).filter(record => record.end <= bounds.end)
-  const matching = inside.find(record => record.start <= session.start + BOUNDS_TOLERANCE_MS && record.end >= session.end - BOUNDS_TOLERANCE_MS)
-  if (matching)
-    return matching.value
+/** More than a day of records by the minute, so that a page shows any whole-day total among them. */
+const PAGE_SIZE = 2000
+/** Reading a session by itself costs up to this many records, so pages are worth it only while they cost fewer. */
+const RECORDS_PER_SESSION = 50
+/** A session may cost two calls. When both of its feeds are dense, each has only one, and must get further with it. */
+const RECORDS_FOR_ONE_CALL = 125
+/** Enough to find a few malformed records by halving. An app that writes more has its sessions read one by one. */
+const REJECTED_PAGES = 24
+/** Of the records before a session, only the last few can reach into it. */
+const RECORDS_BEFORE = 5
+const SESSIONS_AT_ONCE = 4
 
-  let total = 0
-  let reached = -Infinity
-  for (const record of inside.filter(part => lengthOf(part) < WHOLE_DAY_MS)) {
-    total += record.start >= reached ? record.value : record.value * Math.max(0, record.end - reached) / (lengthOf(record) || 1)
-    reached = Math.max(reached, record.end)
-  }
-  return total
+function around({ start, end }: Span, lookBackMs: number): Span {
+  return { start: start - Math.max(lookBackMs, OWN_BOUNDS_MS), end: end + OWN_BOUNDS_MS + 1 }
 }
 
-/** One page from the first session on, with the instant before which it holds every record. Null if it rejects. */
-async function readPage({ api, recordType, origin }: Feed, sessions: Span[]): Promise<{ records: Measured[], completeUntil: number } | null> {
-  const span = { start: sessions[0].start - BOUNDS_TOLERANCE_MS, end: Math.max(...sessions.map(session => session.end)) + BOUNDS_TOLERANCE_MS }
-  // One malformed record rejects a whole page. Any other failure shows again in the aggregates.
-  const page = await api.readRecords(recordType, { timeRangeFilter: between(span), dataOriginFilter: [origin], pageSize: LARGEST_PAGE }).catch(() => null)
+function totalFrom(session: Session, measures: Measure[]): number {
+  return ownTotal(session, measures) ?? (session.ownRecordOnly ? 0 : streamTotal(session, measures))
+}
+
+/** Null if it holds a malformed record. */
+async function readPage({ api, recordType, origin }: Feed, span: Span, pageSize: number, ascendingOrder = true): Promise<Page | null> {
+  const page = await unlessMalformed(api.readRecords(recordType, { timeRangeFilter: between(span), dataOriginFilter: [origin], pageSize, ascendingOrder }))
   if (!page)
     return null
-  const records = page.records.map(toMeasured)
-    .filter(record => isValidSpan(record) && isValidAmount(record.value))
-    .sort((a, b) => byStart(a, b) || b.end - a.end)
-  return { records, completeUntil: page.pageToken ? records.at(-1)?.start ?? -Infinity : Infinity }
+  const measures = toMeasures(page.records)
+  return { measures, completeUntil: page.pageToken ? measures.at(-1)?.start ?? -Infinity : Infinity }
 }
 
-async function aggregateOver({ api, recordType, origin }: Feed, session: Span): Promise<number> {
-  return lengthOf(session) > 0 ? totalOf(await api.aggregateRecord({ recordType, timeRangeFilter: between(session), dataOriginFilter: [origin] })) : 0
+function habitOf(sample: Measure[]): Habit {
+  const lengths = sample.filter(measure => !isWholeDay(measure)).map(lengthOf).sort((a, b) => a - b)
+  return { typicalMs: lengths[lengths.length >> 1] ?? 0, longestMs: lengths.at(-1) ?? 0, writesWholeDays: lengths.length < sample.length }
 }
 
-/** The distance or energy of each of one app's sessions, in as few calls as its way of writing allows. */
-export async function readSessionTotals(feed: Feed, sessions: readonly Span[]): Promise<Map<Span, number>> {
-  const totals = new Map<Span, number>()
-  let unsettled = [...sessions].sort(byStart)
-  while (unsettled.length > 0) {
-    const page = await readPage(feed, unsettled)
-    if (!page)
-      break
-    const [settled, rest] = partition(unsettled, session => session.end + BOUNDS_TOLERANCE_MS <= page.completeUntil)
-    settled.forEach(session => totals.set(session, totalWithin(session, page.records)))
-    unsettled = rest
-    if (settled.length < LEAST_SESSIONS_PER_PAGE)
-      break
+/** Finds totals from pages that span many sessions, while that is cheap. Gives the sessions that are left. */
+async function readByPages(feed: Feed): Promise<{ left: Session[], habit: Habit }> {
+  let sample: Measure[] = []
+  let dense = false
+  let rejected = 0
+
+  async function settle(sessions: Session[]): Promise<Session[]> {
+    if (sessions.length === 0 || dense || rejected >= REJECTED_PAGES)
+      return sessions
+    const all = { start: sessions[0].start, end: Math.max(...sessions.map(session => session.end)) }
+    const page = await readPage(feed, around(all, WHOLE_DAY_MS), PAGE_SIZE)
+    if (!page) {
+      const half = sessions.length >> 1
+      rejected++
+      return half === 0 ? sessions : [...await settle(sessions.slice(0, half)), ...await settle(sessions.slice(half))]
+    }
+    const [covered, rest] = partition(sessions, session => session.end <= page.completeUntil)
+    covered.forEach(session => session.found(totalFrom(session, page.measures)))
+    sample = page.measures.length >= sample.length ? page.measures : sample
+    dense = rest.length > 0 && covered.length * RECORDS_PER_SESSION < PAGE_SIZE
+    return settle(rest)
   }
-  for (const batch of chunk(unsettled, AGGREGATES_AT_ONCE))
-    await Promise.all(batch.map(async session => totals.set(session, await aggregateOver(feed, session))))
-  return totals
+
+  const left = await settle([...feed.sessions].sort(byStart))
+  return { left, habit: habitOf(sample) }
+}
+
+/** From every record around the session, however many there are. Null if one is malformed. */
+async function readInFull({ api, recordType, origin }: Feed, session: Session, habit: Habit): Promise<number | null> {
+  const records = await unlessMalformed(readAllPages(api, recordType, around(session, habit.longestMs), [origin]))
+  return records && totalFrom(session, toMeasures(records))
+}
+
+async function readOwnTotal(feed: Feed, session: Session): Promise<number | undefined> {
+  const page = await readPage(feed, around({ start: session.start, end: session.start }, 0), RECORDS_FOR_ONE_CALL)
+  return ownTotal(session, page?.measures ?? [])
+}
+
+/** The store adds up the stream, but knows nothing of own records or whole-day totals. */
+async function readAggregate({ api, recordType, origin }: Feed, session: Session): Promise<number> {
+  return totalOf(await api.aggregateRecord({ recordType, timeRangeFilter: between(session), dataOriginFilter: [origin] }))
+}
+
+/** For a stream that a small page cannot hold. */
+async function readLongStream(feed: Feed, session: Session, habit: Habit): Promise<number> {
+  // An aggregate would add a share of a day's total. It gives nothing for an app that is off the store's priority list.
+  const aggregate = habit.writesWholeDays ? 0 : await readAggregate(feed, session)
+  return aggregate || (await readInFull(feed, session, habit) ?? readAggregate(feed, session))
+}
+
+/** One small page shows whether the session has its own record, and often holds all of its stream. */
+async function readAlone(feed: Feed, session: Session, habit: Habit, pageSize: number): Promise<number> {
+  if (session.ownRecordOnly)
+    return await readOwnTotal(feed, session) ?? 0
+  const span = around(session, habit.typicalMs)
+  const page = await readPage(feed, span, pageSize)
+  if (!page)
+    return await readOwnTotal(feed, session) ?? readAggregate(feed, session)
+  const own = ownTotal(session, page.measures)
+  if (own !== undefined)
+    return own
+  if (page.completeUntil < session.end)
+    return readLongStream(feed, session, habit)
+  if (page.measures[0]?.start <= session.start)
+    return streamTotal(session, page.measures)
+  // The page begins after the session does, so a longer record may still reach in.
+  const before = await readPage(feed, { start: span.start - WHOLE_DAY_MS, end: span.start }, RECORDS_BEFORE, false)
+  return streamTotal(session, [...before?.measures ?? [], ...page.measures])
+}
+
+/** Tells each session of one app's feeds its total, for as few calls and records as that app's way of writing allows. */
+export async function readSessionTotals(feeds: Feed[]): Promise<void> {
+  const paged = await Promise.all(feeds.map(async feed => ({ feed, ...await readByPages(feed) })))
+  const unfinished = paged.filter(({ left }) => left.length > 0)
+  const pageSize = unfinished.length > 1 ? RECORDS_FOR_ONE_CALL : RECORDS_PER_SESSION
+  for (const { feed, left, habit } of unfinished) {
+    for (const batch of chunk(left, SESSIONS_AT_ONCE))
+      await Promise.all(batch.map(async session => session.found(await readAlone(feed, session, habit, pageSize))))
+  }
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/core/calendar'
 import { isAsleep } from '@/core/sleep'
 import { lengthOf, mergeSpans, subtractSpans, uncoveredMs } from '@/core/spans'
 
@@ -13,33 +14,39 @@ const STAGES: (SleepStage | undefined)[] = [undefined, 'awake', 'asleepUnspecifi
 
 interface Session extends Span {
   sourceId: string
+  sourceName: string
   stages: SleepSample[]
 }
 
 function toSession(record: NativeRecord<'SleepSession'>): Session {
-  const sourceId = sourceOf(originOf(record)).id
+  const { id: sourceId, name: sourceName } = sourceOf(originOf(record))
   const stages: SleepSample[] = []
   for (const part of record.stages ?? []) {
     const stage = STAGES[part.stage]
     const { start, end } = spanOf(part)
     if (stage)
-      stages.push({ start, end, stage, sourceId })
+      stages.push({ start, end, stage, sourceId, sourceName })
   }
-  return { ...spanOf(record), sourceId, stages: stages.filter(isValidSpan) }
+  return { ...spanOf(record), sourceId, sourceName, stages: stages.filter(isValidSpan) }
 }
 
 function isStaged(session: Session): boolean {
   return session.stages.some(isAsleep)
 }
 
-/** A session with no asleep stage counts as asleep less its waking stages, unless a staged session covers any of it. */
+/**
+ * A session with no asleep stage counts as asleep, less its waking stages and the time that staged sessions cover.
+ * Where they cover half of it or more, they saw the same night better, and it does not count. Nor does one of over a day.
+ */
 export function toSleepSamples(records: NativeRecord<'SleepSession'>[], excluded: readonly string[]): SleepSample[] {
   const sessions = records.filter(record => isKept(originOf(record), excluded)).map(toSession).filter(isValidSpan)
   const staged = mergeSpans(sessions, isStaged)
   return sessions.flatMap((session) => {
-    if (isStaged(session) || uncoveredMs(session, staged) < lengthOf(session))
-      return session.stages
-    const asleep = subtractSpans(session, mergeSpans(session.stages))
-    return [...session.stages, ...asleep.map((span): SleepSample => ({ ...span, stage: 'asleepUnspecified', sourceId: session.sourceId }))]
+    const { sourceId, sourceName, stages } = session
+    if (isStaged(session) || lengthOf(session) > DAY_MS || uncoveredMs(session, staged) <= lengthOf(session) / 2)
+      return stages
+    const waking = mergeSpans(stages)
+    const asleep = subtractSpans(session, staged).flatMap(part => subtractSpans(part, waking))
+    return [...stages, ...asleep.map(({ start, end }): SleepSample => ({ start, end, stage: 'asleepUnspecified', sourceId, sourceName }))]
   })
 }

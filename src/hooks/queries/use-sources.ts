@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 
+import { shiftDays } from '@/core/calendar'
 import { loadSources } from '@/health/load-recap'
 import { platformStore } from '@/health/platform-store'
 import { useMoment } from '@/stores/moment'
@@ -14,7 +15,7 @@ export function useSources(): ReadState<Source[]> {
   const { now, serial } = useMoment()
   return readStateOf(useQuery({
     queryKey: ['sources', serial],
-    queryFn: () => loadSources(platformStore.reader, now),
+    queryFn: () => loadSources(platformStore.reader, shiftDays(now, -365)),
     placeholderData: keepPreviousData,
   }))
 }

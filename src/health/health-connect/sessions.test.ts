@@ -1,0 +1,84 @@
+import { app, at, sleep, steps, workout } from '@test/builders'
+import { android } from '@test/phone-readers'
+import range from 'lodash/range'
+
+import { shiftDays } from '@/core/calendar'
+import { periodOf } from '@/core/periods'
+
+import { loadSources, readReplies } from '../load-recap'
+import { NARROWING_CALLS } from './sessions'
+
+const YEAR = { kind: 'year', date: '2024-01-01' }
+const HOUR = 3_600_000
+const DAYS = range(366).map(day => shiftDays(at('2024-01-01'), day))
+const night = (day, sourceId) => sleep(day + HOUR, day + 8 * HOUR, 'asleepCore', sourceId)
+
+/** A workout and a night on each day of 2024. */
+function phoneWith({ workouts = [], nights = [] } = {}) {
+  return android({
+    workouts: [...DAYS.map(day => workout(`w${day}`, day + 12 * HOUR, 30, { distanceM: 5000 })), ...workouts],
+    sleep: [...DAYS.map(day => night(day, 'watch')), ...nights],
+  })
+}
+
+function spoil(phone, type, isBad) {
+  phone.native.records[type].filter(isBad).forEach(record => record.malformed = true)
+  return phone
+}
+
+const onDays = (...days) => (_, index) => days.includes(index)
+
+it.each([['ExerciseSession', 365, 366], ['SleepSession', 366, 365]])('counts all but one malformed %s, and says so', async (type, workoutCount, nightsRecorded) => {
+  const phone = spoil(phoneWith(), type, onDays(100))
+  expect(await phone.recap(YEAR)).toMatchObject({ workoutCount, totalDistanceM: workoutCount * 5000, nightsRecorded, someUnreadable: true })
+  expect(phone.takeCost().calls).toBeLessThanOrEqual(60)
+  expect(await loadSources(phone.reader, at('2023-06-01'))).toMatchObject([{ id: 'watch', supplies: ['workouts', 'distance', 'sleep'] }])
+})
+
+it('finds several, at the ends and side by side', async () => {
+  expect(await spoil(phoneWith(), 'ExerciseSession', onDays(0, 100, 101, 250, 365)).recap(YEAR)).toMatchObject({ workoutCount: 361, someUnreadable: true })
+})
+
+it('keeps the same app\'s workout of two minutes later, and another app\'s of the same instant', async () => {
+  const start = DAYS[100] + 12 * HOUR
+  const phone = spoil(phoneWith({ workouts: [workout('next', start + 120_000, 9, { activityType: 'yoga' }), workout('copy', start, 30, app('Trail'))] }), 'ExerciseSession', onDays(100))
+  expect((await phone.recap({ kind: 'day', date: '2024-04-10' })).workouts.map(({ id }) => id)).toEqual(['next', 'copy'])
+})
+
+it('keeps every night of a watch beside an app whose every night is malformed, in a bounded number of calls', async () => {
+  const phone = spoil(phoneWith({ nights: DAYS.map(day => night(day, 'ring')) }), 'SleepSession', record => record.sourceId === 'ring')
+  expect(await phone.recap(YEAR)).toMatchObject({ nightsRecorded: 366, someUnreadable: true })
+  expect(phone.takeCost().calls).toBeLessThanOrEqual(NARROWING_CALLS + 40)
+  expect(await phone.recap({ ...YEAR, excluded: ['ring'] })).toMatchObject({ nightsRecorded: 366, someUnreadable: false })
+})
+
+it('says nothing where the record belongs to neither period', async () => {
+  const phone = spoil(phoneWith(), 'ExerciseSession', onDays(100))
+  const flags = await Promise.all(['09', '10', '11', '13'].map(async day => (await phone.recap({ kind: 'day', date: `2024-04-${day}` })).someUnreadable))
+  expect(flags).toEqual([false, true, true, false])
+})
+
+it('still says so after a Retry that keeps those workouts', async () => {
+  const phone = spoil(phoneWith(), 'ExerciseSession', onDays(100))
+  phone.native.beforeQuery = ({ request }) => request.recordType === 'Steps' && new Promise((_, reject) => setTimeout(reject, 0, new Error('Binder died')))
+  await expect(phone.recap(YEAR)).rejects.toThrow('Binder died')
+  phone.native.beforeQuery = () => {}
+  phone.takeCost()
+  expect(await phone.recap(YEAR)).toMatchObject({ workoutCount: 365, someUnreadable: true })
+  expect(phone.calls('readRecords')).toEqual([])
+})
+
+it.each(['ARGUMENT_VALIDATION_ERROR', 'SERVICE_UNAVAILABLE', 'IO_EXCEPTION'])('fails at once on a store that answers every read of sleep with %s', async (code) => {
+  const phone = phoneWith()
+  phone.native.beforeQuery = ({ request }) => request.recordType === 'SleepSession' && Promise.reject(Object.assign(new Error('Out of order'), { code }))
+  await expect(phone.recap(YEAR)).rejects.toThrow('Out of order')
+  expect(phone.calls('readRecords').filter(call => call.request.recordType === 'SleepSession').length).toBeLessThanOrEqual(2)
+  await expect(loadSources(phone.reader, at('2024-01-01'))).rejects.toThrow('Out of order')
+})
+
+it('finds a whole-day record of steps beside a malformed one', async () => {
+  const now = '2025-03-03T09:00'
+  const phone = spoil(android({ quantities: [steps('2025-03-02', 1440, 10_000, 'ring'), steps('2025-03-02T08:00', 1, 5)] }, now), 'Steps', record => record.sourceId === 'phone')
+  const period = periodOf({ kind: 'day', date: null }, { now: at(now), weekStart: 'mon' })
+  expect(await readReplies(phone.reader, { period, excluded: [] })).toMatchObject({ prorated: ['steps'], someUnreadable: false })
+})

@@ -1,0 +1,41 @@
+import { at, workout } from '@test/builders'
+import { android } from '@test/phone-readers'
+import { measureRecord } from '@test/stand-ins/health-connect-records'
+import range from 'lodash/range'
+
+import { forgetReads } from '../load-recap'
+import { createTotalsMemory, TOTALS_KEPT } from './totals-memory'
+
+const NOW = '2025-03-09T12:00'
+
+it('reads recent and just written workouts again at a new moment, and settled ones on a refresh', async () => {
+  const workouts = ['03', '04', '08'].map(day => workout(day, `2025-03-${day}T07:00`, 30, { distanceM: 1000 }))
+  const phone = android({ workouts }, NOW)
+  phone.native.records.ExerciseSession[1].written = at('2025-03-09T11:59')
+  const distances = async () => (await phone.recap()).workouts.reverse().map(({ distanceM }) => distanceM)
+  await distances()
+
+  phone.native.records.Distance = workouts.map(session => measureRecord(session, 2000))
+  expect(await distances()).toEqual([1000, 1000, 1000])
+  forgetReads(phone.reader, 'recent')
+  expect(await distances()).toEqual([1000, 2000, 2000])
+  forgetReads(phone.reader, 'everything')
+  expect(await distances()).toEqual([2000, 2000, 2000])
+})
+
+it('reads a settled workout again once its app has edited it, and shows no distance once that is refused', async () => {
+  const phone = android({ workouts: [workout('a', '2025-03-03T07:00', 30, { distanceM: 1000 })] }, NOW)
+  await phone.recap()
+  const [session] = phone.native.records.ExerciseSession
+  session.written = at('2025-03-09T09:00')
+  phone.native.records.Distance = [measureRecord(session, 2000)]
+  expect((await phone.recap()).totalDistanceM).toBe(2000)
+  phone.native.granted = ['ExerciseSession']
+  expect((await phone.recap()).workouts).toMatchObject([{ distanceM: null }])
+})
+
+it('drops the oldest totals beyond its limit', () => {
+  const memory = createTotalsMemory(() => at(NOW))
+  range(TOTALS_KEPT + 1).forEach(index => memory.set(`${index}`, index, { end: 0, written: 0 }))
+  expect(['0', '1', `${TOTALS_KEPT}`].map(memory.get)).toEqual([undefined, 1, TOTALS_KEPT])
+})
