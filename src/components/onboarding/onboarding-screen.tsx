@@ -14,6 +14,7 @@ import { renewMoment } from '@/stores/moment'
 import { useSettings } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 
+import { AccessWait } from './access-wait'
 import { AppMark } from './app-mark'
 
 import type { ReactElement } from 'react'
@@ -24,17 +25,27 @@ const POINTS = [
   { icon: 'call-merge', title: 'Counted once', text: 'A workout or a night that two apps recorded is never added twice.' },
 ] as const
 
+function goOn(): void {
+  useSettings.setState({ onboarded: true })
+}
+
 /** Whatever the answer, Recap comes next: it explains a refusal or a failure, and offers the way out. */
 async function allowAccess(): Promise<void> {
   await platformStore.reader.requestRead().catch(noop)
   renewMoment()
-  useSettings.setState({ onboarded: true })
+  goOn()
 }
 
 export function OnboardingScreen(): ReactElement {
   const [asking, run] = useSingleFlight()
+  const footer = (
+    <>
+      {asking && <AccessWait onSkip={goOn} />}
+      <PillButton primary label="Allow Health access" disabled={asking} onPress={() => run(allowAccess)} />
+    </>
+  )
   return (
-    <Page outsideTabs footer={<PillButton primary label="Allow Health access" disabled={asking} onPress={() => run(allowAccess)} />}>
+    <Page outsideTabs footer={footer}>
       <ScrollBody contentContainerStyle={{ justifyContent: 'center', gap: GAP.xl, paddingHorizontal: GAP.xl }}>
         <AppMark size={72} />
         <View style={{ gap: GAP.s }}>
