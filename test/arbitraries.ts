@@ -18,7 +18,7 @@ export function arbitraryHistory(from, days) {
     shift: fc.integer({ min: 0, max: 8 }),
     minutes,
     active: fc.constantFrom(1, 0.5),
-    activityType: fc.constantFrom('running', 'running', 'cycling', 'yoga', 'rowing', 'golf', 'tennis'),
+    activityType: fc.constantFrom('running', 'running', 'cycling', 'yoga', 'rowing', 'other', 'multisport'),
     source: fc.constantFrom(WATCH, app('Phone'), app('Ring')),
     distanceM: amount,
     energyKcal: amount,

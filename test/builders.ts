@@ -4,7 +4,7 @@ import { periodOf } from '@/core/periods'
 import { FakeHealthReader } from '@/health/fake/fake-health-reader'
 import { loadRecap } from '@/health/load-recap'
 
-export const METRIC = { distanceUnit: 'km', energyUnit: 'kcal' }
+export const METRIC = { distanceUnit: 'km', energyUnit: 'kcal', hour12: false, weekStart: 'mon' }
 export const WATCH = { sourceId: 'watch', sourceName: 'Watch', isFromWatch: true }
 
 /** A time such as `2025-03-04T07:00` is local, so a test means the same in every zone. */

@@ -1,101 +1,86 @@
-import lowerCase from 'lodash/lowerCase'
-import lowerFirst from 'lodash/lowerFirst'
-import upperFirst from 'lodash/upperFirst'
+/** Every type that a store's code maps to. */
+const TYPES = [
+  'americanFootball',
+  'archery',
+  'australianFootball',
+  'badminton',
+  'barre',
+  'baseball',
+  'basketball',
+  'bootCamp',
+  'bowling',
+  'boxing',
+  'calisthenics',
+  'climbing',
+  'cooldown',
+  'coreTraining',
+  'cricket',
+  'crossCountrySkiing',
+  'curling',
+  'cycling',
+  'dance',
+  'discSports',
+  'diving',
+  'elliptical',
+  'equestrianSports',
+  'exerciseClass',
+  'fencing',
+  'fishing',
+  'fitnessGaming',
+  'flexibility',
+  'golf',
+  'gymnastics',
+  'handball',
+  'handCycling',
+  'highIntensityIntervalTraining',
+  'hiking',
+  'hockey',
+  'hunting',
+  'jumpRope',
+  'kickboxing',
+  'lacrosse',
+  'martialArts',
+  'mindAndBody',
+  'mixedCardio',
+  'multisport',
+  'other',
+  'paddleSports',
+  'paragliding',
+  'pickleball',
+  'pilates',
+  'play',
+  'preparationAndRecovery',
+  'racquetball',
+  'rowing',
+  'rugby',
+  'running',
+  'sailing',
+  'skatingSports',
+  'snowSports',
+  'soccer',
+  'softball',
+  'squash',
+  'stairClimbing',
+  'stepTraining',
+  'strengthTraining',
+  'surfingSports',
+  'swimming',
+  'tableTennis',
+  'taiChi',
+  'tennis',
+  'trackAndField',
+  'transition',
+  'volleyball',
+  'walking',
+  'waterFitness',
+  'waterPolo',
+  'waterSports',
+  'wheelchair',
+  'wrestling',
+  'yoga',
+] as const
 
-/** Every type that a store's code maps to, with its Material Community icon. */
-const ICONS = {
-  americanFootball: 'football',
-  archery: 'bow-arrow',
-  australianFootball: 'football-australian',
-  badminton: 'badminton',
-  barre: 'human-female-dance',
-  baseball: 'baseball',
-  basketball: 'basketball',
-  bootCamp: 'whistle-outline',
-  bowling: 'bowling',
-  boxing: 'boxing-glove',
-  calisthenics: 'human-handsup',
-  climbing: 'carabiner',
-  cooldown: 'human-handsup',
-  coreTraining: 'arm-flex',
-  cricket: 'cricket',
-  crossCountrySkiing: 'ski-cross-country',
-  curling: 'curling',
-  cycling: 'bike',
-  dance: 'dance-ballroom',
-  discSports: 'disc',
-  diving: 'diving-scuba',
-  elliptical: 'orbit',
-  equestrianSports: 'horse-human',
-  exerciseClass: 'whistle-outline',
-  fencing: 'fencing',
-  fishing: 'fish',
-  fitnessGaming: 'gamepad-variant',
-  flexibility: 'human-handsup',
-  golf: 'golf',
-  gymnastics: 'gymnastics',
-  handball: 'handball',
-  handCycling: 'wheelchair',
-  highIntensityIntervalTraining: 'lightning-bolt',
-  hiking: 'hiking',
-  hockey: 'hockey-sticks',
-  hunting: 'target',
-  jumpRope: 'jump-rope',
-  kickboxing: 'karate',
-  lacrosse: 'hockey-sticks',
-  martialArts: 'karate',
-  mindAndBody: 'meditation',
-  mixedCardio: 'heart-pulse',
-  multisport: 'medal-outline',
-  other: 'timer-outline',
-  paddleSports: 'kayaking',
-  paragliding: 'paragliding',
-  pickleball: 'table-tennis',
-  pilates: 'yoga',
-  play: 'human-handsup',
-  preparationAndRecovery: 'human-handsup',
-  racquetball: 'racquetball',
-  rowing: 'rowing',
-  rugby: 'rugby',
-  running: 'run',
-  sailing: 'sail-boat',
-  skatingSports: 'skate',
-  snowSports: 'ski',
-  soccer: 'soccer',
-  softball: 'baseball',
-  squash: 'racquetball',
-  stairClimbing: 'stairs-up',
-  stepTraining: 'stairs-up',
-  strengthTraining: 'dumbbell',
-  surfingSports: 'surfing',
-  swimming: 'swim',
-  tableTennis: 'table-tennis',
-  taiChi: 'meditation',
-  tennis: 'tennis',
-  trackAndField: 'run-fast',
-  transition: 'timer-outline',
-  volleyball: 'volleyball',
-  walking: 'walk',
-  waterFitness: 'waves',
-  waterPolo: 'water-polo',
-  waterSports: 'waves',
-  wheelchair: 'wheelchair',
-  wrestling: 'kabaddi',
-  yoga: 'yoga',
-} as const
-
-export type ActivityType = keyof typeof ICONS
-type ActivityIcon = typeof ICONS[ActivityType]
-
-/** Labels that are not simply the name in words. */
-const LABELS = new Map<string, string>([
-  ['crossCountrySkiing', 'Nordic skiing'],
-  ['equestrianSports', 'Horse riding'],
-  ['highIntensityIntervalTraining', 'HIIT'],
-  ['preparationAndRecovery', 'Recovery'],
-  ['skatingSports', 'Skating'],
-  ['surfingSports', 'Surfing'],
-] satisfies [ActivityType, string][])
+export type ActivityType = typeof TYPES[number]
 
 /** Other names for one activity, besides the indoor and outdoor variants. */
 const OTHER_NAMES: Partial<Record<ActivityType, string[]>> = {
@@ -119,18 +104,10 @@ export function indexTypes<Code>(codes: Partial<Record<ActivityType, Code[]>>): 
   return new Map(Object.entries(codes).flatMap(([type, list]) => list.map(code => [code, type] as const)))
 }
 
-const TYPE_BY_OTHER_NAME = indexTypes(OTHER_NAMES)
+const TYPE_BY_LOWER_NAME = new Map([...TYPES.map(type => [type, type] as const), ...indexTypes(OTHER_NAMES)].map(([name, type]) => [name.toLowerCase(), type]))
 
-/** The one name under which an activity is matched and counted. An unknown name stays its own type. */
+/** The one name under which an activity is matched and counted, in whatever letter case it came. An unknown name stays its own type. */
 export function unifyType(name: string): string {
-  const anywhere = lowerFirst(name.replace(/^(?:in|out)door(?=[A-Z])|(?:In|Out)door$/, ''))
-  return TYPE_BY_OTHER_NAME.get(anywhere) ?? (anywhere || 'other')
-}
-
-export function typeLabel(type: string): string {
-  return LABELS.get(type) ?? (upperFirst(lowerCase(type)) || type)
-}
-
-export function typeIcon(type: string): ActivityIcon {
-  return Object.hasOwn(ICONS, type) ? ICONS[type as ActivityType] : ICONS.other
+  const anywhere = name.toLowerCase().replace(/^(?:in|out)door|(?:in|out)door$/, '')
+  return TYPE_BY_LOWER_NAME.get(anywhere) ?? (anywhere || 'other')
 }

@@ -1,12 +1,17 @@
 import { arbitraryHistory, shuffled } from '@test/arbitraries'
 import { app, keptOf, recapOf, workout } from '@test/builders'
 import fc from 'fast-check'
+import orderBy from 'lodash/orderBy'
+import range from 'lodash/range'
 
 import { areDuplicates, mergeDuplicates } from './duplicates'
 
 const TRAIL = app('Trail')
 const CLUB = app('Club')
 const on = (id, clock, minutes, fields) => workout(id, `2025-03-04T${clock}`, minutes, fields)
+const OTHER = { activityType: 'other' }
+const MULTISPORT = { activityType: 'multisport' }
+const legs = source => [['s', '08:00', 28, 'swimming'], ['b', '08:31', 70, 'cycling'], ['r', '09:43', 47, 'running']].map(([id, clock, minutes, activityType]) => on(id, clock, minutes, { ...source, activityType }))
 
 it.each([
   ['the watch wins over longer copies', [on('b', '07:05', 35, TRAIL), on('a', '07:00', 40), on('c', '06:58', 47, CLUB)], { a: ['b', 'c'] }],
@@ -21,7 +26,17 @@ it.each([
   ['a copy of two goes to the better', [on('a', '07:00', 30), on('b', '07:30', 40), on('c', '07:00', 70, TRAIL)], { a: [], b: ['c'] }],
   ['zero length never merges', [on('a', '07:00', 40), on('b', '07:10', 0, TRAIL), on('c', '07:10', 0, TRAIL)], { a: [], b: [], c: [] }],
   ['a run inside a walk stays', [on('a', '09:00', 120, { activityType: 'walking' }), on('b', '09:30', 30, CLUB)], { a: [], b: [] }],
-  ['"other" matches only "other"', [on('a', '07:00', 40), on('b', '07:00', 40, { activityType: 'other' }), on('c', '07:00', 30, { activityType: 'other' })], { a: [], b: ['c'] }],
+  ['"other" merges into another source\'s named type, though it is longer', [on('a', '07:00', 35, TRAIL), on('b', '06:58', 40, { ...CLUB, ...OTHER })], { a: ['b'] }],
+  ['a watch\'s "other" still wins', [on('a', '07:00', 35, TRAIL), on('b', '07:00', 30, OTHER)], { b: ['a'] }],
+  ['"other" from the same source is another workout', [on('a', '07:00', 40), on('b', '07:00', 40, OTHER)], { a: [], b: [] }],
+  ['a run that fills half of an "other" merges', [on('a', '07:00', 30), on('b', '07:00', 60, { ...CLUB, ...OTHER })], { a: ['b'] }],
+  ['a run inside a longer "other" stays', [on('a', '07:00', 30), on('b', '07:00', 61, { ...CLUB, ...OTHER })], { a: [], b: [] }],
+  ['two of "other" match as any one type does', [on('a', '07:00', 10, OTHER), on('b', '07:00', 60, { ...CLUB, ...OTHER })], { a: ['b'] }],
+  ['a triathlon takes another app\'s legs', [on('t', '08:00', 150, MULTISPORT), ...legs(TRAIL)], { t: ['b', 'r', 's'] }],
+  ['a watch\'s legs take another app\'s triathlon', [on('t', '08:00', 150, { ...TRAIL, ...MULTISPORT }), ...legs({})], { b: ['t'], r: [], s: [] }],
+  ['a timer left running hides no run, and its own copy merges', [on('a', '06:00', 3000), on('b', '06:01', 2990, TRAIL), on('c', '07:00', 30, TRAIL)], { a: ['b'], c: [] }],
+  ['nor does a timer left paused', [on('a', '06:00', 3000, { durationSec: 600 }), on('b', '07:00', 30, TRAIL)], { a: [], b: [] }],
+  ['a record of exactly 24 hours is no such timer', [on('a', '06:00', 1440), on('b', '07:00', 30, TRAIL)], { a: ['b'] }],
 ])('%s', async (_, workouts, kept) => {
   expect(keptOf(await recapOf({ workouts }))).toEqual(kept)
 })
@@ -33,6 +48,10 @@ it.each([
   ['stairs', 'stairClimbing', 'stairClimbing'],
   ['indoorCycling', 'cyclingOutdoor', 'cycling'],
   ['outdoorRun', 'runningTreadmill', 'running'],
+  ['RUNNING', 'Running', 'running'],
+  ['traditionalstrengthtraining', 'STRENGTHTRAINING', 'strengthTraining'],
+  ['INDOORCYCLING', 'cycling', 'cycling'],
+  ['Padel', 'PADEL', 'padel'],
   ['constructor', 'constructor', 'constructor'],
 ])('%s and %s are one type', async (first, second, activityType) => {
   const recap = await recapOf({ workouts: [on('a', '07:00', 40, { activityType: first }), on('b', '07:00', 40, { ...TRAIL, activityType: second })] })
@@ -57,12 +76,31 @@ it('merges before cutting, so a copy across the week\'s edge counts nowhere', as
   expect(after.workoutCount).toBe(0)
 })
 
+it('merges a chain in which each record outranks the one before', () => {
+  const chain = range(20_000).map(index => ({ ...workout(`w${index}`, index * 1_200_000, 40), durationSec: 2000 + index / 100 }))
+  expect(mergeDuplicates(chain)).toHaveLength(10_000)
+})
+
 describe('for any workouts', () => {
   const workouts = arbitraryHistory('2025-03-03', 3).map(history => history.workouts)
 
   it('the input\'s order never matters', () => {
     fc.assert(fc.property(workouts.chain(list => fc.tuple(fc.constant(list), shuffled(list))), ([list, reordered]) => {
       expect(mergeDuplicates(reordered)).toEqual(mergeDuplicates(list))
+    }))
+  })
+
+  it('the result is that of going down the ranking', () => {
+    fc.assert(fc.property(workouts, (list) => {
+      const kept = []
+      for (const record of orderBy(list, ['isFromWatch', ({ activityType }) => activityType === 'other', 'durationSec', 'start', 'id'], ['desc', 'asc', 'desc', 'asc', 'asc'])) {
+        const original = kept.find(better => areDuplicates(better, record))
+        if (original)
+          original.mergedFrom = [...original.mergedFrom, record.id].sort()
+        else
+          kept.push({ ...record, mergedFrom: [] })
+      }
+      expect(keptOf({ workouts: mergeDuplicates(list) })).toEqual(keptOf({ workouts: kept }))
     }))
   })
 

@@ -1,27 +1,37 @@
 import type { CountedWindow, DataKind, FigureStatus, HealthAccess, RecapSummary, Totals } from './types'
 
+/** What the store could not tell about a window. */
+export interface Gaps {
+  access: HealthAccess
+  /** The kinds whose last day was cut out of a whole-day record. */
+  prorated: readonly DataKind[]
+}
+
 export function startsBeforeHistory(window: CountedWindow, { readableFrom }: HealthAccess): boolean {
   return readableFrom !== null && window.start < readableFrom
 }
 
-/** No workouts is a true zero distance or energy. Workouts that all lack it are not. */
+/** No workouts is a true zero. Workouts that all lack a figure are not. */
 export function isRecordedSum(sum: number, workoutCount: number): boolean {
   return sum > 0 || workoutCount === 0
 }
 
-export function statusOfFigures(totals: Totals, window: CountedWindow, access: HealthAccess): RecapSummary['status'] {
+export function statusOfFigures(totals: Totals, window: CountedWindow, { access, prorated }: Gaps): RecapSummary['status'] {
   function statusOf(needs: DataKind[], recorded = true): FigureStatus {
     if (needs.some(kind => access.refused.includes(kind)))
       return 'refused'
     if (startsBeforeHistory(window, access))
       return 'beyondHistory'
+    if (prorated.includes(needs[0]))
+      return window.days === 1 ? 'wholeDayOnly' : 'estimated'
     return recorded ? 'known' : 'notRecorded'
   }
 
   return {
     workoutCount: statusOf(['workouts']),
     totalDurationSec: statusOf(['workouts']),
-    totalDistanceM: statusOf(['workouts', 'distance'], isRecordedSum(totals.totalDistanceM, totals.workoutCount)),
+    // A week of lifting is a true 0 km.
+    totalDistanceM: statusOf(['workouts', 'distance']),
     totalEnergyKcal: statusOf(['workouts', 'activeEnergy'], isRecordedSum(totals.totalEnergyKcal, totals.workoutCount)),
     byType: statusOf(['workouts']),
     avgStepsPerDay: statusOf(['steps'], totals.avgStepsPerDay > 0),

@@ -2,7 +2,7 @@ import { at } from '@test/builders'
 import fc from 'fast-check'
 
 import { daysOf, isoDate } from './calendar'
-import { currentWindow, isFuture, periodKey, periodOf, previousWindow, shiftChoice } from './periods'
+import { currentWindow, isFuture, periodKey, periodOf, previousWindow, shiftChoice, withWeekStart } from './periods'
 import { PERIOD_KINDS } from './types'
 
 function current(kind, now, weekStart = 'mon') {
@@ -81,4 +81,15 @@ describe('shiftChoice', () => {
       expect(choice).toEqual({ kind, date: null })
     }), { numRuns: 25 })
   })
+})
+
+it.each([
+  ['2025-03-09T12:00', null, 'mon', 'sun', '2025-03-02'],
+  ['2025-06-01T12:00', '2025-03-09', 'mon', 'sun', '2025-03-02'],
+  ['2025-06-01T12:00', '2025-03-02', 'sun', 'mon', '2025-03-03'],
+  ['2025-03-05T12:00', null, 'sun', 'mon', '2025-03-03'],
+  ['2025-03-09T12:00', null, 'sun', 'mon', '2025-03-03'],
+])('at %s, the week of %s from %s becomes the one from %s %s', (time, date, before, weekStart, start) => {
+  const now = at(time)
+  expect(periodOf(withWeekStart({ kind: 'week', date }, weekStart, { now, weekStart: before }), { now, weekStart }).start).toBe(at(start))
 })

@@ -24,11 +24,14 @@ export interface PeriodContext {
   weekStart: WeekStart
 }
 
+/** As `Date.getDay` counts. */
+export const FIRST_WEEKDAY = { sun: 0, mon: 1 } as const
+
 const ADD = { day: addDays, week: addWeeks, month: addMonths, year: addYears }
 
 function startOfPeriod(kind: PeriodKind, instant: number, weekStart: WeekStart): number {
   if (kind === 'week')
-    return startOfWeek(instant, { weekStartsOn: weekStart === 'mon' ? 1 : 0 }).getTime()
+    return startOfWeek(instant, { weekStartsOn: FIRST_WEEKDAY[weekStart] }).getTime()
   return { day: startOfDay, month: startOfMonth, year: startOfYear }[kind](instant).getTime()
 }
 
@@ -51,10 +54,20 @@ export function periodOf(choice: PeriodChoice, { now, weekStart }: PeriodContext
   return { kind: choice.kind, start, end, inProgress: now < end, elapsedEnd: Math.min(now, end) }
 }
 
+/** The choice of the period that holds `instant`. The current one follows today. */
+export function choiceAt(kind: PeriodKind, instant: number, context: PeriodContext): PeriodChoice {
+  const dated = { kind, date: isoDate(instant) }
+  return periodOf(dated, context).inProgress ? { kind, date: null } : dated
+}
+
 export function shiftChoice(choice: PeriodChoice, by: 1 | -1, context: PeriodContext): PeriodChoice {
   const from = Math.min(instantOf(choice, context.now), context.now)
-  const stepped = { kind: choice.kind, date: isoDate(shiftPeriods(choice.kind, from, by)) }
-  return periodOf(stepped, context).inProgress ? { kind: choice.kind, date: null } : stepped
+  return choiceAt(choice.kind, shiftPeriods(choice.kind, from, by), context)
+}
+
+/** The choice under another week start. A week becomes the one with which it shares six days, which its middle day lies in. */
+export function withWeekStart(choice: PeriodChoice, weekStart: WeekStart, before: PeriodContext): PeriodChoice {
+  return choice.kind === 'week' ? choiceAt('week', shiftDays(periodOf(choice, before).start, 3), { ...before, weekStart }) : choice
 }
 
 export function currentWindow({ start, end, elapsedEnd }: Period): CountedWindow {
@@ -76,6 +89,11 @@ export function endOfLastDay({ start, days }: CountedWindow): number {
   return shiftDays(start, days)
 }
 
-export function periodKey({ kind, start }: Period): string {
+/** From 0 for a week's first day to 6 for its last. */
+export function placeInWeek(instant: number, weekStart: WeekStart): number {
+  return (new Date(instant).getDay() - FIRST_WEEKDAY[weekStart] + 7) % 7
+}
+
+export function periodKey({ kind, start }: Pick<Period, 'kind' | 'start'>): string {
   return `${kind}:${isoDate(start)}`
 }

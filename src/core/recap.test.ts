@@ -62,7 +62,7 @@ it('averages over readable days only when older history is withheld', async () =
 it('does not depend on the order of the replies', async () => {
   const { period, access } = await recapOf({})
   const none = { steps: [], activeEnergy: [] }
-  const calculate = ({ workouts, sleep }) => calculateRecap({ period, excluded: [] }, { access, workouts, sleep, currentDays: none, previousDays: none })
+  const calculate = ({ workouts, sleep }) => calculateRecap({ period, excluded: [] }, { access, workouts, sleep, currentDays: none, previousDays: none, prorated: [] })
   const pairs = arbitraryHistory('2025-02-23', 16).chain(history => fc.tuple(fc.constant(history), fc.record({ workouts: shuffled(history.workouts), sleep: shuffled(history.sleep) })))
   fc.assert(fc.property(pairs, ([history, reordered]) => {
     expect(calculate(reordered)).toEqual(calculate(history))

@@ -3,13 +3,15 @@ import { dailyInstants, shiftDays } from './calendar'
 import { mergeDuplicates } from './duplicates'
 import { statusOfFigures } from './figure-status'
 import { currentWindow, endOfLastDay, previousWindow } from './periods'
-import { asleepSpans, hasTimeInBed, sleepPerNight } from './sleep'
+import { hasTimeInBed, nightsIn, sleepsOf, sleepSourcesIn } from './sleep'
 import { startingIn } from './spans'
 import { addTypeTotals, totalsByType } from './type-totals'
 
+import type { Gaps } from './figure-status'
+import type { Nights } from './sleep'
 import type { CountedWindow, DailyQuantity, DayFigures, HealthAccess, HealthWorkout, KeptWorkout, Period, QuantityKind, RecapResult, RecapSummary, SleepSample, Span } from './types'
 
-/** Stores match on a record's start, and a duplicate can start in a neighbouring period. */
+/** Stores match on a record's start, and a duplicate or a sleep can start in a neighbouring period. */
 const MARGIN_DAYS = 7
 
 export interface RecapRequest {
@@ -54,18 +56,17 @@ function valuesOn(dates: number[], totals: readonly DailyQuantity[]): (number | 
   })
 }
 
-function figuresPerDay(window: CountedWindow, quantities: DailyReplies, asleep: Span[]): DayFigures[] {
+function figuresPerDay(window: CountedWindow, quantities: DailyReplies, nights: Nights): DayFigures[] {
   const dates = dailyInstants(window.start, window.days)
   const steps = valuesOn(dates, quantities.steps)
   const energy = valuesOn(dates, quantities.activeEnergy)
-  const sleep = sleepPerNight(asleep, window)
-  return dates.map((date, index) => ({ date, steps: steps[index], energyKcal: energy[index], sleepSec: sleep[index] }))
+  return dates.map((date, index) => ({ date, steps: steps[index], energyKcal: energy[index], sleepSec: nights.seconds[index] }))
 }
 
-function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFigures[], access: HealthAccess): RecapSummary {
+function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFigures[], gaps: Gaps): RecapSummary {
   const byType = totalsByType(workouts)
   const all = addTypeTotals(byType)
-  const days = readableDays(daily, access.readableFrom)
+  const days = readableDays(daily, gaps.access.readableFrom)
   const totals = {
     workoutCount: all.count,
     totalDurationSec: all.durationSec,
@@ -76,18 +77,20 @@ function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFig
     avgSleepSec: averageOf(days, 'sleepSec'),
     nightsRecorded: daysRecorded(days, 'sleepSec'),
   }
-  return { ...totals, byType, window, status: statusOfFigures(totals, window, access) }
+  const coverage = { days: days.length, steps: daysRecorded(days, 'steps'), activeEnergy: daysRecorded(days, 'energyKcal') }
+  return { ...totals, byType, window, coverage, status: statusOfFigures(totals, window, gaps) }
 }
 
 export function calculateRecap({ period, excluded }: RecapRequest, replies: StoreReplies): RecapResult {
-  const { access } = replies
+  const { access, prorated } = replies
   const kept = mergeDuplicates(replies.workouts.filter(workout => !excluded.includes(workout.sourceId)))
-  const asleep = asleepSpans(replies.sleep)
+  const sleeps = sleepsOf(replies.sleep)
 
   const window = currentWindow(period)
   const workouts = startingIn(kept, window)
-  const daily = figuresPerDay(window, replies.currentDays, asleep)
-  const summary = summarise(window, workouts, daily, access)
+  const nights = nightsIn(window, sleeps)
+  const daily = figuresPerDay(window, replies.currentDays, nights)
+  const summary = summarise(window, workouts, daily, { access, prorated: [] })
   const before = previousWindow(period)
 
   return {
@@ -96,8 +99,10 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
     workouts: workouts.reverse(),
     daily,
     onlyInBed: summary.nightsRecorded === 0 && hasTimeInBed(replies.sleep, window),
+    sleepSources: sleepSourcesIn(nights.counted, replies.sleep),
+    excludedCount: excluded.length,
     someUnreadable: replies.someUnreadable,
     access,
-    previous: summarise(before, startingIn(kept, before), figuresPerDay(before, replies.previousDays, asleep), access),
+    previous: summarise(before, startingIn(kept, before), figuresPerDay(before, replies.previousDays, nightsIn(before, sleeps)), { access, prorated }),
   }
 }

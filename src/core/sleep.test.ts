@@ -18,17 +18,33 @@ it('merges trackers, and ignores in-bed and awake without subtracting them', asy
   expect(recap).toMatchObject({ avgSleepSec: 7.5 * HOUR, nightsRecorded: 1, onlyInBed: false })
 })
 
-it('cuts at 18:00, and dates a night by its end', async () => {
-  const recap = await recapOf({ sleep: [
-    sleep('2025-03-02T17:00', '2025-03-02T18:30'),
-    sleep('2025-03-02T23:00', '2025-03-03T06:00'),
-    sleep('2025-03-03T22:00', '2025-03-03T23:30'),
-  ] }, { kind: 'day' })
-  expect(recap).toMatchObject({ avgSleepSec: 7.5 * HOUR, nightsRecorded: 1, previous: { avgSleepSec: HOUR, nightsRecorded: 1 } })
+it('does not count an awake gap that no other sample covers', async () => {
+  const records = [sleep('2025-03-03T23:00', '2025-03-04T02:00'), sleep('2025-03-04T02:00', '2025-03-04T02:30', 'awake'), sleep('2025-03-04T02:30', '2025-03-04T06:00')]
+  expect((await recapOf({ sleep: records })).avgSleepSec).toBe(6.5 * HOUR)
 })
 
-it('spreads a sample of several days over its nights, though it starts before the window', async () => {
-  expect(hoursPerNight(await recapOf({ sleep: [sleep('2025-02-20T12:00', '2025-03-04T20:00')] }))).toEqual([24, 24, 2, null, null, null, null])
+// Each pair is a day of March and a clock time. The hours are those of Monday 3 to Wednesday 5.
+it.each([
+  ['a day sleeper\'s sleep stays whole', ['03T11:00 03T18:30', '05T11:00 05T18:30'], [7.5, null, 7.5]],
+  ['a waking gap under an hour across 18:00 does not split it', ['03T11:00 03T17:30', '03T18:29 03T19:29'], [7.5, null, null]],
+  ['a gap of an hour makes a new sleep', ['03T11:00 03T17:30', '03T18:30 03T19:30'], [6.5, 1, null]],
+  ['a sleep that starts at 18:00 is the next night\'s', ['03T18:00 03T20:00'], [null, 2, null]],
+  ['a sleep that is under way at 18:00 goes by its end', ['03T17:00 04T02:00'], [null, 9, null]],
+  ['midnight ends the date before', ['03T17:00 04T00:00'], [7, null, null]],
+  ['Monday owns the night that began on Sunday, and not Sunday\'s nap', ['02T17:00 02T18:30', '02T23:00 03T06:00'], [7, null, null]],
+  ['a sleep of 24 hours stays whole', ['03T12:00 04T12:00'], [null, 24, null]],
+  ['a longer one is cut at 18:00', ['02T12:00 03T06:00', '03T06:00 04T00:00', '04T00:00 04T20:00'], [24, 24, 2]],
+  ['a sample of over 24 hours is left out', ['03T12:00 04T12:01', '04T00:00 04T06:00'], [null, 6, null]],
+  ['a sample of no length joins nothing', ['03T11:00 03T17:30', '03T18:00 03T18:00', '03T18:40 03T19:40'], [6.5, 1, null]],
+])('%s', async (_, spans, hours) => {
+  const records = spans.map(span => sleep(...span.split(' ').map(time => `2025-03-${time}`)))
+  expect(hoursPerNight(await recapOf({ sleep: records })).slice(0, 3)).toEqual(hours)
+})
+
+it('dates a sleep before it clips it, past the period\'s end too', async () => {
+  const records = { sleep: [sleep('2025-03-04T17:00', '2025-03-04T23:50'), sleep('2025-03-05T00:10', '2025-03-05T02:00')] }
+  expect((await recapOf(records, { kind: 'day', date: '2025-03-04' })).nightsRecorded).toBe(0)
+  expect((await recapOf(records, { kind: 'day', date: null, now: '2025-03-05T19:00' })).previous.nightsRecorded).toBe(0)
 })
 
 it('averages over the nights recorded', async () => {
@@ -67,6 +83,6 @@ it('changes nothing when every sample is copied, in any order', async () => {
   const pairs = arbitraryHistory('2025-02-23', 15).chain(({ sleep }) =>
     fc.tuple(fc.constant(sleep), shuffled([...sleep, ...sleep.map(sample => ({ ...sample, sourceId: 'copier' })), ...sleep])))
   await fc.assert(fc.asyncProperty(pairs, async ([once, thrice]) => {
-    expect(await recapOf({ sleep: thrice })).toEqual(await recapOf({ sleep: once }))
+    expect({ ...await recapOf({ sleep: thrice }), sleepSources: [] }).toEqual({ ...await recapOf({ sleep: once }), sleepSources: [] })
   }))
 })

@@ -21,7 +21,8 @@ export interface HealthWorkout extends Span {
   isFromWatch: boolean
 }
 
-export type QuantityKind = 'steps' | 'activeEnergy'
+export const QUANTITY_KINDS = ['steps', 'activeEnergy'] as const
+export type QuantityKind = typeof QUANTITY_KINDS[number]
 
 export interface QuantitySample extends Span {
   kind: QuantityKind
@@ -108,11 +109,14 @@ export interface Totals {
 }
 
 export type FigureKey = keyof Totals
-export type FigureStatus = 'known' | 'notRecorded' | 'refused' | 'beyondHistory'
+/** `estimated` holds a day that was cut out of a whole-day record, and `wholeDayOnly` is nothing but such a day. */
+export type FigureStatus = 'known' | 'estimated' | 'wholeDayOnly' | 'notRecorded' | 'refused' | 'beyondHistory'
 
 export interface RecapSummary extends Totals {
   window: CountedWindow
   byType: TypeTotals[]
+  /** How many of the window's days can be read, and on how many of those steps and energy were recorded. */
+  coverage: Record<'days' | QuantityKind, number>
   status: Record<FigureKey | 'byType', FigureStatus>
 }
 
@@ -122,25 +126,23 @@ export interface RecapResult extends RecapSummary {
   workouts: KeptWorkout[]
   daily: DayFigures[]
   onlyInBed: boolean
+  sleepSources: string[]
+  excludedCount: number
   someUnreadable: boolean
   access: HealthAccess
   previous: RecapSummary
 }
 
+/** How the user likes figures and dates written. */
 export interface Units {
   distanceUnit: 'km' | 'mi'
   energyUnit: 'kcal' | 'kJ'
+  /** The phone's own setting for clock times. */
+  hour12: boolean
+  weekStart: WeekStart
 }
 
 export type Scheme = 'light' | 'dark'
-
-export interface CardOptions {
-  showWorkouts: boolean
-  showTypes: boolean
-  showDaily: boolean
-  showSleep: boolean
-  theme: Scheme
-}
 
 export interface ExportOptions {
   includeNote: boolean

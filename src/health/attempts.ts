@@ -4,7 +4,7 @@ import type { HealthReader } from './health-reader'
 import type { Reading, Watch } from './reading'
 import type { Span } from '@/core/types'
 
-/** What the attempts at one question have learnt so far. */
+/** What the attempts at one request have learnt so far. */
 interface Progress {
   replies: Map<string, unknown>
   unreadable: Span[]
@@ -38,17 +38,17 @@ export function newAttempt(watch: Watch = UNWATCHED, { replies, unreadable }: Pr
   }
 }
 
-/** Runs `read` under the timeout. If it does not finish, the next attempt at `question` starts from its replies. */
-export async function attemptRead<Result>(reader: HealthReader, question: string, read: (attempt: Attempt) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+/** Runs `read` under the timeout. If it does not finish, the next attempt at `request` starts from its replies. */
+export async function attemptRead<Result>(reader: HealthReader, request: string, read: (attempt: Attempt) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
   const unfinished = unfinishedByReader.get(reader) ?? new Map<string, Progress>()
-  const progress = unfinished.get(question) ?? noProgress()
-  unfinished.delete(question)
+  const progress = unfinished.get(request) ?? noProgress()
+  unfinished.delete(request)
   unfinishedByReader.set(reader, unfinished)
   try {
     return await watchRead(watch => read(newAttempt(watch, progress)), signal)
   }
   catch (error) {
-    unfinished.set(question, progress)
+    unfinished.set(request, progress)
     Array.from(unfinished.keys()).slice(0, -UNFINISHED_READS_KEPT).forEach(oldest => unfinished.delete(oldest))
     throw error
   }

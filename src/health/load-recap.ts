@@ -1,6 +1,7 @@
 import { shiftDays } from '@/core/calendar'
 import { calculateRecap, spansToRead } from '@/core/recap'
 import { overlapMs } from '@/core/spans'
+import { QUANTITY_KINDS } from '@/core/types'
 
 import { attemptRead, forgetAttempts, newAttempt } from './attempts'
 
@@ -10,8 +11,6 @@ import type { DailyReplies, RecapRequest, StoreReplies } from '@/core/recap'
 import type { DailyQuantity, QuantityKind, RecapResult, SeenSource } from '@/core/types'
 
 export { READ_TIMEOUT_MS } from './reading'
-
-const QUANTITY_KINDS: QuantityKind[] = ['steps', 'activeEnergy']
 
 export async function readReplies(reader: HealthReader, { period, excluded }: RecapRequest, { once, unreadable }: Attempt = newAttempt()): Promise<StoreReplies> {
   const spans = spansToRead(period)

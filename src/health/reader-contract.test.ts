@@ -14,7 +14,7 @@ import { loadSources, readReplies } from './load-recap'
 /** Miles and split buckets cost a little float precision, and Health Connect has no source names. */
 function comparable(recap) {
   return JSON.parse(JSON.stringify(recap, (key, value) => {
-    if (key === 'sourceName')
+    if (key === 'sourceName' || key === 'sleepSources')
       return undefined
     return typeof value === 'number' && !Number.isInteger(value) ? Number(value.toPrecision(9)) : value
   }))

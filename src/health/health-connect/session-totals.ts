@@ -32,7 +32,7 @@ interface Page {
 }
 
 /** How an app writes, going by a page of its records. */
-interface Habit {
+interface WritingPattern {
   typicalMs: number
   longestMs: number
   writesWholeDays: boolean
@@ -67,13 +67,13 @@ async function readPage({ api, recordType, origin }: Feed, span: Span, pageSize:
   return { measures, completeUntil: page.pageToken ? measures.at(-1)?.start ?? -Infinity : Infinity }
 }
 
-function habitOf(sample: Measure[]): Habit {
+function patternOf(sample: Measure[]): WritingPattern {
   const lengths = sample.filter(measure => !isWholeDay(measure)).map(lengthOf).sort((a, b) => a - b)
   return { typicalMs: lengths[lengths.length >> 1] ?? 0, longestMs: lengths.at(-1) ?? 0, writesWholeDays: lengths.length < sample.length }
 }
 
 /** Finds totals from pages that span many sessions, while that is cheap. Gives the sessions that are left. */
-async function readByPages(feed: Feed): Promise<{ left: Session[], habit: Habit }> {
+async function readByPages(feed: Feed): Promise<{ left: Session[], pattern: WritingPattern }> {
   let sample: Measure[] = []
   let dense = false
   let rejected = 0
@@ -96,12 +96,12 @@ async function readByPages(feed: Feed): Promise<{ left: Session[], habit: Habit 
   }
 
   const left = await settle([...feed.sessions].sort(byStart))
-  return { left, habit: habitOf(sample) }
+  return { left, pattern: patternOf(sample) }
 }
 
 /** From every record around the session, however many there are. Null if one is malformed. */
-async function readInFull({ api, recordType, origin }: Feed, session: Session, habit: Habit): Promise<number | null> {
-  const records = await unlessMalformed(readAllPages(api, recordType, around(session, habit.longestMs), [origin]))
+async function readInFull({ api, recordType, origin }: Feed, session: Session, pattern: WritingPattern): Promise<number | null> {
+  const records = await unlessMalformed(readAllPages(api, recordType, around(session, pattern.longestMs), [origin]))
   return records && totalFrom(session, toMeasures(records))
 }
 
@@ -116,17 +116,17 @@ async function readAggregate({ api, recordType, origin }: Feed, session: Session
 }
 
 /** For a stream that a small page cannot hold. */
-async function readLongStream(feed: Feed, session: Session, habit: Habit): Promise<number> {
+async function readLongStream(feed: Feed, session: Session, pattern: WritingPattern): Promise<number> {
   // An aggregate would add a share of a day's total. It gives nothing for an app that is off the store's priority list.
-  const aggregate = habit.writesWholeDays ? 0 : await readAggregate(feed, session)
-  return aggregate || (await readInFull(feed, session, habit) ?? readAggregate(feed, session))
+  const aggregate = pattern.writesWholeDays ? 0 : await readAggregate(feed, session)
+  return aggregate || (await readInFull(feed, session, pattern) ?? readAggregate(feed, session))
 }
 
 /** One small page shows whether the session has its own record, and often holds all of its stream. */
-async function readAlone(feed: Feed, session: Session, habit: Habit, pageSize: number): Promise<number> {
+async function readAlone(feed: Feed, session: Session, pattern: WritingPattern, pageSize: number): Promise<number> {
   if (session.ownRecordOnly)
     return await readOwnTotal(feed, session) ?? 0
-  const span = around(session, habit.typicalMs)
+  const span = around(session, pattern.typicalMs)
   const page = await readPage(feed, span, pageSize)
   if (!page)
     return await readOwnTotal(feed, session) ?? readAggregate(feed, session)
@@ -134,7 +134,7 @@ async function readAlone(feed: Feed, session: Session, habit: Habit, pageSize: n
   if (own !== undefined)
     return own
   if (page.completeUntil < session.end)
-    return readLongStream(feed, session, habit)
+    return readLongStream(feed, session, pattern)
   if (page.measures[0]?.start <= session.start)
     return streamTotal(session, page.measures)
   // The page begins after the session does, so a longer record may still reach in.
@@ -147,8 +147,8 @@ export async function readSessionTotals(feeds: Feed[]): Promise<void> {
   const paged = await Promise.all(feeds.map(async feed => ({ feed, ...await readByPages(feed) })))
   const unfinished = paged.filter(({ left }) => left.length > 0)
   const pageSize = unfinished.length > 1 ? RECORDS_FOR_ONE_CALL : RECORDS_PER_SESSION
-  for (const { feed, left, habit } of unfinished) {
+  for (const { feed, left, pattern } of unfinished) {
     for (const batch of chunk(left, SESSIONS_AT_ONCE))
-      await Promise.all(batch.map(async session => session.found(await readAlone(feed, session, habit, pageSize))))
+      await Promise.all(batch.map(async session => session.found(await readAlone(feed, session, pattern, pageSize))))
   }
 }
