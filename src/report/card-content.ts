@@ -1,54 +1,52 @@
+import orderBy from 'lodash/orderBy'
 import sumBy from 'lodash/sumBy'
 
-import { typeLabel } from '@/core/activity-types'
-
-import { dayChartOf, leadingActivity } from './day-chart'
-import { figureOf, typeFigureOf } from './figures'
-import { amountText, roundMagnitude, withNoun } from './measures'
+import { barChartOf } from './bar-chart'
+import { figureOf, hasAmount, typeFiguresOf } from './figures'
+import { amountText, formatWithUnit, roundMagnitude, withNoun } from './measures'
 import { comparedLine, historyLine, periodTitle } from './period-text'
-import { emptyLineOf } from './sections'
+import { chartedKeys, SECTIONS } from './sections'
+import { sportOf } from './sports'
+import { trainingCalendarOf } from './training-calendar'
 
-import type { DayChart } from './day-chart'
+import type { BarChart } from './bar-chart'
 import type { Delta } from './deltas'
-import type { Figure } from './figures'
 import type { Amount } from './measures'
-import type { SectionId } from './sections'
-import type { CardOptions, FigureKey, RecapResult, Scheme, TypeTotals, Units } from '@/core/types'
+import type { CardOptions, Section } from './sections'
+import type { Sport } from './sports'
+import type { Training, TrainingCalendar } from './training-calendar'
+import type { RecapResult, Scheme, Units } from '@/core/types'
 
-export const CARD_SWITCHES = {
-  workouts: 'showWorkouts',
-  types: 'showTypes',
-  daily: 'showDaily',
-  sleep: 'showSleep',
-} as const satisfies Record<SectionId, keyof CardOptions>
-
-export interface CardFigure {
-  label: string
-  current: Amount
+/** A number with a unit that needs no label, such as "412 kcal/day" or "7 nights". */
+export interface CardFigure extends Amount {
   delta: Delta
 }
 
-export interface SupportingFigure extends Figure {
-  /** The number with a unit that needs no label, such as "412 kcal/day" or "7 nights". */
-  brief: Amount
-}
-
-export interface CardTypeRow {
-  label: string
+export interface CardType {
+  sport: Sport
+  /** Of all workout time, as a whole percentage. */
+  share: number
+  /** Its count and distance. */
+  details: string[]
   value: string
   delta: Delta
-  /** Of all workout time, from 0 to 1. */
-  share: number
 }
 
+export interface CardWorkout extends Training {
+  captions: string[]
+}
+
+export type CardPicture
+  = | { kind: 'calendar', calendar: TrainingCalendar }
+    | { kind: 'workouts', workouts: CardWorkout[] }
+    /** `delta` speaks for every type at once. */
+    | { kind: 'mix', types: CardType[], delta: Delta }
+    | { kind: 'bars', chart: BarChart }
+
 export interface CardSection {
-  id: SectionId
-  /** Null when there is no number to lead with. The section then has an empty line. */
-  lead: CardFigure | null
-  supporting: SupportingFigure[]
-  rows: CardTypeRow[]
-  chart: DayChart | null
-  emptyLine: string | null
+  /** The first is the hero when the section leads the card. */
+  figures: CardFigure[]
+  picture: CardPicture
 }
 
 /** All that the card is drawn from. What the user has hidden never gets in. */
@@ -57,8 +55,9 @@ export interface CardContent {
   title: string
   inProgress: boolean
   footnote: string
-  /** The first one gives the hero number. */
   sections: CardSection[]
+  /** Stands alone when there is no section. */
+  emptyLine: string
 }
 
 interface CardInput {
@@ -67,72 +66,69 @@ interface CardInput {
   units: Units
 }
 
-type SectionBody = Partial<Omit<CardSection, 'id' | 'emptyLine'>>
-
 const NO_DELTA: Delta = { kind: 'none' }
 
-export function visibleSections(options: CardOptions): SectionId[] {
-  return (Object.keys(CARD_SWITCHES) as SectionId[]).filter(id => options[CARD_SWITCHES[id]])
-}
-
 /** A card has no room for dashes: it shows the figures that were recorded, and the zeros that are a drop. */
-function figuresBody({ recap, units }: CardInput, keys: FigureKey[], empty: boolean): SectionBody {
-  const [lead = null, ...supporting] = keys
-    .map((key): SupportingFigure => {
-      const figure = figureOf(recap, key, units)
-      const { value, unit } = withNoun(figure.current, figure.noun)
-      return { ...figure, brief: { value, unit: key === 'avgEnergyPerDay' ? `${unit}/day` : unit } }
-    })
-    .filter(({ raw }) => raw.current !== null && (raw.current > 0 || raw.previous))
-  // The empty line takes the place of the lead's label, so the number has to explain itself.
-  return { lead: lead && empty ? { ...lead, current: lead.brief } : lead, supporting }
-}
-
-function typesBody({ recap, options, units }: CardInput): SectionBody {
-  const { byType } = recap
-  if (byType.length === 0)
-    return {}
-  const maxRows = visibleSections(options).length === 4 ? 3 : 4
-  const named = byType.length > maxRows ? maxRows - 1 : maxRows
-  const groups = [...byType.slice(0, named).map(type => [type]), byType.slice(named)].filter(group => group.length > 0)
-  const timeOf = (group: TypeTotals[]): number => sumBy(group, type => type.durationSec)
-  const shares = groups.map(group => roundMagnitude(timeOf(group) / (timeOf(byType) || 1) * 100))
-
-  const rows = groups.map((group, index): CardTypeRow => {
-    const label = group.length === 1 ? typeLabel(group[0].activityType) : `${group.length} more types`
-    const share = shares[index] / 100
-    // Hours would add up to the hidden total, so without Workouts a row holds its share and nothing else.
-    if (!options.showWorkouts)
-      return { label, share, value: shares[index] === 0 && timeOf(group) > 0 ? '<1%' : `${shares[index]}%`, delta: NO_DELTA }
-    const { current, delta } = typeFigureOf(recap, group.map(type => type.activityType), 'durationSec', units)
-    return { label, share, value: amountText(current), delta }
+function figuresOf({ recap, units }: CardInput, { figures, dayFigures = figures }: Section): CardFigure[] {
+  const shown = (recap.period.kind === 'day' ? dayFigures : figures)
+    .map(key => figureOf(recap, key, units))
+    .filter(figure => figure.raw.current !== null && hasAmount(figure))
+  const allNew = shown.every(({ delta }) => delta.kind === 'new')
+  return orderBy(shown, figure => figure !== shown.find(({ raw }) => raw.current)).map(({ current, noun, suffix = '', delta }, place) => {
+    const { value, unit } = withNoun(current, noun)
+    return { value, unit: unit + suffix, delta: allNew && place > 0 ? NO_DELTA : delta }
   })
-  return { rows, lead: { label: `${rows[0].label}, share of time`, current: { value: String(shares[0]), unit: '%' }, delta: NO_DELTA } }
 }
 
-function bodyOf(input: CardInput, id: SectionId, empty: boolean): SectionBody {
-  const { recap, units } = input
-  switch (id) {
-    case 'workouts':
-      return figuresBody(input, ['totalDurationSec', 'workoutCount', 'totalDistanceM', 'totalEnergyKcal'], empty)
-    case 'types':
-      return typesBody(input)
-    case 'daily':
-      return { ...figuresBody(input, ['avgStepsPerDay', 'avgEnergyPerDay'], empty), chart: empty ? null : dayChartOf(recap, leadingActivity(recap), units) }
-    case 'sleep':
-      return { ...figuresBody(input, ['avgSleepSec', 'nightsRecorded'], empty), chart: empty ? null : dayChartOf(recap, 'sleepSec', units) }
+function mixSection({ recap, options, units }: CardInput): CardSection {
+  const allTime = sumBy(recap.byType, type => type.durationSec) || 1
+  const allNew = options.showWorkouts && recap.previous.byType.length === 0 && recap.previous.status.byType === 'known'
+  const types = recap.byType.map(({ activityType, durationSec }): CardType => {
+    const sport = sportOf(activityType)
+    const share = roundMagnitude(durationSec / allTime * 100)
+    // Hours and counts would add up to the hidden totals, so without Workouts a type has its share and nothing else.
+    if (!options.showWorkouts)
+      return { sport, share, details: [], value: share === 0 && durationSec > 0 ? '<1%' : `${share}%`, delta: NO_DELTA }
+    const { count, distanceM, durationSec: time } = typeFiguresOf(recap, activityType, units)
+    const details = [`${count.current.value}×`, ...distanceM.raw.current ? [amountText(distanceM.current)] : []]
+    return { sport, share, details, value: amountText(time.current), delta: allNew ? NO_DELTA : time.delta }
+  })
+  return {
+    figures: [{ value: types[0].value, unit: 'of workout time', delta: NO_DELTA }],
+    picture: { kind: 'mix', types, delta: allNew ? { kind: 'new' } : NO_DELTA },
   }
 }
 
+function trainingPicture({ recap, options: { showTypes }, units }: CardInput): CardPicture {
+  if (recap.period.kind !== 'day')
+    return { kind: 'calendar', calendar: trainingCalendarOf(recap, recap.workouts, showTypes, units) }
+  const workouts = orderBy(recap.workouts, ['durationSec', 'distanceM', 'activityType'], ['desc', 'asc', 'asc']).map(({ activityType, durationSec, distanceM }) => ({
+    sport: showTypes ? sportOf(activityType) : null,
+    durationSec,
+    captions: [formatWithUnit(durationSec, 'duration', units), ...distanceM ? [formatWithUnit(distanceM, 'distance', units)] : []],
+  }))
+  return { kind: 'workouts', workouts }
+}
+
+function sectionOf(input: CardInput, section: Section): CardSection {
+  const { recap, units } = input
+  switch (section.chart) {
+    case 'mix': return mixSection(input)
+    case 'calendar': return { figures: figuresOf(input, section), picture: trainingPicture(input) }
+    case 'bars': return { figures: figuresOf(input, section), picture: { kind: 'bars', chart: barChartOf(recap, chartedKeys(recap, section)[0], units) } }
+  }
+}
+
+/** An empty section is left off, exactly as if it were hidden. */
 export function cardContentOf(recap: RecapResult, options: CardOptions, units: Units): CardContent {
+  const shown = SECTIONS.filter(section => options[section.option] && section.emptyLine(recap) === null)
+  const compares = shown.some(section => section.figures.length > 0)
   return {
     theme: options.theme,
     title: periodTitle(recap.period, null),
     inProgress: recap.period.inProgress,
-    footnote: historyLine(recap) ?? comparedLine(recap.period, null),
-    sections: visibleSections(options).map((id) => {
-      const emptyLine = emptyLineOf(recap, id)
-      return { id, emptyLine, lead: null, supporting: [], rows: [], chart: null, ...bodyOf({ recap, options, units }, id, emptyLine !== null) }
-    }),
+    footnote: historyLine(recap) ?? (compares ? comparedLine(recap.period, null, units) : ''),
+    sections: shown.map(section => sectionOf({ recap, options, units }, section)),
+    emptyLine: `Nothing to show for this ${recap.period.kind}`,
   }
 }

@@ -10,19 +10,23 @@ export interface Reading {
 }
 
 export type Delta
-  = | { kind: 'none' | 'new' | 'same' }
-    | { kind: 'up' | 'down', amount: Amount, percent: number }
+  = | { kind: 'none' | 'new' | 'same', estimated?: boolean }
+    | { kind: 'up' | 'down', estimated: boolean, amount: Amount, percent: number }
+
+const COMPARABLE: FigureStatus[] = ['known', 'estimated', 'notRecorded']
 
 export function deltaOf(current: Reading, previous: Reading, measure: Measure, units: Units): Delta {
-  if (current.status !== 'known' || previous.status === 'refused' || previous.status === 'beyondHistory')
+  if (current.status !== 'known' || !COMPARABLE.includes(previous.status))
     return { kind: 'none' }
   if (previous.value === 0)
     return { kind: current.value > 0 ? 'new' : 'none' }
   const diff = current.value - previous.value
+  const estimated = previous.status === 'estimated'
   if (inShownUnits(diff, measure, units) === 0)
-    return { kind: 'same' }
+    return { kind: 'same', estimated }
   return {
     kind: diff > 0 ? 'up' : 'down',
+    estimated,
     amount: formatAmount(Math.abs(diff), measure, units),
     percent: roundMagnitude(diff / previous.value * 100),
   }
@@ -33,31 +37,26 @@ export function isRise({ kind }: Delta): boolean {
   return kind === 'up' || kind === 'new'
 }
 
-const WORDS = { none: DASH, new: 'new', same: 'no change' }
+const SIGNS = { none: DASH, new: 'new', same: 'no change', up: '▲', down: '▼' }
 
-/** Ways to write a delta, the fullest first, for places that may not have room for it. */
-export function deltaForms(delta: Delta): string[] {
-  if (!('amount' in delta))
-    return [WORDS[delta.kind]]
-  const arrow = delta.kind === 'up' ? '▲' : '▼'
-  const percent = `${formatCount(delta.percent)}%`
-  return [
-    `${arrow} ${amountText(delta.amount)} · ${percent}`,
-    `${arrow} ${delta.amount.value} · ${percent}`,
-    `${arrow} ${percent}`,
-    `${arrow} ${delta.amount.value}`,
-  ]
+function signOf({ kind, estimated }: Delta): string {
+  return `${estimated ? '≈ ' : ''}${SIGNS[kind]}`
 }
 
-/** Amount and percentage, without the unit that the figure beside it already shows. */
+/** "▲ 5 (29%)", without the unit that the figure beside it already shows. */
 export function deltaText(delta: Delta): string {
-  const [full, withoutUnit = full] = deltaForms(delta)
-  return withoutUnit
+  return 'amount' in delta ? `${signOf(delta)} ${delta.amount.value} (${formatCount(delta.percent)}%)` : signOf(delta)
+}
+
+/** "▲ 29%", or the amount where that would read 0%. */
+export function briefDeltaText(delta: Delta): string {
+  return 'amount' in delta ? `${signOf(delta)} ${delta.percent > 0 ? `${formatCount(delta.percent)}%` : delta.amount.value}` : signOf(delta)
 }
 
 /** For screen readers and the export. */
 export function deltaInWords(delta: Delta): string {
-  if (!('amount' in delta))
-    return delta.kind === 'none' ? 'no comparison' : WORDS[delta.kind]
-  return `${delta.kind} ${amountText(delta.amount)}, ${formatCount(delta.percent)}%`
+  if (delta.kind === 'none')
+    return 'no comparison'
+  const words = 'amount' in delta ? `${delta.kind} ${amountText(delta.amount)}, ${formatCount(delta.percent)}%` : SIGNS[delta.kind]
+  return delta.estimated ? `${words}, estimated` : words
 }

@@ -14,7 +14,7 @@ async function textOf({ note = 'Legs felt heavy.', options, units = METRIC, acce
     ],
     quantities: [steps('2025-03-03T09:00', 60, 9000), steps('2025-02-24T09:00', 60, 6000), energy('2025-03-04T09:00', 60, 400)],
     sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:05')],
-  }, { now: '2025-03-04T14:05', access })
+  }, { now: '2025-03-04T14:05', access, excluded: ['ring'] })
   return exportText({ recap, note, options: { ...EVERYTHING, ...options }, units, timeZone: 'Europe/Berlin' })
 }
 
@@ -51,10 +51,14 @@ Daily activity:
 Sleep:
 - Average asleep: 7:05 h (previous: no data; new)
 - Nights recorded: 1 night (previous: 0 nights; new)
+About the data:
+- Steps on 1 of 2 days (previous: 1 of 2)
+- Active energy on 1 of 2 days (previous: 0 of 2)
+- 1 source off
 
 Daily data
-2025-03-03: steps 9,000; active energy no data; sleep no data
-2025-03-04 (today, partial): steps no data; active energy 400 kcal; sleep 7:05 h
+2025-03-03 Mon: steps 9,000; active energy no data; sleep no data; workouts Running 0:45 h
+2025-03-04 Tue (today, partial): steps no data; active energy 400 kcal; sleep 7:05 h
 
 Question
 How did my training go compared with last period?`)
@@ -75,8 +79,9 @@ it.each(['\n', '\r', '\r\n', '\u2028', '\u0085', '\f'])('keeps a note from posin
   expect(headingsOf(text)).toEqual(['Period', 'Notes', 'Retrospective results'])
 })
 
-it('uses the chosen units throughout', async () => {
-  const text = await textOf({ units: { distanceUnit: 'mi', energyUnit: 'kJ' } })
+it('uses the chosen units throughout, and always the 24-hour clock', async () => {
+  const text = await textOf({ units: { distanceUnit: 'mi', energyUnit: 'kJ', hour12: true } })
+  expect(text).toContain('up to 14:05')
   expect(text).toContain('- Distance: 5.0 mi (previous: 3.1 mi; up 1.9 mi, 60%)')
   expect(text).not.toMatch(/km|kcal/)
 })

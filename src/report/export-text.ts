@@ -1,18 +1,22 @@
-import union from 'lodash/union'
+import { format } from 'date-fns/format'
+import compact from 'lodash/compact'
 
-import { typeLabel } from '@/core/activity-types'
 import { isoDate, shiftDays } from '@/core/calendar'
 import { isBlankNote } from '@/core/notes'
+import { QUANTITY_KINDS } from '@/core/types'
 
 import { deltaInWords } from './deltas'
-import { figureOf, typeFigureOf } from './figures'
-import { amountText, formatWithUnit, withNoun } from './measures'
+import { figureOf, hasAmount, listedTypes, typeFiguresOf } from './figures'
+import { amountText, countOf, formatWithUnit, withNoun } from './measures'
 import { cutoffClock, historyLine, periodTitle } from './period-text'
-import { emptyLineOf, SECTION_FIGURES, SECTION_TITLES } from './sections'
+import { coverageLine, estimateRemark, exclusionRemark, unreadableRemark } from './remarks'
+import { SECTIONS } from './sections'
+import { sportOf } from './sports'
+import { workoutsByDate } from './training-calendar'
 
 import type { Figure } from './figures'
 import type { Measure } from './measures'
-import type { FigureSectionId } from './sections'
+import type { Section } from './sections'
 import type { CountedWindow, ExportOptions, RecapResult, Units } from '@/core/types'
 
 export const QUESTIONS = [
@@ -34,9 +38,9 @@ const NO_DATA = 'no data'
 
 function windowText(window: CountedWindow): string {
   const last = shiftDays(window.start, window.days - 1)
-  const cutoff = cutoffClock(window)
+  const cutoff = cutoffClock(window, { hour12: false })
   const dates = window.days === 1 ? isoDate(last) : `${isoDate(window.start)} to ${isoDate(last)}`
-  return `${dates}${cutoff ? `, up to ${cutoff}` : ''} (${amountText(withNoun({ value: String(window.days), unit: '' }, 'day'))})`
+  return `${dates}${cutoff ? `, up to ${cutoff}` : ''} (${countOf(window.days, 'day')})`
 }
 
 function periodPart({ recap, timeZone }: ExportInput): string[] {
@@ -62,33 +66,29 @@ function figureLine({ label, noun, current, previous, delta, raw }: Figure): str
   return `- ${label}: ${now} (previous: ${before}${delta.kind === 'none' ? '' : `; ${deltaInWords(counted)}`})`
 }
 
-function sectionLines({ recap, units }: ExportInput, section: FigureSectionId): string[] {
-  const emptyLine = emptyLineOf(recap, section)
-  return [
-    `${SECTION_TITLES[section]}:${emptyLine ? ` ${emptyLine}` : ''}`,
-    ...SECTION_FIGURES[section].map(key => figureLine(figureOf(recap, key, units))),
-  ]
+function typeLines({ recap, units }: ExportInput): string[] {
+  return listedTypes(recap).flatMap(type => [
+    `By type, ${sportOf(type).name}:`,
+    ...Object.values(typeFiguresOf(recap, type, units)).filter(hasAmount).map(figureLine),
+  ])
 }
 
-/** Types that fell to zero are listed too. */
-function typeLines({ recap, units }: ExportInput): string[] {
-  const types = union(...[recap, recap.previous].map(summary => summary.byType.map(type => type.activityType)))
-  return types.flatMap(type => [
-    `By type, ${typeLabel(type)}:`,
-    ...(['count', 'durationSec', 'distanceM', 'energyKcal'] as const)
-      .map(key => typeFigureOf(recap, [type], key, units))
-      .filter(({ raw }) => raw.current || raw.previous)
-      .map(figureLine),
-  ])
+function sectionLines({ recap, units }: ExportInput, section: Section): string[] {
+  const emptyLine = section.emptyLine(recap)
+  return [`${section.title}:${emptyLine ? ` ${emptyLine}` : ''}`, ...section.figures.map(key => figureLine(figureOf(recap, key, units)))]
+}
+
+/** Of Recap's remarks, those that name no source. */
+function basisLines({ recap }: ExportInput): string[] {
+  const lines = [...QUANTITY_KINDS.map(kind => coverageLine(recap, kind)), estimateRemark(recap), exclusionRemark(recap), unreadableRemark(recap)]
+  return ['About the data:', ...compact(lines).map(line => `- ${line}`)]
 }
 
 function resultsPart(input: ExportInput): string[] {
   return [
     'Times are hours:minutes. Duplicate workouts count once. Workout energy is not additional to daily energy.',
-    ...sectionLines(input, 'workouts'),
-    ...typeLines(input),
-    ...sectionLines(input, 'daily'),
-    ...sectionLines(input, 'sleep'),
+    ...SECTIONS.flatMap(section => section.chart === 'mix' ? typeLines(input) : sectionLines(input, section)),
+    ...basisLines(input),
   ]
 }
 
@@ -96,9 +96,13 @@ function dailyPart({ recap, options, units }: ExportInput): string[] {
   if (!options.includeDaily)
     return []
   const show = (raw: number | null, measure: Measure): string => raw === null ? NO_DATA : formatWithUnit(raw, measure, units)
+  const workouts = workoutsByDate(recap.daily, recap.workouts)
+  const weekdays = recap.daily.slice(0, 7).map(day => format(day.date, 'EEE'))
   return recap.daily.map((day, index) => {
     const partial = recap.period.inProgress && index === recap.daily.length - 1 ? ' (today, partial)' : ''
-    return `${isoDate(day.date)}${partial}: steps ${show(day.steps, 'count')}; active energy ${show(day.energyKcal, 'energy')}; sleep ${show(day.sleepSec, 'duration')}`
+    const trained = workouts[index].map(workout => `${sportOf(workout.activityType).name} ${show(workout.durationSec, 'duration')}`).join(', ')
+    const figures = `steps ${show(day.steps, 'count')}; active energy ${show(day.energyKcal, 'energy')}; sleep ${show(day.sleepSec, 'duration')}`
+    return `${isoDate(day.date)} ${weekdays[index % 7]}${partial}: ${figures}${trained && `; workouts ${trained}`}`
   })
 }
 

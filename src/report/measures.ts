@@ -64,6 +64,10 @@ export function amountText({ value, unit }: Amount): string {
   return unit ? `${value} ${unit}` : value
 }
 
+export function countOf(count: number, noun: string): string {
+  return amountText(withNoun({ value: formatCount(count), unit: '' }, noun))
+}
+
 export function formatWithUnit(raw: number | null, measure: Measure, units: Units): string {
   return amountText(formatAmount(raw, measure, units))
 }

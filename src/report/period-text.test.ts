@@ -18,5 +18,5 @@ it.each([
 ])('names the %s of %s at %s', (kind, date, time, title, line) => {
   const now = at(time)
   const period = periodOf({ kind, date }, { now, weekStart: 'mon' })
-  expect([periodTitle(period, now), comparedLine(period, now)]).toEqual([title, line])
+  expect([periodTitle(period, now), comparedLine(period, now, { hour12: false })]).toEqual([title, line])
 })

@@ -1,22 +1,38 @@
 import { format } from 'date-fns/format'
 import { isSameMonth } from 'date-fns/isSameMonth'
 import { isSameYear } from 'date-fns/isSameYear'
+import range from 'lodash/range'
 
 import { shiftDays } from '@/core/calendar'
 import { startsBeforeHistory } from '@/core/figure-status'
-import { endOfLastDay, previousWindow } from '@/core/periods'
+import { endOfLastDay, FIRST_WEEKDAY, previousWindow } from '@/core/periods'
 
-import type { CountedWindow, Period, PeriodKind, RecapResult } from '@/core/types'
+import type { CountedWindow, Period, PeriodKind, RecapResult, Units, WeekStart } from '@/core/types'
 
 /** The present instant, whose year goes without saying, or null to write every year. */
 type Today = number | null
+type Clock = Pick<Units, 'hour12'>
+
+/** From Sunday, as `Date.getDay` counts. */
+export const WEEKDAY_INITIALS = 'SMTWTFS'
+export const MONTH_INITIALS = 'JFMAMJJASOND'
+
+/** In the order of a week. */
+export function weekdayInitials(weekStart: WeekStart): { weekday: number, initial: string }[] {
+  return range(7).map(place => (FIRST_WEEKDAY[weekStart] + place) % 7).map(weekday => ({ weekday, initial: WEEKDAY_INITIALS[weekday] }))
+}
 
 export function formatDate(instant: number, pattern: string, today: Today): string {
   return format(instant, today !== null && isSameYear(instant, today) ? pattern : `${pattern} yyyy`)
 }
 
-export function formatClock(instant: number): string {
-  return format(instant, 'HH:mm')
+/** For a date under a title that carries the year. */
+export function dayName(instant: number): string {
+  return format(instant, 'EEE d MMM')
+}
+
+export function formatClock(instant: number, { hour12 }: Clock): string {
+  return format(instant, hour12 ? 'h:mm\u00A0a' : 'HH:mm')
 }
 
 function nameOf(kind: PeriodKind, start: number, today: Today): string {
@@ -44,14 +60,14 @@ function dateRange({ start, days }: CountedWindow, today: Today): string {
 }
 
 /** The clock time at which a window's last date is cut, or null when that date is whole. */
-export function cutoffClock(window: CountedWindow): string | null {
-  return window.end < endOfLastDay(window) ? formatClock(window.end) : null
+export function cutoffClock(window: CountedWindow, clock: Clock): string | null {
+  return window.end < endOfLastDay(window) ? formatClock(window.end, clock) : null
 }
 
 /** Names the window that the deltas compare with, such as "vs 24–26 Feb, up to 14:05". */
-export function comparedLine(period: Period, today: Today): string {
+export function comparedLine(period: Period, today: Today, clock: Clock): string {
   const window = previousWindow(period)
-  const cutoff = cutoffClock(window)
+  const cutoff = cutoffClock(window, clock)
   if (cutoff)
     return `vs ${dateRange(window, today)}, up to ${cutoff}`
   return `vs ${period.kind === 'week' ? dateRange(window, today) : nameOf(period.kind, window.start, today)}`
