@@ -1,4 +1,5 @@
 import checkFile from 'eslint-plugin-check-file'
+import reactHooks from 'eslint-plugin-react-hooks'
 import groupBy from 'lodash/groupBy.js'
 
 // The preset calls Object.groupBy as it loads, and Node 20 has none.
@@ -41,6 +42,13 @@ export default antfu(
       'ts/explicit-function-return-type': ['error', { allowExpressions: true }],
       'ts/no-use-before-define': ['error', { functions: true, variables: false }],
     },
+  },
+  {
+    // The React Compiler leaves what it cannot compile unmemoised, without a word.
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: tests,
+    plugins: { 'react-hooks': reactHooks },
+    rules: { ...reactHooks.configs['recommended-latest'].rules, 'react-hooks/todo': 'error', 'react-hooks/hooks': 'error', 'react-hooks/invariant': 'error', 'react-hooks/syntax': 'error', 'react-hooks/rule-suppression': 'error' },
   },
   {
     // Health data is never logged or sent.

@@ -3,11 +3,13 @@ import { AppState } from 'react-native'
 
 import { FakeHealthReader } from '@/health/fake/fake-health-reader'
 import { platformStore } from '@/health/platform-store'
+import { healthCache } from '@/lib/health-cache'
 import { useCardOptions } from '@/stores/card-options'
 import { useExclusions } from '@/stores/exclusions'
 import { renewMoment } from '@/stores/moment'
 import { changePeriod, THIS_WEEK } from '@/stores/selection'
 import { useSettings } from '@/stores/settings'
+import { useTapShield } from '@/stores/tap-shield'
 import { useToast } from '@/stores/toast'
 
 import { at, historyOf } from './builders'
@@ -22,9 +24,11 @@ export async function launchApp(records = {}, { url = '/', onboarded = true, acc
   useSettings.setState({ onboarded })
   useCardOptions.setState(useCardOptions.getInitialState())
   useExclusions.setState({ sources: [] })
+  useTapShield.setState({ up: false })
   useToast.setState({ message: null })
   changePeriod(() => THIS_WEEK)
   renewMoment()
+  healthCache.clear()
   renderRouter('src/app', { initialUrl: url })
   await settle()
   return reader
@@ -36,12 +40,21 @@ export async function settle(ms = 10) {
     await act(() => jest.advanceTimersByTimeAsync(round))
 }
 
+/** As a person would, it waits out the moment after a change of screen in which the app takes no tap. */
 export async function tap(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name })[0])
+  while (useTapShield.getState().up)
+    await settle(50)
+  const [control] = screen.getAllByRole(role, { name })
+  fireEvent(control, role === 'switch' ? 'valueChange' : 'press')
   await settle()
 }
 
 export async function setAppState(state) {
   act(() => AppState.addEventListener.mock.calls.filter(([event]) => event === 'change').forEach(([, listener]) => listener(state)))
   await settle()
+}
+
+export async function leaveAndReturn() {
+  await setAppState('background')
+  await setAppState('active')
 }

@@ -1,8 +1,11 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { getFontEmbedCSS, toCanvas } from 'html-to-image'
 import once from 'lodash/once'
 
-import { CARD_FILE_NAME, CARD_SIZE } from '@/theme/card-size'
+import { CARD_SIZE } from '@/theme/card-size'
 import { FONT } from '@/theme/fonts'
+
+import { newCardFileName } from './card-file-name'
 
 import type { View } from 'react-native'
 
@@ -10,15 +13,13 @@ export const POINTS_PER_CARD_PIXEL = 1
 
 /** Copying only the styles that the card uses makes a capture several times faster. */
 const CARD_STYLES = [
-  ...['display', 'position', 'box-sizing', 'inset', 'z-index', 'width', 'height', 'min-width', 'min-height', 'margin', 'padding', 'overflow'],
-  ...['flex', 'flex-flow', 'align-items', 'align-self', 'align-content', 'justify-content', 'gap'],
-  ...['background-color', 'border-width', 'border-style', 'border-color', 'border-radius', 'opacity'],
+  ...['display', 'position', 'inset', 'width', 'height', 'background-color'],
   ...['color', 'font-family', 'font-size', 'line-height', 'letter-spacing', 'text-align', 'white-space'],
 ]
 
 const cardFontCss = once((): Promise<string> => {
   const probe = document.createElement('span')
-  probe.style.fontFamily = `${FONT.medium}, ${FONT.bold}`
+  probe.style.fontFamily = `${FONT.medium}, ${FONT.bold}, ${MaterialCommunityIcons.getFontFamily()}`
   return getFontEmbedCSS(probe)
 })
 
@@ -35,6 +36,6 @@ export async function shareCardImage(card: View): Promise<'shared' | 'unavailabl
     fontEmbedCSS: await cardFontCss(),
     includeStyleProperties: CARD_STYLES,
   })
-  Object.assign(document.createElement('a'), { href: canvas.toDataURL('image/png'), download: CARD_FILE_NAME }).click()
+  Object.assign(document.createElement('a'), { href: canvas.toDataURL('image/png'), download: newCardFileName() }).click()
   return 'shared'
 }

@@ -1,9 +1,9 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query'
-import sortBy from 'lodash/sortBy'
+import { QueryClient } from '@tanstack/react-query'
 
-import { useMoment } from '@/stores/moment'
+import { MINUTE_MS } from '@/core/calendar'
 
-export const CACHED_RECAPS = 24
+/** How long a recap stays in memory once no screen shows it. */
+export const UNSEEN_RECAP_MS = 5 * MINUTE_MS
 
 /** In memory only. Persisting it would write health data to disk. */
 export const healthCache = new QueryClient({
@@ -13,27 +13,9 @@ export const healthCache = new QueryClient({
       networkMode: 'always',
       retry: false,
       staleTime: Infinity,
-      gcTime: Infinity,
+      gcTime: UNSEEN_RECAP_MS,
       refetchOnWindowFocus: false,
       structuralSharing: false,
     },
   },
-})
-
-// The default timer lets a frame go by between an answer and its drawing.
-notifyManager.setScheduler(callback => void Promise.resolve().then(callback))
-
-useMoment.subscribe(() => healthCache.clear())
-
-const lastSeen = new WeakMap<object, number>()
-let sightings = 0
-
-// Keeps the recaps that were on screen most recently.
-healthCache.getQueryCache().subscribe(({ type, query }) => {
-  if (type !== 'observerRemoved')
-    return
-  lastSeen.set(query, ++sightings)
-  const cache = healthCache.getQueryCache()
-  const unseen = cache.findAll({ queryKey: ['recap'], predicate: recap => lastSeen.has(recap) && recap.getObserversCount() === 0 })
-  sortBy(unseen, recap => lastSeen.get(recap)).slice(0, -CACHED_RECAPS).forEach(recap => cache.remove(recap))
 })

@@ -1,10 +1,14 @@
 import { router } from 'expo-router'
 
+import { useSettings } from '@/stores/settings'
+
+/** Before onboarding, Recap is closed and Onboarding stands for it. */
 export function goToRecap(): void {
+  const home = useSettings.getState().onboarded ? '/' : '/onboarding'
   if (router.canDismiss())
-    router.dismissTo('/')
+    router.dismissTo(home)
   else
-    router.replace('/')
+    router.replace(home)
 }
 
 /** A screen that a link opened has nothing behind it. */

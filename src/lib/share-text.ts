@@ -1,10 +1,4 @@
-import { setStringAsync } from 'expo-clipboard'
 import { Share } from 'react-native'
-
-export async function copyText(text: string): Promise<void> {
-  if (!await setStringAsync(text))
-    throw new Error('The clipboard refused the text')
-}
 
 /** Cancelling the sheet is no error, though a browser reports it as one. */
 export async function shareText(text: string): Promise<void> {

@@ -3,8 +3,25 @@ import { keyValue } from './key-value'
 import type * as z from 'zod/mini'
 
 /** Raise this, and migrate, before changing the meaning of anything stored. */
-const FORMAT_VERSION = '1'
+const FORMAT_VERSION = 1
 const FORMAT_KEY = 'format-version'
+
+export type StorageProblem = 'unreadable' | 'newerFormat'
+
+function readEverything(): { entries: Map<string, string | undefined>, problem: StorageProblem | null } {
+  try {
+    const entries = new Map(keyValue.keys().map(key => [key, keyValue.get(key)]))
+    return Number(entries.get(FORMAT_KEY)) > FORMAT_VERSION ? { entries: new Map(), problem: 'newerFormat' } : { entries, problem: null }
+  }
+  catch {
+    return { entries: new Map(), problem: 'unreadable' }
+  }
+}
+
+const { entries, problem } = readEverything()
+
+/** Why what is stored could not be opened at launch. Nothing is written then. */
+export const storageProblem = problem
 
 export interface Fallbacks<Value> {
   missing: Value
@@ -12,8 +29,12 @@ export interface Fallbacks<Value> {
   damaged?: Value
 }
 
+export function storedKeys(): string[] {
+  return [...entries.keys()]
+}
+
 export function readJson<Value>(key: string, schema: z.ZodMiniType<Value>, { missing, damaged = missing }: Fallbacks<Value>): Value {
-  const text = keyValue.get(key)
+  const text = entries.get(key)
   if (text === undefined)
     return missing
   try {
@@ -24,15 +45,26 @@ export function readJson<Value>(key: string, schema: z.ZodMiniType<Value>, { mis
   }
 }
 
+function write(key: string, value: unknown): void {
+  if (value === null) {
+    keyValue.delete(key)
+    entries.delete(key)
+  }
+  else {
+    const text = JSON.stringify(value)
+    keyValue.set(key, text)
+    entries.set(key, text)
+  }
+}
+
 /** Writing null removes the key. Returns whether it worked. */
 export function writeJson(key: string, value: unknown): boolean {
+  if (problem)
+    return false
   try {
-    if (keyValue.get(FORMAT_KEY) === undefined)
-      keyValue.set(FORMAT_KEY, FORMAT_VERSION)
-    if (value === null)
-      keyValue.delete(key)
-    else
-      keyValue.set(key, JSON.stringify(value))
+    if (!entries.has(FORMAT_KEY))
+      write(FORMAT_KEY, FORMAT_VERSION)
+    write(key, value)
     return true
   }
   catch {

@@ -7,8 +7,11 @@ import { useColorScheme, View } from 'react-native'
 
 import { AppStack } from '@/components/shell/app-stack'
 import { PreviewFrame } from '@/components/shell/preview-frame'
+import { StorageProblemScreen } from '@/components/shell/storage-problem-screen'
 import { ToastHost } from '@/components/shell/toast-host'
+import { TapShield } from '@/components/ui/tap-shield'
 import { healthCache } from '@/lib/health-cache'
+import { storageProblem } from '@/lib/stored-json'
 import { SCHEME_COLORS } from '@/theme/palette'
 import { SchemeContext } from '@/theme/scheme-context'
 
@@ -35,7 +38,8 @@ export function RecapApp(): ReactElement | null {
       <SchemeContext value={scheme}>
         <PreviewFrame>
           <View style={{ flex: 1 }}>
-            <AppStack />
+            {storageProblem ? <StorageProblemScreen problem={storageProblem} /> : <AppStack />}
+            <TapShield />
             <ToastHost />
           </View>
         </PreviewFrame>

@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization'
 import { create } from 'zustand'
 
 import { MINUTE_MS } from '@/core/calendar'
@@ -7,17 +8,26 @@ export interface Moment {
   /** A whole minute, which is how a cutoff is shown and how finely HealthKit can cut a day. */
   now: number
   timeZone: string
+  hour12: boolean
+  /** The user asked for it by pulling to refresh. */
+  pulled: boolean
   /** Tells apart two moments of the same minute. */
   serial: number
 }
 
-function takeMoment(serial: number): Moment {
-  return { now: Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone, serial }
+function takeMoment(serial: number, pulled: boolean): Moment {
+  return {
+    now: Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS,
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    hour12: getCalendars()[0].uses24hourClock === false,
+    pulled,
+    serial,
+  }
 }
 
-export const useMoment = create<Moment>(() => takeMoment(0))
+export const useMoment = create<Moment>(() => takeMoment(0, false))
 
-/** Called on return to the foreground and on pull to refresh. Everything is read again. */
-export function renewMoment(): void {
-  useMoment.setState(({ serial }) => takeMoment(serial + 1))
+/** Called on return from the background, at midnight and on pull to refresh. Every recap is read again. */
+export function renewMoment({ pulled = false } = {}): void {
+  useMoment.setState(({ serial }) => takeMoment(serial + 1, pulled))
 }

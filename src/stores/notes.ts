@@ -1,17 +1,20 @@
 import * as z from 'zod/mini'
 import { create } from 'zustand'
 
-import { isBlankNote } from '@/core/notes'
-import { keyValue } from '@/lib/key-value'
-import { readJson, writeJson } from '@/lib/stored-json'
+import { isBlankNote, noteKeyOf } from '@/core/notes'
+import { readJson, storedKeys, writeJson } from '@/lib/stored-json'
 
-import { showToast } from './toast'
+import { showError, showToast } from './toast'
+
+import type { Period } from '@/core/types'
 
 const PREFIX = 'note:'
+/** An edit is stored this soon, in case the app dies with the field in focus. */
+const SAVE_WITHIN_MS = 700
 const schema = z.object({ text: z.string() })
 
 function storedPeriodKeys(): string[] {
-  return keyValue.keys().filter(key => key.startsWith(PREFIX)).map(key => key.slice(PREFIX.length))
+  return storedKeys().filter(key => key.startsWith(PREFIX)).map(key => key.slice(PREFIX.length))
 }
 
 function storedTexts(): Record<string, string> {
@@ -23,28 +26,40 @@ const useNoteTexts = create(storedTexts)
 /** The periods whose text is newer than what is stored. One stays here until its write succeeds. */
 const unsaved = new Set<string>()
 
+let pendingSave: ReturnType<typeof setTimeout> | undefined
+
+export function useNoteKey(period: Period): string {
+  return useNoteTexts(texts => noteKeyOf(period, texts))
+}
+
 export function useNote(periodKey: string): string {
   return useNoteTexts(texts => texts[periodKey] ?? '')
 }
 
-export function editNote(periodKey: string, text: string): void {
-  unsaved.add(periodKey)
-  useNoteTexts.setState({ [periodKey]: text })
-}
-
 export function saveNotes(): void {
+  clearTimeout(pendingSave)
+  pendingSave = undefined
   for (const periodKey of unsaved) {
     const text = useNoteTexts.getState()[periodKey]
     if (writeJson(PREFIX + periodKey, isBlankNote(text) ? null : { text, updatedAt: new Date().toISOString() }))
       unsaved.delete(periodKey)
   }
   if (unsaved.size > 0)
-    showToast('Couldn’t save your note. The text is still here.')
+    showError('Couldn’t save your note. The text is still here.')
+}
+
+export function editNote(periodKey: string, text: string): void {
+  unsaved.add(periodKey)
+  useNoteTexts.setState({ [periodKey]: text })
+  pendingSave ??= setTimeout(saveNotes, SAVE_WITHIN_MS)
 }
 
 export function resetNotes(): void {
   const removed = storedPeriodKeys().map(periodKey => writeJson(PREFIX + periodKey, null))
   unsaved.clear()
   useNoteTexts.setState(storedTexts(), true)
-  showToast(removed.includes(false) ? 'Couldn’t delete every note. Try again.' : 'Notes deleted')
+  if (removed.includes(false))
+    showError('Couldn’t delete every note. Try again.')
+  else
+    showToast('Notes deleted')
 }

@@ -1,9 +1,6 @@
 import * as z from 'zod/mini'
-import { useShallow } from 'zustand/react/shallow'
 
 import { createStoredChoices } from './stored-choices'
-
-import type { Units } from '@/core/types'
 
 const schema = z.object({
   weekStart: z.catch(z.enum(['mon', 'sun']), 'mon'),
@@ -13,7 +10,3 @@ const schema = z.object({
 })
 
 export const useSettings = createStoredChoices('settings', schema, { missing: schema.parse({}) })
-
-export function useUnits(): Units {
-  return useSettings(useShallow(({ distanceUnit, energyUnit }) => ({ distanceUnit, energyUnit })))
-}

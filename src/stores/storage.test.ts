@@ -8,7 +8,7 @@ beforeEach(() => jest.useFakeTimers({ now: Date.parse('2025-03-05T13:00Z') }))
 function restart(entries = Object.fromEntries(stored)) {
   globalThis.stored = new Map(Object.entries(entries))
   jest.resetModules()
-  return Object.assign({}, ...['settings', 'card-options', 'export-options', 'exclusions', 'first-grant', 'notes', 'toast'].map(name => require(`./${name}`)))
+  return Object.assign({}, ...['settings', 'card-options', 'export-options', 'exclusions', '../lib/first-grant', '../lib/stored-json', 'notes', 'toast'].map(name => require(`./${name}`)))
 }
 
 function choicesOf(app) {
@@ -91,4 +91,15 @@ it('removes a note that was emptied', () => {
   app.editNote('year:2024-01-01', '  ')
   app.saveNotes()
   expect(stored.has('note:year:2024-01-01')).toBe(false)
+})
+
+it('reads nothing of a newer format, and writes nothing over it', () => {
+  const newer = { ...formatOne, 'format-version': '2' }
+  const app = restart(newer)
+  app.useSettings.setState({ weekStart: 'mon' })
+  app.editNote('year:2024-01-01', 'Overwritten')
+  app.saveNotes()
+  app.resetNotes()
+  app.firstGrant.write(null)
+  expect([app.storageProblem, Object.fromEntries(stored)]).toEqual(['newerFormat', newer])
 })

@@ -2,7 +2,7 @@ import { create } from 'zustand'
 
 import { readJson, writeJson } from '@/lib/stored-json'
 
-import { showToast } from './toast'
+import { showError } from './toast'
 
 import type { Fallbacks } from '@/lib/stored-json'
 import type * as z from 'zod/mini'
@@ -13,7 +13,7 @@ export function createStoredChoices<Value extends object>(key: string, schema: z
   const useStore = create<Value>(() => readJson(key, schema, fallbacks))
   useStore.subscribe((value) => {
     if (!writeJson(key, value))
-      showToast('Couldn’t save that choice. It holds until the app closes.')
+      showError('Couldn’t save that choice. It holds until the app closes.')
   })
   return useStore
 }

@@ -5,7 +5,6 @@ import { loadRecap } from '@/health/load-recap'
 import { platformStore } from '@/health/platform-store'
 import { usePeriodContext } from '@/hooks/use-period-context'
 import { useExclusions } from '@/stores/exclusions'
-import { useSelection } from '@/stores/selection'
 
 import { readStateOf } from './read-state'
 
@@ -21,23 +20,20 @@ export interface RecapRead {
   state: ReadState<RecapResult>
 }
 
-export function useRecap(choice: PeriodChoice): RecapRead {
+/** While a screen is not `inView`, it reads nothing and waits for nothing. */
+export function useRecap(choice: PeriodChoice, inView = true): RecapRead {
   const context = usePeriodContext()
   const excluded = useExclusions(exclusions => exclusions.sources).map(source => source.id).sort()
   const period = periodOf(choice, context)
   const basis = JSON.stringify([context.timeZone, excluded])
-  const question = `${period.kind} ${period.start} ${basis}`
+  const request = `${period.kind} ${period.start} ${basis}`
 
   const state = readStateOf(useQuery({
-    queryKey: ['recap', question, context.serial],
-    queryFn: () => loadRecap(platformStore.reader, { period, excluded }),
-    // A refresh keeps the screen and its scroll position. Another period or other sources never borrow numbers.
-    placeholderData: (earlier, query) => query?.queryKey[1] === question ? earlier : undefined,
+    queryKey: ['recap', request, context.serial],
+    queryFn: ({ signal }) => loadRecap(platformStore.reader, { period, excluded }, signal),
+    subscribed: inView,
+    // A refresh keeps the screen and its scroll position. Another period, other sources or an older moment never lend numbers.
+    placeholderData: (earlier, query) => query?.queryKey[1] === request && query.queryKey[2] === context.serial - 1 ? earlier : undefined,
   }))
   return { period: state.data?.period ?? period, basis, state }
-}
-
-/** The recap of the period that is selected on the Recap tab. */
-export function useSelectedRecap(): RecapRead {
-  return useRecap(useSelection(selection => selection.choice))
 }
