@@ -2,15 +2,15 @@
 import { chromium } from '@playwright/test'
 
 import { MARK_STROKES } from '@/theme/app-mark-shape'
-import { SCHEME_COLORS } from '@/theme/palette'
+import { BRAND } from '@/theme/palette'
 
 import { chromiumOptions } from './lib/chromium'
 
-const { bandFrom, bandTo, onBand } = SCHEME_COLORS.light
+const { ground, deepGround, mark } = BRAND
 
 // Android masks an adaptive icon to its middle two thirds, so that one has a margin.
 const ICONS = [
-  { name: 'icon', viewBox: '0 0 100 100', background: `linear-gradient(135deg, ${bandFrom}, ${bandTo})` },
+  { name: 'icon', viewBox: '0 0 100 100', background: `linear-gradient(135deg, ${ground}, ${deepGround})` },
   { name: 'icon-foreground', viewBox: '-22 -22 144 144', background: 'none' },
 ]
 
@@ -19,7 +19,7 @@ async function main(): Promise<void> {
   const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } })
   const paths = MARK_STROKES.map(({ path, width }) => `<path d="${path}" stroke-width="${width}"/>`).join('')
   for (const { name, viewBox, background } of ICONS) {
-    await page.setContent(`<body style="margin:0"><svg style="display:block;background:${background}" viewBox="${viewBox}" fill="none" stroke="${onBand}" stroke-linecap="round" stroke-linejoin="round">${paths}</svg>`)
+    await page.setContent(`<body style="margin:0"><svg style="display:block;background:${background}" viewBox="${viewBox}" fill="none" stroke="${mark}" stroke-linecap="round" stroke-linejoin="round">${paths}</svg>`)
     await page.screenshot({ path: `src/assets/${name}.png`, omitBackground: true })
   }
   await browser.close()

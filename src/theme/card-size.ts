@@ -1,3 +1,2 @@
 /** In pixels of the shared image. */
 export const CARD_SIZE = { width: 1080, height: 1350 } as const
-export const CARD_FILE_NAME = 'workout-recap.png'

@@ -1,8 +1,17 @@
-import { SCHEME_COLORS } from './palette'
+import { sportOf } from '@/report/sports'
 
-function luminance(hex) {
-  const [red, green, blue] = hex.match(/\w\w/g).map(pair => Number.parseInt(pair, 16) / 255).map(value => value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4)
+import { GLOW_OPACITY, SCHEME_COLORS } from './palette'
+
+const channelsOf = hex => hex.match(/\w\w/g).map(pair => Number.parseInt(pair, 16) / 255)
+
+function luminance(channels) {
+  const [red, green, blue] = channels.map(value => value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4)
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue
+}
+
+function contrast(...pair) {
+  const [darker, lighter] = pair.map(luminance).sort((a, b) => a - b)
+  return (lighter + 0.05) / (darker + 0.05)
 }
 
 const GROUNDS_OF_TEXT = {
@@ -10,13 +19,31 @@ const GROUNDS_OF_TEXT = {
   muted: ['page', 'panel', 'inset', 'track'],
   accent: ['page', 'panel', 'accentWash'],
   onSolid: ['solid'],
-  onBand: ['bandFrom', 'bandTo'],
-  onBandMuted: ['bandFrom', 'bandTo'],
+  onMark: ['bar'],
 }
+const FAMILIES = ['running', 'cycling', 'swimming', 'strengthTraining', 'hiking', 'yoga', 'dance', 'tennis', 'snowSports', 'other'].map(type => sportOf(type).family)
+const MARKS = [...FAMILIES, 'bar', 'sleep', 'faint']
 
-describe.each(Object.entries(SCHEME_COLORS))('%s', (_, colors) => {
-  it.each(Object.entries(GROUNDS_OF_TEXT).flatMap(([text, grounds]) => grounds.map(ground => [text, ground])))('%s text on %s has a contrast of 4.5', (text, ground) => {
-    const [darker, lighter] = [colors[text], colors[ground]].map(luminance).sort((a, b) => a - b)
-    expect((lighter + 0.05) / (darker + 0.05)).toBeGreaterThanOrEqual(4.5)
+describe.each(Object.entries(SCHEME_COLORS))('%s', (scheme, colors) => {
+  const of = paint => channelsOf(colors[paint])
+  /** The card's ground under each colour of glow, at a share of its full strength. */
+  const glowing = share => MARKS.map(glow => of('poster').map((value, index) => value + (of(glow)[index] - value) * GLOW_OPACITY[scheme] * share))
+  const worst = (paint, grounds) => Math.min(...grounds.map(ground => contrast(of(paint), ground)))
+
+  it.each(Object.entries(GROUNDS_OF_TEXT))('%s text has a contrast of 4.5', (text, grounds) => {
+    expect(worst(text, grounds.map(of))).toBeGreaterThanOrEqual(4.5)
+  })
+
+  it('gives each family of sports its own colour', () => {
+    expect(new Set(FAMILIES.map(family => colors[family])).size).toBe(10)
+  })
+
+  // Only the title's line lies in the corner itself.
+  it.each(MARKS)('%s marks have a contrast of 3 on a panel, on the card and under their icon', (paint) => {
+    expect(worst(paint, [of('panel'), of('onMark'), ...glowing(0.7)])).toBeGreaterThanOrEqual(3)
+  })
+
+  it('keeps the card\'s text at 4.5 under its glow', () => {
+    expect(Math.min(worst('ink', glowing(1)), worst('soft', glowing(0.7)), worst('muted', glowing(0.7)))).toBeGreaterThanOrEqual(4.5)
   })
 })

@@ -1,18 +1,33 @@
 import type { Scheme } from '@/core/types'
+import type { SportFamily } from '@/report/sports'
 
 const white = '#FFFFFF'
-const zinc = { 50: '#FAFAFA', 100: '#F4F4F5', 200: '#E4E4E7', 400: '#A1A1AA', 500: '#71717A', 600: '#52525B', 700: '#3F3F46', 800: '#27272A', 900: '#18181B', 950: '#09090B' }
-const blue = { 50: '#EFF6FF', 100: '#DBEAFE', 300: '#93C5FD', 500: '#3B82F6', 600: '#2563EB', 700: '#1D4ED8', 800: '#1E40AF', 950: '#172554' }
+const zinc = { 50: '#FAFAFA', 100: '#F4F4F5', 200: '#E4E4E7', 300: '#D4D4D8', 400: '#A1A1AA', 500: '#71717A', 600: '#52525B', 700: '#3F3F46', 800: '#27272A', 900: '#18181B', 950: '#09090B' }
+const blue = { 100: '#DBEAFE', 300: '#93C5FD', 500: '#3B82F6', 600: '#2563EB', 700: '#1D4ED8', 800: '#1E40AF', 950: '#172554' }
+
+export const BRAND = { ground: blue[600], deepGround: blue[800], mark: white }
+
+/** Each family of sports has one colour throughout the app. None is red. */
+const SPORT_COLORS: Record<Scheme, Record<SportFamily, string>> = {
+  light: { running: '#D95F04', cycling: '#058A60', water: '#0784A3', strength: '#9333EA', outdoors: '#A67708', mindAndBody: '#DB2777', cardio: '#56870D', games: '#4338CA', snow: '#3B6E9E', other: zinc[500] },
+  dark: { running: '#FB923C', cycling: '#34D399', water: '#22D3EE', strength: '#C084FC', outdoors: '#FACC15', mindAndBody: '#F472B6', cardio: '#A3E635', games: '#818CF8', snow: '#BAE6FD', other: zinc[400] },
+}
+
+/** Of the light in the card's corner, where it is strongest. */
+export const GLOW_OPACITY: Record<Scheme, number> = { light: 0.2, dark: 0.3 }
 
 const light = {
+  ...SPORT_COLORS.light,
   page: zinc[100],
   panel: white,
   inset: zinc[100],
   track: zinc[200],
   raised: white,
   line: zinc[200],
-  grid: zinc[200],
+  grid: zinc[300],
   ink: zinc[950],
+  /** Between the two, for a rise on the card. */
+  soft: zinc[800],
   muted: zinc[600],
   /** Shapes that must stand out from a panel, but never text. */
   faint: zinc[500],
@@ -21,17 +36,21 @@ const light = {
   bar: blue[600],
   solid: zinc[950],
   onSolid: white,
-  bandFrom: blue[600],
-  bandTo: blue[800],
-  onBand: white,
-  onBandMuted: blue[50],
-  scrim: '#00000099',
+  sleep: '#6366F1',
+  /** Icons and dates on a sport's colour. */
+  onMark: white,
+  /** The card's ground. */
+  poster: white,
+  knob: white,
+  scrim: '#000000B3',
 }
 
-export type Colors = Record<keyof typeof light, string>
+export type Paint = keyof typeof light
+export type Colors = Record<Paint, string>
 
 const dark: Colors = {
   ...light,
+  ...SPORT_COLORS.dark,
   page: zinc[950],
   panel: zinc[900],
   inset: zinc[800],
@@ -40,15 +59,16 @@ const dark: Colors = {
   line: zinc[800],
   grid: zinc[700],
   ink: zinc[50],
+  soft: zinc[300],
   muted: zinc[400],
   accent: blue[300],
   accentWash: blue[950],
   bar: blue[500],
   solid: zinc[50],
   onSolid: zinc[950],
-  bandFrom: blue[700],
-  bandTo: blue[950],
-  onBandMuted: blue[100],
+  sleep: '#A5B4FC',
+  onMark: zinc[950],
+  poster: zinc[950],
 }
 
 export const SCHEME_COLORS: Record<Scheme, Colors> = { light, dark }

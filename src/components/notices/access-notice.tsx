@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/notice'
 import { platformStore } from '@/health/platform-store'
 import { useSingleFlight } from '@/hooks/use-single-flight'
 import { renewMoment } from '@/stores/moment'
-import { showToast } from '@/stores/toast'
+import { showError } from '@/stores/toast'
 
 import type { HealthAccess } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -24,7 +24,7 @@ async function askAgain(before: HealthAccess): Promise<boolean> {
 
 /** The app reads everything again on return from the settings, so the notice clears by itself. */
 async function openSettings(access: HealthAccess): Promise<void> {
-  await platformStore.openAccessSettings(access).catch(() => showToast('Couldn’t open the settings from here.'))
+  await platformStore.openAccessSettings(access).catch(() => showError('Couldn’t open the settings from here.'))
 }
 
 async function allowAccess(access: HealthAccess): Promise<void> {

@@ -5,15 +5,19 @@ import { useSources } from '@/hooks/queries/use-sources'
 import { useExclusions } from '@/stores/exclusions'
 
 import { AccessNotice } from './access-notice'
+import { PendingRead } from './pending-read'
 
 import type { HealthAccess } from '@/core/types'
 import type { ReactElement } from 'react'
 
 /** HealthKit answers a refusal with empty results, so a year with nothing in it is the only sign of one. */
 export function BlankYearHint({ access }: { access: HealthAccess }): ReactElement | null {
-  const { data: sources } = useSources()
+  const state = useSources()
+  const sources = state.data
   const excluded = useExclusions(exclusions => exclusions.sources)
 
+  if (state.status === 'failed')
+    return <PendingRead state={state} />
   if (sources?.length === 0)
     return <AccessNotice access={access} title="Check Health access" text="Nothing was found in the last year, so access may be off." />
   if (sources?.every(source => excluded.some(({ id }) => id === source.id)))

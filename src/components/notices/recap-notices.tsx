@@ -1,17 +1,21 @@
+import compact from 'lodash/compact'
+
+import { Remarks } from '@/components/ui/remarks'
 import { DATA_KINDS } from '@/core/types'
 import { historyLine } from '@/report/period-text'
+import { exclusionRemark, unreadableRemark } from '@/report/remarks'
 import { isBlank } from '@/report/sections'
+import { kindsText } from '@/report/source-text'
 
 import { AccessNotice } from './access-notice'
 import { BlankYearHint } from './blank-year-hint'
 
-import type { DataKind, RecapResult } from '@/core/types'
+import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
 
-const KIND_NAMES: Record<DataKind, string> = { workouts: 'workouts', distance: 'distance', steps: 'steps', activeEnergy: 'active energy', sleep: 'sleep' }
 const STORE_TITLES = { missing: 'Health Connect is missing', outdated: 'Health Connect needs an update' }
 
-/** Why figures may be absent, where the user can do something about it. */
+/** Why figures may be absent or lower than expected. */
 export function RecapNotices({ recap }: { recap: RecapResult }): ReactElement {
   const { access } = recap
   if (access.store !== 'available')
@@ -23,10 +27,11 @@ export function RecapNotices({ recap }: { recap: RecapResult }): ReactElement {
   return (
     <>
       {access.refused.length > 0 && (
-        <AccessNotice access={access} title="Some access is off" text={`Not allowed: ${access.refused.map(kind => KIND_NAMES[kind]).join(', ')}.`} />
+        <AccessNotice access={access} title="Some access is off" text={`Not allowed: ${kindsText(access.refused)}.`} />
       )}
       {history && <AccessNotice access={access} title={history} text="Figures leave it out and nothing is compared until you allow access to past data." />}
       {access.refused.length === 0 && isBlank(recap) && <BlankYearHint access={access} />}
+      <Remarks centered lines={compact([exclusionRemark(recap), unreadableRemark(recap)])} />
     </>
   )
 }

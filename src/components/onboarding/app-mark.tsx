@@ -1,16 +1,15 @@
 import Svg, { Path, Rect } from 'react-native-svg'
 
 import { MARK_STROKES } from '@/theme/app-mark-shape'
-import { SCHEME_COLORS } from '@/theme/palette'
+import { BRAND } from '@/theme/palette'
 
 import type { ReactElement } from 'react'
 
 export function AppMark({ size }: { size: number }): ReactElement {
-  const { bandFrom, onBand } = SCHEME_COLORS.light
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100">
-      <Rect width={100} height={100} rx={24} fill={bandFrom} />
-      {MARK_STROKES.map(({ path, width }) => <Path key={path} d={path} fill="none" stroke={onBand} strokeWidth={width} strokeLinecap="round" strokeLinejoin="round" />)}
+      <Rect width={100} height={100} rx={24} fill={BRAND.ground} />
+      {MARK_STROKES.map(({ path, width }) => <Path key={path} d={path} fill="none" stroke={BRAND.mark} strokeWidth={width} strokeLinecap="round" strokeLinejoin="round" />)}
     </Svg>
   )
 }

@@ -1,50 +1,49 @@
-import { useState } from 'react'
-import { ActivityIndicator, RefreshControl } from 'react-native'
+import { useRef } from 'react'
+import { RefreshControl } from 'react-native'
 
 import { PendingRead } from '@/components/notices/pending-read'
+import { RecapNotices } from '@/components/notices/recap-notices'
 import { PeriodPicker } from '@/components/period/period-picker'
-import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
-import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { periodKey } from '@/core/periods'
-import { useSelectedRecap } from '@/hooks/queries/use-recap'
+import { choiceAt, periodKey } from '@/core/periods'
+import { useRecap } from '@/hooks/queries/use-recap'
 import { useColors } from '@/hooks/use-colors'
-import { comparedLine } from '@/report/period-text'
-import { renewMoment, useMoment } from '@/stores/moment'
-import { changePeriod } from '@/stores/selection'
+import { usePeriodContext } from '@/hooks/use-period-context'
+import { SECTIONS } from '@/report/sections'
+import { renewMoment } from '@/stores/moment'
+import { changePeriod, useSelection } from '@/stores/selection'
 
 import { NotePanel } from './note-panel'
-import { RecapSections } from './recap-sections'
+import { SectionPanel } from './section-panel'
 import { useEndAboveKeyboard } from './use-end-above-keyboard'
 import { useWithoutFlash } from './use-without-flash'
 
+import type { PeriodKind } from '@/core/types'
 import type { ReactElement } from 'react'
+import type { ScrollView } from 'react-native'
 
 export function RecapScreen(): ReactElement {
   const colors = useColors()
-  const { now, serial } = useMoment()
-  const { period, state } = useWithoutFlash(useSelectedRecap())
-  const scrolling = useEndAboveKeyboard()
-  const [pulledSerial, setPulledSerial] = useState<number>()
+  const context = usePeriodContext()
+  const { period, state } = useWithoutFlash(useRecap(useSelection(selection => selection.choice)))
+  const scrollRef = useRef<ScrollView>(null)
+  const scrolling = useEndAboveKeyboard(scrollRef)
   const refreshing = state.status === 'refreshing'
-  const pulled = pulledSerial === serial
+  const recap = state.data
 
-  function pull(): void {
-    setPulledSerial(serial + 1)
-    renewMoment()
+  function open(kind: PeriodKind, date: number): void {
+    changePeriod(() => choiceAt(kind, date, context))
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
   }
 
   return (
     <Page>
-      <ScrollBody {...scrolling} refreshControl={<RefreshControl refreshing={refreshing && pulled} onRefresh={pull} tintColor={colors.muted} />}>
-        <PeriodPicker period={period} onChange={changePeriod} />
-        <Row style={{ justifyContent: 'center' }}>
-          <Label testID="compared-line" look="small" tone="muted" centered>{comparedLine(period, now)}</Label>
-          {refreshing && !pulled && <ActivityIndicator aria-label="Refreshing" color={colors.muted} />}
-        </Row>
-        {state.data ? <RecapSections recap={state.data} /> : <PendingRead state={state} />}
-        <NotePanel periodKey={periodKey(period)} />
+      <ScrollBody ref={scrollRef} {...scrolling} refreshControl={<RefreshControl refreshing={refreshing && context.pulled} onRefresh={() => renewMoment({ pulled: true })} tintColor={colors.muted} />}>
+        <PeriodPicker period={period} onChange={changePeriod} refreshing={refreshing && !context.pulled} />
+        {recap ? <RecapNotices recap={recap} /> : <PendingRead state={state} />}
+        {recap && SECTIONS.map(section => <SectionPanel key={section.id} recap={recap} section={section} onOpen={open} />)}
+        <NotePanel key={periodKey(period)} period={period} />
       </ScrollBody>
     </Page>
   )

@@ -1,24 +1,27 @@
-import { PanelSection } from '@/components/ui/panel-section'
-import { useListedType } from '@/components/workouts/use-listed-workouts'
-import { typeFigureOf } from '@/report/figures'
-import { useUnits } from '@/stores/settings'
+import { View } from 'react-native'
+
+import { Panel } from '@/components/ui/panel'
+import { useListedWorkouts } from '@/components/workouts/use-listed-workouts'
+import { listedTypes } from '@/report/figures'
 
 import { TypeRow } from './type-row'
 
-import type { RecapResult } from '@/core/types'
+import type { SectionProps } from './section-panel'
 import type { ReactElement } from 'react'
 
-export function TypeChart({ recap }: { recap: RecapResult }): ReactElement {
-  const units = useUnits()
-  const listed = useListedType(recap)
-  const longest = recap.byType[0].durationSec || 1
-
+export function TypeChart({ recap, section }: Omit<SectionProps, 'onOpen'>): ReactElement | null {
+  const { type: chosen } = useListedWorkouts(recap)
+  const types = listedTypes(recap)
+  if (types.length === 0)
+    return null
   return (
-    <PanelSection role="group" aria-label="Time by type" caption="Time by type · tap one to filter the list">
-      {recap.byType.map(({ activityType, durationSec }, place) => (
-        // eslint-disable-next-line react/no-array-index-key -- A step refills the rows, which is quicker than rebuilding them.
-        <TypeRow key={place} type={activityType} time={typeFigureOf(recap, [activityType], 'durationSec', units)} length={durationSec / longest} listed={listed} period={recap.period} />
-      ))}
-    </PanelSection>
+    <Panel title={section.title} icon={section.icon}>
+      <View>
+        {types.map((type, place) => (
+          // eslint-disable-next-line react/no-array-index-key -- Another period refills the rows, which is quicker than rebuilding them.
+          <TypeRow key={place} recap={recap} type={type} chosen={type === chosen} />
+        ))}
+      </View>
+    </Panel>
   )
 }

@@ -1,61 +1,63 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { Icon } from '@/components/ui/icon'
+import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
-import { LevelBar } from '@/components/ui/level-bar'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
-import { typeIcon, typeLabel } from '@/core/activity-types'
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles, useColors } from '@/hooks/use-colors'
+import { useUnits } from '@/hooks/use-units'
 import { deltaInWords } from '@/report/deltas'
-import { amountText } from '@/report/measures'
+import { hasAmount, typeFiguresOf } from '@/report/figures'
+import { amountText, withNoun } from '@/report/measures'
+import { sportOf } from '@/report/sports'
 import { setTypeFilter } from '@/stores/selection'
-import { GAP } from '@/theme/metrics'
+import { CORNER, GAP } from '@/theme/metrics'
 
 import { DeltaChip } from './delta-chip'
+import { FigureGrid } from './figure-grid'
+import { LevelBar } from './level-bar'
 
-import type { Period } from '@/core/types'
-import type { Figure } from '@/report/figures'
+import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
 
-interface TypeRowProps {
-  type: string
-  time: Figure
-  /** The bar's length, from 0 to 1. */
-  length: number
-  /** The type that the list is narrowed to. */
-  listed: string | null
-  period: Period
-}
+const useStyles = schemeStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s },
+  text: { flex: 1, gap: 2 },
+  figures: { marginBottom: GAP.s, padding: GAP.m, borderRadius: CORNER.inner, borderWidth: 1, borderColor: colors.grid },
+}))
 
-const styles = StyleSheet.create({
-  row: { gap: 2, paddingTop: GAP.m },
-  name: { flexGrow: 1 },
-  bar: { width: '70%', paddingVertical: GAP.xs },
-})
-
-export function TypeRow({ type, time, length, listed, period }: TypeRowProps): ReactElement {
+/** Choosing a type opens all its figures, and narrows the calendar and the list to it. */
+export function TypeRow({ recap, type, chosen }: { recap: RecapResult, type: string, chosen: boolean }): ReactElement {
   const colors = useColors()
-  const chosen = type === listed
+  const styles = useStyles()
+  const { name, icon, family } = sportOf(type)
+  const figures = typeFiguresOf(recap, type, useUnits())
+  const { count, durationSec: time, distanceM: distance } = figures
+  const amounts = [withNoun(count.current, count.noun), ...distance.raw.current ? [distance.current] : []].map(amountText)
+
   return (
-    <Tappable
-      role="checkbox"
-      checked={chosen}
-      label={`${typeLabel(type)}, ${amountText(time.current)}, ${deltaInWords(time.delta)}`}
-      onPress={() => setTypeFilter(chosen ? null : type, period)}
-      style={styles.row}
-    >
-      <Row wrap>
-        <Icon name={chosen ? 'check-circle' : typeIcon(type)} size={18} tone={chosen ? 'accent' : 'muted'} />
-        <Label look="smallStrong" tone={chosen ? 'accent' : 'ink'} style={styles.name}>{typeLabel(type)}</Label>
-        <DeltaChip delta={time.delta} />
-      </Row>
-      <Row wrap spread>
-        <View style={styles.bar}>
-          <LevelBar length={length} height={8} color={listed === null || chosen ? colors.bar : colors.faint} track={colors.inset} />
+    <>
+      <Tappable
+        role="checkbox"
+        checked={chosen}
+        label={[name, amountText(time.current), deltaInWords(time.delta), ...amounts].join(', ')}
+        onPress={() => setTypeFilter(chosen ? null : type, recap.period)}
+        style={styles.row}
+      >
+        <IconBadge name={chosen ? 'check' : icon} paint={family} />
+        <View style={styles.text}>
+          <Row wrap spread>
+            <Label look="smallStrong">{name}</Label>
+            <Label look="smallStrong" tabular>{amountText(time.current)}</Label>
+          </Row>
+          <LevelBar length={(time.raw.current ?? 0) / (recap.byType.at(0)?.durationSec || 1)} color={colors[family]} />
+          <Row wrap spread>
+            <Label look="fine" tone="muted" tabular>{amounts.join(' · ')}</Label>
+            <DeltaChip delta={time.delta} />
+          </Row>
         </View>
-        <Label look="smallStrong" tabular>{amountText(time.current)}</Label>
-      </Row>
-    </Tappable>
+      </Tappable>
+      {chosen && <View style={styles.figures}><FigureGrid look="heading" idPrefix="type-" figures={Object.values(figures).filter(hasAmount)} /></View>}
+    </>
   )
 }

@@ -1,19 +1,16 @@
-import { useEffect, useRef } from 'react'
+import { useEffect } from 'react'
 import { Keyboard } from 'react-native'
 
 import type { RefObject } from 'react'
 import type { ScrollView } from 'react-native'
 
 interface EndAboveKeyboard {
-  ref: RefObject<ScrollView | null>
   onLayout: () => void
   onContentSizeChange: () => void
 }
 
 /** Props for a scroll view whose one text field comes last, to keep that field in view while the keyboard is up. */
-export function useEndAboveKeyboard(): EndAboveKeyboard {
-  const scrollRef = useRef<ScrollView>(null)
-
+export function useEndAboveKeyboard(scrollRef: RefObject<ScrollView | null>): EndAboveKeyboard {
   function reveal(): void {
     if (Keyboard.isVisible())
       scrollRef.current?.scrollToEnd()
@@ -23,7 +20,7 @@ export function useEndAboveKeyboard(): EndAboveKeyboard {
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd())
     return () => subscription.remove()
-  }, [])
+  }, [scrollRef])
 
-  return { ref: scrollRef, onLayout: reveal, onContentSizeChange: reveal }
+  return { onLayout: reveal, onContentSizeChange: reveal }
 }

@@ -6,12 +6,12 @@ import type { RecapRead } from '@/hooks/queries/use-recap'
 
 const GRACE_MS = 80
 
-function isStep(from: RecapRead, to: RecapRead): boolean {
+function isOtherPeriod(from: RecapRead, to: RecapRead): boolean {
   return from.basis === to.basis && periodKey(from.period) !== periodKey(to.period)
 }
 
 /**
- * On a step, stays on the period before, title and numbers together, until the next is read or the grace runs out.
+ * On a change of period, stays on the one before, title and numbers together, until the next is read or the grace runs out.
  * A quick read then redraws the sections in place, where a flash of the spinner would have torn them down.
  */
 export function useWithoutFlash(read: RecapRead): RecapRead {
@@ -27,5 +27,5 @@ export function useWithoutFlash(read: RecapRead): RecapRead {
   }, [loading])
 
   // Handing back the same object before and during the wait spares the screen a redraw.
-  return held && (!loading || isStep(held, read)) ? held : read
+  return held && (!loading || isOtherPeriod(held, read)) ? held : read
 }

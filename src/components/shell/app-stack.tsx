@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router'
+import { Platform } from 'react-native'
 
 import { useColors } from '@/hooks/use-colors'
 import { useSettings } from '@/stores/settings'
@@ -7,6 +8,9 @@ import { CrashScreen } from './crash-screen'
 
 import type { ReactElement } from 'react'
 
+/** A browser would take the screen underneath out of the layout, and a list there would lose its place. */
+const PUSHED = Platform.OS === 'web' ? { presentation: 'transparentModal' as const } : {}
+
 export function AppStack(): ReactElement {
   const colors = useColors()
   const onboarded = useSettings(settings => settings.onboarded)
@@ -14,13 +18,13 @@ export function AppStack(): ReactElement {
     <Stack unstable_screenErrorBoundary={CrashScreen} screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="workouts" />
-        <Stack.Screen name="workout/[id]" />
+        <Stack.Screen name="workouts" options={PUSHED} />
+        <Stack.Screen name="workout/[id]" options={PUSHED} />
       </Stack.Protected>
       <Stack.Protected guard={!onboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
-      <Stack.Screen name="privacy" />
+      <Stack.Screen name="privacy" options={PUSHED} />
     </Stack>
   )
 }

@@ -3,10 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon } from '@/components/ui/icon'
 import { useColors } from '@/hooks/use-colors'
+import { tapHaptic } from '@/lib/haptics'
 import { TEXT_LOOKS } from '@/theme/fonts'
 import { TAB_BAR_HEIGHT } from '@/theme/metrics'
-
-import { WhileFocused } from './while-focused'
 
 import type { ReactElement } from 'react'
 
@@ -22,8 +21,7 @@ export function AppTabs(): ReactElement {
   const { bottom } = useSafeAreaInsets()
   return (
     <Tabs
-      // Recap stays mounted, to keep its scroll position.
-      screenLayout={({ route, children }) => route.name === 'index' ? children : <WhileFocused>{children}</WhileFocused>}
+      screenListeners={{ tabPress: tapHaptic }}
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: colors.page },
@@ -41,6 +39,8 @@ export function AppTabs(): ReactElement {
           name={name}
           options={{
             title,
+            // Recap goes on reading behind the other tabs, so that it is ready on return.
+            freezeOnBlur: name !== 'index',
             tabBarAccessibilityLabel: title,
             tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} size={24} tone={focused ? 'accent' : 'muted'} />,
           }}

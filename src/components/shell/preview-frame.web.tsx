@@ -3,10 +3,9 @@ import { View } from 'react-native'
 import { Label } from '@/components/ui/label'
 import { previewHistory } from '@/health/fake/preview-history'
 import { useColors } from '@/hooks/use-colors'
+import { WIDEST_PHONE } from '@/theme/metrics'
 
 import type { PropsWithChildren, ReactNode } from 'react'
-
-const WIDEST_PHONE = 430
 
 /** Holds the app to a phone's width, and says that its data is not the visitor's. */
 export function PreviewFrame({ children }: PropsWithChildren): ReactNode {

@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
+import Animated, { FadeOut, SlideInUp } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Label } from '@/components/ui/label'
@@ -9,7 +10,9 @@ import { CORNER, GAP } from '@/theme/metrics'
 
 import type { ReactElement } from 'react'
 
-/** At the top, where neither the keyboard nor the button just pressed can be. */
+const SLIDE_MS = 200
+
+/** At the top, where neither the keyboard nor the button just pressed can be. Reanimated leaves out the motion under Reduce Motion. */
 export function ToastHost(): ReactElement | null {
   const colors = useColors()
   const { top } = useSafeAreaInsets()
@@ -24,9 +27,9 @@ export function ToastHost(): ReactElement | null {
     return null
   return (
     <View style={{ position: 'absolute', top: top + GAP.m, left: GAP.l, right: GAP.l, alignItems: 'center', pointerEvents: 'none' }}>
-      <View role="status" style={{ paddingHorizontal: GAP.l, paddingVertical: GAP.m, borderRadius: CORNER.panel, backgroundColor: colors.solid }}>
+      <Animated.View role="status" entering={SlideInUp.duration(SLIDE_MS)} exiting={FadeOut.duration(SLIDE_MS)} style={{ paddingHorizontal: GAP.l, paddingVertical: GAP.m, borderRadius: CORNER.panel, backgroundColor: colors.solid }}>
         <Label look="smallStrong" tone="onSolid" centered>{message}</Label>
-      </View>
+      </Animated.View>
     </View>
   )
 }

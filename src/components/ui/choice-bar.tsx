@@ -8,7 +8,7 @@ import { Tappable } from './tappable'
 
 import type { ReactElement } from 'react'
 
-interface ChoiceBarProps<Value extends string> {
+export interface ChoiceBarProps<Value extends string> {
   label: string
   /** Each value's name, in order. */
   names: Record<Value, string>
@@ -18,9 +18,9 @@ interface ChoiceBarProps<Value extends string> {
 }
 
 const useStyles = schemeStyles(colors => ({
-  bar: { flexDirection: 'row', borderRadius: CORNER.pill, backgroundColor: colors.track },
-  option: { flexGrow: 1, padding: GAP.xs },
-  pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP.s, borderRadius: CORNER.pill },
+  bar: { flexDirection: 'row', paddingHorizontal: 2, borderRadius: CORNER.pill, backgroundColor: colors.track },
+  option: { flexGrow: 1, paddingHorizontal: 2, paddingVertical: GAP.xs },
+  pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: CORNER.pill },
   chosen: { backgroundColor: colors.raised },
 }))
 

@@ -1,21 +1,22 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
+import { useColors } from '@/hooks/use-colors'
 import { CORNER } from '@/theme/metrics'
 
 import { Icon } from './icon'
 
 import type { IconName } from './icon'
+import type { Paint } from '@/theme/palette'
 import type { ReactElement } from 'react'
 
-const useStyles = schemeStyles(colors => ({
-  badge: { width: 40, height: 40, borderRadius: CORNER.inner, backgroundColor: colors.accentWash, alignItems: 'center', justifyContent: 'center' },
-}))
+const styles = StyleSheet.create({
+  badge: { width: 36, height: 36, borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
+})
 
-export function IconBadge({ name }: { name: IconName }): ReactElement {
+export function IconBadge({ name, paint = 'bar' }: { name: IconName, paint?: Paint }): ReactElement {
   return (
-    <View style={useStyles().badge}>
-      <Icon name={name} tone="accent" />
+    <View style={[styles.badge, { backgroundColor: useColors()[paint] }]}>
+      <Icon name={name} tone="onMark" />
     </View>
   )
 }

@@ -12,6 +12,7 @@ interface IconButtonProps {
   icon: IconName
   onPress: () => void
   disabled?: boolean
+  once?: boolean
 }
 
 export function IconButton({ icon, ...props }: IconButtonProps): ReactElement {

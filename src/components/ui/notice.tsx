@@ -5,7 +5,7 @@ import { PillButton } from './pill-button'
 import type { IconName } from './icon'
 import type { ReactElement } from 'react'
 
-interface NoticeProps {
+export interface NoticeProps {
   title: string
   text: string
   icon?: IconName

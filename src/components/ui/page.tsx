@@ -19,10 +19,12 @@ interface PageProps {
   back?: boolean
   /** Stays in view under the content. */
   footer?: ReactNode
+  /** Says why the footer's button is off. */
+  hint?: string | null
   children: ReactNode
 }
 
-export function Page({ title, back, outsideTabs = back, footer, children }: PageProps): ReactElement {
+export function Page({ title, back, outsideTabs = back, footer, hint, children }: PageProps): ReactElement {
   const colors = useColors()
   const insets = useSafeAreaInsets()
   return (
@@ -30,12 +32,17 @@ export function Page({ title, back, outsideTabs = back, footer, children }: Page
       <View style={{ flex: 1, paddingTop: insets.top, paddingBottom: outsideTabs ? insets.bottom : 0 }}>
         {title && (
           <Row gap={GAP.m} style={{ paddingHorizontal: GAP.l, paddingTop: GAP.m, paddingBottom: GAP.xs }}>
-            {back && <IconButton label="Back" icon="chevron-left" onPress={goBack} />}
+            {back && <IconButton once label="Back" icon="chevron-left" onPress={goBack} />}
             <Label role="heading" look={back ? 'heading' : 'title'} maxScale={1.4}>{title}</Label>
           </Row>
         )}
         {children}
-        {footer && <View style={{ gap: GAP.s, paddingHorizontal: GAP.l, paddingVertical: GAP.m }}>{footer}</View>}
+        {footer && (
+          <View style={{ gap: GAP.s, paddingHorizontal: GAP.l, paddingVertical: GAP.m }}>
+            {hint && <Label role="status" look="small" tone="muted" centered maxScale={1.5}>{hint}</Label>}
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   )

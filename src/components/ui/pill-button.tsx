@@ -24,6 +24,7 @@ export function PillButton({ label, onPress, icon, primary, grow, disabled }: Pi
   const tone = primary ? 'onSolid' : 'ink'
   return (
     <Tappable
+      once
       label={label}
       onPress={onPress}
       disabled={disabled}

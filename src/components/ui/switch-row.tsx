@@ -1,16 +1,18 @@
-import { View } from 'react-native'
+import { Pressable, StyleSheet, Switch, View } from 'react-native'
 
 import { useColors } from '@/hooks/use-colors'
-import { CORNER, GAP } from '@/theme/metrics'
+import { tapHaptic } from '@/lib/haptics'
+import { GAP, TOUCH_SIZE } from '@/theme/metrics'
 
 import { Label } from './label'
-import { Tappable } from './tappable'
 
 import type { ReactElement } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 
 interface SwitchRowProps {
   label: string
+  /** A quiet second line. */
+  detail?: string
   on: boolean
   onChange: (on: boolean) => void
   disabled?: boolean
@@ -18,23 +20,30 @@ interface SwitchRowProps {
   style?: StyleProp<ViewStyle>
 }
 
-/** The whole row is the switch, so that its label is part of the target. */
-export function SwitchRow({ label, on, onChange, disabled, compact, style }: SwitchRowProps): ReactElement {
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: GAP.xs, paddingVertical: GAP.xs },
+  text: { flex: 1, pointerEvents: 'none' },
+})
+
+/** A tap anywhere on the row flips the switch. */
+export function SwitchRow({ label, detail, on, onChange, disabled, compact, style }: SwitchRowProps): ReactElement {
   const colors = useColors()
-  const knob = compact ? 18 : 24
+  // react-native-web has a prop of its own for the knob of a switch that is on.
+  const knob = { thumbColor: colors.knob, activeThumbColor: colors.knob }
+
+  function flip(): void {
+    tapHaptic()
+    onChange(!on)
+  }
+
   return (
-    <Tappable
-      role="switch"
-      label={label}
-      checked={on}
-      disabled={disabled}
-      onPress={() => onChange(!on)}
-      style={[{ flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP.xs, paddingVertical: GAP.xs }, style]}
-    >
-      <Label look={compact ? 'smallStrong' : 'strong'} numberOfLines={3}>{label}</Label>
-      <View style={{ width: knob * 2, padding: 2, borderRadius: CORNER.pill, alignItems: on ? 'flex-end' : 'flex-start', backgroundColor: on ? colors.bar : colors.faint }}>
-        <View style={{ width: knob, height: knob, borderRadius: CORNER.pill, backgroundColor: colors.onBand }} />
+    <View testID="switch-row" style={[styles.row, style]}>
+      <Pressable aria-hidden accessible={false} tabIndex={-1} disabled={disabled} onPress={flip} style={StyleSheet.absoluteFill} />
+      <View style={styles.text}>
+        <Label look={compact ? 'smallStrong' : 'strong'} numberOfLines={3}>{label}</Label>
+        {detail && <Label look="fine" tone="muted">{detail}</Label>}
       </View>
-    </Tappable>
+      <Switch aria-label={label} accessibilityHint={detail} value={on} disabled={disabled} onValueChange={flip} trackColor={{ true: colors.bar, false: colors.faint }} {...knob} />
+    </View>
   )
 }

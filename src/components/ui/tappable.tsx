@@ -1,7 +1,7 @@
-import { selectionAsync } from 'expo-haptics'
-import noop from 'lodash/noop'
 import { Pressable, StyleSheet } from 'react-native'
 
+import { tapHaptic } from '@/lib/haptics'
+import { raiseTapShield, useTapShield } from '@/stores/tap-shield'
 import { TOUCH_SIZE } from '@/theme/metrics'
 
 import type { ReactElement, ReactNode } from 'react'
@@ -9,10 +9,12 @@ import type { StyleProp, ViewStyle } from 'react-native'
 
 interface TappableProps {
   label: string
-  role?: 'button' | 'radio' | 'switch' | 'checkbox'
+  role?: 'button' | 'radio' | 'checkbox'
   checked?: boolean
   expanded?: boolean
   disabled?: boolean
+  /** For a control that changes what is under the finger: a double tap counts as one. */
+  once?: boolean
   onPress: () => void
   style?: StyleProp<ViewStyle>
   children: ReactNode
@@ -24,10 +26,15 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
 })
 
-/** Every control is one of these, so each has a role, a label, a thumb-sized target and a pressed look. */
-export function Tappable({ label, role = 'button', checked, expanded, disabled, onPress, style, children }: TappableProps): ReactElement {
+/** Every button is one of these, so each has a role, a label, a thumb-sized target and a pressed look. */
+export function Tappable({ label, role = 'button', checked, expanded, disabled, once, onPress, style, children }: TappableProps): ReactElement {
   function press(): void {
-    selectionAsync().catch(noop)
+    // The shield itself may not be drawn yet when the second tap comes.
+    if (once && useTapShield.getState().up)
+      return
+    if (once)
+      raiseTapShield()
+    tapHaptic()
     onPress()
   }
 

@@ -1,18 +1,19 @@
 import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
+import { useUnits } from '@/hooks/use-units'
 import { dateAndClock, workoutFigures } from '@/report/workout-text'
-import { useUnits } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 
 import type { HealthWorkout } from '@/core/types'
 import type { ReactElement } from 'react'
 
 export function RecordFacts({ record }: { record: HealthWorkout }): ReactElement {
+  const units = useUnits()
   const facts = {
     Source: record.sourceName,
-    Start: dateAndClock(record.start, null),
-    End: dateAndClock(record.end, null),
-    ...workoutFigures(record, useUnits()),
+    Start: dateAndClock(record.start, units),
+    End: dateAndClock(record.end, units),
+    ...workoutFigures(record, units),
   }
   return (
     <>

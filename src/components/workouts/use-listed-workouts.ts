@@ -1,14 +1,12 @@
+import { listedTypes } from '@/report/figures'
 import { useSelection } from '@/stores/selection'
 
 import type { KeptWorkout, RecapResult } from '@/core/types'
 
-/** The list's type filter, which lapses when the period moves on or no longer holds that type. */
-export function useListedType(recap: RecapResult): string | null {
+/** The workouts of the chosen type. The choice lapses when the period moves on or no longer lists that type. */
+export function useListedWorkouts(recap: RecapResult): { type: string | null, workouts: KeptWorkout[] } {
   const type = useSelection(({ filter }) => filter?.periodStart === recap.period.start ? filter.type : null)
-  return recap.byType.some(totals => totals.activityType === type) ? type : null
-}
-
-export function useListedWorkouts(recap: RecapResult): KeptWorkout[] {
-  const type = useListedType(recap)
-  return type === null ? recap.workouts : recap.workouts.filter(workout => workout.activityType === type)
+  return type !== null && listedTypes(recap).includes(type)
+    ? { type, workouts: recap.workouts.filter(workout => workout.activityType === type) }
+    : { type: null, workouts: recap.workouts }
 }

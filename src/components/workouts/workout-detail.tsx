@@ -4,7 +4,7 @@ import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { Row } from '@/components/ui/row'
-import { typeIcon, typeLabel } from '@/core/activity-types'
+import { sportOf } from '@/report/sports'
 import { mergedLine } from '@/report/workout-text'
 import { GAP } from '@/theme/metrics'
 
@@ -14,12 +14,13 @@ import type { KeptWorkout } from '@/core/types'
 import type { ReactElement } from 'react'
 
 export function WorkoutDetail({ workout }: { workout: KeptWorkout }): ReactElement {
+  const { name, icon, family } = sportOf(workout.activityType)
   return (
     <>
       <Panel>
         <Row gap={GAP.m}>
-          <IconBadge name={typeIcon(workout.activityType)} />
-          <Label role="heading" look="title" maxScale={1.2}>{typeLabel(workout.activityType)}</Label>
+          <IconBadge name={icon} paint={family} />
+          <Label role="heading" look="title" maxScale={1.2}>{name}</Label>
         </Row>
         <RecordFacts record={workout} />
       </Panel>

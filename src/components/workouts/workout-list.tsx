@@ -1,27 +1,59 @@
 import { FlashList } from '@shopify/flash-list'
+import { format } from 'date-fns/format'
+import { startOfMonth } from 'date-fns/startOfMonth'
+import groupBy from 'lodash/groupBy'
+import { StyleSheet } from 'react-native'
 
 import { Label } from '@/components/ui/label'
-import { typeLabel } from '@/core/activity-types'
+import { Row } from '@/components/ui/row'
+import { countOf } from '@/report/measures'
 import { emptyLineOf } from '@/report/sections'
+import { sportOf } from '@/report/sports'
 import { GAP } from '@/theme/metrics'
 
-import { useListedType, useListedWorkouts } from './use-listed-workouts'
+import { useListedWorkouts } from './use-listed-workouts'
 import { WorkoutRow } from './workout-row'
 
-import type { RecapResult } from '@/core/types'
+import type { KeptWorkout, RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
 
+interface MonthHeading {
+  id: string
+  month: number
+  count: number
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GAP.l, paddingVertical: GAP.s },
+  heading: { paddingTop: GAP.xl, paddingBottom: GAP.s },
+})
+
+function withHeadings(workouts: KeptWorkout[]): (MonthHeading | KeptWorkout)[] {
+  const months = groupBy(workouts, workout => `month ${startOfMonth(workout.start).getTime()}`)
+  return Object.entries(months).flatMap(([id, own]) => [{ id, month: own[0].start, count: own.length }, ...own])
+}
+
+function MonthRow({ month, count }: MonthHeading): ReactElement {
+  return (
+    <Row spread wrap style={styles.heading}>
+      <Label role="heading" look="heading">{format(month, 'MMMM')}</Label>
+      <Label look="small" tone="muted">{countOf(count, 'workout')}</Label>
+    </Row>
+  )
+}
+
 export function WorkoutList({ recap }: { recap: RecapResult }): ReactElement {
-  const type = useListedType(recap)
-  const caption = emptyLineOf(recap, 'workouts') ?? `${type === null ? 'All types' : `${typeLabel(type)} only`}, newest first`
+  const { type, workouts } = useListedWorkouts(recap)
+  const caption = emptyLineOf(recap, 'workouts') ?? `${countOf(workouts.length, 'workout')}${type === null ? '' : `, ${sportOf(type).name} only`}, newest first`
   return (
     <FlashList
       testID="all-workouts"
-      data={useListedWorkouts(recap)}
-      keyExtractor={workout => workout.id}
-      renderItem={({ item, index }) => <WorkoutRow workout={item} first={index === 0} />}
+      data={withHeadings(workouts)}
+      keyExtractor={item => item.id}
+      getItemType={item => 'month' in item ? 'heading' : 'workout'}
+      renderItem={({ item }) => 'month' in item ? <MonthRow {...item} /> : <WorkoutRow workout={item} recap={recap} />}
       ListHeaderComponent={<Label look="small" tone="muted">{caption}</Label>}
-      contentContainerStyle={{ paddingHorizontal: GAP.l, paddingVertical: GAP.s }}
+      contentContainerStyle={styles.list}
     />
   )
 }

@@ -5,44 +5,48 @@ import { Icon } from '@/components/ui/icon'
 import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Tappable } from '@/components/ui/tappable'
-import { typeIcon, typeLabel } from '@/core/activity-types'
 import { schemeStyles } from '@/hooks/use-colors'
-import { formatDate } from '@/report/period-text'
-import { workoutFigures } from '@/report/workout-text'
-import { useUnits } from '@/stores/settings'
+import { useUnits } from '@/hooks/use-units'
+import { DASH } from '@/report/measures'
+import { dayName } from '@/report/period-text'
+import { sportOf } from '@/report/sports'
+import { rowRemarks, workoutFigures } from '@/report/workout-text'
 import { GAP } from '@/theme/metrics'
 
-import type { KeptWorkout } from '@/core/types'
+import { periodParams } from './period-link'
+
+import type { KeptWorkout, RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
 
 const useStyles = schemeStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s },
-  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s, borderTopWidth: 1, borderColor: colors.line },
   text: { flex: 1 },
   name: { marginRight: GAP.xl },
   chevron: { position: 'absolute', top: 2, right: 0 },
 }))
 
-export function WorkoutRow({ workout, first }: { workout: KeptWorkout, first: boolean }): ReactElement {
+export function WorkoutRow({ workout, recap }: { workout: KeptWorkout, recap: RecapResult }): ReactElement {
   const styles = useStyles()
-  const name = typeLabel(workout.activityType)
-  // The period's title carries the year.
-  const date = formatDate(workout.start, 'EEE d MMM', workout.start)
-  const figures = Object.values(workoutFigures(workout, useUnits()))
-  const merged = workout.duplicates.length > 0
+  const units = useUnits()
+  const { name, icon, family } = sportOf(workout.activityType)
+  const date = dayName(workout.start)
+  const figures = Object.values(workoutFigures(workout, units)).filter(figure => figure !== DASH)
+  const remarks = rowRemarks(workout, recap.workouts, units)
 
   return (
     <Tappable
-      label={[name, date, ...figures, workout.sourceName, ...merged ? ['merged'] : []].join(', ')}
-      onPress={() => router.push({ pathname: '/workout/[id]', params: { id: workout.id } })}
-      style={[styles.row, !first && styles.ruled]}
+      once
+      label={[name, date, ...figures, workout.sourceName, ...remarks].join(', ')}
+      onPress={() => router.push({ pathname: '/workout/[id]', params: { id: workout.id, ...periodParams(recap.period) } })}
+      style={styles.row}
     >
-      <IconBadge name={typeIcon(workout.activityType)} />
+      <IconBadge name={icon} paint={family} />
       <View style={styles.text}>
         <Label look="strong" style={styles.name}>{name}</Label>
         <Icon name="chevron-right" size={18} tone="muted" style={styles.chevron} />
         <Label look="small" tabular>{figures.map(figure => figure.replace(' ', '\u00A0')).join(' · ')}</Label>
-        <Label look="fine" tone="muted" numberOfLines={2}>{`${date}${merged ? ' · merged' : ''} · ${workout.sourceName}`}</Label>
+        <Label look="fine" tone="muted" numberOfLines={2}>{`${date} · ${workout.sourceName}`}</Label>
+        {remarks.length > 0 && <Label look="fine" tone="muted">{remarks.join(' · ')}</Label>}
       </View>
     </Tappable>
   )

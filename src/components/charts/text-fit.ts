@@ -1,0 +1,35 @@
+import sumBy from 'lodash/sumBy'
+
+import type { Run } from './drawing'
+
+/** Upper bounds for the widths of Inter's characters as they are drawn, medium or bold, in ems. */
+const WIDTHS: [characters: string, ems: number][] = [
+  [' \u00A0ijlI', 0.28],
+  ['.,:·', 0.31],
+  ['frt/', 0.39],
+  ['1', 0.42],
+  ['\u2002–', 0.5],
+  ['7aceksvxyzFJL', 0.59],
+  ['235689bdghnopquE', 0.63],
+  ['04×<≈+BPRSTZ', 0.67],
+  ['ACDGHKNOQUVXY', 0.77],
+]
+const EMS = new Map(WIDTHS.flatMap(([characters, ems]) => Array.from(characters, character => [character, ems] as const)))
+const WIDEST = 1.04
+
+/** Android draws text wider than it is measured. */
+const SLACK = 1.03
+
+/** Estimated and not measured, so that every phone makes the same choices before the first frame. */
+export function widthOf(runs: readonly Pick<Run, 'text' | 'size'>[]): number {
+  return sumBy(runs, ({ text, size }) => sumBy(Array.from(text), character => EMS.get(character) ?? WIDEST) * size * SLACK)
+}
+
+/** Ends a text that is too wide with an ellipsis. */
+export function shortened(run: Run, width: number): Run {
+  const characters = Array.from(run.text).slice(0, Math.ceil(width / run.size * 4))
+  let { text } = run
+  while (characters.pop() !== undefined && widthOf([{ ...run, text }]) > width)
+    text = `${characters.join('')}…`
+  return { ...run, text }
+}

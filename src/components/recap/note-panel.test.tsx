@@ -1,0 +1,54 @@
+import { launchApp, setAppState, settle, tap } from '@test/phone-app'
+import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { Keyboard, ScrollView } from 'react-native'
+
+const field = () => screen.getByLabelText('Note for this period')
+const storedText = key => JSON.parse(stored.get(`note:${key}`) ?? '{}').text
+
+it('saves a note on going to the background, and scrolls it clear of the keyboard', async () => {
+  const listen = jest.spyOn(Keyboard, 'addListener')
+  await launchApp()
+  const scrollToEnd = jest.spyOn(screen.UNSAFE_getByType(ScrollView).instance, 'scrollToEnd')
+  act(() => listen.mock.calls.filter(([event]) => event === 'keyboardDidShow').forEach(([, listener]) => listener({})))
+  expect(scrollToEnd).toHaveBeenCalled()
+
+  fireEvent.changeText(field(), 'Typed')
+  await setAppState('background')
+  expect(storedText('week:2025-03-03')).toBe('Typed')
+})
+
+it('saves within a second while the field keeps its focus', async () => {
+  await launchApp()
+  fireEvent.changeText(field(), 'Then the battery died')
+  await settle(1000)
+  expect(storedText('week:2025-03-03')).toBe('Then the battery died')
+})
+
+it('keeps a keystroke that arrives after a change of period under the period it was typed for', async () => {
+  await launchApp()
+  await tap('Previous week')
+  const focused = field()
+  fireEvent(focused, 'focus')
+  const { onChangeText } = focused.props
+  await tap('Previous week')
+  expect(focused).not.toBeOnTheScreen()
+  act(() => onChangeText('Late'))
+  expect(field()).toHaveDisplayValue('')
+  await tap('Next week')
+  expect(field()).toHaveDisplayValue('Late')
+})
+
+it('names its period, and stays in it when it is being written at midnight', async () => {
+  await launchApp()
+  await tap('Day', 'radio')
+  const focused = field()
+  fireEvent(focused, 'focus')
+  fireEvent.changeText(focused, 'Long day')
+  await settle(10 * 3_600_000)
+  await settle()
+  fireEvent.changeText(focused, 'Long day, good run')
+  await settle(1000)
+  expect(screen.getByText('For Wed 5 Mar 2025')).toBeOnTheScreen()
+  expect(screen.queryByText('in progress')).toBeNull()
+  expect([storedText('day:2025-03-05'), storedText('day:2025-03-06')]).toEqual(['Long day, good run', undefined])
+})
