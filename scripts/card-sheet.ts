@@ -38,6 +38,6 @@ void withPreview(async (newPage) => {
     pictures.push(png)
     await writeFile(`${folder}/${sections.join('-')}.png`, png)
   }
-  await saveSheet(await newPage(), { pictures, columns: 5, width: 432, path: `${folder}.png` })
+  await saveSheet(await newPage(), { pictures, columns: 5, width: 360, path: `${folder}.png` })
   console.log(`${folder}.png`)
 })

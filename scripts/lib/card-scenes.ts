@@ -1,17 +1,21 @@
 import { daysOf, HOUR_MS } from '@/core/calendar'
 import { currentWindow, periodOf, previousWindow } from '@/core/periods'
 import { EMPTY_HISTORY } from '@/health/fake/health-history'
+import { sampleHistory } from '@/health/fake/sample-history'
 
 import type { PreviewSetup } from './preview-page'
 import type { HealthWorkout, PeriodKind, QuantitySample, SleepSample, Span } from '@/core/types'
 import type { HealthHistory } from '@/health/fake/health-history'
 
-export const SCENES = ['sample', 'one-workout', 'none', 'stopped', 'extreme'] as const
+export const SCENES = ['sample', 'runner', 'swimmer', 'lifter', 'phone-only', 'first-year', 'one-workout', 'none', 'stopped', 'extreme', 'six-weeks'] as const
 export type Scene = typeof SCENES[number]
 
 export const SAMPLE_NOW = '2026-10-16T14:05:00+02:00'
 /** The week before it spans two years, which makes the longest footer. */
 const NEW_YEAR_NOW = '2025-01-08T14:05:00+01:00'
+
+/** The last day of a month that touches six weeks. */
+const SIX_WEEKS_NOW = '2026-08-31T21:05:00+02:00'
 
 const SOURCE = { id: 'watch', name: 'Watch' }
 const TWELVE_TYPES = ['australianFootball', 'americanFootball', 'strengthTraining', 'running', 'cycling', 'swimming', 'yoga', 'rowing', 'hiking', 'tennis', 'golf', 'dance']
@@ -42,15 +46,38 @@ function extremeRecords(window: Span, scale: number): Omit<HealthHistory, 'sourc
   }
 }
 
+function training(history: HealthHistory, change: (workout: HealthWorkout) => Partial<HealthWorkout> | false): HealthHistory {
+  return { ...history, workouts: history.workouts.flatMap(workout => change(workout) ? [{ ...workout, ...change(workout) }] : []) }
+}
+
+/** Other people, each made from the sample. */
+const PEOPLE: Partial<Record<Scene, (sample: HealthHistory) => HealthHistory>> = {
+  'sample': sample => sample,
+  'runner': sample => training(sample, ({ activityType }) => activityType === 'running' && {}),
+  'swimmer': sample => training(sample, ({ activityType, durationSec }) => ['running', 'swimming'].includes(activityType) && { activityType: 'swimming', distanceM: durationSec * 0.7 }),
+  'lifter': sample => training(sample, ({ activityType }) => ['strengthTraining', 'cycling', 'swimming'].includes(activityType) && { activityType: 'strengthTraining', distanceM: null }),
+  'phone-only': ({ sources, quantities, sleep }) => {
+    const onPhone = ({ sourceId }: { sourceId: string }): boolean => sourceId === 'sample.phone'
+    return { sources, workouts: [], quantities: quantities.filter(onPhone), sleep: sleep.filter(onPhone) }
+  },
+  'first-year': ({ sources, workouts, quantities, sleep }) => {
+    const thisYear = ({ start }: Span): boolean => start >= new Date(2026, 2, 9).getTime()
+    return { sources, workouts: workouts.filter(thisYear), quantities: quantities.filter(thisYear), sleep: sleep.filter(thisYear) }
+  },
+}
+
 /** A preview whose current period of `kind` shows the scene. */
 export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup {
-  if (scene === 'sample')
-    return { now: SAMPLE_NOW }
+  // The dates are Berlin's, as the preview's are, whichever zone this process was started in.
+  process.env.TZ = 'Europe/Berlin'
+  const person = PEOPLE[scene]
+  if (person)
+    return { now: SAMPLE_NOW, history: person(sampleHistory(Date.parse(SAMPLE_NOW))) }
+  if (scene === 'six-weeks')
+    return { now: SIX_WEEKS_NOW }
   if (scene === 'none')
     return { now: NEW_YEAR_NOW, history: EMPTY_HISTORY }
 
-  // The dates are Berlin's, as the preview's are, whichever zone this process was started in.
-  process.env.TZ = 'Europe/Berlin'
   const period = periodOf({ kind, date: null }, { now: Date.parse(NEW_YEAR_NOW), weekStart: 'mon' })
   const current = extremeRecords(currentWindow(period), 1)
   if (scene === 'one-workout') {

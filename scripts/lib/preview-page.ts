@@ -2,8 +2,7 @@ import { readFile } from 'node:fs/promises'
 
 import { chromium } from '@playwright/test'
 
-import { CARD_SWITCHES } from '@/report/card-content'
-import { SECTION_TITLES } from '@/report/sections'
+import { SECTIONS } from '@/report/sections'
 
 import { chromiumOptions } from './chromium'
 import { servePreview } from './preview-server'
@@ -55,14 +54,23 @@ export async function choose(page: Page, name: string): Promise<void> {
   await page.getByRole('radio', { name, exact: true }).click()
 }
 
-const SECTIONS = Object.keys(CARD_SWITCHES) as SectionId[]
+/** Sends the app to the background and brings it back, as the browser would report it. */
+export async function leaveAndReturn(page: Page, meanwhile: () => Promise<unknown> = async () => {}): Promise<void> {
+  const setVisibility = (value: string): Promise<void> => page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+    document.dispatchEvent(new Event('visibilitychange'))
+  }, value)
+  await setVisibility('hidden')
+  await meanwhile()
+  await setVisibility('visible')
+}
 
 /** The 15 sets of sections that a card can show, the fullest first. */
-export const CARD_COMBINATIONS = Array.from({ length: 15 }, (_, index) => SECTIONS.filter((_, bit) => (15 - index) & (8 >> bit)))
+export const CARD_COMBINATIONS = Array.from({ length: 15 }, (_, index) => SECTIONS.filter((_, bit) => (15 - index) & (8 >> bit)).map(section => section.id))
 
 export async function showSections(page: Page, shown: SectionId[]): Promise<void> {
-  for (const section of SECTIONS)
-    await page.getByRole('switch', { name: SECTION_TITLES[section] }).setChecked(shown.includes(section))
+  for (const { id, title } of SECTIONS)
+    await page.getByRole('switch', { name: title }).setChecked(shown.includes(id))
 }
 
 export async function downloadCard(page: Page): Promise<Buffer> {

@@ -1,16 +1,16 @@
 import { sleep, workout } from '@test/builders'
-import { launchApp, setAppState, settle, tap } from '@test/phone-app'
+import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
 import { fireEvent, screen, within } from 'expo-router/testing-library'
 import { isAvailableAsync, shareAsync } from 'expo-sharing'
 import { PixelRatio, Platform, StyleSheet } from 'react-native'
+import Svg from 'react-native-svg'
 import { captureRef } from 'react-native-view-shot'
 
-const FILE = 'file:///cache/workout-recap.png'
 const card = () => within(screen.getByTestId('card'))
 const shareButton = () => screen.getAllByRole('button', { name: 'Share' })[0]
 
-async function openShare() {
-  const reader = await launchApp({ workouts: [workout('a', '2025-03-04T07:00', 30)], sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:00')] }, { url: '/share' })
+async function openShare(setup) {
+  const reader = await launchApp({ workouts: [workout('a', '2025-03-04T07:00', 30)], sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:00')] }, { url: '/share', ...setup })
   fireEvent(screen.getByTestId('card-room'), 'layout', { nativeEvent: { layout: { width: 358, height: 440 } } })
   return reader
 }
@@ -20,12 +20,12 @@ beforeEach(() => {
   recorder.files.clear()
   recorder.shared = []
   isAvailableAsync.mockResolvedValue(true)
-  shareAsync.mockImplementation(async uri => void recorder.shared.push([uri, recorder.files.get(uri)]))
+  shareAsync.mockImplementation(async uri => void recorder.shared.push([uri, recorder.files.get(uri.replace('file:///cache/', ''))]))
   // The stand-in's picture tells whether sleep was on the card when it was taken.
-  captureRef.mockReset().mockImplementation(async () => btoa(card().queryByText('Average asleep') ? 'with sleep' : 'without sleep'))
+  captureRef.mockReset().mockImplementation(async () => btoa(card().queryByText(/asleep/) ? 'with sleep' : 'without sleep'))
 })
 
-it('writes nothing until Share, then shares the previewed view as one file that the next capture overwrites', async () => {
+it('writes nothing until Share, then shares the previewed view under a new name each time, and keeps only the last', async () => {
   await openShare()
   expect(recorder.files.size).toBe(0)
   await tap('Share')
@@ -33,8 +33,9 @@ it('writes nothing until Share, then shares the previewed view as one file that 
   await tap('Sleep', 'switch')
   await tap('Share')
   expect(captureRef.mock.calls[0][0].props.testID).toBe('card')
-  expect(recorder.shared).toEqual([[FILE, 'with sleep'], [FILE, 'without sleep']])
-  expect([...recorder.files.keys()]).toEqual([FILE])
+  const [[first, firstPicture], [second, secondPicture]] = recorder.shared
+  expect([firstPicture, secondPicture, first === second]).toEqual(['with sleep', 'without sleep', false])
+  expect([...recorder.files.values()]).toEqual(['without sleep'])
 })
 
 it.each([['ios', PixelRatio.get()], ['android', 1]])('lays out and captures 1080 × 1350 pixels on %s', async (platform, pixelsPerUnit) => {
@@ -46,9 +47,9 @@ it.each([['ios', PixelRatio.get()], ['android', 1]])('lays out and captures 1080
 })
 
 it('removes the last card at launch', async () => {
-  recorder.files.set(FILE, 'yesterday')
+  recorder.files = new Map(['workout-recap.png', 'workout-recap-17-1.png', 'font.ttf'].map(name => [name, 'yesterday']))
   await launchApp()
-  expect(recorder.files.size).toBe(0)
+  expect([...recorder.files.keys()]).toEqual(['font.ttf'])
 })
 
 it('shares once on a double tap, and holds the switches and the card during the capture', async () => {
@@ -56,13 +57,12 @@ it('shares once on a double tap, and holds the switches and the card during the 
   captureRef.mockImplementation(() => new Promise(resolve => setTimeout(resolve, 2000, btoa('slow'))))
   fireEvent.press(shareButton())
   await tap('Share')
-  await tap('Sleep', 'switch')
+  expect(screen.getAllByRole('switch').map(control => control.props.disabled)).toEqual([true, true, true, true])
   reader.faults = () => ({ outcome: 'empty' })
-  await setAppState('active')
-  expect(card().getByText('7:00')).toBeOnTheScreen()
+  await leaveAndReturn()
+  expect(card().getByText(/7:00 h asleep/)).toBeOnTheScreen()
   await settle(2000)
-  expect(recorder.shared).toEqual([[FILE, 'slow']])
-  expect(screen.getByRole('switch', { name: 'Sleep' })).toBeChecked()
+  expect(recorder.shared).toEqual([[expect.stringMatching(/\.png$/), 'slow']])
 })
 
 it.each([
@@ -74,7 +74,7 @@ it.each([
   await tap('Share')
   await settle(600)
   expect(screen.getByText(message)).toBeOnTheScreen()
-  expect(card().getByText('7:00')).toBeOnTheScreen()
+  expect(card().getByText(/7:00 h asleep/)).toBeOnTheScreen()
   expect(shareButton()).toBeEnabled()
   expect(recorder.files.size).toBe(0)
 })
@@ -82,9 +82,21 @@ it.each([
 it('cannot share while the data is being read or has failed', async () => {
   const reader = await openShare()
   reader.faults = () => ({ delayMs: 1000, outcome: 'throw' })
-  await setAppState('active')
+  await leaveAndReturn()
   expect(shareButton()).toBeDisabled()
+  expect(screen.getByText(/^Refreshing/)).toBeOnTheScreen()
   await settle(1100)
   expect(screen.queryByTestId('card')).toBeNull()
   expect(shareButton()).toBeDisabled()
+})
+
+it('says which sections have no data, and why where the user can help it', async () => {
+  await openShare({ access: { refused: ['steps'] } })
+  expect(screen.getAllByRole('switch').map(control => control.props.accessibilityHint)).toEqual([undefined, undefined, 'No data', undefined])
+  expect(screen.getByText('Some access is off')).toBeOnTheScreen()
+})
+
+it('sizes its SVG in percent, which no density truncates', async () => {
+  await openShare()
+  expect(card().UNSAFE_getByType(Svg).props).toMatchObject({ width: '100%', height: '100%', viewBox: '0 0 1080 1350' })
 })

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react'
 
 import { useSingleFlight } from '@/hooks/use-single-flight'
 import { shareCardImage } from '@/lib/card-image'
-import { showToast } from '@/stores/toast'
+import { showError } from '@/stores/toast'
 
 import type { CardContent } from '@/report/card-content'
 import type { RefObject } from 'react'
@@ -23,7 +23,7 @@ async function shareOrExplain(card: View): Promise<void> {
   const rest = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS))
   const outcome = await shareCardImage(card).catch(() => 'failed' as const)
   if (outcome !== 'shared')
-    showToast(outcome === 'failed' ? 'Couldn’t share the card. Try again.' : 'Sharing isn’t available on this device.')
+    showError(outcome === 'failed' ? 'Couldn’t share the card. Try again.' : 'Sharing isn’t available on this device.')
   await rest
 }
 

@@ -1,71 +1,99 @@
+import chunk from 'lodash/chunk'
+import partition from 'lodash/partition'
 import sumBy from 'lodash/sumBy'
 
+import { barPaint } from '@/components/charts/draw-bars'
+import { CAP_HEIGHT, pill } from '@/components/charts/drawing'
+import { widthOf } from '@/components/charts/text-fit'
 import { CARD_SIZE } from '@/theme/card-size'
 
+import { FINE, sizeToFit } from './card-type'
+import { mixHeight } from './draw-mix'
+import { drawLead, drawRow } from './draw-section'
+
+import type { Box, Line, Run, Shape } from '@/components/charts/drawing'
 import type { CardContent, CardSection } from '@/report/card-content'
+import type { Paint } from '@/theme/palette'
 
-// All in pixels of the image.
-export const CARD_MARGIN = 40
-export const BLOCK_GAP = 20
-export const BLOCK_PADDING = 28
-export const FOOTER_HEIGHT = 92
-export const BLOCK_WIDTH = CARD_SIZE.width - 2 * CARD_MARGIN
-export const INNER_WIDTH = BLOCK_WIDTH - 2 * BLOCK_PADDING
-export const HALF_INNER_WIDTH = (BLOCK_WIDTH - BLOCK_GAP) / 2 - 2 * BLOCK_PADDING
+const MARGIN = 68
+const WIDTH = CARD_SIZE.width - 2 * MARGIN
+const TITLE_SIZE = 88
+const TITLE_BASELINE = MARGIN + TITLE_SIZE * CAP_HEIGHT
+const FOOT_BASELINE = CARD_SIZE.height - 60
+const FOOT_PITCH = 44
+const ROW_GAP = 64
+/** The later sections shrink before the first gets less. */
+const LEAST_LEAD_SHARE = 0.4
 
-/** A panel under the band. A `pair` holds two sections side by side. */
-export interface CardBlock {
-  kind: 'comparisons' | 'types' | 'chart' | 'trend' | 'pair' | 'empty'
+/** Sections side by side under the first. */
+interface Row {
   sections: CardSection[]
   height: number
 }
 
-export interface CardLayout {
-  bandHeight: number
-  /** Whether the first section's supporting figures stand in the band. */
-  bandFigures: boolean
-  blocks: CardBlock[]
+function rightLine(run: Run, baseline: number): Line {
+  const width = widthOf([run]) + 16
+  return { kind: 'line', runs: [run], x: MARGIN + WIDTH - width, width, baseline, align: 'right' }
 }
 
-/** The least height that a part needs, and its share of what is left over. */
-interface Need {
-  least: number
-  growth: number
+function drawTitle({ title, inProgress }: CardContent): Line[] {
+  const badge = inProgress ? [rightLine({ text: 'in progress', size: FINE, paint: 'ink' }, TITLE_BASELINE)] : []
+  const width = WIDTH - sumBy(badge, line => line.width)
+  const runsAt = (size: number): Run[] => [{ text: title, size, paint: 'ink', bold: true }]
+  return [{ kind: 'line', runs: runsAt(sizeToFit(runsAt, TITLE_SIZE, width)), x: MARGIN, width, baseline: TITLE_BASELINE }, ...badge]
 }
 
-type Part = Omit<CardBlock, 'height'> & Need
-
-function partOf(section: CardSection, isHero: boolean, alone: boolean): Part[] {
-  const sections = [section]
-  if (section.rows.length > 0)
-    return [{ kind: 'types', sections, least: 40 + 74 * section.rows.length, growth: 0.22 * section.rows.length }]
-  if (section.chart)
-    return [isHero ? { kind: 'chart', sections, least: 300, growth: 1.4 } : { kind: 'trend', sections, least: 330, growth: 1 }]
-  if (!isHero)
-    return [{ kind: 'empty', sections, least: 160, growth: 0.15 }]
-  return alone && section.supporting.length > 0
-    ? [{ kind: 'comparisons', sections, least: 40 + 170 * section.supporting.length, growth: 0.15 * section.supporting.length }]
-    : []
+/** A comparison too long to stand beside the app's name breaks at its comma, or moves up a line. */
+function drawFoot({ footnote }: CardContent): Line[] {
+  const brand = rightLine({ text: 'Workout Recap', size: FINE, paint: 'muted', bold: true }, FOOT_BASELINE)
+  const beside = WIDTH - brand.width
+  const [first, second = ''] = footnote.split(/(?<=,) /)
+  const texts = widthOf([{ text: footnote, size: FINE }]) <= beside ? ['', footnote] : [first, second]
+  const lines = texts.map((text, row): Line => (
+    { kind: 'line', runs: [{ text, size: FINE, paint: 'muted' }], x: MARGIN, width: row === 0 ? WIDTH : beside, baseline: FOOT_BASELINE - (1 - row) * FOOT_PITCH }
+  ))
+  return [...lines.filter(line => line.runs[0].text !== ''), brand]
 }
 
-/** Three panels do not fit one above the other, so Daily activity and Sleep then share a row. */
-function pairUp(parts: Part[]): Part[] {
-  if (parts.length < 3)
-    return parts
-  const [types, daily, sleep] = parts
-  const filled = daily.kind === 'trend' || sleep.kind === 'trend'
-  return [types, { kind: 'pair', sections: [...daily.sections, ...sleep.sections], least: filled ? 420 : 220, growth: filled ? 1 : 0.15 }]
+/** The mix has a row to itself, and the other sections go in pairs. */
+function rowsOf([lead, ...later]: CardSection[], room: number): Row[] {
+  const [mixes, others] = partition(later, section => section.picture.kind === 'mix')
+  const groups = [...mixes.map(section => [section]), ...chunk(others, 2)]
+  const crowded = groups.length > 1
+  const wide = lead.picture.kind === 'calendar' && lead.picture.calendar.kind === 'year'
+  const heights = groups.map(([{ picture }]) => {
+    if (picture.kind !== 'mix')
+      return crowded ? 184 : 300
+    const rows = Math.min(picture.types.length, (crowded ? 4 : 5) - Number(wide))
+    return mixHeight(rows, crowded && rows > 2 ? undefined : 64)
+  })
+  const squeeze = Math.min(1, (room * (1 - LEAST_LEAD_SHARE) - groups.length * ROW_GAP) / sumBy(heights))
+  return groups.map((sections, index) => ({ sections, height: heights[index] * squeeze }))
 }
 
-/** Shares the card's height among the visible sections, so that they grow into the room that hidden ones leave. */
-export function layOutCard({ sections }: CardContent): CardLayout {
-  const parts = pairUp(sections.flatMap((section, index) => partOf(section, index === 0, sections.length === 1)))
-  const [hero] = sections
-  const bandFigures = hero.supporting.length > 0 && parts[0]?.kind !== 'comparisons'
-  const band: Need = { least: bandFigures ? 516 : 380, growth: 0.8 }
+function drawSections(sections: CardSection[], body: Box): Shape[] {
+  const rows = rowsOf(sections, body.height)
+  const leadHeight = body.height - sumBy(rows, row => row.height + ROW_GAP)
+  let y = body.y + leadHeight
+  return [...drawLead(sections[0], { ...body, height: leadHeight }), ...rows.flatMap(({ sections: own, height }) => {
+    const rule = pill({ ...body, y: y + ROW_GAP / 2 - 1, height: 2 }, 'line')
+    y += ROW_GAP + height
+    return [rule, ...drawRow(own, { ...body, y: y - height, height })]
+  })]
+}
 
-  const needs = [band, ...parts]
-  const spare = CARD_SIZE.height - FOOTER_HEIGHT - parts.length * BLOCK_GAP - sumBy(needs, need => need.least)
-  const heightOf = ({ least, growth }: Need): number => Math.floor(least + spare * growth / sumBy(needs, need => need.growth))
-  return { bandHeight: heightOf(band), bandFigures, blocks: parts.map(part => ({ kind: part.kind, sections: part.sections, height: heightOf(part) })) }
+/** The colour of the light in the card's corner: the top sport's where sports are told, and otherwise the first picture's. */
+export function glowOf({ sections }: CardContent): Paint {
+  const pictures = sections.map(section => section.picture)
+  const mix = pictures.find(picture => picture.kind === 'mix')
+  return mix?.types[0].sport.family ?? (pictures[0]?.kind === 'bars' ? barPaint(pictures[0].chart) : 'bar')
+}
+
+/** Every shape of the card, in the order in which a screen reader takes them. */
+export function layOutCard(content: CardContent): Shape[] {
+  const foot = drawFoot(content)
+  const top = TITLE_BASELINE + 56
+  const body = { x: MARGIN, y: top, width: WIDTH, height: foot[0].baseline - FINE * CAP_HEIGHT - 44 - top }
+  const calm: Line = { kind: 'line', runs: [{ text: content.emptyLine, size: 56, paint: 'muted' }], x: MARGIN, width: WIDTH, baseline: CARD_SIZE.height / 2 + 20 }
+  return [...drawTitle(content), ...content.sections.length > 0 ? drawSections(content.sections, body) : [calm], ...foot]
 }

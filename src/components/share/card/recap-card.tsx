@@ -1,32 +1,34 @@
 import { View } from 'react-native'
+import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg'
 
+import { DrawingView } from '@/components/charts/drawing-view'
+import { POINTS_PER_CARD_PIXEL } from '@/lib/card-image'
 import { CARD_SIZE } from '@/theme/card-size'
-import { SCHEME_COLORS } from '@/theme/palette'
+import { GLOW_OPACITY, SCHEME_COLORS } from '@/theme/palette'
 
-import { CardBand } from './card-band'
-import { CardColorsContext, px } from './card-context'
-import { BLOCK_PADDING, CARD_MARGIN, layOutCard } from './card-layout'
-import { CardPanels } from './card-panels'
-import { CardRow } from './card-row'
-import { CardText } from './card-text'
+import { glowOf, layOutCard } from './card-layout'
 
 import type { CardContent } from '@/report/card-content'
 import type { ReactElement, Ref } from 'react'
 
+/** How much of its strength the glow has left at each distance from the corner. */
+const GLOW_FADE = [[0, 1], [0.35, 0.5], [0.7, 0.12], [1, 0]]
+
 /** The view that is previewed and captured. It reads no store: `content` is all that it can show. */
-export function RecapCard({ content, ref }: { content: CardContent, ref: Ref<View> }): ReactElement {
+export function RecapCard({ content, ref }: { content: CardContent, ref?: Ref<View> }): ReactElement {
   const colors = SCHEME_COLORS[content.theme]
-  const layout = layOutCard(content)
+  const glow = glowOf(content)
+  const id = `glow-${content.theme}-${glow}`
   return (
-    <CardColorsContext value={colors}>
-      <View ref={ref} collapsable={false} testID="card" style={{ width: px(CARD_SIZE.width), height: px(CARD_SIZE.height), backgroundColor: colors.page }}>
-        <CardBand content={content} layout={layout} />
-        {layout.blocks.map(block => <CardPanels key={block.sections[0].id} block={block} />)}
-        <CardRow spread style={{ flex: 1, alignItems: 'center', paddingHorizontal: px(CARD_MARGIN + BLOCK_PADDING) }}>
-          <CardText>{content.footnote}</CardText>
-          <CardText bold>Workout Recap</CardText>
-        </CardRow>
-      </View>
-    </CardColorsContext>
+    <View ref={ref} collapsable={false} testID="card" style={{ width: CARD_SIZE.width * POINTS_PER_CARD_PIXEL, height: CARD_SIZE.height * POINTS_PER_CARD_PIXEL, backgroundColor: colors.poster }}>
+      <DrawingView shapes={layOutCard(content)} {...CARD_SIZE} colors={colors} scale={POINTS_PER_CARD_PIXEL}>
+        <Defs>
+          <RadialGradient id={id} gradientUnits="userSpaceOnUse" cx={CARD_SIZE.width} cy={0} r={CARD_SIZE.width}>
+            {GLOW_FADE.map(([offset, left]) => <Stop key={offset} offset={offset} stopColor={colors[glow]} stopOpacity={GLOW_OPACITY[content.theme] * left} />)}
+          </RadialGradient>
+        </Defs>
+        <Rect {...CARD_SIZE} fill={`url(#${id})`} />
+      </DrawingView>
+    </View>
   )
 }
