@@ -1,18 +1,19 @@
 import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { useSingleFlight } from '@/hooks/use-single-flight'
-import { copyText, shareText } from '@/lib/share-text'
-import { showToast } from '@/stores/toast'
+import { copyText } from '@/lib/clipboard'
+import { shareText } from '@/lib/share-text'
+import { showError, showToast } from '@/stores/toast'
 import { GAP } from '@/theme/metrics'
 
 import type { ReactElement } from 'react'
 
 function copy(text: string): Promise<void> {
-  return copyText(text).then(() => showToast('Copied'), () => showToast('Couldn’t copy. Select the text and copy it by hand.'))
+  return copyText(text).then(() => showToast('Copied'), () => showError('Couldn’t copy. Select the text and copy it by hand.'))
 }
 
 function share(text: string): Promise<void> {
-  return shareText(text).catch(() => showToast('Sharing isn’t available here. Use Copy instead.'))
+  return shareText(text).catch(() => showError('Sharing isn’t available here. Use Copy instead.'))
 }
 
 /** `text` is the previewed string, or null while there is none to send. */

@@ -1,5 +1,7 @@
 import { workout } from '@test/builders'
-import { launchApp, tap } from '@test/phone-app'
+import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
+import { setStringAsync } from 'expo-clipboard'
+import { notificationAsync } from 'expo-haptics'
 import { screen } from 'expo-router/testing-library'
 import { Share } from 'react-native'
 
@@ -12,4 +14,23 @@ it('gives the previewed string to Copy and to the share sheet, and takes a cance
   await tap('Copy')
   expect(previewed).toContain('Workout time: 0:30 h')
   expect([share.mock.calls, recorder.copied]).toEqual([[[{ message: previewed }]], [previewed]])
+})
+
+it('does not say "Copied" when the clipboard refuses the text', async () => {
+  await launchApp({}, { url: '/export' })
+  setStringAsync.mockResolvedValueOnce(false)
+  await tap('Copy')
+  expect(screen.getByText(/Couldn’t copy/)).toBeOnTheScreen()
+  expect(notificationAsync).toHaveBeenCalledWith('error')
+})
+
+it('turns Copy off during a refresh, and says why', async () => {
+  const reader = await launchApp({}, { url: '/export' })
+  reader.faults = () => ({ delayMs: 1000 })
+  await leaveAndReturn()
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeDisabled()
+  expect(screen.getByText(/^Refreshing/)).toBeOnTheScreen()
+  await settle(1100)
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeEnabled()
+  expect(screen.queryByText(/^Refreshing/)).toBeNull()
 })

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router'
+
 import { PendingRead } from '@/components/notices/pending-read'
 import { PeriodPicker } from '@/components/period/period-picker'
 import { Label } from '@/components/ui/label'
@@ -5,14 +7,14 @@ import { Page } from '@/components/ui/page'
 import { Panel } from '@/components/ui/panel'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { periodKey } from '@/core/periods'
+import { refreshHint } from '@/hooks/queries/read-state'
 import { useRecap } from '@/hooks/queries/use-recap'
+import { useUnits } from '@/hooks/use-units'
 import { exportText } from '@/report/export-text'
 import { useExportOptions } from '@/stores/export-options'
 import { useMoment } from '@/stores/moment'
-import { useNote } from '@/stores/notes'
+import { useNote, useNoteKey } from '@/stores/notes'
 import { changeExportPeriod, exportChoiceOf, useSelection } from '@/stores/selection'
-import { useUnits } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
 
 import { ExportActions } from './export-actions'
@@ -21,15 +23,15 @@ import { QuestionPicker } from './question-picker'
 import type { ReactElement } from 'react'
 
 export function ExportScreen(): ReactElement {
-  const { period, state } = useRecap(useSelection(exportChoiceOf))
+  const { period, state } = useRecap(useSelection(exportChoiceOf), useIsFocused())
   const options = useExportOptions()
   const units = useUnits()
   const timeZone = useMoment(moment => moment.timeZone)
-  const note = useNote(periodKey(period))
+  const note = useNote(useNoteKey(period))
   const text = state.data ? exportText({ recap: state.data, note, options, units, timeZone }) : null
 
   return (
-    <Page title="Export" footer={<ExportActions text={state.status === 'ready' ? text : null} />}>
+    <Page hint={refreshHint(state)} footer={<ExportActions text={state.status === 'ready' ? text : null} />}>
       <ScrollBody>
         <PeriodPicker period={period} onChange={changeExportPeriod} />
         <Panel style={{ gap: 0, paddingVertical: GAP.xs }}>

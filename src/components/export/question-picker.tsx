@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
+import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { QUESTIONS } from '@/report/export-text'
 import { useExportOptions } from '@/stores/export-options'
@@ -14,8 +15,7 @@ const CHOICES = [{ id: null, text: 'None' }, ...QUESTIONS]
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: 2 },
-  name: { flexShrink: 0 },
-  chosen: { flex: 1, textAlign: 'right' },
+  text: { flex: 1 },
 })
 
 /** One row until it is opened, which leaves room for the preview above Copy on a small phone. */
@@ -32,14 +32,16 @@ export function QuestionPicker(): ReactElement {
   return (
     <>
       <Tappable label={`Question: ${chosen.text}`} expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
-        <Label look="strong" style={styles.name}>Question</Label>
-        <Label look="small" tone="muted" numberOfLines={2} style={styles.chosen}>{chosen.text}</Label>
+        <Row wrap spread style={styles.text}>
+          <Label look="strong">Question</Label>
+          <Label look="small" tone="muted">{chosen.text}</Label>
+        </Row>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
       </Tappable>
       {open && (
         <View role="radiogroup" aria-label="Question for the assistant">
           {CHOICES.map(choice => (
-            <Tappable key={choice.text} role="radio" label={choice.text} checked={choice === chosen} onPress={() => pick(choice.id)} style={styles.row}>
+            <Tappable key={choice.text} once role="radio" label={choice.text} checked={choice === chosen} onPress={() => pick(choice.id)} style={styles.row}>
               <Icon name={choice === chosen ? 'radiobox-marked' : 'radiobox-blank'} tone={choice === chosen ? 'accent' : 'muted'} />
               <Label look="small">{choice.text}</Label>
             </Tappable>

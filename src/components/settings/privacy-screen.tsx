@@ -1,17 +1,21 @@
+import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
 import { Panel } from '@/components/ui/panel'
 import { ScrollBody } from '@/components/ui/scroll-body'
 
-import { PrivacyText } from './privacy-text'
+import { DISCLAIMER, PRIVACY_TEXT } from './privacy-statement'
 
 import type { ReactElement } from 'react'
 
-/** Where the privacy link in Health Connect leads, before onboarding too. */
+/** Where Settings and the privacy link in Health Connect lead, the link before onboarding too. */
 export function PrivacyScreen(): ReactElement {
   return (
     <Page back title="Privacy">
       <ScrollBody>
-        <Panel><PrivacyText /></Panel>
+        <Panel>
+          {PRIVACY_TEXT.map(paragraph => <Label key={paragraph} look="small" tone="muted">{paragraph}</Label>)}
+          <Label look="smallStrong">{DISCLAIMER}</Label>
+        </Panel>
       </ScrollBody>
     </Page>
   )

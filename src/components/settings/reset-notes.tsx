@@ -1,6 +1,5 @@
 import { useState } from 'react'
 
-import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
 import { resetNotes } from '@/stores/notes'
 
@@ -18,9 +17,9 @@ export function ResetNotes(): ReactElement {
   }
 
   return (
-    <Panel title="Notes" icon="pencil-outline">
+    <>
       <PillButton label="Reset notes" onPress={() => setAsking(true)} />
       {asking && <ConfirmDialog title="Delete all notes?" text="The note of every period will be gone for good. Your settings stay." action="Delete notes" onClose={close} />}
-    </Panel>
+    </>
   )
 }

@@ -1,45 +1,49 @@
 import { FlashList } from '@shopify/flash-list'
-import sortBy from 'lodash/sortBy'
-import unionBy from 'lodash/unionBy'
-import { useState } from 'react'
 import { View } from 'react-native'
 
 import { PendingRead } from '@/components/notices/pending-read'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
-import { useSources } from '@/hooks/queries/use-sources'
-import { useExclusions } from '@/stores/exclusions'
+import { distinctName } from '@/report/source-text'
 import { GAP } from '@/theme/metrics'
 
 import { Preferences } from './preferences'
 import { SourceSwitch } from './source-switch'
+import { useSourceRows } from './use-source-rows'
 
 import type { ReactElement } from 'react'
 
-export function SettingsScreen(): ReactElement {
-  const state = useSources()
-  // Taken on opening, so that an aged-out source does not vanish under the finger that switches it back on.
-  const [excludedAtFirst] = useState(() => useExclusions.getState().sources)
-  const sources = sortBy(unionBy(state.data, excludedAtFirst, source => source.id), source => source.name.toLowerCase(), source => source.id)
+function Head(): ReactElement {
+  return (
+    <View style={{ gap: GAP.m }}>
+      <Preferences />
+      <View style={{ gap: GAP.xs, marginTop: GAP.xs }}>
+        <Label role="heading" look="heading">Sources</Label>
+        <Label look="small" tone="muted">Switch one off to leave it out of every recap, card and export.</Label>
+      </View>
+    </View>
+  )
+}
 
+/** The sources come last, so that nothing moves when they arrive. */
+export function SettingsScreen(): ReactElement {
+  const { rows, state } = useSourceRows()
   return (
     <Page title="Settings">
       <FlashList
-        data={sources}
+        testID="settings"
+        data={rows}
         keyExtractor={source => source.id}
-        renderItem={({ item }) => <SourceSwitch source={item} />}
+        renderItem={({ item }) => <SourceSwitch source={item} name={distinctName(item, rows)} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: GAP.l, paddingVertical: GAP.m }}
-        ListHeaderComponent={(
-          <View style={{ gap: GAP.xs }}>
-            <Label role="heading" look="heading">Sources</Label>
-            <Label look="small" tone="muted">
-              {state.data?.length === 0 ? 'No source has written anything in the last year.' : 'Switch one off to leave it out of every recap, card and export.'}
-            </Label>
+        ListHeaderComponent={Head}
+        ListFooterComponent={(
+          <View style={{ marginTop: GAP.s }}>
+            {state.data?.length === 0 && <Label look="smallStrong">No source has written anything in the last year.</Label>}
             {!state.data && <PendingRead state={state} />}
           </View>
         )}
-        ListFooterComponent={Preferences}
       />
     </Page>
   )
