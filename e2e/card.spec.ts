@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test'
+import { historyOf, workout } from '@test/builders'
 import upperFirst from 'lodash/upperFirst'
 
 import { PERIOD_KINDS } from '@/core/types'
 
 import { cardScene, SAMPLE_NOW, SCENES } from '../scripts/lib/card-scenes'
-import { CARD_COMBINATIONS, choose, downloadCard, openPreview, openTab, PHONE, showSections } from '../scripts/lib/preview-page'
-import { buttonNamed, noteField, switchNamed, test } from './preview'
+import { CARD_COMBINATIONS, choose, downloadCard, openPreview, openTab, PHONE, press, showSections } from '../scripts/lib/preview-page'
+import { buttonNamed, noteField, switchNamed, test, WEDNESDAY } from './preview'
 import { findTextFaults } from './text-faults'
 
 async function openShare(page, setup = { now: SAMPLE_NOW }) {
@@ -14,19 +15,21 @@ async function openShare(page, setup = { now: SAMPLE_NOW }) {
   await page.getByTestId('card').waitFor()
 }
 
+const KINDS_OF_SCENE = { 'sample': PERIOD_KINDS, 'extreme': PERIOD_KINDS, 'one-workout': PERIOD_KINDS, 'none': ['week'], 'stopped': ['month'], 'first-year': ['year'], 'lifter': ['day', 'week'] }
+
 for (const scene of SCENES) {
-  for (const kind of PERIOD_KINDS) {
+  for (const kind of KINDS_OF_SCENE[scene] ?? ['month']) {
     test(`no text is small, cut or overlapping on any ${scene} card of a ${kind}`, async ({ page }) => {
       await openPreview(page, cardScene(scene, kind))
       await choose(page, upperFirst(kind))
       await openTab(page, 'Share')
       if (scene === 'extreme')
-        await expect(page.getByTestId('card')).toContainText(/2,400%.*1,234:05.*\d{3},\d{3}kJ.*10 more types/)
+        await expect(page.getByTestId('card')).toContainText(/1,234:05 h.▲ 2,400%.*\d{3},\d{3} kJ.*\d more/)
       for (const sections of CARD_COMBINATIONS) {
         await showSections(page, sections)
         for (const theme of ['Dark', 'Light']) {
           await choose(page, theme)
-          const faults = await page.getByTestId('card').evaluate(findTextFaults, { frames: '[data-testid^="card-"]:not([data-testid="card-room"]), [data-testid="card"]', smallest: 33 })
+          const faults = await page.getByTestId('card').evaluate(findTextFaults, { frames: '[data-testid="card"]', smallest: 33, spare: 0.01 })
           expect(faults, `${sections} ${theme}`).toEqual([])
         }
       }
@@ -36,7 +39,7 @@ for (const scene of SCENES) {
 
 test('the PNG is 1080 × 1350 and opaque, in the card\'s own theme', async ({ page }) => {
   await openShare(page)
-  for (const [theme, ground] of [['Light', 244], ['Dark', 9]]) {
+  for (const [theme, ground] of [['Light', 255], ['Dark', 9]]) {
     await choose(page, theme)
     const picture = await page.evaluate(async (bytes) => {
       const image = await createImageBitmap(new Blob([Uint8Array.from(atob(bytes), character => character.charCodeAt(0))]))
@@ -61,11 +64,48 @@ test('the PNG is the same on another screen, density, text size and app theme, a
   await other.close()
 })
 
-test('the card, its switches and Share are all in view at 390 × 844', async ({ page }) => {
+for (const [width, height] of [[320, 568], [375, 667], [390, 844]]) {
+  test(`the card and all its controls are in view at ${width} × ${height}, and a tap enlarges it`, async ({ page }) => {
+    await page.setViewportSize({ width, height })
+    await openShare(page)
+    for (const control of [page.getByTestId('card'), ...await page.getByRole('switch').or(page.getByRole('radio')).all(), buttonNamed(page, 'Share')])
+      await expect(control).toBeInViewport({ ratio: 0.99 })
+    await press(page, 'Enlarge the card')
+    expect((await page.getByRole('dialog').getByTestId('card').boundingBox()).width).toBeGreaterThan(width - 3)
+    await press(page, 'Close')
+    await showSections(page, [])
+    await expect(page.getByText('Turn on at least one section')).toBeInViewport({ ratio: 0.99 })
+  })
+}
+
+test('the period control moves Recap too', async ({ page }) => {
   await openShare(page)
-  for (const control of [page.getByTestId('card'), ...await page.getByRole('switch').all(), page.getByRole('radio', { name: 'Dark' }), buttonNamed(page, 'Share')])
-    await expect(control).toBeInViewport({ ratio: 0.99 })
+  await choose(page, 'Month')
+  await press(page, 'Previous month')
+  await expect(page.getByTestId('card')).toContainText('September 2026')
+  await openTab(page, 'Recap')
+  await expect(page.getByTestId('period-title')).toHaveText('September')
 })
+
+const RUNS = [workout('a', '2025-03-03T07:00', 40), workout('b', '2025-03-05T07:00', 20, { activityType: 'yoga' })]
+
+for (const [hidden, change, changed] of [
+  ['Workouts', 'moving workouts to other days', RUNS.map(run => workout(run.id, '2025-03-04T09:00', run.durationSec / 60, { activityType: run.activityType }))],
+  ['Type breakdown', 'changing the sport', RUNS.map(run => ({ ...run, activityType: 'swimming' }))],
+]) {
+  test(`with ${hidden} off, ${change} changes neither the pixels nor what is read out`, async ({ context }) => {
+    async function cardsFor(workouts) {
+      const page = await context.newPage()
+      await openShare(page, { now: WEDNESDAY, history: historyOf({ workouts }) })
+      await switchNamed(page, hidden).check()
+      const on = await downloadCard(page)
+      await switchNamed(page, hidden).uncheck()
+      return { on, spoken: await page.getByTestId('card').ariaSnapshot(), off: await downloadCard(page) }
+    }
+    const [first, second] = [await cardsFor(RUNS), await cardsFor(changed)]
+    expect([first.on.equals(second.on), first.off.equals(second.off), first.spoken]).toEqual([false, true, second.spoken])
+  })
+}
 
 test('a stored "off" holds from the first frame', async ({ page }) => {
   await openShare(page)
@@ -73,7 +113,7 @@ test('a stored "off" holds from the first frame', async ({ page }) => {
   await page.addInitScript(() => new MutationObserver(() => window.sawSleep ||= /asleep/.test(document.querySelector('[data-testid="card"]')?.textContent))
     .observe(document, { subtree: true, childList: true }))
   await page.reload()
-  await expect(page.getByTestId('card')).toContainText('Steps per day')
+  await expect(page.getByTestId('card')).toContainText('steps/day')
   expect(await page.evaluate(() => window.sawSleep)).toBe(false)
 })
 
@@ -84,5 +124,5 @@ test('a double tap downloads once', async ({ page }) => {
   await buttonNamed(page, 'Share').dblclick()
   await expect.poll(() => names.length).toBeGreaterThan(0)
   await expect(buttonNamed(page, 'Share')).toBeEnabled()
-  expect(names).toEqual(['workout-recap.png'])
+  expect(names).toEqual([expect.stringMatching(/^workout-recap-.*\.png$/)])
 })

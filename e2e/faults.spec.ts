@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test'
-import { app, workout } from '@test/builders'
+import { app, at, workout } from '@test/builders'
 import range from 'lodash/range'
 
 import { seededRandom } from '@/health/fake/seeded-random'
 import { READ_TIMEOUT_MS } from '@/health/load-recap'
 
-import { choose, openTab, press } from '../scripts/lib/preview-page'
-import { buttonNamed, expectFigure, leaveAndReturn, openWith, setFault, switchNamed, test, WEDNESDAY, workoutRows } from './preview'
+import { choose, leaveAndReturn, openTab, press } from '../scripts/lib/preview-page'
+import { buttonNamed, centreOf, doubleTap, expectFigure, inView, openWith, setFault, storedEntries, switchNamed, test, WEDNESDAY, workoutRows } from './preview'
 
 const RUN = { workouts: [workout('a', '2025-03-04T07:00', 30)] }
 const FAILED = 'Couldn\'t read Health data'
@@ -36,7 +36,7 @@ test('midnight in the background gives the new period on return', async ({ page 
   await openWith(page, RUN, { now: '2025-03-09T23:58:00+01:00' })
   await expectFigure(page, 'workoutCount', '1', 'new')
   await leaveAndReturn(page, () => page.clock.setFixedTime('2025-03-10T00:02:00+01:00'))
-  await expect(page.getByTestId('period-title')).toHaveText('Week of 10 Mar')
+  await expect(inView(page, 'period-title')).toHaveText('Week of 10 Mar')
   await expect(page.getByTestId('compared-line')).toHaveText('vs Mon 3 Mar, up to 00:02')
   await expectFigure(page, 'workoutCount', '0', '—')
 })
@@ -51,7 +51,7 @@ test.describe('with the zone set by the test', () => {
     await choose(page, 'Day')
     await expectFigure(page, 'workoutCount', '0', '—')
     await leaveAndReturn(page, () => session.send('Emulation.setTimezoneOverride', { timezoneId: 'America/New_York' }))
-    await expect(page.getByTestId('period-title')).toHaveText('Tue 4 Mar')
+    await expect(inView(page, 'period-title')).toHaveText('Tue 4 Mar')
     await expect(page.getByTestId('compared-line')).toHaveText('vs Mon 3 Mar, up to 20:00')
     await expectFigure(page, 'workoutCount', '1', 'new')
   })
@@ -100,12 +100,12 @@ function watchUnderFaults(faults) {
   let calls = 0
   window.previewHealthReader.faults = call => call === 'listSources' ? undefined : faults[calls++ % faults.length]
   window.seen = { Recap: 0, card: 0, export: 0, wrong: [] }
-  const textOf = id => [...document.querySelectorAll(`[data-testid="${id}"]`)].map(node => node.textContent)[0]
+  const textOf = id => [...document.querySelectorAll(`[data-testid="${id}"]:not([aria-hidden="true"] *)`)].map(node => node.textContent)[0]
   new MutationObserver(() => {
     const hours = localStorage.getItem('workout-recap\\excluded-sources')?.includes('extra') ? 0 : 1
     const views = { Recap: textOf('totalDurationSec') && `${textOf('period-title')} ${textOf('totalDurationSec')}`, card: textOf('card'), export: textOf('export-text') }
     for (const [view, text] of Object.entries(views).filter(([, text]) => text)) {
-      const [, day, time] = text.match(/Week of (\d+) [\s\S]*?Workout time(?:▲.*?%|▼.*?%|new|no change|: )?(\d+:\d\d)/)
+      const [, day, time] = text.match(/Week of (\d+) [\s\S]*?(\d:\d\d) h/)
       window.seen[view]++
       if (time !== `${hours}:${day.padStart(2, '0')}`)
         window.seen.wrong.push(`${view}: ${text}`)
@@ -135,11 +135,14 @@ for (const seed of [1, 2]) {
       () => page.clock.runFor(260),
       async () => {
         await openTab(page, 'Settings')
+        await page.clock.runFor(FRAME_MS)
         await switchNamed(page, 'Extra').click()
         await openTab(page, pick(['Recap', 'Share', 'Export']))
       },
     ]
     for (let step = 0; step < 160; step++) {
+      if (await page.getByTestId('tap-shield').count() > 0)
+        await page.clock.runFor(500)
       await pick(moves)()
       await page.clock.runFor(FRAME_MS)
     }
@@ -149,3 +152,62 @@ for (const seed of [1, 2]) {
     expect(Math.min(...Object.values(checks))).toBeGreaterThan(0)
   })
 }
+
+test('a double tap opens one screen, closes one, and lands on nothing else', async ({ page }) => {
+  await openWith(page, { workouts: range(20).map(index => workout(`w${index}`, at('2025-03-03T01:00') + index * 7_200_000, 30)) })
+  await page.clock.pauseAt(WEDNESDAY)
+  const path = () => new URL(page.url()).pathname
+  await doubleTap(page, await centreOf(buttonNamed(page, 'Show all 20')))
+  expect(path()).toBe('/workouts')
+  await doubleTap(page, [200, 300])
+  expect(path()).toMatch(/^\/workout\/w/)
+  await doubleTap(page, await centreOf(buttonNamed(page, 'Back')))
+  expect(path()).toBe('/workouts')
+  await doubleTap(page, await centreOf(buttonNamed(page, 'Back')))
+  expect(path()).toBe('/')
+  await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked()
+})
+
+test('a double tap on Allow Health access does not reach the tab bar', async ({ page }) => {
+  await openWith(page, RUN, { stored: {} })
+  await page.clock.pauseAt(WEDNESDAY)
+  await doubleTap(page, await centreOf(buttonNamed(page, 'Allow Health access')))
+  await expect(page.getByRole('tab', { name: 'Recap' })).toHaveAttribute('aria-selected', 'true')
+})
+
+test('before onboarding, Back on the privacy screen leads to onboarding', async ({ page }) => {
+  await openWith(page, RUN, { stored: {}, path: '/privacy' })
+  await press(page, 'Back')
+  await expect(buttonNamed(page, 'Allow Health access')).toBeVisible()
+})
+
+test('storage of a newer format is named, and left as it is', async ({ page }) => {
+  const stored = { 'format-version': '2', 'settings': '{"onboarded":"yes"}' }
+  await openWith(page, RUN, { stored })
+  await expect(page.getByText('stored by a newer version')).toBeVisible()
+  expect(await storedEntries(page)).toEqual(stored)
+})
+
+test('storage that throws at launch shows the crash screen, and Try again recovers', async ({ page }) => {
+  await openWith(page, RUN)
+  await page.addInitScript(() => {
+    if (window.name === '') {
+      window.name = 'failed once'
+      Storage.prototype.getItem = () => {
+        throw new Error('Locked')
+      }
+    }
+  })
+  await page.reload()
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible()
+  await press(page, 'Try again')
+  await expectFigure(page, 'workoutCount', '1', 'new')
+})
+
+test('a clipboard that refuses the text does not say "Copied"', async ({ page }) => {
+  await openWith(page, RUN)
+  await page.evaluate(() => void (navigator.clipboard.writeText = () => Promise.reject(new Error('Denied'))))
+  await openTab(page, 'Export')
+  await press(page, 'Copy')
+  await expect(page.getByText('Couldn’t copy')).toBeVisible()
+})

@@ -21,19 +21,9 @@ export function openWith(page, records, setup = {}) {
   return openPreview(page, { history: historyOf(records), now: WEDNESDAY, ...setup })
 }
 
+/** A tile's value, delta and previous value, as far as they are given. */
 export function expectFigure(page, key, ...texts) {
-  return expect(page.getByTestId(key).locator('> *')).toHaveText([/\w/, ...texts])
-}
-
-/** Sends the app to the background and brings it back, as the browser would report it. */
-export async function leaveAndReturn(page, meanwhile = async () => {}) {
-  const setVisibility = value => page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true })
-    document.dispatchEvent(new Event('visibilitychange'))
-  }, value)
-  await setVisibility('hidden')
-  await meanwhile()
-  await setVisibility('visible')
+  return expect(page.getByTestId(key).locator(`> :nth-child(-n+${texts.length + 1})`)).toHaveText([/\w/, ...texts])
 }
 
 export function setFault(page, fault) {
@@ -48,3 +38,20 @@ export const noteField = page => page.getByRole('textbox', { name: 'Note for thi
 export const switchNamed = (page, name) => page.getByRole('switch', { name, exact: true })
 export const buttonNamed = (page, name) => page.getByRole('button', { name, exact: true })
 export const workoutRows = page => page.getByTestId('workout-list').getByRole('button', { name: /, / })
+/** Tabs that are out of view stay in the page. */
+export const inView = (page, testId) => page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`)
+
+export async function centreOf(locator) {
+  await locator.scrollIntoViewIfNeeded()
+  const { x, y, width, height } = await locator.boundingBox()
+  return [x + width / 2, y + height / 2]
+}
+
+/** Two taps on one point. The clock must be paused, so that they are `ms` apart on any machine. */
+export async function doubleTap(page, point, ms = 200) {
+  await page.clock.runFor(600)
+  await page.mouse.click(...point)
+  await page.clock.runFor(ms)
+  await page.mouse.click(...point)
+  await page.clock.runFor(600)
+}

@@ -17,6 +17,9 @@ async function walkScreens(page, look) {
     await page.getByTestId('workoutCount').waitFor()
     await look(`Recap ${kind}`)
   }
+  await page.getByRole('checkbox').first().check()
+  await page.getByRole('slider').first().click()
+  await look('Recap with a type and a date chosen')
   await page.getByRole('button', { name: /^Show all/ }).click()
   await page.getByTestId('all-workouts').getByRole('button').first().waitFor()
   await look('Workout list')
@@ -32,15 +35,17 @@ async function walkScreens(page, look) {
     if (tab === 'Export') {
       await press(page, 'Question: None')
       await look('Export questions')
+      await choose(page, 'What would be a realistic training goal for next period?')
+      await look('Export with a question')
     }
   }
 }
 
 /** Runs in the page. */
 function findControlFaults() {
-  const roles = ['button', 'switch', 'radio', 'checkbox', 'tab', 'img'].map(role => `[role="${role}"]`)
-  return [...document.querySelectorAll([...roles, 'textarea', '[tabindex="0"]'].join())].filter(node => node.checkVisibility()).flatMap((node) => {
-    const { width, height } = node.getBoundingClientRect()
+  const roles = ['button', 'switch', 'radio', 'checkbox', 'tab', 'img', 'slider'].map(role => `[role="${role}"]`)
+  return [...document.querySelectorAll([...roles, 'textarea', '[tabindex="0"]'].join())].filter(node => node.checkVisibility() && !node.closest('[aria-hidden="true"]')).flatMap((node) => {
+    const { width, height } = (node.closest('[data-testid="switch-row"]') ?? node).getBoundingClientRect()
     const label = node.getAttribute('aria-label')
     return [
       ...label && (node.role || node.matches('textarea')) ? [] : [`no role or label: ${node.textContent}`],
@@ -68,7 +73,7 @@ for (const [width, textPercent] of [[320, 100], [390, 100], [320, 200], [390, 20
       // The content of the screen's scroll view, since that passes under the bars.
       const content = await page.evaluateHandle(() => [...document.querySelectorAll('div')]
         .findLast(node => node.checkVisibility() && !node.closest('[aria-hidden="true"]') && /auto|scroll/.test(getComputedStyle(node).overflowY)))
-      await expect.poll(() => content.evaluate(findTextFaults, { frames: '[role="region"], [role="button"], [role="radio"], [role="switch"], [data-testid="card"]', mayShorten: true, scrolls: true }), screen).toEqual([])
+      await expect.poll(() => content.evaluate(findTextFaults, { frames: '[role="region"], [role="button"], [role="radio"], [data-testid="switch-row"], [data-testid="card"]', mayShorten: true, scrolls: true }), screen).toEqual([])
     })
   })
 }
@@ -92,7 +97,7 @@ test('after every screen, storage holds choices and the note but no health figur
     'format-version': '1',
     'settings': '{"weekStart":"mon","distanceUnit":"km","energyUnit":"kcal","onboarded":true}',
     'card-options': '{"showWorkouts":true,"showTypes":true,"showDaily":true,"showSleep":true,"theme":"dark"}',
-    'export-options': '{"includeNote":false,"includeDaily":true,"questionId":null}',
+    'export-options': '{"includeNote":false,"includeDaily":true,"questionId":"goal"}',
     'excluded-sources': '{"sources":[{"id":"sample.trailmate","name":"Trailmate"}]}',
     'note:week:2026-10-12': '{"text":"A note","updatedAt":"2026-10-16T12:05:00.000Z"}',
   })
