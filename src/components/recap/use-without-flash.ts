@@ -10,6 +10,10 @@ function isOtherPeriod(from: RecapRead, to: RecapRead): boolean {
   return from.basis === to.basis && periodKey(from.period) !== periodKey(to.period)
 }
 
+function isSameAnswer(a: RecapRead | null, b: RecapRead | null): boolean {
+  return a?.state.data === b?.state.data && a?.state.status === b?.state.status
+}
+
 /**
  * On a change of period, stays on the one before, title and numbers together, until the next is read or the grace runs out.
  * A quick read then redraws the sections in place, where a flash of the spinner would have torn them down.
@@ -18,7 +22,7 @@ export function useWithoutFlash(read: RecapRead): RecapRead {
   const [held, setHeld] = useState<RecapRead | null>(null)
   const loading = read.state.status === 'loading'
   const answered = read.state.data ? read : null
-  if (!loading && (answered?.state.data !== held?.state.data || answered?.state.status !== held?.state.status))
+  if (!loading && !isSameAnswer(answered, held))
     setHeld(answered)
 
   useEffect(() => {
