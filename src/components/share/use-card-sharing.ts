@@ -16,15 +16,10 @@ interface CardSharing {
   share: () => void
 }
 
-/** A capture can be quicker than a double tap, so Share rests at least this long. */
-const DOUBLE_TAP_MS = 500
-
 async function shareOrExplain(card: View): Promise<void> {
-  const rest = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS))
   const outcome = await shareCardImage(card).catch(() => 'failed' as const)
   if (outcome !== 'shared')
     showError(outcome === 'failed' ? 'Couldn’t share the card. Try again.' : 'Sharing isn’t available on this device.')
-  await rest
 }
 
 export function useCardSharing(content: CardContent | null): CardSharing {
