@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query'
+import { notifyManager, QueryClient } from '@tanstack/react-query'
 
 import { MINUTE_MS } from '@/core/calendar'
 
@@ -19,3 +19,6 @@ export const healthCache = new QueryClient({
     },
   },
 })
+
+// The default timer puts a tenth more time between a tap and an unread week's numbers.
+notifyManager.setScheduler(callback => void Promise.resolve().then(callback))

@@ -27,7 +27,7 @@ const light = {
   grid: zinc[300],
   ink: zinc[950],
   /** Between the two, for a rise on the card. */
-  soft: zinc[800],
+  soft: zinc[700],
   muted: zinc[600],
   /** Shapes that must stand out from a panel, but never text. */
   faint: zinc[500],

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { DrawingView } from '@/components/charts/drawing-view'
 import { Label } from '@/components/ui/label'
-import { Row } from '@/components/ui/row'
 import { TextButton } from '@/components/ui/text-button'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { tapHaptic } from '@/lib/haptics'
@@ -33,8 +32,10 @@ interface ChartInspectorProps {
 const SIDE_ROOM = 4 * GAP.l + 2
 
 const useStyles = schemeStyles(colors => ({
-  readout: { minHeight: TOUCH_SIZE, marginBottom: GAP.xs },
-  words: { flex: 1 },
+  readout: { minHeight: TOUCH_SIZE, justifyContent: 'center', gap: 2, marginBottom: GAP.s },
+  // Level with the date, which leaves the value a whole line: the chart must not move under the finger.
+  opener: { position: 'absolute', top: -GAP.m, right: 0 },
+  date: { marginRight: '40%' },
   chosen: { position: 'absolute', pointerEvents: 'none', borderRadius: CORNER.inner, margin: -4, padding: 3, boxSizing: 'content-box', borderWidth: 1, borderColor: colors.muted },
 }))
 
@@ -66,13 +67,11 @@ export function ChartInspector({ periodKey, caption, slots, height: heightAt, dr
   const controls = useSlotControls({ slots, cells, index, choose, open })
   return (
     <View>
-      <Row style={styles.readout}>
-        <View testID="chart-readout" style={styles.words}>
-          <Label look="fine" tone="muted" maxScale={1.5}>{reading?.name ?? caption}</Label>
-          {reading && <Label look="smallStrong" maxScale={1.5}>{reading.value}</Label>}
-        </View>
-        {opens && <TextButton label={opens.label} icon="chevron-right" onPress={open} />}
-      </Row>
+      <View testID="chart-readout" style={styles.readout}>
+        <Label look="fine" tone="muted" maxScale={1.5} style={opens && styles.date}>{reading?.name ?? caption}</Label>
+        {reading && <Label look="smallStrong" maxScale={1.5}>{reading.value}</Label>}
+      </View>
+      {opens && <View style={styles.opener}><TextButton label={opens.label} icon="chevron-right" onPress={open} /></View>}
       <View
         {...controls}
         aria-label={caption}

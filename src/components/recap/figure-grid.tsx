@@ -12,8 +12,11 @@ import type { Figure } from '@/report/figures'
 import type { ReactElement } from 'react'
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: GAP.m },
-  tile: { width: '49%', alignItems: 'flex-start', gap: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP.m },
+  // The second column has the longer labels.
+  first: { width: '48%' },
+  second: { width: '52%' },
+  tile: { alignItems: 'flex-start', gap: 2 },
   wide: { width: '100%' },
 })
 
@@ -22,8 +25,8 @@ export function FigureGrid({ figures, look = 'title', idPrefix = '' }: { figures
   const singleColumn = useSingleColumn()
   return (
     <View style={styles.grid}>
-      {figures.map(({ key, label, current, previous, delta, raw }) => (
-        <View key={key} testID={idPrefix + key} style={[styles.tile, singleColumn && styles.wide]}>
+      {figures.map(({ key, label, current, previous, delta, raw }, place) => (
+        <View key={key} testID={idPrefix + key} style={[styles.tile, singleColumn ? styles.wide : [styles.first, styles.second][place % 2]]}>
           <Label look="fine" tone="muted">{label}</Label>
           <Label look={look} tabular maxScale={1.6}>
             {current.value}

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react'
 import type { ViewProps } from 'react-native'
 
 const useStyles = schemeStyles(colors => ({
-  part: { paddingTop: GAP.xs, borderTopWidth: 1, borderColor: colors.line },
+  part: { paddingTop: GAP.s, borderTopWidth: 1, borderColor: colors.line },
 }))
 
 /** A lower part of a panel, under a rule. */

@@ -1,21 +1,17 @@
 import { useRef } from 'react'
 import { RefreshControl } from 'react-native'
 
-import { PendingRead } from '@/components/notices/pending-read'
-import { RecapNotices } from '@/components/notices/recap-notices'
 import { PeriodPicker } from '@/components/period/period-picker'
 import { Page } from '@/components/ui/page'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { choiceAt, periodKey } from '@/core/periods'
+import { choiceAt } from '@/core/periods'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { useColors } from '@/hooks/use-colors'
 import { usePeriodContext } from '@/hooks/use-period-context'
-import { SECTIONS } from '@/report/sections'
 import { renewMoment } from '@/stores/moment'
 import { changePeriod, useSelection } from '@/stores/selection'
 
-import { NotePanel } from './note-panel'
-import { SectionPanel } from './section-panel'
+import { RecapBody } from './recap-body'
 import { useEndAboveKeyboard } from './use-end-above-keyboard'
 import { useWithoutFlash } from './use-without-flash'
 
@@ -26,11 +22,10 @@ import type { ScrollView } from 'react-native'
 export function RecapScreen(): ReactElement {
   const colors = useColors()
   const context = usePeriodContext()
-  const { period, state } = useWithoutFlash(useRecap(useSelection(selection => selection.choice)))
+  const read = useWithoutFlash(useRecap(useSelection(selection => selection.choice)))
   const scrollRef = useRef<ScrollView>(null)
   const scrolling = useEndAboveKeyboard(scrollRef)
-  const refreshing = state.status === 'refreshing'
-  const recap = state.data
+  const refreshing = read.state.status === 'refreshing'
 
   function open(kind: PeriodKind, date: number): void {
     changePeriod(() => choiceAt(kind, date, context))
@@ -40,10 +35,8 @@ export function RecapScreen(): ReactElement {
   return (
     <Page>
       <ScrollBody ref={scrollRef} {...scrolling} refreshControl={<RefreshControl refreshing={refreshing && context.pulled} onRefresh={() => renewMoment({ pulled: true })} tintColor={colors.muted} />}>
-        <PeriodPicker period={period} onChange={changePeriod} refreshing={refreshing && !context.pulled} />
-        {recap ? <RecapNotices recap={recap} /> : <PendingRead state={state} />}
-        {recap && SECTIONS.map(section => <SectionPanel key={section.id} recap={recap} section={section} onOpen={open} />)}
-        <NotePanel key={periodKey(period)} period={period} />
+        <PeriodPicker period={read.period} onChange={changePeriod} refreshing={refreshing && !context.pulled} />
+        <RecapBody read={read} onOpen={open} />
       </ScrollBody>
     </Page>
   )

@@ -41,7 +41,7 @@ export function SectionPanel(props: SectionProps): ReactElement {
     return <FiguresPanel {...props} />
   return (
     <>
-      <TypeChart recap={recap} section={section} />
+      <TypeChart {...props} />
       {recap.workoutCount > 0 && <LatestWorkouts recap={recap} />}
     </>
   )

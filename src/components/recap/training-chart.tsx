@@ -40,7 +40,7 @@ export function TrainingChart({ recap, onOpen }: SectionProps): ReactElement | n
         slots={calendar.days}
         height={width => heightOf(calendar, width)}
         draw={box => drawCalendar(calendar, { box, textSize: TEXT_LOOKS.fine.fontSize })}
-        read={index => readCalendarDay(calendar, index, units, type === null ? 'Rest day' : `${subject}: none`)}
+        read={index => readCalendarDay(calendar, index, units, type === null ? 'No workout' : `${subject}: none`)}
         onOpen={onOpen}
       />
     </PanelSection>

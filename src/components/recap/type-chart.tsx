@@ -9,7 +9,7 @@ import { TypeRow } from './type-row'
 import type { SectionProps } from './section-panel'
 import type { ReactElement } from 'react'
 
-export function TypeChart({ recap, section }: Omit<SectionProps, 'onOpen'>): ReactElement | null {
+export function TypeChart({ recap, section }: SectionProps): ReactElement | null {
   const { type: chosen } = useListedWorkouts(recap)
   const types = listedTypes(recap)
   if (types.length === 0)
