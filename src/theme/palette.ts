@@ -9,7 +9,7 @@ export const BRAND = { ground: blue[600], deepGround: blue[800], mark: white }
 
 /** Each family of sports has one colour throughout the app. None is red. */
 const SPORT_COLORS: Record<Scheme, Record<SportFamily, string>> = {
-  light: { running: '#D95F04', cycling: '#058A60', water: '#0784A3', strength: '#9333EA', outdoors: '#A67708', mindAndBody: '#DB2777', cardio: '#56870D', games: '#4338CA', snow: '#3B6E9E', other: zinc[500] },
+  light: { running: '#D35B03', cycling: '#058A60', water: '#0784A3', strength: '#9333EA', outdoors: '#A67708', mindAndBody: '#DB2777', cardio: '#56870D', games: '#4338CA', snow: '#3B6E9E', other: zinc[500] },
   dark: { running: '#FB923C', cycling: '#34D399', water: '#22D3EE', strength: '#C084FC', outdoors: '#FACC15', mindAndBody: '#F472B6', cardio: '#A3E635', games: '#818CF8', snow: '#BAE6FD', other: zinc[400] },
 }
 
@@ -61,6 +61,7 @@ const dark: Colors = {
   ink: zinc[50],
   soft: zinc[300],
   muted: zinc[400],
+  faint: '#7E7E87',
   accent: blue[300],
   accentWash: blue[950],
   bar: blue[500],
