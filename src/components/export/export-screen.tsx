@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router'
+import { Platform } from 'react-native'
 
 import { PendingRead } from '@/components/notices/pending-read'
 import { PeriodPicker } from '@/components/period/period-picker'
@@ -22,6 +23,9 @@ import { QuestionPicker } from './question-picker'
 
 import type { ReactElement } from 'react'
 
+/** Inter would draw "->" in a note as an arrow, and takes twice as long to lay out a year. */
+const AS_TYPED = { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' }
+
 export function ExportScreen(): ReactElement {
   const { period, state } = useRecap(useSelection(exportChoiceOf), useIsFocused())
   const options = useExportOptions()
@@ -39,7 +43,7 @@ export function ExportScreen(): ReactElement {
           <SwitchRow label="Include daily data" on={options.includeDaily} onChange={includeDaily => useExportOptions.setState({ includeDaily })} />
           <QuestionPicker />
         </Panel>
-        {text === null ? <PendingRead state={state} /> : <Panel title="Preview"><Label testID="export-text" selectable look="small">{text}</Label></Panel>}
+        {text === null ? <PendingRead state={state} /> : <Panel title="Preview"><Label testID="export-text" selectable look="fine" style={AS_TYPED}>{text}</Label></Panel>}
       </ScrollBody>
     </Page>
   )
