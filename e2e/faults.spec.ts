@@ -99,11 +99,12 @@ const SIGNED_WEEKS = {
 function watchUnderFaults(faults) {
   let calls = 0
   window.previewHealthReader.faults = call => call === 'listSources' ? undefined : faults[calls++ % faults.length]
-  window.seen = { Recap: 0, card: 0, export: 0, wrong: [] }
+  window.seen = { Recap: 0, types: 0, card: 0, export: 0, wrong: [] }
   const textOf = id => [...document.querySelectorAll(`[data-testid="${id}"]:not([aria-hidden="true"] *)`)].map(node => node.textContent)[0]
+  const titled = id => textOf(id) && `${textOf('period-title')} ${textOf(id)}`
   new MutationObserver(() => {
     const hours = localStorage.getItem('workout-recap\\excluded-sources')?.includes('extra') ? 0 : 1
-    const views = { Recap: textOf('totalDurationSec') && `${textOf('period-title')} ${textOf('totalDurationSec')}`, card: textOf('card'), export: textOf('export-text') }
+    const views = { Recap: titled('totalDurationSec'), types: titled('type-breakdown'), card: textOf('card'), export: textOf('export-text') }
     for (const [view, text] of Object.entries(views).filter(([, text]) => text)) {
       const [, day, time] = text.match(/Week of (\d+) [\s\S]*?(\d:\d\d) h/)
       window.seen[view]++

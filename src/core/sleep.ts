@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy'
-
 import { dailyInstants, DAY_MS, HOUR_MS, shiftDays } from './calendar'
 import { firstWhere, lengthOf, mergeSpans, overlapMs } from './spans'
 
@@ -98,17 +96,15 @@ export function nightsIn(window: CountedWindow, sleeps: readonly Sleep[]): Night
 }
 
 /** The names of the sources that recorded time asleep in `span`. */
-export function sleepSourcesIn(span: Span, samples: readonly SleepSample[]): string[] {
-  const names = new Map<string, string>()
-  let latest: string | undefined
-  for (let index = 0; index < samples.length; index++) {
+export function sleepSourcesIn({ start, end }: Span, samples: readonly SleepSample[]): string[] {
+  const firsts: SleepSample[] = []
+  // Newest first, since the sources are then known early and most samples need only their id read.
+  for (let index = samples.length - 1; index >= 0; index--) {
     const sample = samples[index]
-    if (sample.end > span.start && sample.sourceId !== latest && sample.start < span.end && counts(sample)) {
-      latest = sample.sourceId
-      names.set(latest, sample.sourceName ?? latest)
-    }
+    if (!firsts.some(first => first.sourceId === sample.sourceId) && sample.end > start && sample.start < end && counts(sample))
+      firsts.push(sample)
   }
-  return sortBy([...names.values()])
+  return firsts.map(first => first.sourceName ?? first.sourceId).sort()
 }
 
 export function hasTimeInBed(samples: readonly SleepSample[], window: CountedWindow): boolean {

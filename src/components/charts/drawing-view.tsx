@@ -1,7 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import groupBy from 'lodash/groupBy'
+import isEqual from 'lodash/isEqual'
 import memoize from 'lodash/memoize'
 import sortBy from 'lodash/sortBy'
+import { memo } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
@@ -48,31 +50,30 @@ interface Surface {
   scale: number
 }
 
-function lineView({ runs, x, width, baseline, align, decorative }: Line, key: number, { colors, scale }: Surface): ReactElement {
+function lineView({ runs, x, width, baseline, align, decorative }: Line, { colors, scale }: Surface): ReactElement {
   const font = ({ size, paint, bold = false }: Run): TextStyle => fontOf(size * scale, colors[paint], bold)
   const size = Math.max(...runs.map(run => run.size))
   const box = { left: x * scale, top: (baseline - size * ASCENT) * scale, width: width * scale, lineHeight: size * LINE_HEIGHT * scale, textAlign: align ?? 'left' as const }
   return (
-    <Text key={key} aria-hidden={decorative} allowFontScaling={false} numberOfLines={1} style={[styles.placed, font(runs[0]), box]}>
+    <Text aria-hidden={decorative} allowFontScaling={false} numberOfLines={1} style={[styles.placed, font(runs[0]), box]}>
       {runs[0].text}
       {runs.slice(1).map(run => <Text key={run.text} style={font(run)}>{run.text}</Text>)}
     </Text>
   )
 }
 
-function overlayOf(shape: Shape, key: number, surface: Surface): ReactElement | null {
-  const { colors, scale } = surface
+/** Most labels are the same from one period to the next. */
+const Overlay = memo(({ shape, colors, scale }: Surface & { shape: Exclude<Shape, Mark> }): ReactElement => {
   switch (shape.kind) {
-    case 'mark': return null
-    case 'line': return lineView(shape, key, surface)
-    case 'alt': return <View key={key} accessible role="img" aria-label={shape.text} style={[styles.placed, { left: shape.x * scale, top: shape.y * scale, width: shape.width * scale, height: shape.height * scale }]} />
+    case 'line': return lineView(shape, { colors, scale })
+    case 'alt': return <View accessible role="img" aria-label={shape.text} style={[styles.placed, { left: shape.x * scale, top: shape.y * scale, width: shape.width * scale, height: shape.height * scale }]} />
     case 'icon': {
       const size = shape.size * scale
       const box = { left: shape.x * scale - size, top: shape.y * scale - size / 2, width: size * 2, lineHeight: size, textAlign: 'center' as const }
-      return <MaterialCommunityIcons key={key} aria-hidden name={shape.name} size={size} color={colors[shape.paint]} style={[styles.placed, box]} />
+      return <MaterialCommunityIcons aria-hidden name={shape.name} size={size} color={colors[shape.paint]} style={[styles.placed, box]} />
     }
   }
-}
+}, isEqual)
 
 interface DrawingViewProps extends Surface, Size {
   shapes: readonly Shape[]
@@ -81,6 +82,7 @@ interface DrawingViewProps extends Surface, Size {
 }
 
 export function DrawingView({ shapes, width, height, colors, scale, children }: DrawingViewProps): ReactElement {
+  const overlays = groupBy(shapes.filter(shape => shape.kind !== 'mark'), shape => shape.kind)
   return (
     <View style={[styles.frame, { width: width * scale, height: height * scale }]}>
       {/* In percent, since react-native-svg truncates a fractional width. */}
@@ -88,7 +90,8 @@ export function DrawingView({ shapes, width, height, colors, scale, children }: 
         {children}
         {paths(shapes, colors)}
       </Svg>
-      {shapes.filter(shape => shape.kind !== 'mark').map((shape, place) => overlayOf(shape, place, { colors, scale }))}
+      {/* eslint-disable-next-line react/no-array-index-key -- A shape is known only by its place among those of its kind. */}
+      {Object.values(overlays).flatMap(own => own.map((shape, place) => <Overlay key={`${shape.kind} ${place}`} shape={shape} colors={colors} scale={scale} />))}
     </View>
   )
 }

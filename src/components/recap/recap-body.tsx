@@ -24,7 +24,6 @@ const [FIRST_SECTION, ...LOWER_SECTIONS] = SECTIONS
 
 const styles = StyleSheet.create({
   lower: { gap: GAP.m },
-  outdated: { opacity: 0 },
 })
 
 function LowerPanels({ read: { period, state: { data: recap } }, onOpen }: BodyProps): ReactElement {
@@ -36,7 +35,7 @@ function LowerPanels({ read: { period, state: { data: recap } }, onOpen }: BodyP
   )
 }
 
-/** Where the first panel fills the screen, those under it are drawn in a later frame. Until then they are blank, so that periods never mix. */
+/** Where the first panel fills the screen, those under it are drawn in a later frame. Until then a blank panel covers them, so that periods never mix. */
 export function RecapBody({ read, onOpen }: BodyProps): ReactElement {
   const recap = read.state.data
   const deferred = useDeferredValue(read)
@@ -47,10 +46,10 @@ export function RecapBody({ read, onOpen }: BodyProps): ReactElement {
       {recap ? <RecapNotices recap={recap} /> : <PendingRead state={read.state} />}
       {recap && <SectionPanel recap={recap} section={FIRST_SECTION} onOpen={onOpen} />}
       <View>
-        {outdated && <Panel style={StyleSheet.absoluteFill} />}
-        <View collapsable={false} aria-hidden={outdated} style={[styles.lower, outdated && styles.outdated]}>
+        <View collapsable={false} aria-hidden={outdated} style={styles.lower}>
           <LowerPanels read={lower} onOpen={onOpen} />
         </View>
+        {outdated && <Panel style={StyleSheet.absoluteFill} />}
       </View>
     </>
   )

@@ -15,7 +15,7 @@ export function TypeChart({ recap, section }: SectionProps): ReactElement | null
   if (types.length === 0)
     return null
   return (
-    <Panel title={section.title} icon={section.icon}>
+    <Panel testID="type-breakdown" title={section.title} icon={section.icon}>
       <View>
         {types.map((type, place) => (
           // eslint-disable-next-line react/no-array-index-key -- Another period refills the rows, which is quicker than rebuilding them.

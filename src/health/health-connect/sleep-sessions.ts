@@ -21,9 +21,14 @@ interface Session extends Span {
 function toSession(record: NativeRecord<'SleepSession'>): Session {
   const { id: sourceId, name: sourceName } = sourceOf(originOf(record))
   const stages: SleepSample[] = []
+  let endTime = ''
+  let end = Number.NaN
   for (const part of record.stages ?? []) {
     const stage = STAGES[part.stage]
-    const { start, end } = spanOf(part)
+    // Parsing is most of this reader's work, and a stage mostly starts where the last one ended.
+    const start = part.startTime === endTime ? end : Date.parse(part.startTime)
+    endTime = part.endTime
+    end = Date.parse(endTime)
     if (stage)
       stages.push({ start, end, stage, sourceId, sourceName })
   }
