@@ -97,14 +97,20 @@ export function nightsIn(window: CountedWindow, sleeps: readonly Sleep[]): Night
 
 /** The names of the sources that recorded time asleep in `span`. */
 export function sleepSourcesIn({ start, end }: Span, samples: readonly SleepSample[]): string[] {
-  const firsts: SleepSample[] = []
-  // Newest first, since the sources are then known early and most samples need only their id read.
+  const names = new Map<string, string>()
+  // Going from the newest, the two sources found last rule out nearly every sample by its id alone.
+  let last: string | undefined
+  let lastButOne: string | undefined
   for (let index = samples.length - 1; index >= 0; index--) {
     const sample = samples[index]
-    if (!firsts.some(first => first.sourceId === sample.sourceId) && sample.end > start && sample.start < end && counts(sample))
-      firsts.push(sample)
+    const { sourceId } = sample
+    if (sourceId !== last && sourceId !== lastButOne && sample.end > start && sample.start < end && counts(sample)) {
+      names.set(sourceId, sample.sourceName ?? sourceId)
+      lastButOne = last
+      last = sourceId
+    }
   }
-  return firsts.map(first => first.sourceName ?? first.sourceId).sort()
+  return [...names.values()].sort()
 }
 
 export function hasTimeInBed(samples: readonly SleepSample[], window: CountedWindow): boolean {
