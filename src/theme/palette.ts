@@ -42,7 +42,7 @@ const light = {
   /** The card's ground. */
   poster: white,
   knob: white,
-  scrim: '#000000B3',
+  scrim: '#000000CC',
 }
 
 export type Paint = keyof typeof light

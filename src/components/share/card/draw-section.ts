@@ -22,6 +22,8 @@ const STACKED_HEIGHT = 700
 const COLUMN = { least: 370, most: 480 }
 const GAP = 48
 const LINE_PITCH = 50
+/** Of a leading percentage. "100%" still leaves room for the sport beside it. */
+const SHARE_SIZE = 220
 
 function drawPicture(picture: CardPicture, box: Box): Shape[] {
   switch (picture.kind) {
@@ -44,12 +46,18 @@ function below(box: Box, height: number): Box {
 
 /** The top sport, large: in the room that a short list of types leaves, or else beside the hero. */
 function drawLeadingMix(figures: CardFigure[], mix: Mix, box: Box): Shape[] {
-  const { lines, height } = drawHeadlineRow(figures, box, 220)
-  const list = below(box, Math.max(height + GAP, box.height - fullMixHeight(mix)))
-  const spare = { ...below(box, height + GAP / 2), height: list.y - box.y - height - GAP * 1.5 }
-  const cell = spare.height > height ? spare : { x: box.x + box.width - height, y: box.y, width: height, height }
+  const { height } = drawHeadlineRow(figures, box, SHARE_SIZE)
+  const spare = Math.max(0, box.height - height - GAP - fullMixHeight(mix))
+  const large = spare > height + GAP
+  const head = large ? box : below(box, spare / 2)
+  const cell = large ? { ...below(box, height + GAP), height: spare - GAP } : { x: box.x + box.width - height, y: head.y, width: height, height }
   const { sport } = mix.types[0]
-  return [...lines, disc(cell, cell.height, sport.family), iconIn(cell, sport.icon, Math.round(cell.height * 0.6)), ...drawMix(mix, list)]
+  return [
+    ...drawHeadlineRow(figures, head, SHARE_SIZE).lines,
+    disc(cell, cell.height, sport.family),
+    iconIn(cell, sport.icon, Math.round(cell.height * 0.6)),
+    ...drawMix(mix, below(box, height + GAP + spare)),
+  ]
 }
 
 /** The first section: the hero, the other figures and the card's one large picture. */
