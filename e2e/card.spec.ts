@@ -4,8 +4,9 @@ import upperFirst from 'lodash/upperFirst'
 
 import { PERIOD_KINDS } from '@/core/types'
 
+import { CARD_COMBINATIONS } from '../scripts/lib/card-combinations'
 import { cardScene, SAMPLE_NOW, SCENES } from '../scripts/lib/card-scenes'
-import { CARD_COMBINATIONS, choose, downloadCard, openPreview, openTab, PHONE, press, showSections } from '../scripts/lib/preview-page'
+import { choose, downloadCard, openPreview, openTab, PHONE, press, showSections } from '../scripts/lib/preview-page'
 import { buttonNamed, noteField, switchNamed, test, WEDNESDAY } from './preview'
 import { findTextFaults } from './text-faults'
 

@@ -7,9 +7,10 @@ import upperFirst from 'lodash/upperFirst'
 import { PERIOD_KINDS } from '@/core/types'
 
 import { oneOf } from './lib/arguments'
+import { CARD_COMBINATIONS } from './lib/card-combinations'
 import { cardScene, SCENES } from './lib/card-scenes'
 import { saveSheet } from './lib/picture-sheet'
-import { CARD_COMBINATIONS, choose, downloadCard, openPreview, openTab, showSections, withPreview } from './lib/preview-page'
+import { choose, downloadCard, openPreview, openTab, showSections, withPreview } from './lib/preview-page'
 
 const { values } = parseArgs({
   options: {

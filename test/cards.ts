@@ -1,9 +1,6 @@
-import range from 'lodash/range'
-
 import { SECTIONS } from '@/report/sections'
 
-export const SECTION_IDS = SECTIONS.map(section => section.id)
-export const COMBINATIONS = range(1, 2 ** SECTIONS.length).map(bits => SECTION_IDS.filter((_, bit) => bits & (1 << bit)))
+export { CARD_COMBINATIONS as COMBINATIONS, SECTION_IDS } from '../scripts/lib/card-combinations'
 
 export function cardOptions(shown) {
   return { ...Object.fromEntries(SECTIONS.map(({ id, option }) => [option, shown.includes(id)])), theme: 'light' }

@@ -65,9 +65,6 @@ export async function leaveAndReturn(page: Page, meanwhile: () => Promise<unknow
   await setVisibility('visible')
 }
 
-/** The 15 sets of sections that a card can show, the fullest first. */
-export const CARD_COMBINATIONS = Array.from({ length: 15 }, (_, index) => SECTIONS.filter((_, bit) => (15 - index) & (8 >> bit)).map(section => section.id))
-
 export async function showSections(page: Page, shown: SectionId[]): Promise<void> {
   for (const { id, title } of SECTIONS)
     await page.getByRole('switch', { name: title }).setChecked(shown.includes(id))
