@@ -111,3 +111,40 @@ export function unifyType(name: string): string {
   const anywhere = name.toLowerCase().replace(/^(?:in|out)door|(?:in|out)door$/, '')
   return TYPE_BY_LOWER_NAME.get(anywhere) ?? (anywhere || 'other')
 }
+
+const ON_THE_SPOT = new Set<string>([
+  'archery',
+  'barre',
+  'bootCamp',
+  'bowling',
+  'boxing',
+  'calisthenics',
+  'climbing',
+  'cooldown',
+  'coreTraining',
+  'dance',
+  'exerciseClass',
+  'fencing',
+  'fitnessGaming',
+  'flexibility',
+  'gymnastics',
+  'highIntensityIntervalTraining',
+  'jumpRope',
+  'kickboxing',
+  'martialArts',
+  'mindAndBody',
+  'pilates',
+  'preparationAndRecovery',
+  'stairClimbing',
+  'stepTraining',
+  'strengthTraining',
+  'tableTennis',
+  'taiChi',
+  'wrestling',
+  'yoga',
+] satisfies ActivityType[])
+
+/** False for sports such as lifting and yoga. What a step counter measures meanwhile is not their distance. */
+export function coversGround(type: string): boolean {
+  return !ON_THE_SPOT.has(type)
+}

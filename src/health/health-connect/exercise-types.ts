@@ -1,7 +1,5 @@
 import { indexTypes } from '@/core/activity-types'
 
-import type { ActivityType } from '@/core/activity-types'
-
 /** ExerciseSessionRecord's type codes. Those for single exercises, such as a deadlift, count as their kind of training. */
 export const TYPE_BY_EXERCISE_CODE = indexTypes({
   other: [0],
@@ -58,26 +56,3 @@ export const TYPE_BY_EXERCISE_CODE = indexTypes({
   wheelchair: [82],
   yoga: [83],
 })
-
-/** Types that cover no ground. What an app's step counter measures meanwhile is not their distance. */
-export const ON_THE_SPOT = new Set<string>([
-  'bootCamp',
-  'boxing',
-  'calisthenics',
-  'climbing',
-  'coreTraining',
-  'dance',
-  'exerciseClass',
-  'fencing',
-  'flexibility',
-  'gymnastics',
-  'highIntensityIntervalTraining',
-  'jumpRope',
-  'martialArts',
-  'mindAndBody',
-  'pilates',
-  'stairClimbing',
-  'strengthTraining',
-  'tableTennis',
-  'yoga',
-] satisfies ActivityType[])

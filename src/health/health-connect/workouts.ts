@@ -1,9 +1,10 @@
 import groupBy from 'lodash/groupBy'
 
+import { coversGround } from '@/core/activity-types'
 import { lengthOf, mergeSpans, uncoveredMs } from '@/core/spans'
 
 import { checkedWorkouts, isValidSpan } from '../record-checks'
-import { ON_THE_SPOT, TYPE_BY_EXERCISE_CODE } from './exercise-types'
+import { TYPE_BY_EXERCISE_CODE } from './exercise-types'
 import { originOf, RECORD_TYPES, spanOf, writtenAt } from './native-api'
 import { isKept, sourceOf } from './origins'
 import { readSessionTotals } from './session-totals'
@@ -60,7 +61,7 @@ function feedOf({ api, memory }: TotalsSource, kind: keyof typeof TOTAL_FIELDS, 
     sessions.push({
       start,
       end,
-      ownRecordOnly: kind === 'distance' && ON_THE_SPOT.has(activityType),
+      ownRecordOnly: kind === 'distance' && !coversGround(activityType),
       found(total) {
         workout[TOTAL_FIELDS[kind]] = total
         memory.set(key, total, { end, written })
