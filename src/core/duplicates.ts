@@ -1,12 +1,16 @@
+import sumBy from 'lodash/sumBy'
+import uniq from 'lodash/uniq'
+
+import { coversGround } from './activity-types'
 import { DAY_MS } from './calendar'
 import { byStart, lengthOf, overlapMs } from './spans'
 
-import type { HealthWorkout, KeptWorkout } from './types'
+import type { HealthWorkout, KeptWorkout, OptionalFigure } from './types'
 
 /** Of the shorter record's duration, and where the match is doubtful of the longer span too. */
 const LEAST_OVERLAP_SHARE = 0.5
 /** A record that spans more than this is a timer left running. */
-const LONGEST_WORKOUT_MS = DAY_MS
+export const LONGEST_WORKOUT_MS = DAY_MS
 
 export function areDuplicates(a: HealthWorkout, b: HealthWorkout): boolean {
   const overlap = overlapMs(a, b)
@@ -35,11 +39,25 @@ function rankingOf(sorted: HealthWorkout[]): (index: number, other: number) => b
 }
 
 /** Copied field by field: a spread that adds fields costs more than all the rest of the merge. */
-function asKept({ id, activityType, start, end, durationSec, distanceM, energyKcal, sourceId, sourceName, isFromWatch }: HealthWorkout): KeptWorkout {
-  return { id, activityType, start, end, durationSec, distanceM, energyKcal, sourceId, sourceName, isFromWatch, mergedFrom: [], duplicates: [] }
+function asKept(record: HealthWorkout): KeptWorkout {
+  return {
+    id: record.id,
+    activityType: record.activityType,
+    start: record.start,
+    end: record.end,
+    durationSec: record.durationSec,
+    distanceM: record.distanceM,
+    energyKcal: record.energyKcal,
+    sourceId: record.sourceId,
+    sourceName: record.sourceName,
+    isFromWatch: record.isFromWatch,
+    mergedFrom: [],
+    duplicates: [],
+    takenFrom: {},
+  }
 }
 
-/** For each record, the nearest earlier one that ends later, or -1. A search backwards skips all that lie between. */
+/** For each record, the nearest earlier one that ends later, or -1. A search backwards skips all between them. */
 function outlastedBy(sorted: HealthWorkout[]): Int32Array {
   const links = new Int32Array(sorted.length)
   for (let index = 0; index < sorted.length; index++) {
@@ -93,8 +111,7 @@ function findOriginals(sorted: HealthWorkout[]): Int32Array {
   return originals
 }
 
-/** One record per real workout, oldest first. The order of the input does not matter. */
-export function mergeDuplicates(workouts: readonly HealthWorkout[]): KeptWorkout[] {
+function dropDuplicates(workouts: readonly HealthWorkout[]): KeptWorkout[] {
   const sorted = [...workouts].sort((a, b) => byStart(a, b) || byId(a, b))
   const originals = findOriginals(sorted)
   const places = sorted.map((workout, index) => originals[index] === index ? asKept(workout) : null)
@@ -102,8 +119,29 @@ export function mergeDuplicates(workouts: readonly HealthWorkout[]): KeptWorkout
     if (originals[index] !== index)
       places[originals[index]]?.duplicates.push(workout)
   })
-  const kept = places.filter(workout => workout !== null)
-  for (const workout of kept)
+  return places.filter(workout => workout !== null)
+}
+
+/** Two copies of the whole workout give the figure once, and the legs of a triathlon add up. */
+function takeFromCopies(kept: KeptWorkout, figure: OptionalFigure): void {
+  const liesInside = (copy: HealthWorkout): boolean => overlapMs(copy, kept) >= lengthOf(copy) * LEAST_OVERLAP_SHARE
+  const copies = kept.duplicates.filter(copy => copy[figure] !== null && liesInside(copy))
+  if (copies.length === 0)
+    return
+  const counted = dropDuplicates(copies)
+  kept[figure] = sumBy(counted, copy => copy[figure] ?? 0)
+  kept.takenFrom[figure] = uniq(counted.map(copy => copy.sourceName))
+}
+
+/** One record per real workout, oldest first. The order of the input does not matter. */
+export function mergeDuplicates(workouts: readonly HealthWorkout[]): KeptWorkout[] {
+  const kept = dropDuplicates(workouts)
+  for (const workout of kept) {
     workout.mergedFrom = workout.duplicates.sort(byId).map(duplicate => duplicate.id)
+    if (workout.distanceM === null && coversGround(workout.activityType))
+      takeFromCopies(workout, 'distanceM')
+    if (workout.energyKcal === null)
+      takeFromCopies(workout, 'energyKcal')
+  }
   return kept
 }

@@ -1,4 +1,6 @@
-import type { CountedWindow, DataKind, FigureStatus, HealthAccess, RecapSummary, Totals } from './types'
+import { coversGround } from './activity-types'
+
+import type { CountedWindow, DataKind, FigureStatus, HealthAccess, RecapSummary } from './types'
 
 /** What the store could not tell about a window. */
 export interface Gaps {
@@ -16,7 +18,10 @@ export function isRecordedSum(sum: number, workoutCount: number): boolean {
   return sum > 0 || workoutCount === 0
 }
 
-export function statusOfFigures(totals: Totals, window: CountedWindow, { access, prorated }: Gaps): RecapSummary['status'] {
+export function statusOfFigures(totals: Omit<RecapSummary, 'status'>, gaps: Gaps): RecapSummary['status'] {
+  const { window } = totals
+  const { access, prorated } = gaps
+
   function statusOf(needs: DataKind[], recorded = true): FigureStatus {
     if (needs.some(kind => access.refused.includes(kind)))
       return 'refused'
@@ -27,12 +32,14 @@ export function statusOfFigures(totals: Totals, window: CountedWindow, { access,
     return recorded ? 'known' : 'notRecorded'
   }
 
+  // A week of lifting is a true 0 km, but rides that all lack a distance are not.
+  const hasDistance = totals.totalDistanceM > 0 || !totals.byType.some(type => coversGround(type.activityType))
+  const hasEnergy = isRecordedSum(totals.totalEnergyKcal, totals.workoutCount)
   return {
     workoutCount: statusOf(['workouts']),
     totalDurationSec: statusOf(['workouts']),
-    // A week of lifting is a true 0 km.
-    totalDistanceM: statusOf(['workouts', 'distance']),
-    totalEnergyKcal: statusOf(['workouts', 'activeEnergy'], isRecordedSum(totals.totalEnergyKcal, totals.workoutCount)),
+    totalDistanceM: statusOf(['workouts', 'distance'], hasDistance),
+    totalEnergyKcal: statusOf(['workouts', 'activeEnergy'], hasEnergy),
     byType: statusOf(['workouts']),
     avgStepsPerDay: statusOf(['steps'], totals.avgStepsPerDay > 0),
     avgEnergyPerDay: statusOf(['activeEnergy'], totals.avgEnergyPerDay > 0),

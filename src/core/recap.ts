@@ -1,6 +1,6 @@
 import { averageOf, daysRecorded, readableDays } from './averages'
 import { dailyInstants, shiftDays } from './calendar'
-import { mergeDuplicates } from './duplicates'
+import { LONGEST_WORKOUT_MS, mergeDuplicates } from './duplicates'
 import { statusOfFigures } from './figure-status'
 import { currentWindow, endOfLastDay, previousWindow } from './periods'
 import { hasTimeInBed, nightsIn, sleepsOf, sleepSourcesIn } from './sleep'
@@ -76,9 +76,12 @@ function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFig
     avgEnergyPerDay: averageOf(days, 'energyKcal'),
     avgSleepSec: averageOf(days, 'sleepSec'),
     nightsRecorded: daysRecorded(days, 'sleepSec'),
+    byType,
+    overlongCount: workouts.filter(workout => workout.durationSec * 1000 > LONGEST_WORKOUT_MS).length,
+    window,
+    coverage: { days: days.length, steps: daysRecorded(days, 'steps'), activeEnergy: daysRecorded(days, 'energyKcal') },
   }
-  const coverage = { days: days.length, steps: daysRecorded(days, 'steps'), activeEnergy: daysRecorded(days, 'energyKcal') }
-  return { ...totals, byType, window, coverage, status: statusOfFigures(totals, window, gaps) }
+  return { ...totals, status: statusOfFigures(totals, gaps) }
 }
 
 export function calculateRecap({ period, excluded }: RecapRequest, replies: StoreReplies): RecapResult {
@@ -92,6 +95,7 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
   const daily = figuresPerDay(window, replies.currentDays, nights)
   const summary = summarise(window, workouts, daily, { access, prorated: [] })
   const before = previousWindow(period)
+  const dailyBefore = figuresPerDay(before, replies.previousDays, nightsIn(before, sleeps))
 
   return {
     period,
@@ -103,6 +107,6 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
     excludedCount: excluded.length,
     someUnreadable: replies.someUnreadable,
     access,
-    previous: summarise(before, startingIn(kept, before), figuresPerDay(before, replies.previousDays, nightsIn(before, sleeps)), { access, prorated }),
+    previous: summarise(before, startingIn(kept, before), dailyBefore, { access, prorated }),
   }
 }

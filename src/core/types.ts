@@ -77,9 +77,13 @@ export interface CountedWindow extends Span {
   days: number
 }
 
+export type OptionalFigure = 'distanceM' | 'energyKcal'
+
 export interface KeptWorkout extends HealthWorkout {
   mergedFrom: string[]
   duplicates: HealthWorkout[]
+  /** For a figure that the record itself lacked, the names of the sources whose copies gave it. */
+  takenFrom: Partial<Record<OptionalFigure, string[]>>
 }
 
 export interface TypeTotals {
@@ -115,6 +119,8 @@ export type FigureStatus = 'known' | 'estimated' | 'wholeDayOnly' | 'notRecorded
 export interface RecapSummary extends Totals {
   window: CountedWindow
   byType: TypeTotals[]
+  /** How many workouts ran for over 24 hours, as a timer left running does. They count like any other. */
+  overlongCount: number
   /** How many of the window's days can be read, and on how many of those steps and energy were recorded. */
   coverage: Record<'days' | QuantityKind, number>
   status: Record<FigureKey | 'byType', FigureStatus>
