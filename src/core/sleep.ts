@@ -98,17 +98,9 @@ export function nightsIn(window: CountedWindow, sleeps: readonly Sleep[]): Night
 /** The names of the sources that recorded time asleep in `span`. */
 export function sleepSourcesIn({ start, end }: Span, samples: readonly SleepSample[]): string[] {
   const names = new Map<string, string>()
-  // Going from the newest, the two sources found last rule out nearly every sample by its id alone.
-  let last: string | undefined
-  let lastButOne: string | undefined
-  for (let index = samples.length - 1; index >= 0; index--) {
-    const sample = samples[index]
-    const { sourceId } = sample
-    if (sourceId !== last && sourceId !== lastButOne && sample.end > start && sample.start < end && counts(sample)) {
-      names.set(sourceId, sample.sourceName ?? sourceId)
-      lastButOne = last
-      last = sourceId
-    }
+  for (const sample of samples) {
+    if (sample.end > start && sample.start < end && !names.has(sample.sourceId) && counts(sample))
+      names.set(sample.sourceId, sample.sourceName ?? sample.sourceId)
   }
   return [...names.values()].sort()
 }
