@@ -2,7 +2,7 @@ import { at } from '@test/builders'
 import fc from 'fast-check'
 
 import { daysOf, isoDate } from './calendar'
-import { currentWindow, isFuture, periodKey, periodOf, previousWindow, shiftChoice, withWeekStart } from './periods'
+import { currentWindow, isFuture, periodKey, periodOf, previousWindow, shiftChoice, withKind, withWeekStart } from './periods'
 import { PERIOD_KINDS } from './types'
 
 function current(kind, now, weekStart = 'mon') {
@@ -92,4 +92,32 @@ it.each([
 ])('at %s, the week of %s from %s becomes the one from %s %s', (time, date, before, weekStart, start) => {
   const now = at(time)
   expect(periodOf(withWeekStart({ kind: 'week', date }, weekStart, { now, weekStart: before }), { now, weekStart }).start).toBe(at(start))
+})
+
+it('comes back to the week that it showed when the week start is changed and changed back', () => {
+  const now = fc.integer({ min: at('2025-03-01'), max: at('2025-03-15') })
+  const starts = fc.constantFrom(['mon', 'sun'], ['sun', 'mon'])
+  fc.assert(fc.property(now, starts, fc.constantFrom(null, '2025-02-22'), (now, [first, second], date) => {
+    const context = { now, weekStart: first }
+    const choice = { kind: 'week', date }
+    const back = withWeekStart(withWeekStart(choice, second, context), first, { now, weekStart: second })
+    expect([periodOf(back, context), back.date === null]).toEqual([periodOf(choice, context), date === null])
+  }))
+})
+
+describe('on 6 January', () => {
+  const context = { now: at('2025-01-06T12:00'), weekStart: 'mon' }
+  const back = kind => shiftChoice({ kind, date: null }, -1, context)
+
+  it.each([
+    ['year', 'month', 'month:2024-12-01'],
+    ['month', 'day', 'day:2024-12-31'],
+    ['week', 'day', 'day:2025-01-05'],
+  ])('last %s and then %s opens %s', (from, kind, key) => {
+    expect(periodKey(periodOf(withKind(back(from), kind, context), context))).toBe(key)
+  })
+
+  it('yesterday and then Month follows the clock again', () => {
+    expect(withKind(back('day'), 'month', context)).toEqual({ kind: 'month', date: null })
+  })
 })

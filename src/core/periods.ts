@@ -60,14 +60,31 @@ export function choiceAt(kind: PeriodKind, instant: number, context: PeriodConte
   return periodOf(dated, context).inProgress ? { kind, date: null } : dated
 }
 
-export function shiftChoice(choice: PeriodChoice, by: 1 | -1, context: PeriodContext): PeriodChoice {
-  const from = Math.min(instantOf(choice, context.now), context.now)
-  return choiceAt(choice.kind, shiftPeriods(choice.kind, from, by), context)
+/** A past period is held by its last day, so that last year and then Month gives December. */
+export function choiceEnding(kind: PeriodKind, instant: number, context: PeriodContext): PeriodChoice {
+  return choiceAt(kind, periodOf({ kind, date: isoDate(instant) }, context).end - 1, context)
 }
 
-/** The choice under another week start. A week becomes the one with which it shares six days, which its middle day lies in. */
+export function shiftChoice(choice: PeriodChoice, by: 1 | -1, context: PeriodContext): PeriodChoice {
+  const { start, end } = periodOf(choice, context)
+  return choiceEnding(choice.kind, by > 0 ? end : start - 1, context)
+}
+
+export function withKind(choice: PeriodChoice, kind: PeriodKind, context: PeriodContext): PeriodChoice {
+  return choiceAt(kind, instantOf(choice, context.now), context)
+}
+
+/**
+ * A week becomes the one with which it shares six days: 3–9 March becomes 2–8 March. On a Sunday that week can lie
+ * ahead. It is still the choice, though the current week stands in for it, so that changing back undoes the change.
+ */
 export function withWeekStart(choice: PeriodChoice, weekStart: WeekStart, before: PeriodContext): PeriodChoice {
-  return choice.kind === 'week' ? choiceAt('week', shiftDays(periodOf(choice, before).start, 3), { ...before, weekStart }) : choice
+  if (choice.kind !== 'week')
+    return choice
+  const after = { ...before, weekStart }
+  const middle = shiftDays(startOfPeriod('week', instantOf(choice, before.now), before.weekStart), 3)
+  const moved = { ...choice, date: isoDate(middle) }
+  return isFuture(moved, after) ? moved : choiceEnding('week', middle, after)
 }
 
 export function currentWindow({ start, end, elapsedEnd }: Period): CountedWindow {
