@@ -11,7 +11,8 @@ export type StorageProblem = 'unreadable' | 'newerFormat'
 function readEverything(): { entries: Map<string, string | undefined>, problem: StorageProblem | null } {
   try {
     const entries = new Map(keyValue.keys().map(key => [key, keyValue.get(key)]))
-    return Number(entries.get(FORMAT_KEY)) > FORMAT_VERSION ? { entries: new Map(), problem: 'newerFormat' } : { entries, problem: null }
+    const newer = Number(entries.get(FORMAT_KEY)) > FORMAT_VERSION
+    return newer ? { entries: new Map(), problem: 'newerFormat' } : { entries, problem: null }
   }
   catch {
     return { entries: new Map(), problem: 'unreadable' }
@@ -33,7 +34,8 @@ export function storedKeys(): string[] {
   return [...entries.keys()]
 }
 
-export function readJson<Value>(key: string, schema: z.ZodMiniType<Value>, { missing, damaged = missing }: Fallbacks<Value>): Value {
+export function readJson<Value>(key: string, schema: z.ZodMiniType<Value>, fallbacks: Fallbacks<Value>): Value {
+  const { missing, damaged = missing } = fallbacks
   const text = entries.get(key)
   if (text === undefined)
     return missing

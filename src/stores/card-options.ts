@@ -4,16 +4,23 @@ import { SECTIONS } from '@/report/sections'
 
 import { createStoredChoices } from './stored-choices'
 
-import type { CardOptions, Section } from '@/report/sections'
+import type { CardOptions } from '@/report/sections'
 
-function forEverySection<Value>(value: Value): Record<Section['option'], Value> {
-  return Object.fromEntries(SECTIONS.map(section => [section.option, value])) as Record<Section['option'], Value>
+type Switch = Exclude<keyof CardOptions, 'theme'>
+
+const SWITCHES: Switch[] = [...SECTIONS.map(section => section.option), 'showComparison']
+
+function forEverySwitch<Value>(value: Value): Record<Switch, Value> {
+  return Object.fromEntries(SWITCHES.map(name => [name, value])) as Record<Switch, Value>
 }
 
-const schema = z.object({ ...forEverySection(z.boolean()), theme: z.catch(z.enum(['light', 'dark']), 'light') })
+/** A switch that is newer than the stored value is on. A damaged one is off, since the user may have hidden it. */
+const schema = z.object({
+  ...forEverySwitch(z.catch(z.prefault(z.boolean(), true), false)),
+  theme: z.catch(z.enum(['light', 'dark']), 'light'),
+})
 
-/** Damage hides everything, since the app can no longer tell what the user hid. */
 export const useCardOptions = createStoredChoices<CardOptions>('card-options', schema, {
-  missing: { ...forEverySection(true), theme: 'light' },
-  damaged: { ...forEverySection(false), theme: 'light' },
+  missing: schema.parse({}),
+  damaged: { ...forEverySwitch(false), theme: 'light' },
 })

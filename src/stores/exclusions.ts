@@ -14,7 +14,7 @@ const schema = z.object({
 })
 
 /** Names are kept so that a source can be switched back on after its data has aged out. */
-export const useExclusions = createStoredChoices<{ sources: Source[] }>('excluded-sources', schema, { missing: { sources: [] } })
+export const useExclusions = createStoredChoices('excluded-sources', schema, { missing: { sources: [] } })
 
 export function setExcluded({ id, name }: Source, excluded: boolean): void {
   const others = useExclusions.getState().sources.filter(source => source.id !== id)

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini'
 import { create } from 'zustand'
 
-import { isBlankNote, noteKeyOf } from '@/core/notes'
+import { isWorthStoring, noteKeyOf } from '@/core/notes'
 import { readJson, storedKeys, writeJson } from '@/lib/stored-json'
 
 import { showError, showToast } from './toast'
@@ -18,13 +18,17 @@ function storedPeriodKeys(): string[] {
 }
 
 function storedTexts(): Record<string, string> {
-  return Object.fromEntries(storedPeriodKeys().map(key => [key, readJson(PREFIX + key, schema, { missing: { text: '' } }).text]))
+  const textOf = (key: string): string => readJson(PREFIX + key, schema, { missing: { text: '' } }).text
+  return Object.fromEntries(storedPeriodKeys().map(key => [key, textOf(key)]))
 }
 
 const useNoteTexts = create(storedTexts)
 
 /** The periods whose text is newer than what is stored. One stays here until its write succeeds. */
 const unsaved = new Set<string>()
+
+/** Those of them whose last write failed. */
+const useFailedKeys = create<string[]>(() => [])
 
 let pendingSave: ReturnType<typeof setTimeout> | undefined
 
@@ -36,14 +40,20 @@ export function useNote(periodKey: string): string {
   return useNoteTexts(texts => texts[periodKey] ?? '')
 }
 
+export function useNoteFailed(periodKey: string): boolean {
+  return useFailedKeys(keys => keys.includes(periodKey))
+}
+
 export function saveNotes(): void {
   clearTimeout(pendingSave)
   pendingSave = undefined
   for (const periodKey of unsaved) {
     const text = useNoteTexts.getState()[periodKey]
-    if (writeJson(PREFIX + periodKey, isBlankNote(text) ? null : { text, updatedAt: new Date().toISOString() }))
+    const note = isWorthStoring(periodKey, text) ? { text, updatedAt: new Date().toISOString() } : null
+    if (writeJson(PREFIX + periodKey, note))
       unsaved.delete(periodKey)
   }
+  useFailedKeys.setState([...unsaved], true)
   if (unsaved.size > 0)
     showError('Couldn’t save your note. The text is still here.')
 }
@@ -57,6 +67,7 @@ export function editNote(periodKey: string, text: string): void {
 export function resetNotes(): void {
   const removed = storedPeriodKeys().map(periodKey => writeJson(PREFIX + periodKey, null))
   unsaved.clear()
+  useFailedKeys.setState([], true)
   useNoteTexts.setState(storedTexts(), true)
   if (removed.includes(false))
     showError('Couldn’t delete every note. Try again.')

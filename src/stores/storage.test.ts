@@ -24,13 +24,13 @@ function choicesOf(app) {
 
 const STORED = {
   settings: { weekStart: 'sun', distanceUnit: 'mi', energyUnit: 'kJ', onboarded: true },
-  card: { showWorkouts: true, showTypes: false, showDaily: true, showSleep: false, theme: 'dark' },
+  card: { showWorkouts: true, showTypes: false, showDaily: true, showSleep: false, showComparison: true, theme: 'dark' },
   export: { includeNote: false, includeDaily: true, questionId: 'compare' },
   excluded: [{ id: 'com.example.trail', name: 'Trail' }],
   firstGrant: 1741179600000,
   notes: ['Первая строка\nQuestion 🏃‍♀️ <b>bold</b>', 'A good year.'],
 }
-const ALL_HIDDEN = { showWorkouts: false, showTypes: false, showDaily: false, showSleep: false, theme: 'light' }
+const ALL_HIDDEN = { showWorkouts: false, showTypes: false, showDaily: false, showSleep: false, showComparison: false, theme: 'light' }
 
 it('opens what format 1 stored, whole and without rewriting it', () => {
   expect(choicesOf(restart(formatOne))).toEqual(STORED)
@@ -47,7 +47,8 @@ it('writes format 1', () => {
   app.editNote('week:2025-03-02', STORED.notes[0])
   app.editNote('year:2024-01-01', STORED.notes[1])
   app.saveNotes()
-  expect(Object.fromEntries(stored)).toEqual(formatOne)
+  const cardOptions = formatOne['card-options'].replace('"theme"', '"showComparison":true,"theme"')
+  expect(Object.fromEntries(stored)).toEqual({ ...formatOne, 'card-options': cardOptions })
 })
 
 it.each([
@@ -55,7 +56,8 @@ it.each([
   ['settings', '{"weekSt', { settings: { weekStart: 'mon', distanceUnit: 'km', energyUnit: 'kcal', onboarded: false } }],
   ['card-options', '', { card: ALL_HIDDEN }],
   ['card-options', 'null', { card: ALL_HIDDEN }],
-  ['card-options', '{"showWorkouts":true,"showTypes":true,"showDaily":true,"showSleep":"false"}', { card: ALL_HIDDEN }],
+  ['card-options', '{"showTypes":false,"showSleep":"true","theme":"dark"}', {}],
+  ['card-options', '{"showTypes":false,"showSleep":false,"theme":"dark","showPulse":true}', {}],
   ['export-options', '[]', { export: { includeNote: true, includeDaily: true, questionId: null } }],
   ['excluded-sources', '{"sources":[3,{"id":"a","name":5},{"id":"b","name":"B"}]}', { excluded: [{ id: 'a', name: 'a' }, { id: 'b', name: 'B' }] }],
   ['note:week:2025-03-02', '{"text":4}', { notes: ['', 'A good year.'] }],
@@ -82,7 +84,9 @@ it('keeps a note whose write fails, says so, and saves it at the next chance', (
   app.editNote('day:2025-03-05', 'Keep me')
   app.saveNotes()
   expect([app.useNote('day:2025-03-05'), app.useToast().message]).toEqual(['Keep me', expect.stringContaining('Couldn’t save')])
+  expect(app.useNoteFailed('day:2025-03-05')).toBe(true)
   app.saveNotes()
+  expect(app.useNoteFailed('day:2025-03-05')).toBe(false)
   expect(restart().useNote('day:2025-03-05')).toBe('Keep me')
 })
 
@@ -91,6 +95,15 @@ it('removes a note that was emptied', () => {
   app.editNote('year:2024-01-01', '  ')
   app.saveNotes()
   expect(stored.has('note:year:2024-01-01')).toBe(false)
+})
+
+it('does not bring up the other week start\'s note when a week\'s own is cleared, nor after a restart', () => {
+  const shownIn = (app, start) => app.useNote(app.useNoteKey({ kind: 'week', start: Date.parse(`${start}T00:00`) }))
+  const app = restart({ ...formatOne, 'note:week:2025-03-03': '{"text":"From Monday"}' })
+  app.editNote('week:2025-03-03', '')
+  app.saveNotes()
+  for (const run of [app, restart()])
+    expect([shownIn(run, '2025-03-03'), shownIn(run, '2025-03-02')]).toEqual(['', STORED.notes[0]])
 })
 
 it('reads nothing of a newer format, and writes nothing over it', () => {

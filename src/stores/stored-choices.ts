@@ -9,7 +9,11 @@ import type * as z from 'zod/mini'
 import type { StoreApi, UseBoundStore } from 'zustand'
 
 /** A store that is read before the first frame, and written whole on each change. */
-export function createStoredChoices<Value extends object>(key: string, schema: z.ZodMiniType<Value>, fallbacks: Fallbacks<Value>): UseBoundStore<StoreApi<Value>> {
+export function createStoredChoices<Value extends object>(
+  key: string,
+  schema: z.ZodMiniType<Value>,
+  fallbacks: Fallbacks<Value>,
+): UseBoundStore<StoreApi<Value>> {
   const useStore = create<Value>(() => readJson(key, schema, fallbacks))
   useStore.subscribe((value) => {
     if (!writeJson(key, value))
