@@ -2,13 +2,13 @@ import { energy, METRIC, recapOf, sleep, steps } from '@test/builders'
 
 import { isoDate } from '@/core/calendar'
 
-import { barChartOf, readBar } from './bar-chart'
+import { barChartOf, barReadout, totalLine } from './bar-chart'
 
 const records = () => ({ quantities: [steps('2025-03-02T09:00', 60, 3000), steps('2025-03-03T09:00', 60, 12_000), steps('2025-03-05T09:00', 60, 6000)] })
 const chartOf = async ask => barChartOf(await recapOf(records(), ask), 'avgStepsPerDay', METRIC)
 
 function said(chart, index, units = METRIC) {
-  const { name, value, opens } = readBar(chart, index, units)
+  const { name, value, opens } = barReadout(chart, index, units)
   return [name, value, opens && `${opens.kind} ${isoDate(opens.date)}`]
 }
 
@@ -25,7 +25,7 @@ it('gives a week seven places, the days to come included', async () => {
 
 it('stands a day beside the day before, and says where that is cut', async () => {
   const chart = await chartOf({ kind: 'day', now: '2025-03-03T09:30' })
-  expect([said(chart, 0), said(chart, 1)]).toEqual([['Sun 2 Mar, up to 09:30', '1,500 steps', 'day 2025-03-02'], ['Mon 3 Mar', '12,000 steps', null]])
+  expect([said(chart, 0), said(chart, 1)]).toEqual([['Sun 2 Mar, up to 09:30', '1,500 steps', 'day 2025-03-02'], ['Mon 3 Mar', '12,000 steps', undefined]])
   expect(said(await chartOf({ kind: 'day' }), 0)).toEqual(['Sun 2 Mar', '3,000 steps', 'day 2025-03-02'])
 })
 
@@ -38,6 +38,16 @@ it('charts energy in the user\'s unit, and sleep in hours', async () => {
   const recap = await recapOf({ quantities: [energy('2025-03-03T09:00', 60, 500)], sleep: [sleep('2025-03-03T00:00', '2025-03-03T07:30')] })
   const units = { ...METRIC, energyUnit: 'kJ' }
   const [burnt, slept] = ['avgEnergyPerDay', 'avgSleepSec'].map(key => barChartOf(recap, key, units))
-  expect([burnt.caption, burnt.axis.labels, said(burnt, 0, units)[1]]).toEqual(['Active energy (kJ) by day', ['2.4k', '1.2k'], '2,092 kJ'])
+  expect([burnt.caption, burnt.axis.labels, said(burnt, 0, units)[1]]).toEqual(['Active energy (kJ) by day', ['2.4k', '1.2k'], '2,092 kJ active'])
   expect([slept.axis, said(slept, 0)[1]]).toEqual([{ top: 8 * 3600, labels: ['8', '4'] }, '7:30 h asleep'])
+})
+
+it('has no chart for a day whose day before has nothing to compare', async () => {
+  expect(await chartOf({ kind: 'day', date: '2025-03-05' })).toBeNull()
+})
+
+it('gives the period\'s total and its tallest bar', async () => {
+  const chart = await chartOf({ kind: 'month' })
+  expect(totalLine(chart, METRIC)).toBe('21,000 steps in all')
+  expect(chart.callout).toEqual({ index: 2, value: '12,000', when: ' on 3 Mar' })
 })

@@ -1,15 +1,16 @@
 import { format } from 'date-fns/format'
-import groupBy from 'lodash/groupBy'
+import sumBy from 'lodash/sumBy'
 
 import { averageOf, readableDays } from '@/core/averages'
 
+import { amountText, formatAmount, formatCount, inUserUnit, unitOf, withNoun } from './amounts'
 import { FIGURE_KINDS, figureOf } from './figures'
-import { amountText, formatAmount, formatCount, inUserUnit, unitOf, withNoun } from './measures'
-import { cutoffClock, dayName, MONTH_INITIALS, WEEKDAY_INITIALS } from './period-text'
-import { dateSlots, openingOf } from './slots'
+import { cutoffClock, MONTH_NAMES, WEEKDAY_INITIALS } from './period-text'
+import { bySlot, dateSlots, monthSlots, readoutOf } from './slots'
 
+import type { Amount } from './amounts'
 import type { ChartedKey } from './figures'
-import type { Slot, SlotReading } from './slots'
+import type { Readout, Slot } from './slots'
 import type { DayMetric } from '@/core/averages'
 import type { PeriodKind, RecapResult, Units } from '@/core/types'
 
@@ -26,36 +27,38 @@ export interface BarChart {
   key: ChartedKey
   caption: string
   bars: Bar[]
+  /** The sum of the period's days. Nobody adds up sleep. */
+  total: number | null
+  /** The bar whose value is written out: the tallest, or for a day the day before. */
+  callout: { index: number, value: string, when: string }
   /** The value axis: its top as a raw value, and the labels of its top and its middle. */
   axis: { top: number, labels: [string, string] }
 }
 
-/** A lone bar says nothing, so a day stands beside the day before. */
 function dayBars(recap: RecapResult, key: ChartedKey, units: Units): Bar[] {
   const { raw } = figureOf(recap, key, units)
   const { window } = recap.previous
   return [
     { value: raw.previous, date: window.start, cutAt: cutoffClock(window, units) },
     { value: raw.current, date: recap.period.start },
-  ].map(bar => ({ ...bar, counted: true, tick: format(bar.date, 'd MMM') }))
+  ].map(bar => ({ ...bar, counted: true, tick: format(bar.date, 'EEE') }))
 }
 
 function dateBars(recap: RecapResult, metric: DayMetric): Bar[] {
   return dateSlots(recap).map((slot, index) => {
-    const weekly = index % 7 === 0 ? String(index + 1) : null
-    return { ...slot, value: recap.daily.at(index)?.[metric] ?? null, tick: recap.period.kind === 'week' ? WEEKDAY_INITIALS[new Date(slot.date).getDay()] : weekly }
+    const everySeventh = index % 7 === 0 ? String(index + 1) : null
+    const tick = recap.period.kind === 'week' ? WEEKDAY_INITIALS[new Date(slot.date).getDay()] : everySeventh
+    return { ...slot, value: recap.daily.at(index)?.[metric] ?? null, tick }
   })
 }
 
 /** A year's dates would be under a point wide each, so its bars are each month's average. */
-function monthBars({ period, daily, access }: RecapResult, metric: DayMetric): Bar[] {
-  const months = groupBy(readableDays(daily, access.readableFrom), day => new Date(day.date).getMonth())
-  return Array.from(MONTH_INITIALS, (tick, month) => ({
-    date: new Date(new Date(period.start).getFullYear(), month).getTime(),
-    counted: month in months,
-    value: averageOf(months[month] ?? [], metric) || null,
-    tick,
-  }))
+function monthBars(recap: RecapResult, metric: DayMetric): Bar[] {
+  const slots = monthSlots(recap)
+  const days = bySlot(slots, readableDays(recap.daily, recap.access.readableFrom), day => day.date)
+  return slots.map((slot, month) => (
+    { ...slot, value: averageOf(days[month], metric) || null, tick: month % 3 === 0 ? MONTH_NAMES[month] : null }
+  ))
 }
 
 /** The least round number from `peak` up whose half is a whole number too. */
@@ -69,29 +72,53 @@ function axisLabel(value: number): string {
   return value >= 1000 ? `${value / 1000}k` : formatCount(value)
 }
 
-function barsOf(recap: RecapResult, key: ChartedKey, units: Units): Bar[] {
-  const { kind } = recap.period
-  return kind === 'day' ? dayBars(recap, key, units) : (kind === 'year' ? monthBars : dateBars)(recap, FIGURE_KINDS[key].daily.metric)
+function captionOf(kind: PeriodKind, key: ChartedKey, units: Units): string {
+  const { dimension, daily: { label } } = FIGURE_KINDS[key]
+  const unit = unitOf(dimension, units)
+  if (kind === 'day')
+    return `${label}, beside the day before`
+  return `${label}${unit && ` (${unit})`}${kind === 'year' ? ', each month’s average' : ' by day'}`
 }
 
-export function barChartOf(recap: RecapResult, key: ChartedKey, units: Units): BarChart {
+/** Null for a day with no day before to stand beside, since a lone bar says nothing. */
+export function barChartOf(recap: RecapResult, key: ChartedKey, units: Units): BarChart | null {
   const { kind } = recap.period
-  const { measure, daily } = FIGURE_KINDS[key]
-  const bars = barsOf(recap, key, units)
-  const top = roundTop(inUserUnit(Math.max(...bars.map(bar => bar.value ?? 0)), measure, units))
-  const unit = unitOf(measure, units)
-  const named = `${daily.label}${unit && ` (${unit})`}`
-  const caption = { day: `${daily.label}, beside the day before`, week: `${named} by day`, month: `${named} by day`, year: `${named}, each month’s average` }[kind]
-  return { kind, key, caption, bars, axis: { top: top / inUserUnit(1, measure, units), labels: [axisLabel(top), axisLabel(top / 2)] } }
-}
+  const { dimension, daily: { metric } } = FIGURE_KINDS[key]
+  const bars = kind === 'day' ? dayBars(recap, key, units) : (kind === 'year' ? monthBars : dateBars)(recap, metric)
+  const values = bars.map(bar => bar.value ?? 0)
+  const peak = Math.max(...values)
+  const index = kind === 'day' ? 0 : values.indexOf(peak)
+  const { date, value } = bars[index]
+  if (value === null)
+    return null
 
-export function readBar({ kind, key, bars }: BarChart, index: number, units: Units): SlotReading {
-  const { date, value, cutAt } = bars[index]
-  const { measure, noun, suffix, daily } = FIGURE_KINDS[key]
-  const year = kind === 'year'
+  const top = roundTop(inUserUnit(peak, dimension, units))
+  const when = { day: '', week: '', month: ` on ${format(date, 'd MMM')}`, year: ` in ${format(date, 'MMMM')}` }[kind]
   return {
-    name: year ? format(date, 'MMMM') : `${dayName(date)}${cutAt ? `, up to ${cutAt}` : ''}`,
-    value: value === null ? 'No data' : `${amountText(withNoun(formatAmount(value, measure, units), noun))}${(year ? suffix : daily.suffix) ?? ''}`,
-    opens: kind === 'day' && index > 0 ? null : openingOf(kind, date),
+    kind,
+    key,
+    caption: captionOf(kind, key, units),
+    bars,
+    total: kind === 'day' || metric === 'sleepSec' ? null : sumBy(recap.daily, day => day[metric] ?? 0),
+    callout: { index, value: formatAmount(value, dimension, units).value, when },
+    axis: { top: top / inUserUnit(1, dimension, units), labels: [axisLabel(top), axisLabel(top / 2)] },
   }
+}
+
+function amountOf(raw: number, key: ChartedKey, units: Units): Amount {
+  return withNoun(formatAmount(raw, FIGURE_KINDS[key].dimension, units), FIGURE_KINDS[key].noun)
+}
+
+/** "58,004 steps in all". */
+export function totalLine({ key, total }: BarChart, units: Units): string {
+  return total === null ? '' : `${amountText(amountOf(total, key, units))} in all`
+}
+
+export function barReadout({ kind, key, bars }: BarChart, index: number, units: Units): Readout {
+  const { date, value, cutAt } = bars[index]
+  const { suffix = '' } = kind === 'year' ? FIGURE_KINDS[key] : FIGURE_KINDS[key].daily
+  const readout = readoutOf(kind, date, value === null ? 'No data' : amountText(amountOf(value, key, units)) + suffix)
+  if (kind === 'day' && index > 0)
+    return { ...readout, opens: undefined }
+  return cutAt ? { ...readout, name: `${readout.name}, up to ${cutAt}` } : readout
 }

@@ -9,16 +9,17 @@ import { PERIOD_KINDS } from '@/core/types'
 import { cardContentOf } from './card-content'
 import { SECTIONS } from './sections'
 
-const FIELDS = { ...Object.fromEntries(SECTIONS.map(({ id, figures }) => [id, figures])), types: ['byType'] }
+const FIGURES = Object.fromEntries(SECTIONS.map(({ id, figures }) => [id, figures]))
+const FIELDS = { ...FIGURES, types: ['byType'], daily: [...FIGURES.daily, 'coverage'] }
 const DAILY_FIELDS = { workouts: [], types: [], daily: ['steps', 'energyKcal'], sleep: ['sleepSec'] }
 
-const contentOf = (recap, shown) => cardContentOf(recap, cardOptions(shown), METRIC)
+const contentOf = (recap, ...options) => cardContentOf(recap, cardOptions(...options), METRIC)
 const without = id => COMBINATIONS.filter(ids => !ids.includes(id))
 
 /** `recap` with the hidden sections' fields from `other`, and other source names. */
 function withHiddenFrom(other, recap, hidden) {
   const fields = hidden.flatMap(id => FIELDS[id])
-  const swap = (own, theirs) => ({ ...own, ...pick(theirs, fields), coverage: theirs.coverage, status: { ...own.status, ...pick(theirs.status, fields) } })
+  const swap = (own, theirs) => ({ ...own, ...pick(theirs, fields), status: { ...own.status, ...pick(theirs.status, fields) } })
   return {
     ...swap(recap, other),
     previous: swap(recap.previous, other.previous),
@@ -65,6 +66,26 @@ it('with Type breakdown off, is the same when every workout becomes a swim', asy
   await holdsFor(without('types'), recap => ({ ...recap, workouts: recap.workouts.map(kept => ({ ...kept, activityType: 'swimming' })) }))
 })
 
+it('with Type breakdown off, is the same for a runner, a lifter and someone who does both', async () => {
+  for (const kind of PERIOD_KINDS) {
+    const cards = await Promise.all([['running', 'running'], ['yoga', 'yoga'], ['yoga', 'running']].map(async (types) => {
+      const workouts = types.map((activityType, place) => (
+        workout(`w${place}`, `2025-03-03T1${place}:00`, 30 + place, { activityType, distanceM: 5000 })
+      ))
+      return contentOf(await recapOf({ workouts }, { kind }), ['workouts'])
+    }))
+    expect(cards).toEqual([cards[0], cards[0], cards[0]])
+  }
+})
+
+it('with Comparison off, is the same whatever the previous period holds', async () => {
+  await fc.assert(fc.asyncProperty(anyRecap, anyRecap, async (first, second) => {
+    const [recap, { previous }] = await Promise.all([first, second])
+    for (const shown of COMBINATIONS)
+      expect(contentOf({ ...recap, previous }, shown, false)).toEqual(contentOf(recap, shown, false))
+  }), { numRuns: 20 })
+})
+
 it('is the same when a day\'s workouts swap their times of day', async () => {
   const day = (first, second) => recapOf({ workouts: [workout('a', first, 30), workout('b', second, 30, { activityType: 'yoga' })] }, { kind: 'day' })
   const week = (first, second) => recapOf({ workouts: [workout('a', first, 30), workout('b', second, 30, { activityType: 'yoga' })] })
@@ -75,11 +96,11 @@ it('is the same when a day\'s workouts swap their times of day', async () => {
 it('leaves an empty section off, exactly as if it were hidden', async () => {
   const recap = await recapOf({ workouts: [workout('old', '2025-02-25T07:00', 30)], quantities: [steps('2025-03-04T09:00', 60, 7000)], sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:00', 'inBed')] })
   expect(contentOf(recap, SECTION_IDS)).toEqual(contentOf(recap, ['daily']))
-  expect(contentOf(recap, ['workouts', 'types', 'sleep'])).toMatchObject({ sections: [], footnote: '' })
+  expect(contentOf(recap, ['workouts', 'types', 'sleep'])).toBeNull()
 })
 
 it('says that older data is unavailable, and is never "new", beyond readable history', async () => {
   const content = contentOf(await recapOf({ workouts: [workout('a', '2025-03-04T07:00', 30)] }, { access: { readableFrom: at('2025-03-01') } }), SECTION_IDS)
-  expect([content.title, content.footnote]).toEqual(['Week of 3 Mar 2025', 'Data before 1 Mar 2025 is unavailable'])
+  expect([content.title, content.historyNote]).toEqual(['Week of 3 Mar 2025', 'Data before 1 Mar 2025 is unavailable'])
   expect(JSON.stringify(content)).not.toContain('"new"')
 })

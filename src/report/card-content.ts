@@ -1,134 +1,90 @@
-import orderBy from 'lodash/orderBy'
-import sumBy from 'lodash/sumBy'
+import compact from 'lodash/compact'
+import sortBy from 'lodash/sortBy'
 
+import { formatCount } from './amounts'
 import { barChartOf } from './bar-chart'
-import { figureOf, hasAmount, typeFiguresOf } from './figures'
-import { amountText, formatWithUnit, roundMagnitude, withNoun } from './measures'
+import { cardFigures } from './card-figures'
+import { calendarSection, daySection, mixSection } from './card-workouts'
+import { figureOf, isCharted, isWorthShowing } from './figures'
 import { comparedLine, historyLine, periodTitle } from './period-text'
 import { chartedKeys, SECTIONS } from './sections'
-import { sportOf } from './sports'
-import { trainingCalendarOf } from './training-calendar'
 
 import type { BarChart } from './bar-chart'
-import type { Delta } from './deltas'
-import type { Amount } from './measures'
+import type { CardFigure, CardInput } from './card-figures'
+import type { CalendarSection, DaySection, MixSection } from './card-workouts'
+import type { ChartedKey } from './figures'
 import type { CardOptions, Section } from './sections'
-import type { Sport } from './sports'
-import type { Training, TrainingCalendar } from './training-calendar'
 import type { RecapResult, Scheme, Units } from '@/core/types'
 
-/** A number with a unit that needs no label, such as "412 kcal/day" or "7 nights". */
-export interface CardFigure extends Amount {
-  delta: Delta
-}
-
-export interface CardType {
-  sport: Sport
-  /** Of all workout time, as a whole percentage. */
-  share: number
-  /** Its count and distance. */
-  details: string[]
-  value: string
-  delta: Delta
-}
-
-export interface CardWorkout extends Training {
-  captions: string[]
-}
-
-export type CardPicture
-  = | { kind: 'calendar', calendar: TrainingCalendar }
-    | { kind: 'workouts', workouts: CardWorkout[] }
-    /** `delta` speaks for every type at once. */
-    | { kind: 'mix', types: CardType[], delta: Delta }
-    | { kind: 'bars', chart: BarChart }
-
-export interface CardSection {
-  /** The first is the hero when the section leads the card. */
+export interface BarsSection {
+  kind: 'bars'
+  key: ChartedKey
   figures: CardFigure[]
-  picture: CardPicture
+  /** Of the steps. */
+  total?: CardFigure
+  chart: BarChart | null
 }
+
+export type CardSection = CalendarSection | DaySection | MixSection | BarsSection
 
 /** All that the card is drawn from. What the user has hidden never gets in. */
 export interface CardContent {
   theme: Scheme
   title: string
   inProgress: boolean
-  footnote: string
+  /** The first leads the card. */
   sections: CardSection[]
-  /** Stands alone when there is no section. */
-  emptyLine: string
+  /** Says that the store withholds older data. */
+  historyNote: string | null
+  /** Names the compared window, for a card that shows a delta. */
+  comparedWith: string | null
 }
 
-interface CardInput {
-  recap: RecapResult
-  options: CardOptions
-  units: Units
+function stepsInAll(steps: number): CardFigure {
+  return { value: steps < 1e6 ? formatCount(steps) : `${(steps / 1e6).toFixed(1)} million`, unit: 'in all' }
 }
 
-const NO_DELTA: Delta = { kind: 'none' }
-
-/** A card has no room for dashes: it shows the figures that were recorded, and the zeros that are a drop. */
-function figuresOf({ recap, units }: CardInput, { figures, dayFigures = figures }: Section): CardFigure[] {
-  const shown = (recap.period.kind === 'day' ? dayFigures : figures)
-    .map(key => figureOf(recap, key, units))
-    .filter(figure => figure.raw.current !== null && hasAmount(figure))
-  const allNew = shown.every(({ delta }) => delta.kind === 'new')
-  return orderBy(shown, figure => figure !== shown.find(({ raw }) => raw.current)).map(({ current, noun, suffix = '', delta }, place) => {
-    const { value, unit } = withNoun(current, noun)
-    return { value, unit: unit + suffix, delta: allNew && place > 0 ? NO_DELTA : delta }
-  })
+function barsSection(input: CardInput, section: Section): BarsSection | null {
+  const { recap, options, units } = input
+  const key = chartedKeys(recap, section).find(own => isWorthShowing(figureOf(recap, own, units), units))
+  if (!key)
+    return null
+  const day = recap.period.kind === 'day'
+  // A day is one night, which goes without saying.
+  const all = (day ? section.figures.filter(isCharted) : section.figures).map(own => figureOf(recap, own, units))
+  // A day's workouts have their own energy, which is a part of this.
+  const besideWorkouts = day && options.showWorkouts && recap.workoutCount > 0
+  const named = all.map(one => besideWorkouts && one.dimension === 'energy' ? { ...one, suffix: ' all day' } : one)
+  const figures = cardFigures(sortBy(named, figure => figure.key !== key), input)
+  // A day's chart is its comparison with the day before.
+  const chart = day && !figures[0].change ? null : barChartOf(recap, key, units)
+  const total = key === 'avgStepsPerDay' && chart?.total ? stepsInAll(chart.total) : undefined
+  return { kind: 'bars', key, figures, total, chart }
 }
 
-function mixSection({ recap, options, units }: CardInput): CardSection {
-  const allTime = sumBy(recap.byType, type => type.durationSec) || 1
-  const allNew = options.showWorkouts && recap.previous.byType.length === 0 && recap.previous.status.byType === 'known'
-  const types = recap.byType.map(({ activityType, durationSec }): CardType => {
-    const sport = sportOf(activityType)
-    const share = roundMagnitude(durationSec / allTime * 100)
-    // Hours and counts would add up to the hidden totals, so without Workouts a type has its share and nothing else.
-    if (!options.showWorkouts)
-      return { sport, share, details: [], value: share === 0 && durationSec > 0 ? '<1%' : `${share}%`, delta: NO_DELTA }
-    const { count, distanceM, durationSec: time } = typeFiguresOf(recap, activityType, units)
-    const details = [`${count.current.value}×`, ...distanceM.raw.current ? [amountText(distanceM.current)] : []]
-    return { sport, share, details, value: amountText(time.current), delta: allNew ? NO_DELTA : time.delta }
-  })
-  return {
-    figures: [{ value: types[0].value, unit: 'of workout time', delta: NO_DELTA }],
-    picture: { kind: 'mix', types, delta: allNew ? { kind: 'new' } : NO_DELTA },
-  }
-}
-
-function trainingPicture({ recap, options: { showTypes }, units }: CardInput): CardPicture {
-  if (recap.period.kind !== 'day')
-    return { kind: 'calendar', calendar: trainingCalendarOf(recap, recap.workouts, showTypes, units) }
-  const workouts = orderBy(recap.workouts, ['durationSec', 'distanceM', 'activityType'], ['desc', 'asc', 'asc']).map(({ activityType, durationSec, distanceM }) => ({
-    sport: showTypes ? sportOf(activityType) : null,
-    durationSec,
-    captions: [formatWithUnit(durationSec, 'duration', units), ...distanceM ? [formatWithUnit(distanceM, 'distance', units)] : []],
-  }))
-  return { kind: 'workouts', workouts }
-}
-
-function sectionOf(input: CardInput, section: Section): CardSection {
-  const { recap, units } = input
+function sectionOf(input: CardInput, section: Section): CardSection | null {
+  const { recap, options } = input
+  const day = recap.period.kind === 'day'
   switch (section.chart) {
-    case 'mix': return mixSection(input)
-    case 'calendar': return { figures: figuresOf(input, section), picture: trainingPicture(input) }
-    case 'bars': return { figures: figuresOf(input, section), picture: { kind: 'bars', chart: barChartOf(recap, chartedKeys(recap, section)[0], units) } }
+    case 'bars': return barsSection(input, section)
+    case 'calendar': return day ? daySection(input) : calendarSection(input)
+    // Workouts names a lone sport itself, and each of a day's.
+    case 'mix': return options.showWorkouts && (day || recap.byType.length === 1) ? null : mixSection(input)
   }
 }
 
-/** An empty section is left off, exactly as if it were hidden. */
-export function cardContentOf(recap: RecapResult, options: CardOptions, units: Units): CardContent {
-  const shown = SECTIONS.filter(section => options[section.option] && section.emptyLine(recap) === null)
-  const compares = shown.some(section => section.figures.length > 0)
+/** An empty section is left off, exactly as if it were hidden. With no section left there is no card. */
+export function cardContentOf(recap: RecapResult, options: CardOptions, units: Units): CardContent | null {
+  const shown = SECTIONS.filter(section => options[section.option] && section.hasData(recap))
+  const sections = compact(shown.map(section => sectionOf({ recap, options, units }, section)))
+  if (sections.length === 0)
+    return null
   return {
     theme: options.theme,
     title: periodTitle(recap.period, null),
-    inProgress: recap.period.inProgress,
-    footnote: historyLine(recap) ?? (compares ? comparedLine(recap.period, null, units) : ''),
-    sections: shown.map(section => sectionOf({ recap, options, units }, section)),
-    emptyLine: `Nothing to show for this ${recap.period.kind}`,
+    inProgress: recap.period.inProgress && recap.period.kind !== 'day',
+    sections,
+    historyNote: historyLine(recap, options.showComparison ? recap.previous.window : recap.window),
+    comparedWith: options.showComparison ? comparedLine(recap.period, null, units) : null,
   }
 }

@@ -57,7 +57,7 @@ About the data:
 - 1 source off
 
 Daily data
-2025-03-03 Mon: steps 9,000; active energy no data; sleep no data; workouts Running 0:45 h
+2025-03-03 Mon: steps 9,000; active energy no data; sleep no data; workouts Running 0:45 h, 8.0 km
 2025-03-04 Tue (today, partial): steps no data; active energy 400 kcal; sleep 7:05 h
 
 Question
@@ -89,5 +89,46 @@ it('uses the chosen units throughout, and always the 24-hour clock', async () =>
 it('says that older data is unavailable, and compares nothing', async () => {
   const text = await textOf({ access: { readableFrom: at('2025-03-01') } })
   expect(text).toContain('Data before 1 Mar 2025 is unavailable')
-  expect(text).not.toMatch(/; (?:new|up|down|no change)/)
+  expect(text).toContain('- Workouts: 1 workout (cannot be compared with the previous period)')
+  expect(text).not.toMatch(/; (?:new|up|down|no change)|previous: no data/)
+})
+
+async function plainTextOf(records, ask) {
+  const options = { ...EVERYTHING, questionId: null }
+  return exportText({ recap: await recapOf(records, ask), note: '', options, units: METRIC, timeZone: 'UTC' })
+}
+
+describe('for a runner with no steps or sleep', () => {
+  const workouts = [
+    workout('a', '2025-01-01T07:00', 30, { distanceM: 5000 }),
+    workout('b', '2025-01-01T18:00', 20),
+    workout('c', '2025-03-04T07:00', 60, { distanceM: 12_000 }),
+  ]
+
+  it('says once what is missing, and gives each workout its distance', async () => {
+    const text = await plainTextOf({ workouts }, { kind: 'year', now: '2026-01-05T12:00' })
+    expect(text.match(/.*(?:no data|steps|sleep|activity).*/gi)).toEqual([
+      '- Active energy: no data',
+      'Daily activity: No activity recorded in this period',
+      'Sleep: No sleep recorded in this period',
+    ])
+    expect(text).toContain('\n2025-01-01 Wed: workouts Running 0:30 h, 5.0 km + Running 0:20 h\n')
+    expect(text).toContain('\n2025-01-02 Thu: nothing recorded\n')
+    expect(text.match(/^- \w+: \d+ workouts?, /gm)).toHaveLength(12)
+  })
+
+  it('totals the months of a year as far as it has come', async () => {
+    expect(await plainTextOf({ workouts }, { kind: 'year', now: '2025-03-05T12:00' })).toContain(`
+Workouts by month:
+- January: 2 workouts, 0:50 h, 5.0 km
+- February: 0 workouts, 0:00 h
+- March (so far): 1 workout, 1:00 h, 12.0 km
+Daily activity:`)
+  })
+})
+
+it('does not call a whole-day total of the day before "no data"', async () => {
+  const quantities = [steps('2025-03-02', 1440, 8000), steps('2025-03-03', 1440, 900)]
+  const text = await plainTextOf({ quantities }, { kind: 'day', now: '2025-03-03T09:00' })
+  expect(text).toContain('- Steps: 900 steps (cannot be compared with the previous period)')
 })

@@ -5,19 +5,19 @@ import { isoDate, shiftDays } from '@/core/calendar'
 import { isBlankNote } from '@/core/notes'
 import { QUANTITY_KINDS } from '@/core/types'
 
+import { amountText, countOf, formatWithUnit, withNoun } from './amounts'
 import { deltaInWords } from './deltas'
-import { figureOf, hasAmount, listedTypes, typeFiguresOf } from './figures'
-import { amountText, countOf, formatWithUnit, withNoun } from './measures'
+import { FIGURE_KINDS, figureOf, hasAmount, lapsedTypes, typeFiguresOf } from './figures'
 import { cutoffClock, historyLine, periodTitle } from './period-text'
-import { coverageLine, estimateRemark, exclusionRemark, unreadableRemark } from './remarks'
-import { SECTIONS } from './sections'
+import { coverageLine, estimateRemark, exclusionRemark, overlongRemarks, unreadableRemark } from './remarks'
+import { chartedKeys, emptyLineOf, isUnused, SECTIONS } from './sections'
+import { bySlot, monthSlots } from './slots'
 import { sportOf } from './sports'
-import { workoutsByDate } from './training-calendar'
+import { timeAndDistance, totalsLine } from './workout-text'
 
-import type { Figure } from './figures'
-import type { Measure } from './measures'
+import type { ChartedKey, Figure } from './figures'
 import type { Section } from './sections'
-import type { CountedWindow, ExportOptions, RecapResult, Units } from '@/core/types'
+import type { CountedWindow, DayFigures, ExportOptions, RecapResult, Units } from '@/core/types'
 
 export const QUESTIONS = [
   { id: 'compare', text: 'How did my training go compared with last period?' },
@@ -56,53 +56,99 @@ function periodPart({ recap, timeZone }: ExportInput): string[] {
 
 /** Every line of a note is indented, whichever character breaks it, so that none can pose as a heading. */
 function notePart({ note, options }: ExportInput): string[] {
-  return options.includeNote && !isBlankNote(note) ? note.split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/).map(line => `    ${line}`) : []
+  const lines = options.includeNote && !isBlankNote(note) ? note.split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/) : []
+  return lines.map(line => `    ${line}`)
 }
 
-function figureLine({ label, noun, current, previous, delta, raw }: Figure): string {
-  const now = raw.current === null ? NO_DATA : amountText(withNoun(current, noun))
-  const before = raw.previous === null ? NO_DATA : amountText(withNoun(previous, noun))
+function comparisonText({ noun, previous, delta, raw, comparable }: Figure): string {
+  if (!comparable)
+    return 'cannot be compared with the previous period'
+  const before = `previous: ${raw.previous === null ? NO_DATA : amountText(withNoun(previous, noun))}`
   const counted = 'amount' in delta ? { ...delta, amount: withNoun(delta.amount, noun) } : delta
-  return `- ${label}: ${now} (previous: ${before}${delta.kind === 'none' ? '' : `; ${deltaInWords(counted)}`})`
+  return delta.kind === 'none' ? before : `${before}; ${deltaInWords(counted, { inFull: true })}`
+}
+
+function figureLine(figure: Figure): string {
+  const { label, noun, current, raw } = figure
+  if (raw.current === null)
+    return `- ${label}: ${NO_DATA}${raw.previous ? ` (${comparisonText(figure)})` : ''}`
+  return `- ${label}: ${amountText(withNoun(current, noun))} (${comparisonText(figure)})`
 }
 
 function typeLines({ recap, units }: ExportInput): string[] {
-  return listedTypes(recap).flatMap(type => [
+  return [...recap.byType.map(type => type.activityType), ...lapsedTypes(recap)].flatMap(type => [
     `By type, ${sportOf(type).name}:`,
     ...Object.values(typeFiguresOf(recap, type, units)).filter(hasAmount).map(figureLine),
   ])
 }
 
-function sectionLines({ recap, units }: ExportInput, section: Section): string[] {
-  const emptyLine = section.emptyLine(recap)
-  return [`${section.title}:${emptyLine ? ` ${emptyLine}` : ''}`, ...section.figures.map(key => figureLine(figureOf(recap, key, units)))]
+function monthLines({ recap, units }: ExportInput): string[] {
+  if (recap.period.kind !== 'year' || recap.workoutCount === 0)
+    return []
+  const slots = monthSlots(recap)
+  const workouts = bySlot(slots, recap.workouts, workout => workout.start)
+  const running = recap.period.inProgress ? new Date(recap.period.elapsedEnd).getMonth() : null
+  const lines = slots.map(({ date, counted }, month) => {
+    const name = `${format(date, 'MMMM')}${month === running ? ' (so far)' : ''}`
+    return (counted || workouts[month].length > 0) && `- ${name}: ${totalsLine(workouts[month], units)}`
+  })
+  return ['Workouts by month:', ...compact(lines)]
+}
+
+function sectionLines(input: ExportInput, section: Section): string[] {
+  const { recap, units } = input
+  if (section.chart === 'mix')
+    return [...typeLines(input), ...monthLines(input)]
+  const figures = isUnused(recap, section) ? [] : section.figures.map(key => figureLine(figureOf(recap, key, units)))
+  return [compact([`${section.title}:`, emptyLineOf(recap, section.id)]).join(' '), ...figures]
 }
 
 /** Of Recap's remarks, those that name no source. */
 function basisLines({ recap }: ExportInput): string[] {
-  const lines = [...QUANTITY_KINDS.map(kind => coverageLine(recap, kind)), estimateRemark(recap), exclusionRemark(recap), unreadableRemark(recap)]
-  return ['About the data:', ...compact(lines).map(line => `- ${line}`)]
+  const lines = compact([
+    ...QUANTITY_KINDS.filter(kind => recap.coverage[kind] > 0).map(kind => coverageLine(recap, kind)),
+    ...overlongRemarks(recap),
+    estimateRemark(recap),
+    exclusionRemark(recap),
+    unreadableRemark(recap),
+  ])
+  return lines.length > 0 ? ['About the data:', ...lines.map(line => `- ${line}`)] : []
 }
 
 function resultsPart(input: ExportInput): string[] {
   return [
     'Times are hours:minutes. Duplicate workouts count once. Workout energy is not additional to daily energy.',
-    ...SECTIONS.flatMap(section => section.chart === 'mix' ? typeLines(input) : sectionLines(input, section)),
+    ...SECTIONS.flatMap(section => sectionLines(input, section)),
     ...basisLines(input),
   ]
 }
 
+const DAILY_NAMES: Record<ChartedKey, string> = {
+  avgStepsPerDay: 'steps',
+  avgEnergyPerDay: 'active energy',
+  avgSleepSec: 'sleep',
+}
+
+function dailyFigure(day: DayFigures, key: ChartedKey, units: Units): string {
+  const { dimension, daily: { metric } } = FIGURE_KINDS[key]
+  return `${DAILY_NAMES[key]} ${day[metric] === null ? NO_DATA : formatWithUnit(day[metric], dimension, units)}`
+}
+
+/** A figure that no day has is left out of the lines. The results say that it is missing. */
 function dailyPart({ recap, options, units }: ExportInput): string[] {
   if (!options.includeDaily)
     return []
-  const show = (raw: number | null, measure: Measure): string => raw === null ? NO_DATA : formatWithUnit(raw, measure, units)
-  const workouts = workoutsByDate(recap.daily, recap.workouts)
+  const keys = SECTIONS.flatMap(section => chartedKeys(recap, section))
+  const workouts = bySlot(recap.daily, [...recap.workouts].reverse(), workout => workout.start)
   const weekdays = recap.daily.slice(0, 7).map(day => format(day.date, 'EEE'))
   return recap.daily.map((day, index) => {
     const partial = recap.period.inProgress && index === recap.daily.length - 1 ? ' (today, partial)' : ''
-    const trained = workouts[index].map(workout => `${sportOf(workout.activityType).name} ${show(workout.durationSec, 'duration')}`).join(', ')
-    const figures = `steps ${show(day.steps, 'count')}; active energy ${show(day.energyKcal, 'energy')}; sleep ${show(day.sleepSec, 'duration')}`
-    return `${isoDate(day.date)} ${weekdays[index % 7]}${partial}: ${figures}${trained && `; workouts ${trained}`}`
+    const trained = workouts[index].map(one => `${sportOf(one.activityType).name} ${timeAndDistance([one], units)}`)
+    const facts = compact([
+      ...keys.map(key => dailyFigure(day, key, units)),
+      trained.length > 0 && `workouts ${trained.join(' + ')}`,
+    ])
+    return `${isoDate(day.date)} ${weekdays[index % 7]}${partial}: ${facts.join('; ') || 'nothing recorded'}`
   })
 }
 

@@ -1,8 +1,8 @@
 import { at, METRIC, recapOf, sleep, steps, workout } from '@test/builders'
 
+import { amountText } from './amounts'
 import { deltaText } from './deltas'
-import { figureOf, listedTypes, typeFiguresOf } from './figures'
-import { amountText } from './measures'
+import { figureOf, lapsedTypes, typeFiguresOf } from './figures'
 import { emptyLineOf } from './sections'
 
 const show = ({ current, delta }) => [amountText(current), deltaText(delta)]
@@ -28,6 +28,7 @@ it('shows an empty week as a drop where zero is a fact, and as a dash where noth
 it('shows a dash and no delta when the workouts all lack a figure', async () => {
   const recap = await recapOf({ workouts: [...lastWeek().workouts, workout('new', '2025-03-04T07:00', 30, { distanceM: 0 })] })
   expect(shown(recap, 'totalEnergyKcal')).toEqual(['—', '—'])
+  expect(shown(recap, 'totalDistanceM')).toEqual(['—', '—'])
   expect(show(typeFiguresOf(recap, 'running', METRIC).distanceM)).toEqual(['—', '—'])
   expect(show(typeFiguresOf(recap, 'running', METRIC).energyKcal)).toEqual(['—', '—'])
 })
@@ -47,7 +48,7 @@ it('shows no delta, and no zero, beyond readable history', async () => {
 
 it('shows a week of lifting as a true 0 km, and still lists last week\'s running', async () => {
   const recap = await recapOf({ workouts: [...lastWeek().workouts, workout('gym', '2025-03-04T07:00', 30, { activityType: 'strengthTraining' })] })
-  expect([shown(recap, 'totalDistanceM'), listedTypes(recap)]).toEqual([['0.0 km', '▼ 5.0 (100%)'], ['strengthTraining', 'running']])
+  expect([shown(recap, 'totalDistanceM'), lapsedTypes(recap)]).toEqual([['0.0 km', '▼ 5.0 (100%)'], ['running']])
 })
 
 it('reads a day as a day', async () => {

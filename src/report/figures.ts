@@ -1,76 +1,100 @@
-import union from 'lodash/union'
+import differenceBy from 'lodash/differenceBy'
 
 import { isRecordedSum } from '@/core/figure-status'
 
-import { deltaOf } from './deltas'
-import { formatAmount } from './measures'
+import { formatAmount, inShownUnits } from './amounts'
+import { canCompare, deltaOf } from './deltas'
 
-import type { Delta, Reading } from './deltas'
-import type { Amount, Measure } from './measures'
+import type { Amount, Dimension } from './amounts'
+import type { Delta, FigureValue } from './deltas'
 import type { DayMetric } from '@/core/averages'
 import type { FigureKey, RecapResult, RecapSummary, TypeTotals, Units } from '@/core/types'
 
 export interface FigureKind {
   label: string
-  measure: Measure
+  dimension: Dimension
   /** What a count counts, which is its unit. */
   noun?: string
-  /** Follows the unit where the figure stands without its label, as in "7:12 h asleep". */
+  /** Follows the unit where the figure stands without its label, as in "7:12 h a night". */
   suffix?: string
   /** For an average: the field of each day that it is taken over, and its words when the period is that one day. */
   daily?: { metric: DayMetric, label: string, suffix?: string }
 }
 
 const KINDS = {
-  workoutCount: { label: 'Workouts', measure: 'count', noun: 'workout' },
-  totalDurationSec: { label: 'Workout time', measure: 'duration' },
-  totalDistanceM: { label: 'Distance', measure: 'distance' },
-  totalEnergyKcal: { label: 'Active energy', measure: 'energy' },
-  avgStepsPerDay: { label: 'Steps per day', measure: 'count', noun: 'step', suffix: '/day', daily: { metric: 'steps', label: 'Steps' } },
-  avgEnergyPerDay: { label: 'Active energy per day', measure: 'energy', suffix: '/day', daily: { metric: 'energyKcal', label: 'Active energy' } },
-  avgSleepSec: { label: 'Average asleep', measure: 'duration', suffix: ' asleep', daily: { metric: 'sleepSec', label: 'Time asleep', suffix: ' asleep' } },
-  nightsRecorded: { label: 'Nights recorded', measure: 'count', noun: 'night' },
+  workoutCount: { label: 'Workouts', dimension: 'count', noun: 'workout' },
+  totalDurationSec: { label: 'Workout time', dimension: 'duration' },
+  totalDistanceM: { label: 'Distance', dimension: 'distance' },
+  totalEnergyKcal: { label: 'Active energy', dimension: 'energy' },
+  avgStepsPerDay: {
+    label: 'Steps per day',
+    dimension: 'count',
+    noun: 'step',
+    suffix: '/day',
+    daily: { metric: 'steps', label: 'Steps' },
+  },
+  avgEnergyPerDay: {
+    label: 'Active energy per day',
+    dimension: 'energy',
+    suffix: '/day',
+    daily: { metric: 'energyKcal', label: 'Active energy', suffix: ' active' },
+  },
+  avgSleepSec: {
+    label: 'Average asleep',
+    dimension: 'duration',
+    suffix: ' a night',
+    daily: { metric: 'sleepSec', label: 'Time asleep', suffix: ' asleep' },
+  },
+  nightsRecorded: { label: 'Nights recorded', dimension: 'count', noun: 'night' },
 } as const satisfies Record<FigureKey, FigureKind>
 
+type Charted = Required<Pick<FigureKind, 'daily'>>
+
 /** The figures that have a value for each day, and so a chart. */
-export type ChartedKey = { [Key in FigureKey]: typeof KINDS[Key] extends { daily: object } ? Key : never }[FigureKey]
-export const FIGURE_KINDS: Record<FigureKey, FigureKind> & Record<ChartedKey, Required<Pick<FigureKind, 'daily'>>> = KINDS
+export type ChartedKey = { [Key in FigureKey]: typeof KINDS[Key] extends Charted ? Key : never }[FigureKey]
+export const FIGURE_KINDS: Record<FigureKey, FigureKind> & Record<ChartedKey, Charted> = KINDS
 
 export function isCharted(key: FigureKey): key is ChartedKey {
   return 'daily' in KINDS[key]
 }
 
 /** A figure as the screens, the card and the export all show it. */
-export interface Figure extends Pick<FigureKind, 'label' | 'noun' | 'suffix'> {
+export interface Figure extends Omit<FigureKind, 'daily'> {
   key: FigureKey
   current: Amount
   previous: Amount
   delta: Delta
+  /** False where the store withholds either period's value, or has it only for a whole day. */
+  comparable: boolean
   /** The raw values, or null where a dash is shown. */
   raw: { current: number | null, previous: number | null }
 }
 
-/** A window that is only partly readable shows what it holds, but its zero proves nothing. */
-function shownValue({ value, status }: Reading): number | null {
-  return status === 'known' || value > 0 ? value : null
-}
+type ValueIn = (summary: RecapSummary) => FigureValue
 
-function compare(recap: RecapResult, read: (summary: RecapSummary) => Reading, key: FigureKey, units: Units): Figure {
+function compare(recap: RecapResult, valueIn: ValueIn, key: FigureKey, units: Units): Figure {
   const kind: FigureKind = KINDS[key]
+  const { dimension, noun } = kind
   const { label, suffix } = recap.period.kind === 'day' ? kind.daily ?? kind : kind
-  const current = read(recap)
-  const previous = read(recap.previous)
+  const current = valueIn(recap)
+  const previous = valueIn(recap.previous)
   const estimated = previous.status === 'estimated'
-  const raw = { current: shownValue(current), previous: previous.status === 'known' || estimated ? previous.value : null }
-  const before = formatAmount(raw.previous, kind.measure, units)
+  const raw = {
+    // A window that is only partly readable shows what it holds, but its zero proves nothing.
+    current: current.status === 'known' || current.value > 0 ? current.value : null,
+    previous: previous.status === 'known' || estimated ? previous.value : null,
+  }
+  const before = formatAmount(raw.previous, dimension, units)
   return {
     key,
     label,
     suffix,
-    noun: kind.noun,
-    current: formatAmount(raw.current, kind.measure, units),
+    noun,
+    dimension,
+    current: formatAmount(raw.current, dimension, units),
     previous: estimated ? { ...before, value: `≈${before.value}` } : before,
-    delta: deltaOf(current, previous, kind.measure, units),
+    delta: deltaOf(current, previous, dimension, units),
+    comparable: canCompare(current, previous),
     raw,
   }
 }
@@ -81,7 +105,7 @@ export function figureOf(recap: RecapResult, key: FigureKey, units: Units): Figu
 
 type TypeFigureKey = Exclude<keyof TypeTotals, 'activityType'>
 
-/** Each figure of one activity type. */
+/** Each figure of one activity type, compared with that type's own. */
 export function typeFiguresOf(recap: RecapResult, type: string, units: Units): Record<TypeFigureKey, Figure> {
   function figure(field: TypeFigureKey, key: FigureKey): Figure {
     return compare(recap, ({ byType, status }) => {
@@ -99,12 +123,17 @@ export function typeFiguresOf(recap: RecapResult, type: string, units: Units): R
   }
 }
 
-/** Most time first, then the types that fell to zero. */
-export function listedTypes(recap: RecapResult): string[] {
-  return union(...[recap, recap.previous].map(summary => summary.byType.map(type => type.activityType)))
+/** The types that the previous period had and this one lacks. */
+export function lapsedTypes({ byType, previous }: RecapResult): string[] {
+  return differenceBy(previous.byType, byType, type => type.activityType).map(type => type.activityType)
 }
 
 /** Whether either period has any of it. Nobody looks for the distance of yoga. */
 export function hasAmount({ raw }: Pick<Figure, 'raw'>): boolean {
   return Boolean(raw.current || raw.previous)
+}
+
+/** False where the present value reads as a dash or a zero. */
+export function isWorthShowing({ raw, dimension }: Figure, units: Units): boolean {
+  return inShownUnits(raw.current ?? 0, dimension, units) > 0
 }

@@ -15,11 +15,12 @@ type Clock = Pick<Units, 'hour12'>
 
 /** From Sunday, as `Date.getDay` counts. */
 export const WEEKDAY_INITIALS = 'SMTWTFS'
-export const MONTH_INITIALS = 'JFMAMJJASOND'
+export const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec']
 
 /** In the order of a week. */
 export function weekdayInitials(weekStart: WeekStart): { weekday: number, initial: string }[] {
-  return range(7).map(place => (FIRST_WEEKDAY[weekStart] + place) % 7).map(weekday => ({ weekday, initial: WEEKDAY_INITIALS[weekday] }))
+  const weekdays = range(7).map(place => (FIRST_WEEKDAY[weekStart] + place) % 7)
+  return weekdays.map(weekday => ({ weekday, initial: WEEKDAY_INITIALS[weekday] }))
 }
 
 export function formatDate(instant: number, pattern: string, today: Today): string {
@@ -73,9 +74,9 @@ export function comparedLine(period: Period, today: Today, clock: Clock): string
   return `vs ${period.kind === 'week' ? dateRange(window, today) : nameOf(period.kind, window.start, today)}`
 }
 
-/** Says why there are no deltas when the store withholds older data, and is null otherwise. */
-export function historyLine({ access, previous }: RecapResult): string | null {
-  return access.readableFrom !== null && startsBeforeHistory(previous.window, access)
+/** Says that the store withholds some of `window`, and is null otherwise. The earlier window decides on deltas. */
+export function historyLine({ access, previous }: RecapResult, window = previous.window): string | null {
+  return access.readableFrom !== null && startsBeforeHistory(window, access)
     ? `Data before ${formatDate(access.readableFrom, 'd MMM', null)} is unavailable`
     : null
 }

@@ -42,3 +42,10 @@ it.each([
   const { workouts } = await recapOf({ workouts: [workout('a', '2025-03-04T07:00', 30), ...others] })
   expect(rowRemarks(workouts.find(({ id }) => id === 'a'), workouts, METRIC)).toEqual(remarks)
 })
+
+it('counts a timer that was left running, and says so for either period', async () => {
+  const workouts = [workout('timer', '2025-03-04T07:00', 96 * 60), workout('day', '2025-02-25T07:00', 24 * 60)]
+  const [week, next] = [await recapOf({ workouts }), await recapOf({ workouts }, { date: '2025-03-10' })]
+  expect([week.totalDurationSec, workoutRemarks(week)]).toEqual([96 * 3600, ['1 workout ran for over 24 hours']])
+  expect(workoutRemarks(next)).toEqual(['1 workout of the week before ran for over 24 hours'])
+})

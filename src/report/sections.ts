@@ -2,21 +2,22 @@ import { isCharted } from './figures'
 import { activityRemarks, sleepRemarks, workoutRemarks } from './remarks'
 
 import type { ChartedKey } from './figures'
-import type { FigureKey, FigureStatus, RecapResult, Scheme } from '@/core/types'
+import type { FigureKey, FigureStatus, RecapResult, RecapSummary, Scheme } from '@/core/types'
 
-interface SectionEntry {
+/** The training calendar, the mix of types, or a bar for each day. Bars need a figure that each day has. */
+type Charted
+  = | { chart: 'calendar' | 'mix', figures: readonly FigureKey[] }
+    | { chart: 'bars', figures: readonly [ChartedKey, ...FigureKey[]] }
+
+type SectionEntry = Charted & {
   title: string
   icon: string
   /** The stored option that shows it on the card. */
   option: `show${string}`
-  /** On a card, the first that has something to show leads. */
-  figures: readonly FigureKey[]
-  /** A day's card takes these in their place. */
-  dayFigures?: readonly FigureKey[]
-  /** The training calendar, the mix of types, or a bar for each day of a figure. */
-  chart: 'calendar' | 'mix' | 'bars'
-  /** Why it has nothing to show, or null when it has. It reads that section's own fields alone. */
-  emptyLine: (recap: RecapResult) => string | null
+  /** It reads that section's own fields alone. */
+  hasData: (summary: RecapSummary) => boolean
+  /** Why it has no data. */
+  emptyLine: (recap: RecapResult) => string
   remarks?: (recap: RecapResult) => string[]
 }
 
@@ -32,9 +33,9 @@ const TABLE = {
     icon: 'lightning-bolt',
     option: 'showWorkouts',
     figures: ['workoutCount', 'totalDurationSec', 'totalDistanceM', 'totalEnergyKcal'],
-    dayFigures: ['totalDistanceM', 'totalDurationSec', 'workoutCount', 'totalEnergyKcal'],
     chart: 'calendar',
-    emptyLine: ({ workoutCount, status }) => workoutCount > 0 ? null : explain([status.workoutCount], 'workouts'),
+    hasData: ({ workoutCount }) => workoutCount > 0,
+    emptyLine: ({ status }) => explain([status.workoutCount], 'workouts'),
     remarks: workoutRemarks,
   },
   types: {
@@ -43,7 +44,8 @@ const TABLE = {
     option: 'showTypes',
     figures: [],
     chart: 'mix',
-    emptyLine: ({ byType, status }) => byType.length > 0 ? null : explain([status.byType], 'workouts'),
+    hasData: ({ byType }) => byType.length > 0,
+    emptyLine: ({ status }) => explain([status.byType], 'workouts'),
   },
   daily: {
     title: 'Daily activity',
@@ -51,8 +53,9 @@ const TABLE = {
     option: 'showDaily',
     figures: ['avgStepsPerDay', 'avgEnergyPerDay'],
     chart: 'bars',
-    emptyLine: ({ avgStepsPerDay, avgEnergyPerDay, status }) =>
-      avgStepsPerDay + avgEnergyPerDay > 0 ? null : explain([status.avgStepsPerDay, status.avgEnergyPerDay], 'daily activity', 'activity recorded'),
+    hasData: ({ avgStepsPerDay, avgEnergyPerDay }) => avgStepsPerDay + avgEnergyPerDay > 0,
+    emptyLine: ({ status }) =>
+      explain([status.avgStepsPerDay, status.avgEnergyPerDay], 'daily activity', 'activity recorded'),
     remarks: activityRemarks,
   },
   sleep: {
@@ -60,30 +63,33 @@ const TABLE = {
     icon: 'weather-night',
     option: 'showSleep',
     figures: ['avgSleepSec', 'nightsRecorded'],
-    dayFigures: ['avgSleepSec'],
     chart: 'bars',
-    emptyLine: ({ nightsRecorded, onlyInBed, status }) => {
-      if (nightsRecorded > 0)
-        return null
-      return onlyInBed ? 'Only time in bed was recorded' : explain([status.nightsRecorded], 'sleep', 'sleep recorded')
-    },
+    hasData: ({ nightsRecorded }) => nightsRecorded > 0,
+    emptyLine: ({ onlyInBed, status }) =>
+      onlyInBed ? 'Only time in bed was recorded' : explain([status.nightsRecorded], 'sleep', 'sleep recorded'),
     remarks: sleepRemarks,
   },
 } as const satisfies Record<string, SectionEntry>
 
 export type SectionId = keyof typeof TABLE
 export type Section = SectionEntry & Pick<typeof TABLE[SectionId], 'icon' | 'option'> & { id: SectionId }
-export type CardOptions = Record<Section['option'], boolean> & { theme: Scheme }
+export type CardOptions = Record<Section['option'] | 'showComparison', boolean> & { theme: Scheme }
 
 /** In the order of Recap, the card and the export, which all derive from it. */
 export const SECTIONS = Object.entries(TABLE).map(([id, entry]) => ({ id, ...entry })) as Section[]
 
+/** Why a section has nothing to show, or null when it has. */
 export function emptyLineOf(recap: RecapResult, id: SectionId): string | null {
-  return TABLE[id].emptyLine(recap)
+  return TABLE[id].hasData(recap) ? null : TABLE[id].emptyLine(recap)
 }
 
 export function isBlank(recap: RecapResult): boolean {
-  return SECTIONS.every(section => section.emptyLine(recap) !== null)
+  return !SECTIONS.some(section => section.hasData(recap))
+}
+
+/** Whether a section has nothing in either period. */
+export function isUnused(recap: RecapResult, { hasData }: Section): boolean {
+  return !hasData(recap) && !hasData(recap.previous)
 }
 
 /** The section's figures that have bars to draw. */

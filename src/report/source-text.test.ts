@@ -1,7 +1,8 @@
 import { distinctName, suppliesText } from './source-text'
 
 it('says what a source supplies', () => {
-  expect([['workouts', 'sleep'], ['activeEnergy'], []].map(supplies => suppliesText({ supplies }))).toEqual(['Workouts, sleep', 'Active energy', 'No recent data'])
+  expect([['workouts', 'sleep'], ['activeEnergy'], [], null].map(suppliesText))
+    .toEqual(['Workouts, sleep', 'Active energy', 'No recent data found', 'Not read yet'])
 })
 
 it.each([

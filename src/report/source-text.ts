@@ -1,21 +1,20 @@
 import upperFirst from 'lodash/upperFirst'
 
-import type { DataKind, SeenSource } from '@/core/types'
-
-const KIND_NAMES: Record<DataKind, string> = { workouts: 'workouts', distance: 'distance', steps: 'steps', activeEnergy: 'active energy', sleep: 'sleep' }
+import type { DataKind, Source } from '@/core/types'
 
 export function kindsText(kinds: readonly DataKind[]): string {
-  return kinds.map(kind => KIND_NAMES[kind]).join(', ')
+  return kinds.map(kind => kind === 'activeEnergy' ? 'active energy' : kind).join(', ')
 }
 
-export function suppliesText({ supplies }: SeenSource): string {
-  return upperFirst(kindsText(supplies)) || 'No recent data'
+/** `supplies` is null until the store has answered. */
+export function suppliesText(supplies: readonly DataKind[] | null): string {
+  return supplies === null ? 'Not read yet' : upperFirst(kindsText(supplies)) || 'No recent data found'
 }
 
 const SHORT_ID_LENGTH = 12
 
 /** What tells a source from others of its name: its id, or of a long one the shortest ending that is its own. */
-export function distinctName({ id, name }: SeenSource, sources: readonly SeenSource[]): string {
+export function distinctName({ id, name }: Source, sources: readonly Source[]): string {
   const namesakes = sources.filter(other => other.name === name && other.id !== id)
   let length = id.length > SHORT_ID_LENGTH ? SHORT_ID_LENGTH / 2 : id.length
   while (length < id.length && namesakes.some(other => other.id.endsWith(id.slice(-length))))

@@ -91,6 +91,10 @@ export type SportFamily = Entry[0]
 
 export interface Sport {
   name: string
+  /** Its name after an amount, as in "12 km running". Empty for a workout of no named sport. */
+  word: string
+  /** What one workout of it is called, where there is a word for that. */
+  noun?: string
   family: SportFamily
   icon: Entry[1]
 }
@@ -105,7 +109,19 @@ const LABELS = new Map<string, string>([
   ['surfingSports', 'Surfing'],
 ] satisfies [ActivityType, string][])
 
+const NOUNS = new Map<string, string>([
+  ['cycling', 'ride'],
+  ['hiking', 'hike'],
+  ['running', 'run'],
+  ['swimming', 'swim'],
+  ['walking', 'walk'],
+] satisfies [ActivityType, string][])
+
+const KEEPS_ITS_CAPITAL = /^(?:American|Australian|HIIT|Nordic)\b/
+
 export const sportOf = memoize((type: string): Sport => {
   const [family, icon] = Object.hasOwn(SPORTS, type) ? SPORTS[type as ActivityType] : SPORTS.other
-  return { name: LABELS.get(type) ?? (upperFirst(lowerCase(type)) || type), family, icon }
+  const name = LABELS.get(type) ?? (upperFirst(lowerCase(type)) || type)
+  const word = KEEPS_ITS_CAPITAL.test(name) ? name : name.toLowerCase().replace(/^other$| training$/, '')
+  return { name, word, noun: NOUNS.get(type), family, icon }
 })

@@ -1,60 +1,109 @@
 import groupBy from 'lodash/groupBy'
 import orderBy from 'lodash/orderBy'
-import sumBy from 'lodash/sumBy'
 
-import { firstWhere } from '@/core/spans'
+import { measureOf, onlyTypeOf, totalOf } from '@/core/measure'
+import { totalsByType } from '@/core/type-totals'
 
-import { formatWithUnit } from './measures'
-import { dayName } from './period-text'
-import { dateSlots, openingOf } from './slots'
+import { briefAmount, formatWithUnit, inShownUnits } from './amounts'
+import { bySlot, dateSlots, monthSlots, readoutOf } from './slots'
 import { sportOf } from './sports'
+import { timeAndDistance, totalsLine } from './workout-text'
 
-import type { Slot, SlotReading } from './slots'
+import type { Readout, Slot } from './slots'
 import type { Sport } from './sports'
+import type { Measure } from '@/core/measure'
 import type { HealthWorkout, PeriodKind, RecapResult, Units, WeekStart } from '@/core/types'
 
-/** Time spent on one sport, or on all when the sport is not to be told. */
+/** The amount of one sport, or of all when the sport is not to be told. */
 export interface Training {
   sport: Sport | null
-  durationSec: number
+  amount: number
 }
 
-export interface CalendarDay extends Slot {
-  /** Most time first, and never by time of day. None on a rest day. */
+export interface CalendarSlot extends Slot {
+  /** In the calendar's measure. */
+  amount: number
+  /** The amount without its unit, or empty where it would read as zero. */
+  label: string
+  /** The largest first, and never by time of day. None without a workout. */
   trainings: Training[]
 }
 
 export interface TrainingCalendar {
   kind: PeriodKind
   weekStart: WeekStart
-  days: CalendarDay[]
+  measure: Measure
+  /** Icons tell several sports apart. One icon over and over would say nothing, so amounts take its place. */
+  severalSports: boolean
+  days: CalendarSlot[]
+  /** A year's twelve, and otherwise none. */
+  months: CalendarSlot[]
 }
 
-/** The workouts of each date, oldest first. `dates` are the starts of days in a row. */
-export function workoutsByDate(dates: readonly { date: number }[], newestFirst: readonly HealthWorkout[]): HealthWorkout[][] {
-  const days = dates.map((): HealthWorkout[] => [])
-  for (const workout of newestFirst)
-    days[firstWhere(dates, ({ date }) => date > workout.start) - 1]?.unshift(workout)
-  return days
+/** Workouts as a calendar shows them. Without `tellsSports`, nothing depends on their types. */
+interface Shown {
+  workouts: readonly HealthWorkout[]
+  tellsSports: boolean
 }
 
-export function trainingCalendarOf(recap: RecapResult, workouts: readonly HealthWorkout[], withSports: boolean, { weekStart }: Units): TrainingCalendar {
-  const slots = dateSlots(recap)
-  const days = workoutsByDate(slots, workouts).map((own, index): CalendarDay => {
-    const trainings = Object.values(groupBy(own, workout => withSports && workout.activityType))
-      .map(group => ({ sport: withSports ? sportOf(group[0].activityType) : null, durationSec: sumBy(group, workout => workout.durationSec) }))
-    return { date: slots[index].date, counted: slots[index].counted || own.length > 0, trainings: own.length > 1 ? orderBy(trainings, ['durationSec', 'sport.name'], ['desc', 'asc']) : trainings }
-  })
-  return { kind: recap.period.kind, weekStart, days }
+/** Distances are whole numbers where room is short, unless even the largest is under this. */
+const FINE_DISTANCES_UNDER = 10
+
+export function trainingCalendarOf(recap: RecapResult, shown: Shown, units: Units): TrainingCalendar {
+  const { workouts, tellsSports } = shown
+  const { kind } = recap.period
+  const measure = tellsSports ? measureOf(workouts) : 'duration'
+  const inTenths = (amount: number): number => inShownUnits(amount, measure, units)
+
+  function trainingsOf(own: HealthWorkout[]): Training[] {
+    const trainings = Object.values(groupBy(own, workout => tellsSports && workout.activityType))
+      .map(group => ({ sport: tellsSports ? sportOf(group[0].activityType) : null, amount: totalOf(group, measure) }))
+    return trainings.length > 1 ? orderBy(trainings, ['amount', 'sport.name'], ['desc', 'asc']) : trainings
+  }
+
+  function filled(slots: Slot[], labelled = true): CalendarSlot[] {
+    const groups = bySlot(slots, workouts, workout => workout.start)
+    const amounts = groups.map(own => totalOf(own, measure))
+    const fine = kind === 'week' || inTenths(Math.max(...amounts)) < FINE_DISTANCES_UNDER * 10
+    return slots.map(({ date, counted }, index) => {
+      const amount = amounts[index]
+      const label = labelled && inTenths(amount) > 0 ? briefAmount(amount, measure, units, fine ? 100 : 1).value : ''
+      const trainings = trainingsOf(groups[index])
+      return { date, counted: counted || trainings.length > 0, amount, label, trainings }
+    })
+  }
+
+  return {
+    kind,
+    weekStart: units.weekStart,
+    measure,
+    severalSports: tellsSports && onlyTypeOf(workouts) === null,
+    days: filled(dateSlots(recap), kind !== 'year'),
+    months: kind === 'year' ? filled(monthSlots(recap)) : [],
+  }
+}
+
+/** What a touch chooses from. A day's dot in a year is too small to aim at, so a year is read by the month. */
+export function slotsOf({ kind, days, months }: TrainingCalendar): CalendarSlot[] {
+  return kind === 'year' ? months : days
 }
 
 export function trainedDays({ days }: TrainingCalendar): number {
   return days.filter(day => day.trainings.length > 0).length
 }
 
-/** `restName` is for a day with nothing in the calendar. */
-export function readCalendarDay({ kind, days }: TrainingCalendar, index: number, units: Units, restName: string): SlotReading {
-  const { date, trainings } = days[index]
-  const done = trainings.map(({ sport, durationSec }) => `${sport?.name ?? 'Workouts'} ${formatWithUnit(durationSec, 'duration', units)}`)
-  return { name: dayName(date), value: done.join(', ') || restName, opens: openingOf(kind, date) }
+function dayLine(workouts: HealthWorkout[], units: Units): string {
+  const types = totalsByType(workouts)
+  if (types.length === 1)
+    return `${sportOf(types[0].activityType).name} ${timeAndDistance(workouts, units)}`
+  const time = (seconds: number): string => formatWithUnit(seconds, 'duration', units).replace(' ', '\u00A0')
+  const parts = types.map(type => `${sportOf(type.activityType).name} ${time(type.durationSec)}`)
+  return `${time(totalOf(workouts, 'duration'))} in all: ${parts.join(', ')}`
+}
+
+export function calendarReadout(calendar: TrainingCalendar, index: number, shown: Shown, units: Units): Readout {
+  const slots = slotsOf(calendar)
+  const own = bySlot(slots, shown.workouts, workout => workout.start)[index]
+  const line = calendar.kind === 'year' ? totalsLine : dayLine
+  return readoutOf(calendar.kind, slots[index].date, own.length > 0 ? line(own, units) : 'No workout')
 }

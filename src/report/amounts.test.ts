@@ -1,6 +1,6 @@
 import { METRIC } from '@test/builders'
 
-import { formatWithUnit } from './measures'
+import { briefAmount, formatWithUnit } from './amounts'
 
 const IMPERIAL = { distanceUnit: 'mi', energyUnit: 'kJ' }
 
@@ -12,10 +12,18 @@ it.each([
   [1234 * 3600 + 300, 'duration', METRIC, '1,234:05 h'],
   [16_093.44, 'distance', IMPERIAL, '10.0 mi'],
   [1_296_850, 'distance', METRIC, '1,296.9 km'],
-  [1005, 'route', METRIC, '1.01 km'],
   [1000, 'energy', IMPERIAL, '4,184 kJ'],
   [8123.5, 'count', IMPERIAL, '8,124'],
   [null, 'energy', METRIC, '—'],
-])('writes %s as a %s', (raw, measure, units, text) => {
-  expect(formatWithUnit(raw, measure, units)).toBe(text)
+])('writes %s as a %s', (raw, dimension, units, text) => {
+  expect(formatWithUnit(raw, dimension, units)).toBe(text)
+})
+
+it('rounds a half away from zero at any number of decimals', () => {
+  expect(formatWithUnit(1005, 'distance', METRIC, 2)).toBe('1.01 km')
+})
+
+it('drops the decimal of a distance from 100 on', () => {
+  const values = [99_940, 99_950, 1_296_850].map(metres => briefAmount(metres, 'distance', METRIC).value)
+  expect(values).toEqual(['99.9', '100', '1,297'])
 })

@@ -1,0 +1,44 @@
+import { METRIC, recapOf, workout } from '@test/builders'
+
+import { calendarReadout, slotsOf, trainingCalendarOf } from './training-calendar'
+
+const RUNS = [
+  workout('a', '2025-03-03T07:00', 60, { distanceM: 10_400 }),
+  workout('b', '2025-03-05T07:00', 2, { distanceM: 400 }),
+  workout('c', '2025-04-01T07:00', 200, { distanceM: 42_195 }),
+]
+const YOGA = workout('d', '2025-03-03T18:00', 30, { activityType: 'yoga' })
+
+async function calendarOf(records, kind, tellsSports = true) {
+  const recap = await recapOf({ workouts: records }, { kind, now: '2025-05-10T12:00' })
+  const shown = { workouts: recap.workouts, tellsSports }
+  const calendar = trainingCalendarOf(recap, shown, METRIC)
+  return {
+    labels: slotsOf(calendar).map(slot => slot.label).filter(Boolean),
+    counted: slotsOf(calendar).map(slot => slot.counted),
+    at: index => calendarReadout(calendar, index, shown, METRIC),
+  }
+}
+
+it.each([
+  ['week', RUNS, true, ['10.4', '0.4']],
+  ['month', RUNS, true, ['10', '0.4']],
+  ['year', RUNS, true, ['11', '42']],
+  ['year', RUNS, false, ['1:02', '3:20']],
+  ['year', [...RUNS, YOGA], true, ['1:32', '3:20']],
+])('labels a %s in its measure (%#)', async (kind, workouts, tellsSports, labels) => {
+  expect((await calendarOf(workouts, kind, tellsSports)).labels).toEqual(labels)
+})
+
+it('reads a year by the month', async () => {
+  const { at, counted } = await calendarOf([...RUNS, YOGA], 'year')
+  expect([counted.length, counted.indexOf(false)]).toEqual([12, 5])
+  expect(at(2)).toMatchObject({ name: 'March', value: '3 workouts, 1:32 h, 10.8 km', opens: { label: 'Open Mar' } })
+  expect(at(0).value).toBe('No workout')
+})
+
+it('reads a day of several sports with its total first', async () => {
+  const { at } = await calendarOf([...RUNS, YOGA], 'week')
+  expect(at(0).value.replace(/\s/g, ' ')).toBe('1:30 h in all: Running 1:00 h, Yoga 0:30 h')
+  expect(at(2)).toMatchObject({ name: 'Wed 5 Mar', value: 'Running 0:02 h, 0.4 km' })
+})
