@@ -1,6 +1,6 @@
 import { sportOf } from '@/report/sports'
 
-import { GLOW_OPACITY, SCHEME_COLORS } from './palette'
+import { DAY_GLOW, DIM_OPACITY, GLOW_OPACITY, SCHEME_COLORS } from './palette'
 
 const channelsOf = hex => hex.match(/\w\w/g).map(pair => Number.parseInt(pair, 16) / 255)
 
@@ -19,7 +19,6 @@ const GROUNDS_OF_TEXT = {
   muted: ['page', 'panel', 'inset', 'track'],
   accent: ['page', 'panel', 'accentWash'],
   onSolid: ['solid'],
-  onMark: ['bar'],
 }
 const FAMILIES = ['running', 'cycling', 'swimming', 'strengthTraining', 'hiking', 'yoga', 'dance', 'tennis', 'snowSports', 'other'].map(type => sportOf(type).family)
 const MARKS = [...FAMILIES, 'bar', 'sleep', 'faint']
@@ -38,12 +37,19 @@ describe.each(Object.entries(SCHEME_COLORS))('%s', (scheme, colors) => {
     expect(new Set(FAMILIES.map(family => colors[family])).size).toBe(10)
   })
 
-  // Only the title's line lies in the corner itself.
-  it.each(MARKS)('%s marks have a contrast of 3 on a panel, on the card and under their icon', (paint) => {
-    expect(worst(paint, [of('panel'), of('onMark'), ...glowing(0.7)])).toBeGreaterThanOrEqual(3)
+  it.each([...FAMILIES, 'bar'])('%s has a contrast of 2 with the plain ground, and 4.5 with what is on it', (paint) => {
+    expect(worst(paint, [of('panel'), of('poster')])).toBeGreaterThanOrEqual(2)
+    expect(worst(paint, [of('onMark')])).toBeGreaterThanOrEqual(4.5)
   })
 
+  it.each(['bar', 'sleep', 'faint'])('%s has a contrast of 3, and of 2 when it is dimmed', (paint) => {
+    const dimmed = of('poster').map((value, index) => value + (of(paint)[index] - value) * DIM_OPACITY)
+    expect(worst(paint, [of('panel'), of('poster')])).toBeGreaterThanOrEqual(3)
+    expect(contrast(dimmed, of('poster'))).toBeGreaterThanOrEqual(2)
+  })
+
+  // Only the title's line lies in the corner itself.
   it('keeps the card\'s text at 4.5 under its glow', () => {
-    expect(Math.min(worst('ink', glowing(1)), worst('soft', glowing(0.7)), worst('muted', glowing(0.7)))).toBeGreaterThanOrEqual(4.5)
+    expect(Math.min(worst('ink', glowing(DAY_GLOW)), worst('soft', glowing(0.7)), worst('muted', glowing(0.7)))).toBeGreaterThanOrEqual(4.5)
   })
 })

@@ -2,19 +2,66 @@ import type { Scheme } from '@/core/types'
 import type { SportFamily } from '@/report/sports'
 
 const white = '#FFFFFF'
-const zinc = { 50: '#FAFAFA', 100: '#F4F4F5', 200: '#E4E4E7', 300: '#D4D4D8', 400: '#A1A1AA', 500: '#71717A', 600: '#52525B', 700: '#3F3F46', 800: '#27272A', 900: '#18181B', 950: '#09090B' }
-const blue = { 100: '#DBEAFE', 300: '#93C5FD', 500: '#3B82F6', 600: '#2563EB', 700: '#1D4ED8', 800: '#1E40AF', 950: '#172554' }
+const zinc = {
+  50: '#FAFAFA',
+  100: '#F4F4F5',
+  200: '#E4E4E7',
+  300: '#D4D4D8',
+  400: '#A1A1AA',
+  500: '#71717A',
+  600: '#52525B',
+  700: '#3F3F46',
+  800: '#27272A',
+  900: '#18181B',
+  950: '#09090B',
+}
+const blue = {
+  100: '#DBEAFE',
+  300: '#93C5FD',
+  500: '#3B82F6',
+  600: '#2563EB',
+  700: '#1D4ED8',
+  800: '#1E40AF',
+  950: '#172554',
+}
 
 export const BRAND = { ground: blue[600], deepGround: blue[800], mark: white }
 
 /** Each family of sports has one colour throughout the app. None is red. */
 const SPORT_COLORS: Record<Scheme, Record<SportFamily, string>> = {
-  light: { running: '#D35B03', cycling: '#058A60', water: '#0784A3', strength: '#9333EA', outdoors: '#A67708', mindAndBody: '#DB2777', cardio: '#56870D', games: '#4338CA', snow: '#3B6E9E', other: zinc[500] },
-  dark: { running: '#FB923C', cycling: '#34D399', water: '#22D3EE', strength: '#C084FC', outdoors: '#FACC15', mindAndBody: '#F472B6', cardio: '#A3E635', games: '#818CF8', snow: '#BAE6FD', other: zinc[400] },
+  light: {
+    running: '#FF6B2C',
+    cycling: '#10B981',
+    water: '#0DB5D6',
+    strength: '#B070FA',
+    outdoors: '#E8AC00',
+    mindAndBody: '#F45FA8',
+    cardio: '#7CBF17',
+    games: '#818CF8',
+    snow: '#6AA6D6',
+    other: zinc[400],
+  },
+  dark: {
+    running: '#FB923C',
+    cycling: '#34D399',
+    water: '#22D3EE',
+    strength: '#C084FC',
+    outdoors: '#FACC15',
+    mindAndBody: '#F472B6',
+    cardio: '#A3E635',
+    games: '#818CF8',
+    snow: '#BAE6FD',
+    other: zinc[400],
+  },
 }
+
+/** Of the bars around the card's tallest. */
+export const DIM_OPACITY = 0.6
 
 /** Of the light in the card's corner, where it is strongest. */
 export const GLOW_OPACITY: Record<Scheme, number> = { light: 0.2, dark: 0.3 }
+/** A day's workouts have no chart near that corner, so their light is this much stronger. */
+export const DAY_GLOW = 1.4
 
 const light = {
   ...SPORT_COLORS.light,
@@ -33,12 +80,12 @@ const light = {
   faint: zinc[500],
   accent: blue[700],
   accentWash: blue[100],
-  bar: blue[600],
+  bar: blue[500],
   solid: zinc[950],
   onSolid: white,
   sleep: '#6366F1',
-  /** Icons and dates on a sport's colour. */
-  onMark: white,
+  /** Icons and numbers on a sport's colour. */
+  onMark: zinc[950],
   /** The card's ground. */
   poster: white,
   knob: white,
@@ -64,11 +111,9 @@ const dark: Colors = {
   faint: '#7E7E87',
   accent: blue[300],
   accentWash: blue[950],
-  bar: blue[500],
   solid: zinc[50],
   onSolid: zinc[950],
   sleep: '#A5B4FC',
-  onMark: zinc[950],
   poster: zinc[950],
 }
 

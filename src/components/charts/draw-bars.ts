@@ -1,18 +1,16 @@
-import { CAP_HEIGHT, centredIn, gridOf, labelIn, pill } from './drawing'
-import { widthOf } from './text-fit'
+import { after, below, bold, centredIn, gridOf, labelIn, labelOver, muted, pill, widthFor } from './drawing'
 
-import type { Box, ChartDrawing, Line, Shape } from './drawing'
+import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
 import type { BarChart } from '@/report/bar-chart'
+import type { ChartedKey } from '@/report/figures'
 import type { Paint } from '@/theme/palette'
 
-interface BarFrame {
-  box: Box
-  textSize: number
-  /** How much is written beside the bars. */
-  labels: 'none' | 'dates' | 'datesAndAxis'
+interface BarFrame extends ChartFrame {
+  /** What is written beside the bars. Both the callout and the axis come with the dates. */
+  labels: 'none' | 'dates' | 'callout' | 'axis'
 }
 
-export function barPaint({ key }: BarChart): Paint {
+export function barPaint(key: ChartedKey): Paint {
   return key === 'avgSleepSec' ? 'sleep' : 'bar'
 }
 
@@ -20,53 +18,68 @@ function peakOf({ bars }: BarChart): number {
   return Math.max(...bars.map(bar => bar.value ?? 0))
 }
 
-function sideLabel(text: string, size: number, { x, y, width, height }: Box): Line {
-  return { kind: 'line', runs: [{ text, size, paint: 'muted' }], x, width, baseline: y + (height + size * CAP_HEIGHT) / 2, decorative: true }
-}
-
-/** A day and the day before, lying down, each after its date. */
-function drawPair(chart: BarChart, { box, textSize, labels }: BarFrame): ChartDrawing {
-  const names = chart.bars.map(({ tick, cutAt }) => `${tick}${cutAt && labels !== 'none' ? `, to ${cutAt}` : ''}`)
-  const gutter = Math.max(...names.map(text => widthOf([{ text, size: textSize }]))) + textSize * 0.4
-  const rows = centredIn(box, { width: box.width, height: Math.min(box.height, textSize * 9) })
-  const cells = chart.bars.map((_, row) => gridOf(rows, 1, chart.bars.length)(0, row))
-  const shapes = chart.bars.flatMap(({ value }, row): Shape[] => {
-    const height = cells[row].height * 0.62
-    const width = Math.max(textSize / 4, (box.width - gutter) * (value ?? 0) / peakOf(chart))
-    const bar = pill({ ...centredIn(cells[row], { width, height }), x: box.x + gutter }, row === 0 ? 'faint' : barPaint(chart), textSize * 0.6)
-    return [sideLabel(names[row], textSize, { ...cells[row], width: gutter }), ...value === null ? [] : [bar]]
+/** The day before with its value, and the day, lying down. */
+function drawPair(chart: BarChart, { box, textSize }: BarFrame): ChartDrawing {
+  const names = chart.bars.map(({ tick, cutAt }) => muted(`${tick}${cutAt ? `, to ${cutAt}` : ''}`, textSize))
+  const value = muted(chart.callout.value, textSize)
+  const gutter = Math.max(...names.map(widthFor))
+  const room = box.width - gutter
+  const lengths = chart.bars.map(bar => bar.value ?? 0)
+  const scale = Math.min(room / peakOf(chart), (room - widthFor(value) - textSize / 2) / lengths[0])
+  const cells = lengths.map((_, row) => gridOf(box, 1, lengths.length)(0, row))
+  const bars = cells.map((cell, row): Mark => {
+    const size = { width: Math.max(textSize / 4, lengths[row] * scale), height: cell.height * 0.62 }
+    const place = { ...centredIn(cell, size), x: box.x + gutter }
+    return row === 0 ? { ...pill(place, 'faint'), form: 'dim' } : pill(place, barPaint(chart.key))
   })
-  return { shapes, cells }
+  const labels = cells.map((cell, row) => labelIn({ ...cell, width: gutter }, names[row], 'left'))
+  const valueLabel = labelIn(after(cells[0], gutter + bars[0].width + textSize / 2), value, 'left')
+  return { shapes: [...bars, ...labels, valueLabel], cells }
 }
 
 function drawAxis({ axis }: BarChart, plot: Box, { box, textSize }: BarFrame): Shape[] {
   return [...axis.labels, '0'].flatMap((text, level) => {
     const y = plot.y + plot.height * level / 2
-    return [sideLabel(text, textSize, { x: box.x, y, width: plot.x - box.x, height: 0 }), pill({ ...plot, y: y - 0.5, height: 1 }, 'grid')]
+    const label = labelIn({ x: box.x, y, width: plot.x - box.x, height: 0 }, muted(text, textSize), 'left')
+    return [label, pill({ ...plot, y: y - 0.5, height: 1 }, 'grid')]
   })
+}
+
+/** The room above the tallest bar, in lines of text. */
+const HEADROOM = { none: 0, dates: 0, callout: 1.6, axis: 0.5 }
+
+function plotOf({ axis }: BarChart, { box, textSize, labels }: BarFrame): Box {
+  const gutter = labels === 'axis' ? Math.max(...axis.labels.map(text => widthFor(muted(text, textSize)))) : 0
+  const plot = below(after(box, gutter), HEADROOM[labels] * textSize)
+  return { ...plot, height: plot.height - (labels === 'none' ? 0 : textSize * 1.6) }
 }
 
 function drawColumns(chart: BarChart, frame: BarFrame): ChartDrawing {
   const { box, textSize, labels } = frame
-  const withAxis = labels === 'datesAndAxis'
-  const gutter = withAxis ? Math.max(...chart.axis.labels.map(text => widthOf([{ text, size: textSize }]))) + textSize / 2 : 0
-  const top = withAxis ? textSize / 2 : 0
-  const plot = { x: box.x + gutter, y: box.y + top, width: box.width - gutter, height: box.height - top - (labels === 'none' ? 0 : textSize * 1.6) }
-  const fullHeight = withAxis ? chart.axis.top : peakOf(chart)
-  const cells = chart.bars.map((_, column) => ({ ...gridOf(plot, chart.bars.length)(column), y: box.y, height: box.height }))
+  const { bars, callout } = chart
+  const plot = plotOf(chart, frame)
+  const fullHeight = labels === 'axis' ? chart.axis.top : peakOf(chart)
+  const cells = bars.map((_, column) => ({ ...gridOf(plot, bars.length)(column), y: box.y, height: box.height }))
   const width = Math.min(cells[0].width * 0.7, textSize * 2.7)
 
-  const shapes = chart.bars.flatMap(({ value, tick }, column): Shape[] => {
+  const columns = bars.map(({ value }, column) => {
     const height = Math.max(textSize / 7, plot.height * (value ?? 0) / fullHeight)
     const place = { ...centredIn(cells[column], { width, height }), y: plot.y + plot.height - height }
-    const name = { ...cells[column], y: box.y + box.height - textSize, height: textSize }
-    return [
-      // Without an axis, a stub keeps the place of a date that has no value.
-      ...value === null && withAxis ? [] : [pill(place, value === null ? 'grid' : barPaint(chart), Math.min(textSize * 0.4, plot.height / 7))],
-      ...tick === null || labels === 'none' ? [] : [labelIn(name, { text: tick, size: textSize, paint: 'muted' })],
-    ]
+    const bar = pill(place, value === null ? 'grid' : barPaint(chart.key), Math.min(textSize * 0.4, plot.height / 7))
+    return labels === 'callout' && column !== callout.index ? { ...bar, form: 'dim' as const } : bar
   })
-  return { shapes: [...withAxis ? drawAxis(chart, plot, frame) : [], ...shapes], cells }
+  const ticks = bars.flatMap(({ tick }, column) => (
+    tick === null ? [] : [labelIn(below(cells[column], box.height - textSize), muted(tick, textSize))]
+  ))
+  const value = [...bold(callout.value, textSize * 1.15), ...muted(callout.when, textSize)].filter(run => run.text)
+  const shapes = {
+    // Without an axis, a stub keeps the place of a date that has no value.
+    none: () => columns,
+    dates: () => [...columns, ...ticks],
+    callout: () => [...columns, ...ticks, labelOver(columns[callout.index], value, box)],
+    axis: () => [...drawAxis(chart, plot, frame), ...columns.filter((_, at) => bars[at].value !== null), ...ticks],
+  }[labels]()
+  return { shapes, cells }
 }
 
 export function drawBars(chart: BarChart, frame: BarFrame): ChartDrawing {

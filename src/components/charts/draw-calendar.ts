@@ -1,128 +1,155 @@
-import sumBy from 'lodash/sumBy'
+import maxBy from 'lodash/maxBy'
 
 import { placeInWeek } from '@/core/periods'
-import { MONTH_INITIALS, WEEKDAY_INITIALS, weekdayInitials } from '@/report/period-text'
+import { MONTH_NAMES, WEEKDAY_INITIALS, weekdayInitials } from '@/report/period-text'
 
-import { centredIn, disc, gridOf, iconIn, labelIn, paintOf, pill } from './drawing'
+import {
+  after,
+  below,
+  bold,
+  centredIn,
+  disc,
+  gridOf,
+  iconIn,
+  labelIn,
+  labelOver,
+  muted,
+  paintOf,
+  pill,
+  widthFor,
+} from './drawing'
+import { widthOf } from './text-fit'
 
-import type { Box, ChartDrawing, Line, Shape } from './drawing'
-import type { CalendarDay, Training, TrainingCalendar } from '@/report/training-calendar'
-
-export interface CalendarFrame {
-  box: Box
-  /** Of its labels. No icon is smaller, and the other sizes follow from it. */
-  textSize: number
-}
+import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
+import type { CalendarSlot, Training, TrainingCalendar } from '@/report/training-calendar'
 
 const ICON_SHARE = 0.62
+/** Of a month's and a year's largest disc, the diameter of the smallest, which must still differ from a rest day. */
+const LEAST_DISC = { month: 0.3, year: 0.36 }
 
-function timeOf({ trainings }: CalendarDay): number {
-  return sumBy(trainings, training => training.durationSec)
+function peakOf(slots: CalendarSlot[]): number {
+  return Math.max(...slots.map(slot => slot.amount)) || 1
 }
 
-function label(box: Box, text: string, size: number): Line {
-  return labelIn(box, { text, size, paint: 'muted' })
+/** Grows with the square root of `share`, as the diameter of an area does. */
+function diameterAt(share: number, least: number, most: number): number {
+  return least + (most - least) * Math.sqrt(share)
 }
 
 /** A rest day is a dot, and a date still to come is a ring. */
-function idleMark({ counted }: CalendarDay, cell: Box, dot: number, ring: number): Shape {
-  return counted ? disc(cell, dot, 'faint') : { ...disc(cell, ring, 'grid'), form: 'outline' }
+function idleMark({ counted }: CalendarSlot, cell: Box, textSize: number): Mark {
+  return counted ? disc(cell, textSize * 0.36, 'faint') : { ...disc(cell, textSize * 0.7, 'grid'), form: 'outline' }
 }
 
 /** A second sport takes the right half. */
-function splitDisc([first, second]: Training[], cell: Box, diameter: number): Shape[] {
-  return [disc(cell, diameter, paintOf(first.sport)), ...second ? [{ ...disc(cell, diameter, paintOf(second.sport)), form: 'rightHalf' as const }] : []]
+function splitMark([first, second]: Training[], place: Box): Mark[] {
+  const half = second ? [{ ...pill(place, paintOf(second.sport)), form: 'rightHalf' as const }] : []
+  return [pill(place, paintOf(first.sport)), ...half]
 }
 
-function sportIcon({ sport }: Training, box: Box, textSize: number): Shape[] {
-  return sport ? [iconIn(box, sport.icon, Math.max(textSize, Math.round(box.width * ICON_SHARE)))] : []
+/** A mark keeps its size, and goes without the icon where that is too small for one. */
+function sportIcon({ sport }: Training, mark: Box, textSize: number): Shape[] {
+  const side = Math.min(mark.width, mark.height)
+  const size = Math.max(textSize, Math.round(side * ICON_SHARE))
+  return sport && side >= size * 1.25 ? [iconIn({ ...mark, height: side }, sport.icon, size)] : []
 }
 
-/** A bar for each day, as tall as its time, with a part for each sport. A part is never too short for its icon. */
-function drawWeek({ days }: TrainingCalendar, { box, textSize }: CalendarFrame): ChartDrawing {
+/** A bar for each day, as tall as its amount, with a part for each sport. */
+function drawWeek({ days, severalSports }: TrainingCalendar, { box, textSize }: ChartFrame): ChartDrawing {
   const cells = days.map((_, column) => gridOf(box, days.length)(column))
-  const room = box.height - textSize * 1.7
-  const width = Math.min(cells[0].width * 0.76, textSize * 2.7)
-  const gap = textSize / 6
-  const peak = Math.max(1, ...days.map(timeOf))
+  const floor = box.y + box.height - textSize * 1.7
+  const scale = (floor - box.y - textSize * 1.4) / peakOf(days)
+  const width = Math.min(cells[0].width * 0.72, textSize * 2.6)
+  const sliver = textSize / 4
+  const allLabelsFit = days.every(day => widthOf(bold(day.label, textSize)) <= cells[0].width)
+  const tallest = maxBy(days, day => day.amount)
+
+  function drawBar(day: CalendarSlot, x: number): Shape[] {
+    const height = Math.max(sliver, day.amount * scale)
+    let bottom = floor
+    const parts = day.trainings.flatMap((training, place) => {
+      const own = day.amount > 0 ? height * training.amount / day.amount : height / day.trainings.length
+      const gap = place > 0 ? Math.min(sliver / 2, own / 2) : 0
+      bottom -= own
+      const part = pill({ x, y: bottom, width, height: own - gap }, paintOf(training.sport), textSize * 0.7)
+      return [part, ...severalSports ? sportIcon(training, part, textSize) : []]
+    })
+    const labelled = day.label !== '' && (allLabelsFit || day === tallest)
+    return labelled ? [...parts, labelOver({ x, y: bottom, width, height }, bold(day.label, textSize), box)] : parts
+  }
 
   const shapes = days.flatMap((day, column): Shape[] => {
-    const { x } = centredIn(cells[column], { width, height: 0 })
-    const name = label({ ...cells[column], y: box.y + box.height - textSize, height: textSize }, WEEKDAY_INITIALS[new Date(day.date).getDay()], textSize)
-    const parts = day.trainings.slice(0, Math.floor((room + gap) / (width + gap)))
-    if (parts.length === 0)
-      return [name, idleMark(day, { x, y: box.y + room - width, width, height: width }, textSize * 0.36, width * 0.62)]
-
-    const least = parts.length * (width + gap) - gap
-    const spare = Math.max(0, timeOf(day) / peak * room - least)
-    let y = box.y + room + gap
-    return [name, ...parts.flatMap((part) => {
-      const height = width + spare * part.durationSec / (sumBy(parts, 'durationSec') || 1)
-      y -= height + gap
-      return [pill({ x, y, width, height }, paintOf(part.sport)), ...sportIcon(part, { x, y, width, height: width }, textSize)]
-    })]
+    const cell = cells[column]
+    const initial = muted(WEEKDAY_INITIALS[new Date(day.date).getDay()], textSize)
+    const marks = day.trainings.length > 0
+      ? drawBar(day, cell.x + (cell.width - width) / 2)
+      : [idleMark(day, { ...cell, y: floor - textSize * 0.7, height: textSize * 0.7 }, textSize)]
+    return [labelIn(below(cell, box.height - textSize), initial), ...marks]
   })
   return { shapes, cells }
-}
-
-function drawMonthDay(day: CalendarDay, cell: Box, textSize: number): Shape[] {
-  const side = Math.min(cell.width, cell.height)
-  const diameter = side * 0.88
-  const roomy = diameter >= textSize * 2.3
-  const date = String(new Date(day.date).getDate())
-  const [first, second] = day.trainings
-  if (!first) {
-    const mark = roomy && day.counted ? disc(cell, diameter, 'inset') : idleMark(day, cell, textSize * 0.36, roomy ? diameter : diameter * 0.62)
-    return [mark, ...roomy ? [label(cell, date, textSize)] : []]
-  }
-  if (!first.sport)
-    return [disc(cell, diameter, 'bar'), labelIn(cell, { text: date, size: Math.max(textSize, Math.round(diameter * 0.38)), paint: 'onMark', bold: true })]
-  if (!second || !roomy)
-    return [...splitDisc(day.trainings, cell, diameter), ...sportIcon(first, disc(cell, diameter, 'bar'), textSize)]
-
-  // Two discs that touch on the diagonal.
-  const square = centredIn(cell, { width: side * 0.96, height: side * 0.96 })
-  const small = square.width * 0.58
-  return [first, second].flatMap((training, place) => {
-    const at = { x: square.x + place * (square.width - small), y: square.y + place * (square.width - small), width: small, height: small }
-    return [pill(at, paintOf(training.sport)), ...sportIcon(training, at, textSize)]
-  })
 }
 
 export function weeksIn({ days, weekStart }: TrainingCalendar): number {
   return Math.ceil((placeInWeek(days[0].date, weekStart) + days.length) / 7)
 }
 
-function drawMonth(calendar: TrainingCalendar, { box, textSize }: CalendarFrame): ChartDrawing {
-  const { days, weekStart } = calendar
-  const head = textSize * 1.4
-  // Rows much taller than the columns are wide would no longer read as a calendar.
-  const { y, height } = centredIn(box, { width: box.width, height: Math.min(box.height, head + weeksIn(calendar) * box.width / 7 * 1.15) })
-  const cellAt = gridOf({ ...box, y: y + head, height: height - head }, 7, weeksIn(calendar))
+/** A disc for each day, as large as its amount. One that is too narrow for its number widens into a pill. */
+function drawMonth(calendar: TrainingCalendar, { box, textSize }: ChartFrame): ChartDrawing {
+  const { days, weekStart, severalSports } = calendar
+  const cellAt = gridOf(below(box, textSize * 1.4), 7, weeksIn(calendar))
   const blanks = placeInWeek(days[0].date, weekStart)
   const cells = days.map((_, index) => cellAt((blanks + index) % 7, Math.floor((blanks + index) / 7)))
-  const names = weekdayInitials(weekStart).map(({ initial }, column) => label({ ...cellAt(column), y, height: textSize }, initial, textSize))
-  return { shapes: [...names, ...days.flatMap((day, index) => drawMonthDay(day, cells[index], textSize))], cells }
+  const most = Math.min(cells[0].width, cells[0].height) * 0.94
+  const least = severalSports ? most * LEAST_DISC.month : Math.min(most, textSize * 1.35)
+  const peak = peakOf(days)
+
+  function drawDay(day: CalendarSlot, cell: Box): Shape[] {
+    const height = diameterAt(day.amount / peak, least, most)
+    const amount = bold(day.label, textSize, 'onMark')
+    const labelled = !severalSports && day.label !== '' && widthFor(amount) <= cell.width * 0.96
+    const place = centredIn(cell, { width: Math.max(height, labelled ? widthFor(amount) : 0), height })
+    const icon = severalSports ? sportIcon(day.trainings[0], place, textSize) : []
+    return [...splitMark(day.trainings, place), ...labelled ? [labelIn(cell, amount)] : icon]
+  }
+
+  const names = weekdayInitials(weekStart).map(({ initial }, column) => (
+    labelIn({ ...cellAt(column), y: box.y, height: textSize }, muted(initial, textSize))
+  ))
+  const marks = days.flatMap((day, index) => (
+    day.trainings.length > 0 ? drawDay(day, cells[index]) : [idleMark(day, cells[index], textSize)]
+  ))
+  return { shapes: [...names, ...marks], cells }
 }
 
-/** A row for each month and a dot for each day. A longer day has a larger dot. */
-function drawYear({ days }: TrainingCalendar, { box, textSize }: CalendarFrame): ChartDrawing {
-  const gutter = textSize * 1.3
-  const cellAt = gridOf({ ...box, x: box.x + gutter, width: box.width - gutter }, 31, 12)
-  const cells = days.map(({ date }) => cellAt(new Date(date).getDate() - 1, new Date(date).getMonth()))
-  const side = Math.min(cells[0].width, cells[0].height)
-  const trained = days.filter(day => day.trainings.length > 0)
-  const usual = sumBy(trained, timeOf) / trained.length || 1
-  const namedEvery = cells[0].height >= textSize * 0.95 ? 1 : 3
+/** A row for each month, with its name, a dot for each day and its total. The biggest month stands out. */
+function drawYear({ days, months }: TrainingCalendar, { box, textSize }: ChartFrame): ChartDrawing {
+  const rows = months.map((_, month) => gridOf(box, 1, months.length)(0, month))
+  const roomy = rows[0].height >= textSize
+  const nameWidth = widthFor(bold('May', textSize))
+  const totalWidth = roomy ? Math.max(...months.map(month => widthFor(bold(month.label, textSize)))) : 0
+  const cellAt = gridOf({ ...after(box, nameWidth), width: box.width - nameWidth - totalWidth }, 31, months.length)
+  const side = Math.min(cellAt(0).width, cellAt(0).height)
+  const [biggest, peak] = [peakOf(months), peakOf(days)]
 
-  const names = Array.from(MONTH_INITIALS).flatMap((name, month) => month % namedEvery ? [] : [label({ ...cellAt(0, month), x: box.x, width: textSize * 0.8 }, name, textSize)])
-  const dots = days.flatMap((day, index) => day.trainings.length > 0
-    ? splitDisc(day.trainings, cells[index], side * Math.min(0.96, 0.5 + 0.3 * Math.sqrt(timeOf(day) / usual)))
-    : idleMark(day, cells[index], side * 0.2, side * 0.5))
-  return { shapes: [...names, ...dots], cells }
+  const labels = months.flatMap(({ amount, label }, month) => {
+    const write = amount === biggest && roomy ? bold : muted
+    const name = labelIn({ ...rows[month], width: nameWidth }, write(MONTH_NAMES[month], textSize), 'left')
+    const total = labelIn(after(rows[month], box.width - totalWidth), write(label, textSize), 'right')
+    return [...roomy || month % 3 === 0 ? [name] : [], ...roomy && label !== '' ? [total] : []]
+  })
+  const dots = days.flatMap((day) => {
+    const date = new Date(day.date)
+    const cell = cellAt(date.getDate() - 1, date.getMonth())
+    if (day.trainings.length === 0)
+      return [disc(cell, side * 0.22, day.counted ? 'faint' : 'grid')]
+    // The rows are taller than the days are wide, so a long day's dot goes on growing upwards.
+    const height = diameterAt(day.amount / peak, side * LEAST_DISC.year, cell.height * 0.8)
+    return splitMark(day.trainings, centredIn(cell, { width: Math.min(height, side * 0.86), height }))
+  })
+  return { shapes: [...labels, ...dots], cells: rows }
 }
 
 /** The training calendar, as Recap and the card both draw it. */
-export function drawCalendar(calendar: TrainingCalendar, frame: CalendarFrame): ChartDrawing {
+export function drawCalendar(calendar: TrainingCalendar, frame: ChartFrame): ChartDrawing {
   return { day: drawWeek, week: drawWeek, month: drawMonth, year: drawYear }[calendar.kind](calendar, frame)
 }

@@ -1,3 +1,7 @@
+import clamp from 'lodash/clamp'
+
+import { widthOf } from './text-fit'
+
 import type { IconName } from '@/components/ui/icon'
 import type { Sport } from '@/report/sports'
 import type { Paint } from '@/theme/palette'
@@ -19,7 +23,7 @@ export interface Mark extends Box {
   kind: 'mark'
   paint: Paint
   radius: number
-  form?: 'outline' | 'rightHalf'
+  form?: 'outline' | 'rightHalf' | 'dim'
 }
 
 export interface Run {
@@ -27,16 +31,18 @@ export interface Run {
   size: number
   paint: Paint
   bold?: boolean
+  /** It tells of the previous period. */
+  compares?: boolean
 }
 
-/** One line of text. Its box is as wide as the room for it, never as its text: Android draws text wider than it is measured. */
+/** One line of text. Its box is always wider than its text, since Android draws text wider than it is measured. */
 export interface Line {
   kind: 'line'
   runs: Run[]
   x: number
   width: number
   baseline: number
-  align?: 'center' | 'right'
+  align?: 'left' | 'center' | 'right'
   /** Kept from screen readers, as an axis label is. */
   decorative?: boolean
 }
@@ -58,6 +64,12 @@ export interface AltText extends Box {
 }
 
 export type Shape = Mark | Line | Pictogram | AltText
+
+export interface ChartFrame {
+  box: Box
+  /** Of its labels. No icon is smaller, and the other sizes follow from it. */
+  textSize: number
+}
 
 export interface ChartDrawing {
   shapes: Shape[]
@@ -84,15 +96,47 @@ export function iconIn({ x, y, width, height }: Box, name: IconName, size: numbe
   return { kind: 'icon', name, paint, size, x: x + width / 2, y: y + height / 2 }
 }
 
-/** A chart's own label, centred on `box`. It may be wider than that. */
-export function labelIn({ x, y, width, height }: Box, run: Run): Line {
-  const room = Math.max(width, run.size * (run.text.length * 0.8 + 0.6))
-  return { kind: 'line', runs: [run], x: x + (width - room) / 2, width: room, baseline: y + (height + run.size * CAP_HEIGHT) / 2, align: 'center', decorative: true }
+export function widthFor(runs: readonly Run[]): number {
+  return widthOf(runs) + runs[0].size * 0.4
+}
+
+/** A chart's own label, level with the middle of `box`. A centred one may be wider than that. */
+export function labelIn(box: Box, runs: Run[], align: Line['align'] = 'center'): Line {
+  const width = align === 'center' ? Math.max(box.width, widthFor(runs)) : box.width
+  const baseline = box.y + (box.height + runs[0].size * CAP_HEIGHT) / 2
+  return { kind: 'line', runs, x: box.x + (box.width - width) / 2, width, baseline, align, decorative: true }
+}
+
+/** A label above a bar, moved sideways where it would leave the chart. */
+export function labelOver(bar: Box, runs: Run[], chart: Box): Line {
+  const { size } = runs[0]
+  const line = labelIn({ ...bar, y: bar.y - size * 1.3, height: size }, runs)
+  const overhang = (line.width - widthOf(runs)) / 2
+  return { ...line, x: clamp(line.x, chart.x - overhang, chart.x + chart.width - line.width + overhang) }
+}
+
+export function muted(text: string, size: number): Run[] {
+  return [{ text, size, paint: 'muted' }]
+}
+
+export function bold(text: string, size: number, paint: Paint = 'ink'): Run[] {
+  return [{ text, size, paint, bold: true }]
+}
+
+/** What is left of a box under its first `height`. */
+export function below(box: Box, height: number): Box {
+  return { ...box, y: box.y + height, height: box.height - height }
+}
+
+/** What is left of a box after its first `width`. */
+export function after(box: Box, width: number): Box {
+  return { ...box, x: box.x + width, width: box.width - width }
 }
 
 /** Splits a box into equal cells, and gives the one at a column and a row. */
-export function gridOf({ x, y, width, height }: Box, columns: number, rows = 1): (column: number, row?: number) => Box {
-  return (column, row = 0) => ({ x: x + column * width / columns, y: y + row * height / rows, width: width / columns, height: height / rows })
+export function gridOf(box: Box, columns: number, rows = 1): (column: number, row?: number) => Box {
+  const [width, height] = [box.width / columns, box.height / rows]
+  return (column, row = 0) => ({ x: box.x + column * width, y: box.y + row * height, width, height })
 }
 
 export function paintOf(sport: Sport | null): Paint {

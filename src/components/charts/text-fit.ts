@@ -11,7 +11,7 @@ const WIDTHS: [characters: string, ems: number][] = [
   ['\u2002–', 0.5],
   ['7aceksvxyzFJL', 0.59],
   ['235689bdghnopquE', 0.63],
-  ['04×<≈+BPRSTZ', 0.67],
+  ['04×<>≈±+BPRSTZ', 0.67],
   ['ACDGHKNOQUVXY', 0.77],
 ]
 const EMS = new Map(WIDTHS.flatMap(([characters, ems]) => Array.from(characters, character => [character, ems] as const)))
@@ -22,7 +22,8 @@ const SLACK = 1.03
 
 /** Estimated and not measured, so that every phone makes the same choices before the first frame. */
 export function widthOf(runs: readonly Pick<Run, 'text' | 'size'>[]): number {
-  return sumBy(runs, ({ text, size }) => sumBy(Array.from(text), character => EMS.get(character) ?? WIDEST) * size * SLACK)
+  const emsOf = (text: string): number => sumBy(Array.from(text), character => EMS.get(character) ?? WIDEST)
+  return sumBy(runs, ({ text, size }) => emsOf(text) * size * SLACK)
 }
 
 /** Ends a text that is too wide with an ellipsis. */
