@@ -1,111 +1,222 @@
-import { energy, METRIC, recapOf, sleep, steps, workout } from '@test/builders'
-import { cardOptions, COMBINATIONS, SECTION_IDS } from '@test/cards'
+import { at, energy, sleep, steps, workout } from '@test/builders'
+import { cardOf, contentOf, iconsOf, linesOf, textOf } from '@test/card-shapes'
+import range from 'lodash/range'
 
-import { widthOf } from '@/components/charts/text-fit'
 import { PERIOD_KINDS } from '@/core/types'
-import { cardContentOf } from '@/report/card-content'
 
 import { glowOf, layOutCard } from './card-layout'
 
-const RECORDS = {
-  workouts: [
-    workout('run', '2025-03-03T07:00', 60, { distanceM: 10_000, energyKcal: 600 }),
-    workout('gym', '2025-03-03T18:00', 30, { activityType: 'strengthTraining', energyKcal: 200 }),
-    workout('jog', '2025-03-05T07:00', 30, { distanceM: 5000, energyKcal: 300 }),
-    workout('sunday', '2025-03-02T07:00', 120, { distanceM: 20_000, energyKcal: 799 }),
-    workout('february', '2025-02-04T07:00', 15, { activityType: 'strengthTraining' }),
-    workout('last year', '2024-06-01T07:00', 60, { activityType: 'swimming', distanceM: 2000, energyKcal: 400 }),
+function did(activityType, time, minutes, distanceM = null, energyKcal = null) {
+  return workout(activityType + time, time, minutes, { activityType, distanceM, energyKcal })
+}
+
+const daily = (build, from, values) => values.map((value, day) => build(at(from) + day * 86_400_000, 60, value))
+
+const RUNS = [
+  did('running', '2025-03-03T07:00', 60, 10_000, 600),
+  did('running', '2025-03-05T07:00', 30, 5400, 300),
+  did('running', '2025-03-02T07:00', 120, 20_000, 799),
+  did('running', '2025-02-04T07:00', 30, 4000, 250),
+  did('running', '2024-06-01T07:00', 240, 39_300, 1949),
+]
+const LIFTS = [
+  did('strengthTraining', '2025-03-03T18:00', 48, null, 286),
+  did('strengthTraining', '2025-03-06T18:00', 62, null, 300),
+  did('strengthTraining', '2025-02-25T18:00', 100, null, 585),
+]
+const DAYS = {
+  quantities: [
+    ...daily(steps, '2025-02-24T09:00', range(14).map(day => 7000 + day * 500)),
+    ...daily(energy, '2025-02-24T09:00', range(14).map(() => 700)),
   ],
-  quantities: [steps('2025-03-03T09:00', 60, 14_000), steps('2025-03-02T09:00', 60, 7000), energy('2025-03-03T09:00', 60, 700)],
   sleep: [sleep('2025-03-03T00:00', '2025-03-03T06:00'), sleep('2025-03-02T00:00', '2025-03-02T08:00')],
 }
-const LATER = '2026-06-01T12:00'
+const EVERYTHING = { workouts: [...RUNS, ...LIFTS], ...DAYS }
 
-async function contentOf(ask, shown = SECTION_IDS, records = RECORDS) {
-  return cardContentOf(await recapOf(records, { now: LATER, ...ask }), cardOptions(shown), METRIC)
+/** All of a card's text, with what a chart writes in brackets. The initials of weekdays are left out. */
+async function wordsOf(records, ask) {
+  const lines = linesOf(await cardOf(records, ask)).filter(line => !/^[MTWFS]$/.test(textOf(line)))
+  return lines.map(line => line.decorative ? `[${textOf(line)}]` : textOf(line)).join(' | ').replaceAll('] | [', ' ')
 }
 
-const cardOf = async (...args) => layOutCard(await contentOf(...args))
-const textOf = line => line.runs.map(run => run.text).join('').replace(/\s/g, ' ')
-const wordsOf = shapes => shapes.filter(shape => shape.kind === 'line' && !shape.decorative).map(textOf)
-const marksOf = (shapes, paint) => shapes.filter(shape => shape.kind === 'mark' && shape.paint === paint)
-const iconsOf = shapes => shapes.filter(shape => shape.kind === 'icon').map(icon => icon.name)
+async function expectWords(records, ask, words) {
+  expect(await wordsOf(records, ask)).toBe(`${words.trim().replace(/\s*\n\s*/g, ' ')} | Workout Recap`)
+}
 
-it.each([
-  ['day', `Mon 3 Mar 2025 | 10.0 | km ▼ 50% | 1:30 h ▼ 25% | 2 workouts ▲ 100% | 800 kcal ▲ 1 | 1:00 h | 10.0 km | 0:30 h
-    | Running | 1× · 10.0 km | 1:00 h | ▼ 50% | Strength training | 1× | 0:30 h | new
-    | 14,000 steps ▲ 100% | 700 kcal new | 6:00 h asleep ▼ 25% | vs Sun 2 Mar 2025 | Workout Recap`],
-  ['week', `Week of 3 Mar 2025 | 3 | workouts ▲ 200% | 2:00 h no change | 15.0 km ▼ 25% | 1,100 kcal ▲ 38%
-    | Running | 2× · 15.0 km | 1:30 h | ▼ 25% | Strength training | 1× | 0:30 h | new
-    | 2,000 steps/day ▲ 100% | 100 kcal/day new | 6:00 h asleep ▼ 25% | 1 night no change | vs 24 Feb – 2 Mar 2025 | Workout Recap`],
-  ['month', `March 2025 | 4 | workouts ▲ 300% | 4:00 h ▲ 1,500% | 35.0 km new | 1,899 kcal new
-    | Running | 3× · 35.0 km | 3:30 h | new | Strength training | 1× | 0:30 h | ▲ 100%
-    | 677 steps/day new | 23 kcal/day | 7:00 h asleep new | 2 nights | vs February 2025 | Workout Recap`],
-  ['year', `2025 | 5 | workouts ▲ 400% | 4:15 h ▲ 325% | 35.0 km ▲ 1,650% | 1,899 kcal ▲ 375%
-    | Running | 3× · 35.0 km | 3:30 h | new | Strength training | 2× | 0:45 h | new
-    | 58 steps/day new | 2 kcal/day | 7:00 h asleep new | 2 nights | vs 2024 | Workout Recap`],
-])('says all of this, and no more, about a %s', async (kind, words) => {
-  expect(wordsOf(await cardOf({ kind }))).toEqual(words.split(/\s+\| /))
+describe('one sport', () => {
+  it('with distance leads with it, in a year with its month totals', async () => {
+    await expectWords({ workouts: RUNS }, { kind: 'year' }, `
+      2025 | 39.4 | km running ▲ <1% | 20.0 km | longest | [Jan Feb 4 Mar 35 Apr May Jun Jul Aug Sep Oct Nov Dec]
+      | 4 runs | was 1 | 4:00 h | ±0% | 1,949 kcal | ±0% | vs 2024`)
+  })
+
+  it('says what a thin month before was', async () => {
+    await expectWords({ workouts: RUNS }, { kind: 'month' }, `
+      March 2025 | 35.4 | km running was 4.0 | 20.0 km | longest | [20 10 5] | 3 runs | ▲ 200% | 3:30 h | was 0:30
+      | 1,699 kcal | was 250 | vs February 2025`)
+  })
+
+  it('has its figures beside the hero above other sections', async () => {
+    await expectWords({ workouts: RUNS, ...DAYS }, {}, `
+      Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 2 runs ▲ 100% | 1:30 h ▼ 25% | 900 kcal ▲ 13% | 10.0 km longest
+      | [10.0 5.4] | 12,000 steps/day ▲ 41% | 700 kcal/day ±0% | 6:00 h a night ▼ 25% | 1 night ±0%
+      | vs 24 Feb – 2 Mar 2025`)
+  })
+
+  it('without distance leads with its count', async () => {
+    await expectWords({ workouts: LIFTS }, {}, `
+      Week of 3 Mar 2025 | 2 | strength workouts ▲ 100% | [0:48 1:02] | 1:50 h | ▲ 10% | 586 kcal | ▲ <1%
+      | vs 24 Feb – 2 Mar 2025`)
+  })
+
+  it('is only its name with Workouts off', async () => {
+    await expectWords({ workouts: RUNS }, { shown: ['types'] }, `
+      Week of 3 Mar 2025 | Running`)
+  })
+
+  it('is plain workouts by time with Type breakdown off', async () => {
+    await expectWords({ workouts: RUNS }, { shown: ['workouts'] }, `
+      Week of 3 Mar 2025 | 2 | workouts ▲ 100% | [1:00 0:30] | 1:30 h | ▼ 25% | 15.4 km | ▼ 23% | 900 kcal | ▲ 13%
+      | vs 24 Feb – 2 Mar 2025`)
+  })
+
+  it('compares with that sport alone', async () => {
+    const workouts = [did('cycling', '2025-03-02T07:00', 120, 42_000), did('running', '2025-03-03T07:00', 50, 10_000)]
+    await expectWords({ workouts }, { kind: 'day' }, 'Mon 3 Mar 2025 | Running | 10.0 km | 0:50 h')
+    expect(await wordsOf({ workouts })).toContain('10.0 | km running new')
+  })
+})
+
+describe('a day', () => {
+  const DAY = { kind: 'day' }
+
+  it('with one workout shows it large, and tells its energy from the day\'s', async () => {
+    await expectWords({ workouts: RUNS, ...DAYS }, DAY, `
+      Mon 3 Mar 2025 | Running | 10.0 km ▼ 50% | 1:00 h | ▼ 50% | 600 kcal | ▼ 25% | 10,500 steps ▲ 5%
+      | 700 kcal all day ±0% | 6:00 h asleep ▼ 25% | vs Sun 2 Mar 2025`)
+  })
+
+  it('with two shows each, and their totals', async () => {
+    await expectWords({ workouts: [...RUNS, ...LIFTS] }, DAY, `
+      Mon 3 Mar 2025 | Running | 10.0 km | 1:00 h | 600 kcal | Strength training | 0:48 h | 286 kcal | 2 workouts
+      | ▲ 100% | 1:48 h | ▼ 10% | 886 kcal | ▲ 11% | vs Sun 2 Mar 2025`)
+  })
+
+  it('names no sport with Type breakdown off', async () => {
+    await expectWords(EVERYTHING, { ...DAY, shown: ['workouts'], comparison: false }, `
+      Mon 3 Mar 2025 | Workout | 1:00 h | 10.0 km | 600 kcal | Workout | 0:48 h | 286 kcal | 2 workouts | 1:48 h
+      | 886 kcal`)
+  })
+
+  it('counts the workouts past what fits', async () => {
+    const workouts = range(7).map(place => did('walking', `2025-03-03T1${place}:00`, 10 + place))
+    await expectWords({ workouts }, DAY, `
+      Mon 3 Mar 2025 | Walking | 0:16 h | Walking | 0:15 h | Walking | 0:14 h | +4 more | 7 workouts | 1:31 h`)
+  })
+
+  it('without workouts stands beside the day before', async () => {
+    await expectWords(DAYS, DAY, `
+      Mon 3 Mar 2025 | 10,500 | steps ▲ 5% | 700 kcal active ±0% | [Sun Mon 10,000] | 6:00 h asleep ▼ 25%
+      | vs Sun 2 Mar 2025`)
+  })
+
+  it('has no day before with Comparison off', async () => {
+    await expectWords(DAYS, { ...DAY, comparison: false }, `
+      Mon 3 Mar 2025 | 10,500 | steps | 700 kcal active | 6:00 h asleep`)
+  })
+
+  it('is never in progress or new', async () => {
+    const today = { ...DAY, date: '2025-03-05', now: '2025-03-05T14:05' }
+    await expectWords({ workouts: RUNS }, today, 'Wed 5 Mar 2025 | Running | 5.4 km | 0:30 h | 300 kcal')
+  })
+})
+
+describe('no workouts', () => {
+  it('has the total of the steps and the value of the tallest bar', async () => {
+    await expectWords(DAYS, {}, `
+      Week of 3 Mar 2025 | 12,000 | steps a day ▲ 41% | 84,000 in all | 700 kcal/day ±0% | [13,500]
+      | 6:00 h a night ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`)
+  })
+
+  it('says on how few days there was data', async () => {
+    await expectWords(DAYS, { kind: 'year', shown: ['daily'] }, `
+      2025 | 393 | steps a day new | data on 14 of 365 days | 143,500 in all | 27 kcal/day | data on 14 of 365 days
+      | [Jan Apr Jul Oct 3,339 in March] | vs 2024`)
+  })
+
+  it('leads with sleep where that is all', async () => {
+    await expectWords(DAYS, { shown: ['sleep'] }, `
+      Week of 3 Mar 2025 | 6:00 | hours a night ▼ 25% | 1 night ±0% | [6:00] | vs 24 Feb – 2 Mar 2025`)
+  })
+
+  it('gives millions of steps in words, and no change against a year with gaps', async () => {
+    const quantities = daily(steps, '2024-12-01T12:00', range(396).map(() => 10_604))
+    expect(await wordsOf({ quantities }, { kind: 'year' })).toMatch(/^2025 \| 10,604 \| steps a day \| 3.9 million in all/)
+  })
+})
+
+describe('several sports', () => {
+  it('have their rows between the calendar and the other sections', async () => {
+    await expectWords(EVERYTHING, {}, `
+      Week of 3 Mar 2025 | 4 | workouts ▲ 100% | 3:20 h ▼ 9% | 15.4 km ▼ 23% | 1,486 kcal ▲ 7% | [1:48]
+      | Strength training | 2× | 1:50 h | ▲ 10% | Running | 2× · 15.4 km | 1:30 h | ▼ 25% | 12,000 steps/day ▲ 41%
+      | 700 kcal/day ±0% | 6:00 h a night ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`)
+  })
+
+  it('hold nothing of the period before with Comparison off', async () => {
+    await expectWords(EVERYTHING, { kind: 'year', comparison: false }, `
+      2025 | 7 | workouts on 6 days | 7:30 h | 39.4 km | 3,120 kcal
+      | [Jan Feb 2:10 Mar 5:20 Apr May Jun Jul Aug Sep Oct Nov Dec] | Running | 4× · 39.4 km | 4:00 h
+      | Strength training | 3× | 3:30 h | 393 steps/day | 27 kcal/day | data on 14 of 365 days | 7:00 h a night
+      | 2 nights`)
+  })
+
+  it('have only their shares with Workouts off', async () => {
+    await expectWords(EVERYTHING, { shown: ['types'] }, `
+      Week of 3 Mar 2025 | Strength training | 55% | of workout time | Running | 45%`)
+  })
+
+  const TYPES = `running cycling yoga golf swimming rowing tennis dance boxing hiking walking squash rugby soccer hockey
+    sailing fishing fencing cricket curling bowling archery diving baseball climbing`.split(/\s+/)
+  const many = count => TYPES.slice(0, count).map((type, place) => did(type, '2025-03-04T07:00', 50 - place))
+
+  it('draw the mix to scale', async () => {
+    const workouts = [30, 20, 10].map((minutes, place) => did(TYPES[place], '2025-03-04T07:00', minutes))
+    const widths = (await cardOf({ workouts })).filter(shape => shape.height === 26).map(part => part.width)
+    expect(widths.map(width => Math.round(width / widths[0] * 50))).toEqual([50, 33, 17])
+  })
+
+  it('count as "more" only those that have neither a row nor an icon', async () => {
+    const shapes = await cardOf({ workouts: many(25) }, { shown: ['types'] })
+    const [, more] = linesOf(shapes).map(textOf).join().match(/\+(\d+) more/)
+    expect(iconsOf(shapes).length + Number(more)).toBe(25)
+  })
 })
 
 it('says that a period is in progress, and what it is compared with', async () => {
-  const words = wordsOf(await cardOf({ now: '2025-03-05T14:05' }))
-  expect([...words.slice(0, 2), words.at(-2)]).toEqual(['Week of 3 Mar 2025', 'in progress', 'vs 24–26 Feb 2025, up to 14:05'])
+  expect(await wordsOf(EVERYTHING, { now: '2025-03-05T14:05' }))
+    .toMatch(/^Week of 3 Mar 2025 \| in progress .* vs 24–26 Feb 2025, up to 14:05 \| Workout Recap$/)
 })
 
-it('says "new" once in each section of a first period', async () => {
-  expect(wordsOf(await cardOf({ kind: 'year', date: '2024-01-01' })).filter(words => words.includes('new'))).toEqual(['workout new', 'new'])
-})
+it.each([[39_940, '▲ 299%'], [39_950, 'was 10.0'], [10_000, '±0%'], [9990, '±0%'], [100, '▼ 99%']])(
+  'writes %d m after 10 km as "%s"',
+  async (metres, change) => {
+    const workouts = [did('running', '2025-02-25T07:00', 60, 10_000), did('running', '2025-03-04T07:00', 60, metres)]
+    expect(await wordsOf({ workouts })).toContain(`| km running ${change} |`)
+  },
+)
 
 it('highlights rises, and leaves drops quiet', async () => {
-  const runs = (await cardOf({})).flatMap(shape => shape.runs ?? [])
+  const runs = (await cardOf(EVERYTHING)).flatMap(shape => shape.runs ?? [])
   const paintsOf = sign => [...new Set(runs.filter(run => run.text.includes(sign)).map(run => run.paint))]
   expect([paintsOf('▲'), paintsOf('▼')]).toEqual([['soft'], ['muted']])
 })
 
-it.each([
-  [['types', 'sleep'], {}, ['75%', 'of workout time', 'Running', '75%', 'Strength training', '25%']],
-  [['daily', 'sleep'], {}, ['2,000', 'steps/day ▲ 100%', '100 kcal/day new']],
-  [['sleep'], {}, ['6:00', 'hours asleep ▼ 25%', '1 night no change']],
-  [['workouts'], { kind: 'day', date: '2025-02-04' }, ['0:15', 'hours new', '1 workout']],
-  [['sleep', 'daily'], { date: '2025-02-04' }, ['Nothing to show for this week', 'Workout Recap']],
-])('with %j in %j, leads with the first figure that it has', async (shown, ask, words) => {
-  expect(wordsOf(await cardOf(ask, shown)).slice(1, words.length + 1)).toEqual(words)
-})
-
-it('draws the mix to scale, names the first types and gives the rest as icons', async () => {
-  const workouts = ['running', 'cycling', 'yoga', 'golf', 'swimming'].map((activityType, index) => workout(activityType, '2025-03-04T07:00', 50 - index * 10, { activityType }))
-  const shapes = await cardOf({}, SECTION_IDS, { ...RECORDS, workouts })
-  const widths = shapes.filter(shape => shape.kind === 'mark' && shape.height === 26).map(part => part.width)
-  expect(widths.map(width => Math.round(width / widths[2] * 20))).toEqual([33, 27, 20, 13, 7])
-  expect(wordsOf(shapes)).toEqual(expect.arrayContaining(['Running', 'Cycling', 'Yoga', '2 more']))
-  expect(iconsOf(shapes).slice(-5)).toEqual(['run', 'bike', 'yoga', 'golf', 'swim'])
-})
-
-it('draws a day under the day before, in its own colour and to scale', async () => {
-  const shapes = await cardOf({ kind: 'day' }, ['daily'])
-  const [[before], [today]] = [marksOf(shapes, 'faint'), marksOf(shapes, 'bar')]
-  expect([today.width / before.width, today.y > before.y]).toEqual([2, true])
-})
-
 it.each(PERIOD_KINDS)('tells the sports of a %s only with Type breakdown on', async (kind) => {
-  const [told, untold] = await Promise.all([['workouts', 'types'], ['workouts']].map(shown => contentOf({ kind }, shown)))
+  const told = await contentOf(EVERYTHING, { kind, shown: ['workouts', 'types'] })
+  const untold = await contentOf(EVERYTHING, { kind, shown: ['workouts'] })
   const paintsOf = content => [glowOf(content), ...layOutCard(content).map(shape => shape.paint)]
   expect(paintsOf(told)).toEqual(expect.arrayContaining(['running', 'strength']))
   expect(paintsOf(untold).filter(paint => ['running', 'strength'].includes(paint))).toEqual([])
   expect(iconsOf(layOutCard(untold)).filter(name => name !== 'lightning-bolt')).toEqual([])
-})
-
-it('draws a fifth section too', async () => {
-  const content = await contentOf({})
-  const extra = { ...content.sections[3], figures: [{ value: '58', unit: 'bpm', delta: { kind: 'none' } }] }
-  expect(wordsOf(layOutCard({ ...content, sections: [...content.sections, extra] }))).toEqual(expect.arrayContaining(['Running', '6:00 h asleep ▼ 25%', '58 bpm']))
-})
-
-it.each(PERIOD_KINDS)('gives every text of a %s more room than it needs, a long name included', async (kind) => {
-  const records = { ...RECORDS, workouts: [...RECORDS.workouts, workout('long', '2025-03-03T12:00', 200, { activityType: 'w'.repeat(300) })] }
-  for (const shown of COMBINATIONS) {
-    const lines = (await cardOf({ kind }, shown, records)).filter(shape => shape.kind === 'line')
-    expect(lines.filter(line => widthOf(line.runs) > line.width + 0.01 || line.runs.some(run => run.size < 33)).map(textOf)).toEqual([])
-  }
 })

@@ -1,72 +1,117 @@
-import { CAP_HEIGHT } from '@/components/charts/drawing'
+import { after, bold, CAP_HEIGHT, iconIn } from '@/components/charts/drawing'
 import { widthOf } from '@/components/charts/text-fit'
 
-import { deltaRuns, figureRuns, FINE, sizeToFit } from './card-type'
+import { changeRuns, figureLines, figureRuns, FINE, lineOf, sizeToFit, widest } from './card-text'
+import { columnsOf } from './stack'
 
-import type { Box, Line, Run } from '@/components/charts/drawing'
-import type { CardFigure } from '@/report/card-content'
+import type { Block } from './stack'
+import type { Box, Line, Run, Shape } from '@/components/charts/drawing'
+import type { CardFigure } from '@/report/card-figures'
+import type { Sport } from '@/report/sports'
 
-/** Lines of text, and the height from the top of their box to the last baseline. */
-export interface Headline {
-  lines: Line[]
-  height: number
+interface Headline {
+  hero: CardFigure
+  /** Its icon stands before the hero's unit. */
+  sport?: Sport | null
+  /** Figures in a column to the hero's right. */
+  beside?: CardFigure[]
+  /** Figures under the hero's unit. */
+  under?: CardFigure[]
 }
 
+const HERO_SIZE = { least: 150, most: 300 }
+const UNIT_SIZE = 46
+const UNIT_ROOM = 62
+const ICON_ROOM = 58
 const SUPPORT_SIZE = 52
-const SUPPORT_PITCH = 66
-const UNIT_SIZE = 44
-const COLUMN_GAP = 32
+const SUPPORT_PITCH = 64
+const COLUMN_GAP = 36
 
-function heroRuns({ value }: CardFigure, size: number): Run[] {
-  return [{ text: value, size, paint: 'ink', bold: true }]
+/** A number's height in ems. A comma hangs under the baseline. */
+export function heroEms({ value }: CardFigure): number {
+  return CAP_HEIGHT + (value.includes(',') ? 0.15 : 0.03)
 }
 
-function unitRuns({ unit, delta }: CardFigure): Run[] {
+function unitRuns({ unit, change }: CardFigure): Run[] {
   // Alone on its line, "h" would leave "0:48" to read as a time of day.
-  return [{ text: unit.replace(/^h\b/, 'hours'), size: UNIT_SIZE, paint: 'ink' }, ...deltaRuns(delta)]
+  const text = unit.replace(/^h\b/, 'hours').replace('/day', ' a day')
+  return [{ text, size: UNIT_SIZE, paint: 'ink' }, ...changeRuns(change)]
 }
 
-/** The width that a column of the figures needs, at their full size and at their smallest. */
-export function columnWidths([hero, ...others]: CardFigure[]): [full: number, least: number] {
-  const at = (size: number): number => Math.max(widthOf(unitRuns(hero)), ...others.map(figure => widthOf(figureRuns(figure, size))))
-  return [at(SUPPORT_SIZE), at(FINE)]
+function linesUnder({ hero, under = [] }: Headline, size: number): Run[][] {
+  return [...figureLines([hero], size).slice(1), ...figureLines(under, size)]
 }
 
-function drawHero(hero: CardFigure, { x, y, width }: Box, most: number): Headline {
-  const size = sizeToFit(trial => heroRuns(hero, trial), most, width)
-  // A comma hangs under the baseline.
-  const height = size * (CAP_HEIGHT + (hero.value.includes(',') ? 0.17 : 0.04)) + UNIT_SIZE * 1.3
+/** One line above the other, up from the last baseline. */
+export function drawColumn(linesAt: (size: number) => Run[][], box: Box, align?: 'right'): Line[] {
+  const lines = linesAt(sizeToFit(linesAt, SUPPORT_SIZE, box.width))
+  const baselineOf = (place: number): number => box.y + box.height - (lines.length - 1 - place) * SUPPORT_PITCH
+  return lines.map((runs, place) => lineOf(runs, box, baselineOf(place), align))
+}
+
+/** The width that a headline with nothing beside it needs. */
+export function columnWidth(headline: Headline): number {
+  return widest([unitRuns(headline.hero), ...linesUnder(headline, SUPPORT_SIZE)])
+}
+
+function drawHeadline(headline: Headline, box: Box): Shape[] {
+  const { hero, sport, beside = [] } = headline
+  const underRoom = linesUnder(headline, FINE).length * SUPPORT_PITCH
+  const heroRoom = box.height - underRoom - UNIT_ROOM
+  const unitBaseline = box.y + heroRoom + UNIT_ROOM
+  const indent = sport ? ICON_ROOM : 0
+
+  // The column ends level with the unit, and gives up width for that. A long unit passes under it instead.
+  const besideAt = (size: number): Run[][] => figureLines(beside, size)
+  const leftOfUnit = box.width - indent - widthOf(unitRuns(hero)) - COLUMN_GAP
+  const level = beside.length > 2 || (beside.length > 1 && leftOfUnit >= widest(besideAt(SUPPORT_SIZE)))
+  const besideWidth = Math.min(widest(besideAt(SUPPORT_SIZE)), level ? Math.max(leftOfUnit, 380) : box.width / 2)
+  const left = { ...box, width: box.width - (beside.length > 0 ? besideWidth + COLUMN_GAP : 0) }
+  const size = sizeToFit(trial => [bold(hero.value, trial)], heroRoom / heroEms(hero), left.width)
+  const heroBaseline = box.y + heroRoom - size * (heroEms(hero) - CAP_HEIGHT)
+  const column = { ...after(box, box.width - besideWidth), height: (level ? unitBaseline : heroBaseline) - box.y }
+
+  const iconPlace = { x: box.x, y: unitBaseline - UNIT_SIZE * CAP_HEIGHT / 2, width: UNIT_SIZE, height: 0 }
+  const unitPlace = after(level ? left : box, indent)
+  const unitSize = (trial: number): Run[] => unitRuns(hero).map(run => ({ ...run, size: Math.min(run.size, trial) }))
+  return [
+    lineOf(bold(hero.value, size), left, heroBaseline),
+    ...sport ? [iconIn(iconPlace, sport.icon, UNIT_SIZE + 4, sport.family)] : [],
+    lineOf(unitSize(sizeToFit(trial => [unitSize(trial)], UNIT_SIZE, unitPlace.width)), unitPlace, unitBaseline),
+    ...drawColumn(besideAt, column, beside.length === 1 ? 'right' : undefined),
+    ...drawColumn(trial => linesUnder(headline, trial), box),
+  ]
+}
+
+/** The card's one large number, its unit, and the figures that go with it. */
+export function headlineBlock(headline: Headline, width: number): Block {
+  const { hero, beside = [] } = headline
+  const fixed = UNIT_ROOM + linesUnder(headline, FINE).length * SUPPORT_PITCH
+  const heroWidth = width - (beside.length > 0 ? widest(figureLines(beside, SUPPORT_SIZE)) + COLUMN_GAP : 0)
+  const largest = sizeToFit(size => [bold(hero.value, size)], HERO_SIZE.most, heroWidth)
+  const heightAt = (size: number): number => Math.max(size * heroEms(hero) + fixed, beside.length * SUPPORT_PITCH - 20)
   return {
-    height,
-    lines: [
-      { kind: 'line', runs: heroRuns(hero, size), x, width, baseline: y + size * CAP_HEIGHT },
-      { kind: 'line', runs: unitRuns(hero), x, width, baseline: y + height },
-    ],
+    least: heightAt(Math.min(HERO_SIZE.least, largest)),
+    most: heightAt(largest),
+    draw: box => drawHeadline(headline, box),
   }
 }
 
-/** One figure a line, up from the last baseline. */
-function drawSupport(figures: CardFigure[], last: Pick<Line, 'x' | 'width' | 'baseline'>): Line[] {
-  const size = Math.min(...figures.map(figure => sizeToFit(trial => figureRuns(figure, trial), SUPPORT_SIZE, last.width)))
-  return figures.map((figure, place) => ({ kind: 'line', ...last, runs: figureRuns(figure, size), baseline: last.baseline - (figures.length - 1 - place) * SUPPORT_PITCH }))
-}
+/** Figures side by side, each over its delta. */
+export function stripBlock(figures: CardFigure[], most = 64): Block {
+  const changeRoom = figures.some(figure => figure.change) ? 52 : 0
+  const height = most * CAP_HEIGHT + changeRoom
 
-/** The hero with the other figures under it, in the middle of a column. */
-export function drawHeadlineColumn([hero, ...others]: CardFigure[], box: Box): Line[] {
-  const support = others.length * SUPPORT_PITCH + 20
-  const most = Math.min(300, (box.height - support - UNIT_SIZE * 1.3) / 0.82)
-  const height = drawHero(hero, box, most).height + support
-  const y = box.y + (box.height - height) / 2
-  return [...drawHero(hero, { ...box, y }, most).lines, ...drawSupport(others, { x: box.x, width: box.width, baseline: y + height })]
-}
-
-/** The hero on the left, and the other figures beside it. */
-export function drawHeadlineRow([hero, ...others]: CardFigure[], box: Box, heroSize: number): Headline {
-  const wanted = Math.max(0, ...others.map(figure => widthOf(figureRuns(figure, SUPPORT_SIZE))))
-  const width = Math.min(wanted, box.width - COLUMN_GAP - widthOf(unitRuns(hero)))
-  const heroBox = { ...box, width: box.width - width - COLUMN_GAP }
-  const own = drawHero(hero, heroBox, heroSize).height
-  const height = Math.max(own, (others.length - 1) * SUPPORT_PITCH + SUPPORT_SIZE * CAP_HEIGHT)
-  const { lines } = drawHero(hero, { ...heroBox, y: box.y + height - own }, heroSize)
-  return { height, lines: [...lines, ...drawSupport(others, { x: box.x + box.width - width, width, baseline: box.y + height })] }
+  function draw(box: Box): Shape[] {
+    const runsAt = ({ value, unit }: CardFigure, size: number): Run[] => figureRuns({ value, unit }, size)
+    const needs = figures.map(figure => widest([runsAt(figure, FINE), changeRuns(figure.change, '')]))
+    const cells = columnsOf(needs, box, 24)
+    const sizes = figures.map((figure, column) => sizeToFit(size => [runsAt(figure, size)], most, cells[column].width))
+    const baseline = box.y + most * CAP_HEIGHT
+    return figures.flatMap((figure, column) => [
+      lineOf(runsAt(figure, Math.min(...sizes)), cells[column], baseline),
+      lineOf(changeRuns(figure.change, ''), cells[column], baseline + changeRoom),
+    ])
+  }
+  return { least: height, most: height, draw }
 }

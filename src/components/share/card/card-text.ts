@@ -1,0 +1,45 @@
+import { bold, muted } from '@/components/charts/drawing'
+import { shortened, widthOf } from '@/components/charts/text-fit'
+
+import type { Box, Line, Run } from '@/components/charts/drawing'
+import type { CardFigure, Change } from '@/report/card-figures'
+
+// How the card sets its text. Sizes are in pixels of the image.
+
+/** The smallest text. */
+export const FINE = 34
+
+export function changeRuns(change: Change | undefined, before = '\u2002'): Run[] {
+  const paint = change?.rise ? 'soft' : 'muted'
+  return change ? [{ text: before + change.text, size: FINE, paint, compares: true }] : []
+}
+
+/** A number, its unit and its delta. The unit of a large number grows with it. */
+export function figureRuns({ value, unit, change }: CardFigure, size: number): Run[] {
+  return [...bold(value, size), ...muted(` ${unit}`, Math.max(FINE, Math.round(size * 0.32))), ...changeRuns(change)]
+}
+
+/** A line for each figure, and one for its note. */
+export function figureLines(figures: CardFigure[], size: number): Run[][] {
+  return figures.flatMap(figure => [figureRuns(figure, size), ...figure.note ? [muted(figure.note, FINE)] : []])
+}
+
+export function widest(lines: Run[][]): number {
+  return Math.max(0, ...lines.map(widthOf))
+}
+
+/** The largest size up to `most` at which every line fits `width`. It is never under the smallest text. */
+export function sizeToFit(linesAt: (size: number) => Run[][], most: number, width: number): number {
+  let size = Math.max(FINE, Math.floor(most))
+  while (size > FINE && widest(linesAt(size)) > width)
+    size = Math.max(FINE, Math.floor(size * 0.97))
+  return size
+}
+
+/** A line that is still too wide loses its delta, and then its end. */
+export function lineOf(runs: Run[], { x, width }: Box, baseline: number, align?: Line['align']): Line {
+  const kept = widthOf(runs) <= width ? runs : runs.filter(run => !run.compares)
+  const room = width - widthOf(kept.slice(0, -1))
+  const fitted = kept.map((run, place) => place === kept.length - 1 ? shortened(run, room + 0.01) : run)
+  return { kind: 'line', runs: fitted, x, width, baseline, align }
+}

@@ -1,0 +1,73 @@
+import clamp from 'lodash/clamp'
+
+import { after, below, bold, CAP_HEIGHT, disc, iconIn, paintOf, pill } from '@/components/charts/drawing'
+
+import { figureLines, figureRuns, lineOf, sizeToFit, widest } from './card-text'
+import { drawColumn, heroEms, stripBlock } from './draw-headline'
+
+import type { Block } from './stack'
+import type { Box, Run, Shape } from '@/components/charts/drawing'
+import type { DaySection, DayWorkout } from '@/report/card-workouts'
+import type { Sport } from '@/report/sports'
+
+const WORKOUT_HEIGHT = { least: 170, most: 310, alone: 440 }
+const WORKOUT_GAP = 72
+const MORE_ROOM = 76
+
+/** A sport's icon on its disc, and its name. Both are as large as the box is tall. */
+export function drawSportName(sport: Sport | null, box: Box): Shape[] {
+  const badge = { ...box, width: box.height }
+  const place = after(box, box.height * 1.22)
+  const runsAt = (size: number): Run[] => bold(sport?.word ? sport.name : 'Workout', size)
+  const size = sizeToFit(trial => [runsAt(trial)], Math.max(44, box.height * 0.62), place.width)
+  return [
+    disc(badge, box.height, paintOf(sport)),
+    iconIn(badge, sport?.icon ?? 'lightning-bolt', Math.round(box.height * 0.64)),
+    lineOf(runsAt(size), place, box.y + (box.height + size * CAP_HEIGHT) / 2),
+  ]
+}
+
+/** The sport's name over its first figure, with the others to the right. */
+function drawWorkout({ sport, figures: [hero, ...others] }: DayWorkout, box: Box): Shape[] {
+  const nameHeight = clamp(box.height * 0.3, 60, 120)
+  const room = below(box, nameHeight * 1.35)
+  const besideWidth = Math.min(widest(figureLines(others, 52)), box.width / 2)
+  const left = { ...room, width: room.width - besideWidth - (others.length > 0 ? 24 : 0) }
+  const size = sizeToFit(trial => [figureRuns(hero, trial)], room.height / heroEms(hero), left.width)
+  const baseline = box.y + box.height - size * (heroEms(hero) - CAP_HEIGHT)
+  const column = { ...after(room, room.width - besideWidth), height: baseline - room.y }
+  return [
+    ...drawSportName(sport, { ...box, height: nameHeight }),
+    lineOf(figureRuns(hero, size), left, baseline),
+    ...drawColumn(trial => figureLines(others, trial), column, 'right'),
+  ]
+}
+
+/** As many workouts as fit, and the count of the rest. */
+function drawWorkouts(workouts: DayWorkout[], box: Box): Shape[] {
+  const fitIn = (height: number): number => Math.floor((height + WORKOUT_GAP) / (WORKOUT_HEIGHT.least + WORKOUT_GAP))
+  const allFit = fitIn(box.height) >= workouts.length
+  const room = box.height - (allFit ? 0 : MORE_ROOM)
+  const shown = workouts.slice(0, fitIn(room))
+  const pitch = (room + WORKOUT_GAP) / shown.length
+  const shapes = shown.flatMap((workout, row) => {
+    const y = box.y + row * pitch
+    const rule = pill({ ...box, y: y - WORKOUT_GAP / 2 - 1, height: 2 }, 'line')
+    return [...row > 0 ? [rule] : [], ...drawWorkout(workout, { ...box, y, height: pitch - WORKOUT_GAP })]
+  })
+  const more = bold(`+${workouts.length - shown.length} more`, 44, 'muted')
+  return allFit ? shapes : [...shapes, lineOf(more, box, box.y + box.height)]
+}
+
+export function dayGroups({ workouts, totals }: DaySection): Block[][] {
+  if (workouts.length === 1) {
+    const [{ sport, figures: [hero, ...others] }] = workouts
+    const draw = (box: Box): Shape[] => drawWorkout({ sport, figures: [hero] }, box)
+    const strip = stripBlock(others, 116)
+    const spaced = { least: strip.least + 40, most: strip.most + 40, draw: (box: Box) => strip.draw(below(box, 40)) }
+    return [[{ least: WORKOUT_HEIGHT.most, most: WORKOUT_HEIGHT.alone, draw }, ...others.length > 0 ? [spaced] : []]]
+  }
+  const heightAt = (each: number): number => workouts.length * (each + WORKOUT_GAP) - WORKOUT_GAP
+  const [least, most] = [heightAt(WORKOUT_HEIGHT.least + 1), heightAt(WORKOUT_HEIGHT.most)]
+  return [[{ least, most, yields: true, draw: box => drawWorkouts(workouts, box) }], [stripBlock(totals)]]
+}
