@@ -11,8 +11,13 @@ export function useColors(): Colors {
   return SCHEME_COLORS[use(SchemeContext)]
 }
 
-/** Builds a style sheet for each scheme once, and returns a hook for the present one. Inline styles cost more on every draw. */
-export function schemeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Styles>): () => Styles {
+/**
+ * The one way to write styles: it builds a sheet for each scheme, and returns a hook for the present one. An inline
+ * style costs more on every draw, so it holds only values that are calculated while drawing.
+ */
+export function schemeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Styles>,
+): () => Styles {
   const sheets = mapValues(SCHEME_COLORS, colors => StyleSheet.create(build(colors)))
   return function useSchemeStyles() {
     return sheets[use(SchemeContext)]

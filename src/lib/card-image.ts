@@ -29,8 +29,9 @@ export async function shareCardImage(card: View): Promise<'shared' | 'unavailabl
     return 'unavailable'
   // view-shot takes a size in points on iOS and in pixels on Android.
   const scale = Platform.OS === 'ios' ? POINTS_PER_CARD_PIXEL : 1
+  const size = { width: CARD_SIZE.width * scale, height: CARD_SIZE.height * scale }
   // Its own files land in folders that differ by platform, so the app writes the one file that it can later remove.
-  const base64 = await captureRef(card, { format: 'png', result: 'base64', width: CARD_SIZE.width * scale, height: CARD_SIZE.height * scale })
+  const base64 = await captureRef(card, { format: 'png', result: 'base64', ...size })
   removeCardFiles()
   const file = new File(Paths.cache, newCardFileName())
   file.write(base64, { encoding: 'base64' })

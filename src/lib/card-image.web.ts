@@ -36,6 +36,7 @@ export async function shareCardImage(card: View): Promise<'shared' | 'unavailabl
     fontEmbedCSS: await cardFontCss(),
     includeStyleProperties: CARD_STYLES,
   })
-  Object.assign(document.createElement('a'), { href: canvas.toDataURL('image/png'), download: newCardFileName() }).click()
+  const link = { href: canvas.toDataURL('image/png'), download: newCardFileName() }
+  Object.assign(document.createElement('a'), link).click()
   return 'shared'
 }

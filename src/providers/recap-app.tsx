@@ -4,12 +4,14 @@ import { setBackgroundColorAsync } from 'expo-system-ui'
 import noop from 'lodash/noop'
 import { useEffect } from 'react'
 import { useColorScheme, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { AppStack } from '@/components/shell/app-stack'
 import { PreviewFrame } from '@/components/shell/preview-frame'
 import { StorageProblemScreen } from '@/components/shell/storage-problem-screen'
 import { ToastHost } from '@/components/shell/toast-host'
-import { TapShield } from '@/components/ui/tap-shield'
+import { schemeStyles } from '@/hooks/use-colors'
+import { noteTouch } from '@/lib/double-tap'
 import { healthCache } from '@/lib/health-cache'
 import { storageProblem } from '@/lib/stored-json'
 import { SCHEME_COLORS } from '@/theme/palette'
@@ -20,7 +22,10 @@ import { useLaunched } from './use-launched'
 
 import type { ReactElement } from 'react'
 
+const useStyles = schemeStyles(() => ({ fill: { flex: 1 } }))
+
 export function RecapApp(): ReactElement | null {
+  const { fill } = useStyles()
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const { page } = SCHEME_COLORS[scheme]
   const launched = useLaunched()
@@ -37,11 +42,12 @@ export function RecapApp(): ReactElement | null {
       <StatusBar style="auto" />
       <SchemeContext value={scheme}>
         <PreviewFrame>
-          <View style={{ flex: 1 }}>
-            {storageProblem ? <StorageProblemScreen problem={storageProblem} /> : <AppStack />}
-            <TapShield />
-            <ToastHost />
-          </View>
+          <GestureHandlerRootView>
+            <View onStartShouldSetResponderCapture={noteTouch} style={fill}>
+              {storageProblem ? <StorageProblemScreen problem={storageProblem} /> : <AppStack />}
+              <ToastHost />
+            </View>
+          </GestureHandlerRootView>
         </PreviewFrame>
       </SchemeContext>
     </QueryClientProvider>

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router'
 import { Platform } from 'react-native'
 
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { useSettings } from '@/stores/settings'
 
 import { CrashScreen } from './crash-screen'
@@ -11,11 +11,13 @@ import type { ReactElement } from 'react'
 /** A browser would take the screen underneath out of the layout, and a list there would lose its place. */
 const PUSHED = Platform.OS === 'web' ? { presentation: 'transparentModal' as const } : {}
 
+const useStyles = schemeStyles(colors => ({ page: { backgroundColor: colors.page } }))
+
 export function AppStack(): ReactElement {
-  const colors = useColors()
+  const { page } = useStyles()
   const onboarded = useSettings(settings => settings.onboarded)
   return (
-    <Stack unstable_screenErrorBoundary={CrashScreen} screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
+    <Stack unstable_screenErrorBoundary={CrashScreen} screenOptions={{ headerShown: false, contentStyle: page }}>
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="workouts" options={PUSHED} />

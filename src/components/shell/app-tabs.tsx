@@ -2,7 +2,8 @@ import { Tabs } from 'expo-router/js-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon } from '@/components/ui/icon'
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles, useColors } from '@/hooks/use-colors'
+import { acceptTap } from '@/lib/double-tap'
 import { tapHaptic } from '@/lib/haptics'
 import { TEXT_LOOKS } from '@/theme/fonts'
 import { TAB_BAR_HEIGHT } from '@/theme/metrics'
@@ -16,21 +17,27 @@ const TABS = [
   { name: 'settings', title: 'Settings', icon: 'cog' },
 ] as const
 
+const useStyles = schemeStyles(colors => ({
+  page: { backgroundColor: colors.page },
+  bar: { backgroundColor: colors.panel, borderColor: colors.line },
+}))
+
 export function AppTabs(): ReactElement {
+  const styles = useStyles()
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
   return (
     <Tabs
-      screenListeners={{ tabPress: tapHaptic }}
+      screenListeners={{ tabPress: event => acceptTap() ? tapHaptic() : event.preventDefault() }}
       screenOptions={{
         headerShown: false,
-        sceneStyle: { backgroundColor: colors.page },
+        sceneStyle: styles.page,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TEXT_LOOKS.fine,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: colors.panel, borderColor: colors.line },
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],
       }}
     >
       {TABS.map(({ name, title, icon }) => (
@@ -42,7 +49,9 @@ export function AppTabs(): ReactElement {
             // Recap goes on reading behind the other tabs, so that it is ready on return.
             freezeOnBlur: name !== 'index',
             tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} size={24} tone={focused ? 'accent' : 'muted'} />,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} tone={focused ? 'accent' : 'muted'} />
+            ),
           }}
         />
       ))}

@@ -1,10 +1,10 @@
 import { useEffect } from 'react'
 
-import { goToRecap } from '@/lib/navigation'
 import { renewMoment, useMoment } from '@/stores/moment'
 import { changePeriod, THIS_WEEK } from '@/stores/selection'
 
 import { FaultPage } from './fault-page'
+import { goToRecap } from './navigation'
 
 import type { ErrorBoundaryProps } from 'expo-router'
 import type { ReactElement } from 'react'
@@ -17,8 +17,9 @@ function startOver(): void {
 
 /** The error's own message is not shown, since it could quote health data. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  // One fault can bring down several screens. Each tries again with the next reading of the store.
+  // One fault can bring down several screens. Each tries again at the next moment.
   useEffect(() => useMoment.subscribe(retry), [retry])
 
-  return <FaultPage title="Something went wrong" text="Your notes and settings are safe." action="Back to Recap" onAction={startOver} />
+  const text = 'Your notes and settings are safe.'
+  return <FaultPage title="Something went wrong" text={text} action="Back to Recap" onAction={startOver} />
 }

@@ -2,18 +2,24 @@ import { View } from 'react-native'
 
 import { Label } from '@/components/ui/label'
 import { previewHistory } from '@/health/fake/preview-history'
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { WIDEST_PHONE } from '@/theme/metrics'
 
 import type { PropsWithChildren, ReactNode } from 'react'
 
+const useStyles = schemeStyles(colors => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.track },
+  phone: { flex: 1, width: '100%', maxWidth: WIDEST_PHONE, overflow: 'hidden' },
+  banner: { padding: 2, backgroundColor: colors.accentWash },
+}))
+
 /** Holds the app to a phone's width, and says that its data is not the visitor's. */
 export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
-  const colors = useColors()
+  const styles = useStyles()
   return (
-    <View style={{ flex: 1, alignItems: 'center', backgroundColor: colors.track }}>
-      <View style={{ flex: 1, width: '100%', maxWidth: WIDEST_PHONE, overflow: 'hidden' }}>
-        <View style={{ padding: 2, backgroundColor: colors.accentWash }}>
+    <View style={styles.window}>
+      <View style={styles.phone}>
+        <View style={styles.banner}>
           <Label look="fine" tone="accent" centered maxScale={1}>{previewHistory.problem ?? 'Sample data'}</Label>
         </View>
         {children}

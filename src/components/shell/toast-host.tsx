@@ -1,21 +1,35 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
-import Animated, { FadeOut, SlideInUp } from 'react-native-reanimated'
+import { AccessibilityInfo } from 'react-native'
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Label } from '@/components/ui/label'
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { useToast } from '@/stores/toast'
-import { CORNER, GAP } from '@/theme/metrics'
+import { CORNER, GAP, TAB_BAR_HEIGHT } from '@/theme/metrics'
 
 import type { ReactElement } from 'react'
 
 const SLIDE_MS = 200
+/** The room of a page's footer, whose buttons stay in view. */
+const FOOTER_HEIGHT = 68
 
-/** At the top, where neither the keyboard nor the button just pressed can be. Reanimated leaves out the motion under Reduce Motion. */
+const useStyles = schemeStyles(colors => ({
+  toast: {
+    position: 'absolute',
+    left: GAP.l,
+    right: GAP.l,
+    padding: GAP.l,
+    borderRadius: CORNER.inner,
+    backgroundColor: colors.solid,
+    pointerEvents: 'none',
+  },
+}))
+
+/** Reanimated leaves out the motion under Reduce Motion. */
 export function ToastHost(): ReactElement | null {
-  const colors = useColors()
-  const { top } = useSafeAreaInsets()
+  const styles = useStyles()
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + FOOTER_HEIGHT
   const message = useToast(toast => toast.message)
 
   useEffect(() => {
@@ -26,10 +40,13 @@ export function ToastHost(): ReactElement | null {
   if (!message)
     return null
   return (
-    <View style={{ position: 'absolute', top: top + GAP.m, left: GAP.l, right: GAP.l, alignItems: 'center', pointerEvents: 'none' }}>
-      <Animated.View role="status" entering={SlideInUp.duration(SLIDE_MS)} exiting={FadeOut.duration(SLIDE_MS)} style={{ paddingHorizontal: GAP.l, paddingVertical: GAP.m, borderRadius: CORNER.panel, backgroundColor: colors.solid }}>
-        <Label look="smallStrong" tone="onSolid" centered>{message}</Label>
-      </Animated.View>
-    </View>
+    <Animated.View
+      role="status"
+      entering={FadeInDown.duration(SLIDE_MS)}
+      exiting={FadeOut.duration(SLIDE_MS)}
+      style={[styles.toast, { bottom }]}
+    >
+      <Label look="smallStrong" tone="onSolid">{message}</Label>
+    </Animated.View>
   )
 }

@@ -19,5 +19,7 @@ const useStyles = schemeStyles(colors => ({
 
 export function Chip({ text, label, highlighted }: ChipProps): ReactElement {
   const styles = useStyles()
-  return <Label accessible role="img" aria-label={label} look="fine" tone={highlighted ? 'accent' : 'muted'} tabular style={[styles.chip, highlighted && styles.highlighted]}>{text}</Label>
+  const tone = highlighted ? 'accent' : 'muted'
+  const style = [styles.chip, highlighted && styles.highlighted]
+  return <Label accessible role="img" aria-label={label} look="fine" tone={tone} tabular style={style}>{text}</Label>
 }

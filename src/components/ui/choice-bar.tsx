@@ -24,7 +24,8 @@ const useStyles = schemeStyles(colors => ({
   chosen: { backgroundColor: colors.raised },
 }))
 
-export function ChoiceBar<Value extends string>({ label, names, value, onChange, disabled }: ChoiceBarProps<Value>): ReactElement {
+export function ChoiceBar<Value extends string>(props: ChoiceBarProps<Value>): ReactElement {
+  const { label, names, value, onChange, disabled } = props
   const styles = useStyles()
   return (
     <View role="radiogroup" aria-label={label} style={styles.bar}>
@@ -39,7 +40,9 @@ export function ChoiceBar<Value extends string>({ label, names, value, onChange,
           style={styles.option}
         >
           <View style={[styles.pill, option === value && styles.chosen]}>
-            <Label look="smallStrong" tone={option === value ? 'ink' : 'muted'} centered maxScale={1.25}>{names[option]}</Label>
+            <Label look="smallStrong" tone={option === value ? 'ink' : 'muted'} centered maxScale={1.25}>
+              {names[option]}
+            </Label>
           </View>
         </Tappable>
       ))}

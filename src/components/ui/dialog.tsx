@@ -1,35 +1,45 @@
-import { useLayoutEffect } from 'react'
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useColors } from '@/hooks/use-colors'
-import { raiseTapShield } from '@/stores/tap-shield'
+import { schemeStyles } from '@/hooks/use-colors'
+import { acceptTap, noteTouch } from '@/lib/double-tap'
 import { GAP } from '@/theme/metrics'
-
-import { TapShield } from './tap-shield'
 
 import type { ReactElement, ReactNode } from 'react'
 
-const DEAF_MS = 500
+interface DialogProps {
+  label: string
+  onClose: () => void
+  children: ReactNode
+}
 
-/** Open while it is mounted. It takes no tap in its first half second, and none gets through to the screen as it closes. */
-export function Dialog({ label, onClose, children }: { label: string, onClose: () => void, children: ReactNode }): ReactElement {
-  const colors = useColors()
+const useStyles = schemeStyles(colors => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.m },
+  backdrop: { position: 'absolute', inset: 0 },
+}))
+
+/** Open while it is mounted. */
+export function Dialog({ label, onClose, children }: DialogProps): ReactElement {
+  const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
-  useLayoutEffect(() => {
-    raiseTapShield(DEAF_MS)
-    return () => raiseTapShield()
-  }, [])
-
+  const clear = { paddingTop: top + GAP.s, paddingBottom: bottom + GAP.s }
+  const dismiss = (): unknown => acceptTap({ changesSpot: true }) && onClose()
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType={useReducedMotion() ? 'none' : 'fade'} aria-label={label} onRequestClose={onClose}>
-      <View style={{ flex: 1, backgroundColor: colors.scrim }}>
-        <ScrollView contentContainerStyle={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: top + GAP.s, paddingBottom: bottom + GAP.s }}>
-          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View onStartShouldSetResponderCapture={noteTouch} style={styles.scrim}>
+        <ScrollView contentContainerStyle={[styles.content, clear]}>
+          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={dismiss} style={styles.backdrop} />
           {children}
         </ScrollView>
-        <TapShield />
       </View>
     </Modal>
   )

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { CORNER } from '@/theme/metrics'
 
 import { Icon } from './icon'
@@ -9,13 +9,13 @@ import type { IconName } from './icon'
 import type { Paint } from '@/theme/palette'
 import type { ReactElement } from 'react'
 
-const styles = StyleSheet.create({
+const useStyles = schemeStyles(() => ({
   badge: { width: 36, height: 36, borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
-})
+}))
 
 export function IconBadge({ name, paint = 'bar' }: { name: IconName, paint?: Paint }): ReactElement {
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[paint] }]}>
+    <View style={[useStyles().badge, { backgroundColor: useColors()[paint] }]}>
       <Icon name={name} tone="onMark" />
     </View>
   )

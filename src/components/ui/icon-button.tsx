@@ -1,5 +1,6 @@
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER } from '@/theme/metrics'
+import { outlined } from '@/theme/outlined'
 
 import { Icon } from './icon'
 import { Tappable } from './tappable'
@@ -12,14 +13,13 @@ interface IconButtonProps {
   icon: IconName
   onPress: () => void
   disabled?: boolean
-  once?: boolean
+  changesSpot?: boolean
 }
 
+const useStyles = schemeStyles(colors => ({
+  button: { ...outlined(colors, CORNER.pill), alignItems: 'center', justifyContent: 'center' },
+}))
+
 export function IconButton({ icon, ...props }: IconButtonProps): ReactElement {
-  const colors = useColors()
-  return (
-    <Tappable {...props} style={{ alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.pill, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.panel }}>
-      <Icon name={icon} size={26} />
-    </Tappable>
-  )
+  return <Tappable {...props} style={useStyles().button}><Icon name={icon} size={26} /></Tappable>
 }

@@ -1,6 +1,4 @@
-import mapValues from 'lodash/mapValues'
-import memoize from 'lodash/memoize'
-import { StyleSheet, Text } from 'react-native'
+import { Text } from 'react-native'
 
 import { schemeStyles } from '@/hooks/use-colors'
 import { MANUAL_TEXT_SCALE } from '@/lib/text-scale'
@@ -19,11 +17,9 @@ interface LabelProps extends TextProps {
   maxScale?: number
 }
 
-const looksAtScale = memoize((scale: number) => StyleSheet.create(mapValues(TEXT_LOOKS, ({ fontFamily, fontSize, lineHeight }) => (
-  { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale, flexShrink: 1, minWidth: 0, textAlign: 'left' as const }
-))))
-
 const useStyles = schemeStyles(colors => ({
+  ...TEXT_LOOKS,
+  text: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   ink: { color: colors.ink },
   muted: { color: colors.muted },
   accent: { color: colors.accent },
@@ -32,8 +28,12 @@ const useStyles = schemeStyles(colors => ({
   centered: { textAlign: 'center' },
 }))
 
-export function Label({ look = 'body', tone = 'ink', tabular, centered, maxScale = 2, style, ...props }: LabelProps): ReactElement {
+export function Label(props: LabelProps): ReactElement {
+  const { look = 'body', tone = 'ink', tabular, centered, maxScale = 2, style, ...others } = props
   const styles = useStyles()
-  const looks = looksAtScale(Math.min(MANUAL_TEXT_SCALE, maxScale))
-  return <Text maxFontSizeMultiplier={maxScale} style={[looks[look], styles[tone], tabular && styles.tabular, centered && styles.centered, style]} {...props} />
+  const scale = Math.min(MANUAL_TEXT_SCALE, maxScale)
+  const { fontSize, lineHeight } = TEXT_LOOKS[look]
+  const scaled = scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale }
+  const own = [styles.text, styles[look], styles[tone], scaled, tabular && styles.tabular, centered && styles.centered]
+  return <Text maxFontSizeMultiplier={maxScale} style={[own, style]} {...others} />
 }

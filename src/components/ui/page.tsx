@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useColors } from '@/hooks/use-colors'
-import { goBack } from '@/lib/navigation'
+import { goBack } from '@/components/shell/navigation'
+import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 
 import { IconButton } from './icon-button'
@@ -24,22 +24,30 @@ interface PageProps {
   children: ReactNode
 }
 
+const useStyles = schemeStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  head: { columnGap: GAP.m, paddingHorizontal: GAP.l, paddingTop: GAP.m, paddingBottom: GAP.xs },
+  footer: { gap: GAP.s, paddingHorizontal: GAP.l, paddingVertical: GAP.s },
+}))
+
 export function Page({ title, back, outsideTabs = back, footer, hint, children }: PageProps): ReactElement {
-  const colors = useColors()
+  const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
-      <View style={{ flex: 1, paddingTop: insets.top, paddingBottom: outsideTabs ? insets.bottom : 0 }}>
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: outsideTabs ? insets.bottom : 0 }]}>
         {title && (
-          <Row gap={GAP.m} style={{ paddingHorizontal: GAP.l, paddingTop: GAP.m, paddingBottom: GAP.xs }}>
-            {back && <IconButton once label="Back" icon="chevron-left" onPress={goBack} />}
+          <Row style={styles.head}>
+            {back && <IconButton changesSpot label="Back" icon="chevron-left" onPress={goBack} />}
             <Label role="heading" look={back ? 'heading' : 'title'} maxScale={1.4}>{title}</Label>
           </Row>
         )}
         {children}
         {footer && (
-          <View style={{ gap: GAP.s, paddingHorizontal: GAP.l, paddingVertical: GAP.m }}>
-            {hint && <Label role="status" look="small" tone="muted" centered maxScale={1.5}>{hint}</Label>}
+          <View style={styles.footer}>
+            {hint && (
+              <Label role="status" aria-live="polite" look="small" tone="muted" centered maxScale={1.5}>{hint}</Label>
+            )}
             {footer}
           </View>
         )}

@@ -1,4 +1,4 @@
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
 
 import { Icon } from './icon'
@@ -19,30 +19,29 @@ interface PillButtonProps {
   disabled?: boolean
 }
 
-export function PillButton({ label, onPress, icon, primary, grow, disabled }: PillButtonProps): ReactElement {
-  const colors = useColors()
+const useStyles = schemeStyles(colors => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.s,
+    minHeight: 48,
+    paddingHorizontal: GAP.l,
+    paddingVertical: GAP.s,
+    borderRadius: CORNER.pill,
+    backgroundColor: colors.track,
+  },
+  primary: { backgroundColor: colors.solid },
+  grow: { flexGrow: 1 },
+}))
+
+export function PillButton({ icon, primary, grow, ...props }: PillButtonProps): ReactElement {
+  const styles = useStyles()
   const tone = primary ? 'onSolid' : 'ink'
   return (
-    <Tappable
-      once
-      label={label}
-      onPress={onPress}
-      disabled={disabled}
-      style={{
-        flexGrow: grow ? 1 : 0,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: GAP.s,
-        minHeight: 48,
-        paddingHorizontal: GAP.l,
-        paddingVertical: GAP.s,
-        borderRadius: CORNER.pill,
-        backgroundColor: primary ? colors.solid : colors.track,
-      }}
-    >
+    <Tappable changesSpot {...props} style={[styles.button, primary && styles.primary, grow && styles.grow]}>
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Label look="strong" tone={tone} centered maxScale={1.5}>{label}</Label>
+      <Label look="strong" tone={tone} centered maxScale={1.5}>{props.label}</Label>
     </Tappable>
   )
 }

@@ -1,23 +1,24 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
+import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 
 import type { ReactElement } from 'react'
 import type { ViewProps } from 'react-native'
 
 interface RowProps extends ViewProps {
-  gap?: number
   /** Pushes the children to both ends. */
   spread?: boolean
   wrap?: boolean
 }
 
-const styles = StyleSheet.create({
+const useStyles = schemeStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: GAP.s },
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
-})
+}))
 
-export function Row({ gap, spread, wrap, style, ...props }: RowProps): ReactElement {
-  return <View style={[styles.row, spread && styles.spread, wrap && styles.wrap, gap !== undefined && { columnGap: gap }, style]} {...props} />
+export function Row({ spread, wrap, style, ...props }: RowProps): ReactElement {
+  const styles = useStyles()
+  return <View style={[styles.row, spread && styles.spread, wrap && styles.wrap, style]} {...props} />
 }

@@ -1,16 +1,18 @@
 import { ScrollView } from 'react-native'
 
+import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 
 import type { ReactElement, Ref } from 'react'
 import type { ScrollViewProps } from 'react-native'
 
-export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[{ flexGrow: 1, gap: GAP.m, paddingHorizontal: GAP.l, paddingVertical: GAP.m }, contentContainerStyle]}
-      {...props}
-    />
-  )
+type ScrollBodyProps = ScrollViewProps & { ref?: Ref<ScrollView> }
+
+const useStyles = schemeStyles(() => ({
+  content: { flexGrow: 1, gap: GAP.m, paddingHorizontal: GAP.l, paddingVertical: GAP.m },
+}))
+
+export function ScrollBody({ contentContainerStyle, ...props }: ScrollBodyProps): ReactElement {
+  const style = [useStyles().content, contentContainerStyle]
+  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={style} {...props} />
 }

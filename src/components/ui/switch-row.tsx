@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, Switch, View } from 'react-native'
+import { Pressable, Switch, View } from 'react-native'
 
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles, useColors } from '@/hooks/use-colors'
+import { acceptTap } from '@/lib/double-tap'
 import { tapHaptic } from '@/lib/haptics'
 import { GAP, TOUCH_SIZE } from '@/theme/metrics'
 
@@ -20,30 +21,47 @@ interface SwitchRowProps {
   style?: StyleProp<ViewStyle>
 }
 
-const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: GAP.xs, paddingVertical: GAP.xs },
+const useStyles = schemeStyles(() => ({
+  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: GAP.xs, paddingVertical: 2 },
+  target: { position: 'absolute', inset: 0 },
+  // On iOS a switch would otherwise stand at the top of its row.
+  switch: { alignSelf: 'center' },
   text: { flex: 1, pointerEvents: 'none' },
-})
+}))
 
 /** A tap anywhere on the row flips the switch. */
 export function SwitchRow({ label, detail, on, onChange, disabled, compact, style }: SwitchRowProps): ReactElement {
   const colors = useColors()
+  const styles = useStyles()
   // react-native-web has a prop of its own for the knob of a switch that is on.
   const knob = { thumbColor: colors.knob, activeThumbColor: colors.knob }
 
   function flip(): void {
-    tapHaptic()
-    onChange(!on)
+    if (acceptTap()) {
+      tapHaptic()
+      onChange(!on)
+    }
   }
 
   return (
     <View testID="switch-row" style={[styles.row, style]}>
-      <Pressable aria-hidden accessible={false} tabIndex={-1} disabled={disabled} onPress={flip} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden accessible={false} tabIndex={-1} disabled={disabled} onPress={flip} style={styles.target} />
       <View style={styles.text}>
         <Label look={compact ? 'smallStrong' : 'strong'} numberOfLines={3}>{label}</Label>
         {detail && <Label look="fine" tone="muted">{detail}</Label>}
       </View>
-      <Switch aria-label={label} accessibilityHint={detail} value={on} disabled={disabled} onValueChange={flip} trackColor={{ true: colors.bar, false: colors.faint }} {...knob} />
+      <Switch
+        // A phone's Switch reads only the second, and a browser's only the first.
+        aria-label={label}
+        accessibilityLabel={label}
+        accessibilityHint={detail}
+        value={on}
+        disabled={disabled}
+        onValueChange={flip}
+        trackColor={{ true: colors.bar, false: colors.faint }}
+        style={styles.switch}
+        {...knob}
+      />
     </View>
   )
 }

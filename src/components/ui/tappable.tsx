@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native'
+import { Pressable } from 'react-native'
 
+import { schemeStyles } from '@/hooks/use-colors'
+import { acceptTap } from '@/lib/double-tap'
 import { tapHaptic } from '@/lib/haptics'
-import { raiseTapShield, useTapShield } from '@/stores/tap-shield'
 import { TOUCH_SIZE } from '@/theme/metrics'
 
 import type { ReactElement, ReactNode } from 'react'
@@ -14,28 +15,28 @@ interface TappableProps {
   expanded?: boolean
   disabled?: boolean
   /** For a control that changes what is under the finger: a double tap counts as one. */
-  once?: boolean
+  changesSpot?: boolean
   onPress: () => void
   style?: StyleProp<ViewStyle>
   children: ReactNode
 }
 
-const styles = StyleSheet.create({
+const useStyles = schemeStyles(() => ({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
-})
+}))
 
 /** Every button is one of these, so each has a role, a label, a thumb-sized target and a pressed look. */
-export function Tappable({ label, role = 'button', checked, expanded, disabled, once, onPress, style, children }: TappableProps): ReactElement {
+export function Tappable(props: TappableProps): ReactElement {
+  const { label, role = 'button', checked, expanded, disabled, changesSpot, onPress, style, children } = props
+  const styles = useStyles()
+
   function press(): void {
-    // The shield itself may not be drawn yet when the second tap comes.
-    if (once && useTapShield.getState().up)
-      return
-    if (once)
-      raiseTapShield()
-    tapHaptic()
-    onPress()
+    if (acceptTap({ changesSpot })) {
+      tapHaptic()
+      onPress()
+    }
   }
 
   return (

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native'
-
+import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 
 import { Icon } from './icon'
@@ -9,14 +8,20 @@ import { Tappable } from './tappable'
 import type { IconName } from './icon'
 import type { ReactElement } from 'react'
 
-const styles = StyleSheet.create({
+interface TextButtonProps {
+  label: string
+  icon: IconName
+  onPress: () => void
+}
+
+const useStyles = schemeStyles(() => ({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP.xs, paddingLeft: GAP.s },
-})
+}))
 
 /** A quiet way to another period. */
-export function TextButton({ label, icon, onPress }: { label: string, icon: IconName, onPress: () => void }): ReactElement {
+export function TextButton({ label, icon, onPress }: TextButtonProps): ReactElement {
   return (
-    <Tappable once label={label} onPress={onPress} style={styles.button}>
+    <Tappable changesSpot label={label} onPress={onPress} style={useStyles().button}>
       <Label look="smallStrong" tone="accent" maxScale={1.25}>{label}</Label>
       <Icon name={icon} size={18} tone="accent" />
     </Tappable>

@@ -1,0 +1,5 @@
+import type { TextInput } from 'react-native'
+
+export function placeCaret(field: TextInput, start: number, end: number): void {
+  field.setSelection(start, end)
+}

@@ -1,0 +1,3 @@
+export function placeCaret(field: HTMLTextAreaElement, start: number, end: number): void {
+  field.setSelectionRange(start, end)
+}
