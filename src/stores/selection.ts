@@ -8,23 +8,34 @@ import { useSettings } from './settings'
 import type { PeriodChoice, PeriodContext } from '@/core/periods'
 import type { Period, WeekStart } from '@/core/types'
 
+interface TypeFilter {
+  /** The activity type that the calendar and the workout list are narrowed to. */
+  type: string | null
+  /** The types whose figures are open. One stays open when another is chosen, or the rows under it would jump. */
+  opened: string[]
+  periodStart: number
+}
+
 interface Selection {
   /** Recap's period, which Share follows. */
   choice: PeriodChoice
   /** Export's own period, or null while it follows Recap's. */
   exportChoice: PeriodChoice | null
-  /** The activity type that the calendar and the workout list are narrowed to, and the start of the period that it was chosen in. */
-  filter: { type: string | null, periodStart: number } | null
+  filter: TypeFilter | null
 }
 
-export type ChoiceChange = (choice: PeriodChoice) => PeriodChoice
+export type ChoiceChange = (choice: PeriodChoice, context: PeriodContext) => PeriodChoice
 
 export const THIS_WEEK: PeriodChoice = { kind: 'week', date: null }
 
 export const useSelection = create<Selection>(() => ({ choice: THIS_WEEK, exportChoice: null, filter: null }))
 
+function presentContext(): PeriodContext {
+  return { now: useMoment.getState().now, weekStart: useSettings.getState().weekStart }
+}
+
 export function changePeriod(change: ChoiceChange): void {
-  useSelection.setState(({ choice }) => ({ choice: change(choice), exportChoice: null, filter: null }))
+  useSelection.setState(({ choice }) => ({ choice: change(choice, presentContext()), exportChoice: null, filter: null }))
 }
 
 export function exportChoiceOf({ exportChoice, choice }: Selection): PeriodChoice {
@@ -32,25 +43,37 @@ export function exportChoiceOf({ exportChoice, choice }: Selection): PeriodChoic
 }
 
 export function changeExportPeriod(change: ChoiceChange): void {
-  useSelection.setState(selection => ({ exportChoice: change(exportChoiceOf(selection)) }))
+  useSelection.setState(selection => ({ exportChoice: change(exportChoiceOf(selection), presentContext()) }))
 }
 
-export function setTypeFilter(type: string | null, period: Period): void {
-  useSelection.setState({ filter: { type, periodStart: period.start } })
+/** The filter lapses when Recap moves on at midnight. */
+export function filterIn({ filter }: Selection, period: Period): TypeFilter | null {
+  return filter?.periodStart === period.start ? filter : null
 }
 
-function presentContext(): PeriodContext {
-  return { now: useMoment.getState().now, weekStart: useSettings.getState().weekStart }
+/** Chooses a type, or lets go of the chosen one. */
+export function toggleType(type: string, period: Period): void {
+  const filter = filterIn(useSelection.getState(), period)
+  const others = filter?.opened.filter(other => other !== type) ?? []
+  const chosen = filter?.type === type ? { type: null, opened: others } : { type, opened: [...others, type] }
+  useSelection.setState({ filter: { ...chosen, periodStart: period.start } })
+}
+
+export function clearTypeFilter(): void {
+  useSelection.setState({ filter: null })
 }
 
 /** Keeps a selection that follows today on the period that it showed at `instant`. */
 export function stayOnPeriod(instant: number): void {
-  useSelection.setState(({ choice }) => ({ choice: choice.date === null ? choiceAt(choice.kind, instant, presentContext()) : choice }))
+  const { kind, date } = useSelection.getState().choice
+  if (date === null)
+    useSelection.setState({ choice: choiceAt(kind, instant, presentContext()) })
 }
 
 /** Keeps the weeks that are being viewed. */
 export function changeWeekStart(weekStart: WeekStart): void {
   const moved = (choice: PeriodChoice): PeriodChoice => withWeekStart(choice, weekStart, presentContext())
-  useSelection.setState(({ choice, exportChoice }) => ({ choice: moved(choice), exportChoice: exportChoice && moved(exportChoice) }))
+  const { choice, exportChoice } = useSelection.getState()
+  useSelection.setState({ choice: moved(choice), exportChoice: exportChoice && moved(exportChoice) })
   useSettings.setState({ weekStart })
 }

@@ -5,10 +5,12 @@ import { format } from 'date-fns/format'
 import { getDaysInMonth } from 'date-fns/getDaysInMonth'
 import { startOfMonth } from 'date-fns/startOfMonth'
 import { startOfYear } from 'date-fns/startOfYear'
+import range from 'lodash/range'
 import { useState } from 'react'
 import { View } from 'react-native'
 
 import { Dialog } from '@/components/ui/dialog'
+import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
@@ -25,15 +27,16 @@ import { CORNER, GAP, TOUCH_SIZE } from '@/theme/metrics'
 import type { Period } from '@/core/types'
 import type { ReactElement } from 'react'
 
-const GRID_WIDTH = 7 * TOUCH_SIZE
-
 const useStyles = schemeStyles(colors => ({
-  panel: { paddingHorizontal: GAP.xs },
+  // On the narrowest phone, seven days of 44 points need the whole width.
+  panel: { width: '100%', maxWidth: 352, paddingHorizontal: GAP.xs },
+  controls: { marginHorizontal: GAP.m },
+  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   // As tall as the longest month, so that the arrows and Cancel stay where they are.
-  grid: { width: GRID_WIDTH, height: 7 * TOUCH_SIZE - GAP.xl, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
-  day: { width: TOUCH_SIZE, justifyContent: 'center', borderRadius: CORNER.pill },
+  grid: { height: 7 * TOUCH_SIZE - GAP.xl, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
+  day: { width: '14.28%', justifyContent: 'center', borderRadius: CORNER.pill },
   month: { width: '33.33%', height: '25%', justifyContent: 'center', borderRadius: CORNER.panel },
-  weekday: { width: TOUCH_SIZE, height: TOUCH_SIZE - GAP.xl },
+  weekday: { width: '14.28%', height: TOUCH_SIZE - GAP.xl },
   shown: { backgroundColor: colors.accentWash },
 }))
 
@@ -44,57 +47,98 @@ interface GridProps {
   onPick: (date: number) => void
 }
 
-function MonthGrid({ start, period, onPick }: GridProps): ReactElement {
+function MonthGrid({ start, period, onPick }: GridProps): ReactElement[] {
   const styles = useStyles()
   const { now } = usePeriodContext()
-  return (
-    <View style={styles.grid}>
-      {eachMonthOfInterval({ start, end: endOfYear(start) }).map(Number).map(month => (
-        <Tappable key={month} once label={format(month, 'MMMM yyyy')} disabled={month > now} onPress={() => onPick(month)} style={[styles.month, month === startOfMonth(period.start).getTime() && styles.shown]}>
-          <Label look="strong" centered maxScale={1.5}>{format(month, 'MMM')}</Label>
-        </Tappable>
-      ))}
-    </View>
-  )
+  return eachMonthOfInterval({ start, end: endOfYear(start) }).map(Number).map(month => (
+    <Tappable
+      key={month}
+      changesSpot
+      label={format(month, 'MMMM yyyy')}
+      disabled={month > now}
+      onPress={() => onPick(month)}
+      style={[styles.month, month === startOfMonth(period.start).getTime() && styles.shown]}
+    >
+      <Label look="strong" centered maxScale={1.5}>{format(month, 'MMM')}</Label>
+    </Tappable>
+  ))
 }
 
 function DayGrid({ start, period, onPick }: GridProps): ReactElement {
   const styles = useStyles()
   const { now, weekStart } = usePeriodContext()
   return (
-    <View style={styles.grid}>
-      <Row aria-hidden gap={0}>
-        {weekdayInitials(weekStart).map(({ weekday, initial }) => <Label key={weekday} look="fine" tone="muted" centered maxScale={1} style={styles.weekday}>{initial}</Label>)}
-      </Row>
-      <View style={{ width: placeInWeek(start, weekStart) * TOUCH_SIZE }} />
+    <>
+      {weekdayInitials(weekStart).map(({ weekday, initial }) => (
+        <Label key={weekday} aria-hidden look="fine" tone="muted" centered maxScale={1} style={styles.weekday}>
+          {initial}
+        </Label>
+      ))}
+      {range(placeInWeek(start, weekStart)).map(blank => <View key={blank} style={styles.day} />)}
       {dailyInstants(start, getDaysInMonth(start)).map((date, index) => (
-        <Tappable key={date} label={format(date, 'EEEE d MMMM yyyy')} disabled={date > now} onPress={() => onPick(date)} style={[styles.day, date >= period.start && date < period.end && styles.shown]}>
+        <Tappable
+          key={date}
+          changesSpot
+          label={format(date, 'EEEE d MMMM yyyy')}
+          disabled={date > now}
+          onPress={() => onPick(date)}
+          style={[styles.day, date >= period.start && date < period.end && styles.shown]}
+        >
           <Label look="strong" centered tabular maxScale={1.25}>{index + 1}</Label>
         </Tappable>
       ))}
-    </View>
+    </>
   )
 }
 
+interface DateDialogProps {
+  period: Period
+  onClose: (date: number | null) => void
+}
+
 /** A month first, and then a day unless the period is a month. */
-export function DateDialog({ period, onClose }: { period: Period, onClose: (date: number | null) => void }): ReactElement {
+export function DateDialog({ period, onClose }: DateDialogProps): ReactElement {
+  const styles = useStyles()
   const { now } = usePeriodContext()
-  const [page, setPage] = useState<{ unit: 'year' | 'month', start: number }>(() => ({ unit: 'year', start: startOfYear(period.start).getTime() }))
-  const { unit, start } = page
-  const turned = (by: number): number => startOfMonth(addMonths(start, unit === 'year' ? 12 * by : by)).getTime()
+  const [month, setMonth] = useState(() => startOfMonth(period.start).getTime())
+  const [showsDays, setShowsDays] = useState(false)
+  const unit = showsDays ? 'month' : 'year'
+  const start = showsDays ? month : startOfYear(month).getTime()
+  const turned = (by: number): number => startOfMonth(addMonths(start, showsDays ? by : 12 * by)).getTime()
+  const title = format(start, showsDays ? 'MMM yyyy' : 'yyyy')
+  const heading = <Label role="heading" look="heading" maxScale={1.25}>{title}</Label>
+
+  function openMonth(picked: number): void {
+    setMonth(picked)
+    setShowsDays(true)
+  }
 
   return (
     <Dialog label="Choose a date" onClose={() => onClose(null)}>
-      <Panel style={useStyles().panel}>
-        <Row spread>
-          <IconButton label={`Earlier ${unit}`} icon="chevron-left" onPress={() => setPage({ unit, start: turned(-1) })} />
-          <Label role="heading" look="heading" maxScale={1.25}>{format(start, unit === 'year' ? 'yyyy' : 'MMMM yyyy')}</Label>
-          <IconButton label={`Later ${unit}`} icon="chevron-right" disabled={turned(1) > now} onPress={() => setPage({ unit, start: turned(1) })} />
+      <Panel style={styles.panel}>
+        <Row spread style={styles.controls}>
+          <IconButton label={`Earlier ${unit}`} icon="chevron-left" onPress={() => setMonth(turned(-1))} />
+          {showsDays
+            ? (
+                <Tappable label={`${title}. Choose a month`} onPress={() => setShowsDays(false)} style={styles.title}>
+                  {heading}
+                  <Icon name="menu-up" tone="muted" />
+                </Tappable>
+              )
+            : heading}
+          <IconButton
+            label={`Later ${unit}`}
+            icon="chevron-right"
+            disabled={turned(1) > now}
+            onPress={() => setMonth(turned(1))}
+          />
         </Row>
-        {unit === 'year'
-          ? <MonthGrid start={start} period={period} onPick={month => period.kind === 'month' ? onClose(month) : setPage({ unit: 'month', start: month })} />
-          : <DayGrid start={start} period={period} onPick={onClose} />}
-        <PillButton label="Cancel" onPress={() => onClose(null)} />
+        <View style={styles.grid}>
+          {showsDays
+            ? <DayGrid start={start} period={period} onPick={onClose} />
+            : <MonthGrid start={start} period={period} onPick={period.kind === 'month' ? onClose : openMonth} />}
+        </View>
+        <View style={styles.controls}><PillButton label="Cancel" onPress={() => onClose(null)} /></View>
       </Panel>
     </Dialog>
   )

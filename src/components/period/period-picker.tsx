@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 
 import { Chip } from '@/components/ui/chip'
 import { ChoiceBar } from '@/components/ui/choice-bar'
@@ -9,19 +9,18 @@ import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { TextButton } from '@/components/ui/text-button'
-import { choiceAt, shiftChoice } from '@/core/periods'
-import { useColors } from '@/hooks/use-colors'
-import { usePeriodContext } from '@/hooks/use-period-context'
-import { useSingleColumn } from '@/hooks/use-single-column'
+import { choiceAt, choiceEnding, shiftChoice, withKind } from '@/core/periods'
+import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { useUnits } from '@/hooks/use-units'
 import { comparedLine, periodTitle } from '@/report/period-text'
+import { useMoment } from '@/stores/moment'
 import { GAP, TOUCH_SIZE } from '@/theme/metrics'
 
 import { DateDialog } from './date-dialog'
 
 import type { Period } from '@/core/types'
 import type { ChoiceChange } from '@/stores/selection'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
 const KIND_NAMES = { day: 'Day', week: 'Week', month: 'Month', year: 'Year' }
 
@@ -31,46 +30,39 @@ interface PeriodPickerProps {
   onChange: (change: ChoiceChange) => void
 }
 
-const styles = StyleSheet.create({
+const TO_TODAY: ChoiceChange = ({ kind }) => ({ kind, date: null })
+
+const useStyles = schemeStyles(() => ({
   middle: { flex: 1 },
   title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  stepper: { marginTop: GAP.s },
+  stepper: { columnGap: GAP.xs, marginTop: GAP.xs },
   foot: { minHeight: TOUCH_SIZE, marginBottom: -GAP.s, paddingHorizontal: GAP.xs },
-})
+}))
 
 function KindBar({ period: { kind }, onChange }: PeriodPickerProps): ReactElement {
-  return <ChoiceBar label="Period kind" names={KIND_NAMES} value={kind} onChange={chosen => onChange(choice => ({ ...choice, kind: chosen }))} />
-}
-
-function Stepper({ period: { kind, inProgress }, onChange, children }: PeriodPickerProps & { children: ReactNode }): ReactElement {
-  const context = usePeriodContext()
-  return (
-    <Row gap={GAP.xs}>
-      <IconButton label={`Previous ${kind}`} icon="chevron-left" onPress={() => onChange(choice => shiftChoice(choice, -1, context))} />
-      <View style={styles.middle}>{children}</View>
-      <IconButton label={`Next ${kind}`} icon="chevron-right" disabled={inProgress} onPress={() => onChange(choice => shiftChoice(choice, 1, context))} />
-    </Row>
-  )
+  const choose = (chosen: Period['kind']): void => onChange((choice, context) => withKind(choice, chosen, context))
+  return <ChoiceBar label="Period kind" names={KIND_NAMES} value={kind} onChange={choose} />
 }
 
 /** A year is only ever a few arrows away, so its title opens nothing. */
 function Title({ period, onChange }: PeriodPickerProps): ReactElement {
-  const context = usePeriodContext()
+  const styles = useStyles()
   const [choosing, setChoosing] = useState(false)
-  const title = periodTitle(period, context.now)
+  const title = periodTitle(period, useMoment(moment => moment.now))
   const text = <Label testID="period-title" role="heading" look="heading" centered maxScale={1.5}>{title}</Label>
 
   function close(date: number | null): void {
     setChoosing(false)
+    // For a day or a week, the user has picked the very day.
     if (date !== null)
-      onChange(({ kind }) => choiceAt(kind, date, context))
+      onChange(({ kind }, context) => (kind === 'month' ? choiceEnding : choiceAt)(kind, date, context))
   }
 
   if (period.kind === 'year')
     return text
   return (
     <>
-      <Tappable once label={`${title}. Choose a date`} onPress={() => setChoosing(true)} style={styles.title}>
+      <Tappable changesSpot label={`${title}. Choose a date`} onPress={() => setChoosing(true)} style={styles.title}>
         {text}
         <Icon name="menu-down" tone="muted" />
       </Tappable>
@@ -79,28 +71,51 @@ function Title({ period, onChange }: PeriodPickerProps): ReactElement {
   )
 }
 
-export function PeriodPicker({ refreshing, ...props }: PeriodPickerProps & { refreshing?: boolean }): ReactElement {
+function Stepper(props: PeriodPickerProps): ReactElement {
+  const { period: { kind, inProgress }, onChange } = props
+  const styles = useStyles()
+  const shift = (by: 1 | -1): void => onChange((choice, context) => shiftChoice(choice, by, context))
+  return (
+    <Row style={styles.stepper}>
+      <IconButton label={`Previous ${kind}`} icon="chevron-left" onPress={() => shift(-1)} />
+      <View style={styles.middle}><Title {...props} /></View>
+      <IconButton label={`Next ${kind}`} icon="chevron-right" disabled={inProgress} onPress={() => shift(1)} />
+    </Row>
+  )
+}
+
+export function PeriodPicker({ refreshing, ...props }: PeriodPickerProps & { refreshing: boolean }): ReactElement {
   const { period, onChange } = props
-  const { now } = usePeriodContext()
   const colors = useColors()
+  const compared = comparedLine(period, useMoment(moment => moment.now), useUnits())
   return (
     <View>
       <KindBar {...props} />
-      <View style={styles.stepper}><Stepper {...props}><Title {...props} /></Stepper></View>
-      <Row spread style={styles.foot}>
-        <Label testID="compared-line" look="small" tone="muted" maxScale={1.5}>{comparedLine(period, now, useUnits())}</Label>
+      <Stepper {...props} />
+      <Row spread style={useStyles().foot}>
+        <Label testID="compared-line" look="small" tone="muted" maxScale={1.5}>{compared}</Label>
         {refreshing && <ActivityIndicator aria-label="Refreshing" color={colors.muted} />}
         <View>
           {period.inProgress
             ? <Chip highlighted text="in progress" label="in progress" />
-            : <TextButton label="Today" icon="page-last" onPress={() => onChange(({ kind }) => ({ kind, date: null }))} />}
+            : <TextButton label="Today" icon="calendar-today" onPress={() => onChange(TO_TODAY)} />}
         </View>
       </Row>
     </View>
   )
 }
 
-/** One row, for above a card that names the period itself. Large text needs the full picker's room. */
+/** For above a card or an export, which say themselves what they compare with. */
 export function CompactPeriodPicker(props: PeriodPickerProps): ReactElement {
-  return useSingleColumn() ? <PeriodPicker {...props} /> : <Stepper {...props}><KindBar {...props} /></Stepper>
+  const { period, onChange } = props
+  const goToToday = (): void => onChange(TO_TODAY)
+  return (
+    <View>
+      <Row>
+        <View style={useStyles().middle}><KindBar {...props} /></View>
+        <IconButton label="Today" icon="calendar-today" disabled={period.inProgress} onPress={goToToday} />
+      </Row>
+      <Stepper {...props} />
+    </View>
+  )
 }

@@ -1,61 +1,89 @@
 import { useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
 
 import { DrawingView } from '@/components/charts/drawing-view'
 import { Label } from '@/components/ui/label'
 import { TextButton } from '@/components/ui/text-button'
+import { periodKey } from '@/core/periods'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
+import { useTextScale } from '@/hooks/use-text-scale'
 import { tapHaptic } from '@/lib/haptics'
-import { CORNER, GAP, TOUCH_SIZE, WIDEST_PHONE } from '@/theme/metrics'
+import { TEXT_LOOKS } from '@/theme/fonts'
+import { CORNER, GAP, WIDEST_PHONE } from '@/theme/metrics'
 
-import { useSlotControls } from './use-slot-controls'
+import { slotControls } from './slot-controls'
 
-import type { Box, ChartDrawing } from '@/components/charts/drawing'
-import type { PeriodKind } from '@/core/types'
-import type { Slot, SlotReading } from '@/report/slots'
+import type { OpenPeriod } from './section-props'
+import type { ChartDrawing, ChartFrame } from '@/components/charts/drawing'
+import type { Period } from '@/core/types'
+import type { Readout, Slot } from '@/report/slots'
 import type { ReactElement } from 'react'
 
-export type OpenPeriod = (kind: PeriodKind, date: number) => void
-
 interface ChartInspectorProps {
-  /** Names the period. The chosen slot lapses when it changes. */
-  periodKey: string
-  caption: string
+  /** The chosen slot lapses when it changes. */
+  period: Period
+  /** What it says while no slot is chosen. */
+  summary: Readout
   slots: readonly Slot[]
   height: (width: number) => number
-  draw: (box: Box) => ChartDrawing
-  read: (index: number) => SlotReading
+  draw: (frame: ChartFrame) => ChartDrawing
+  readoutAt: (index: number) => Readout
   onOpen: OpenPeriod
 }
 
 /** The page's and the panel's padding, and the panel's border. */
 const SIDE_ROOM = 4 * GAP.l + 2
+const READOUT_HEIGHT = TEXT_LOOKS.fine.lineHeight + 2 * TEXT_LOOKS.smallStrong.lineHeight + 2
+const READOUT_MAX_SCALE = 1.5
 
 const useStyles = schemeStyles(colors => ({
-  readout: { minHeight: TOUCH_SIZE, justifyContent: 'center', gap: 2, marginBottom: GAP.s },
-  // Level with the date, which leaves the value a whole line: the chart must not move under the finger.
-  opener: { position: 'absolute', top: -GAP.m, right: 0 },
-  date: { marginRight: '40%' },
-  chosen: { position: 'absolute', pointerEvents: 'none', borderRadius: CORNER.inner, margin: -4, padding: 3, boxSizing: 'content-box', borderWidth: 1, borderColor: colors.muted },
+  inspector: { paddingTop: GAP.m, borderTopWidth: 1, borderColor: colors.line },
+  opener: { position: 'absolute', top: -GAP.xs, right: 0 },
+  chosen: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    boxSizing: 'content-box',
+    marginHorizontal: -4,
+    marginVertical: -1,
+    paddingHorizontal: 3,
+    borderRadius: CORNER.inner,
+    borderWidth: 1,
+    borderColor: colors.muted,
+  },
 }))
 
+/** Its height is fixed, so that the chart under it cannot move while it is read. */
+function ReadoutLines({ name, value }: Readout): ReactElement {
+  const height = READOUT_HEIGHT * Math.min(useTextScale(), READOUT_MAX_SCALE)
+  const lines = { numberOfLines: 2, maxScale: READOUT_MAX_SCALE }
+  return (
+    <View testID="chart-readout" style={{ height }}>
+      <Label look="fine" tone="muted" {...lines}>{name}</Label>
+      <Label look="smallStrong" {...lines}>{value}</Label>
+    </View>
+  )
+}
+
 /** A chart that answers a tap, a drag, the arrow keys or a screen reader with the date and its value. */
-export function ChartInspector({ periodKey, caption, slots, height: heightAt, draw, read, onOpen }: ChartInspectorProps): ReactElement {
+export function ChartInspector(props: ChartInspectorProps): ReactElement {
+  const { period, summary, slots, draw, readoutAt, onOpen } = props
   const styles = useStyles()
   const colors = useColors()
   const expected = Math.min(useWindowDimensions().width, WIDEST_PHONE) - SIDE_ROOM
   const [width, setWidth] = useState(expected)
-  const [chosen, setChosen] = useState<{ periodKey: string, index: number }>()
-  const height = heightAt(width)
-  const { shapes, cells } = draw({ x: 0, y: 0, width, height })
-  const index = chosen?.periodKey === periodKey ? chosen.index : null
-  const reading = index === null ? null : read(index)
-  const opens = reading?.opens
+  const [chosen, setChosen] = useState<{ key: string, index: number | null }>()
+  const size = { width, height: props.height(width) }
+  const { shapes, cells } = draw({ box: { x: 0, y: 0, ...size }, textSize: TEXT_LOOKS.fine.fontSize })
+  const key = periodKey(period)
+  const index = chosen?.key === key ? chosen.index : null
+  const readout = index === null ? summary : readoutAt(index)
+  const { opens } = readout
 
-  function choose(next: number): void {
+  function choose(next: number | null): void {
     if (next !== index) {
       tapHaptic()
-      setChosen({ periodKey, index: next })
+      setChosen({ key, index: next })
     }
   }
 
@@ -64,24 +92,28 @@ export function ChartInspector({ periodKey, caption, slots, height: heightAt, dr
       onOpen(opens.kind, opens.date)
   }
 
-  const controls = useSlotControls({ slots, cells, index, choose, open })
+  const { gesture, sliderProps } = slotControls({ size, slots, cells, index, choose, open })
+  const cell = index === null ? null : cells[index]
+  const outline = cell && { left: cell.x, top: cell.y, width: cell.width, height: cell.height }
   return (
-    <View>
-      <View testID="chart-readout" style={styles.readout}>
-        <Label look="fine" tone="muted" maxScale={1.5} style={opens && styles.date}>{reading?.name ?? caption}</Label>
-        {reading && <Label look="smallStrong" maxScale={1.5}>{reading.value}</Label>}
-      </View>
-      {opens && <View style={styles.opener}><TextButton label={opens.label} icon="chevron-right" onPress={open} /></View>}
-      <View
-        {...controls}
-        aria-label={caption}
-        aria-valuetext={reading ? `${reading.name}: ${reading.value}` : 'No date chosen'}
-        // A hidden screen is laid out at no width.
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(Math.round(nativeEvent.layout.width))}
-      >
-        <DrawingView shapes={shapes} width={width} height={height} colors={colors} scale={1} />
-        {index !== null && <View style={[styles.chosen, { left: cells[index].x, top: cells[index].y, width: cells[index].width, height: cells[index].height }]} />}
-      </View>
+    <View style={styles.inspector}>
+      <ReadoutLines {...readout} />
+      {opens && (
+        <View style={styles.opener}><TextButton label={opens.label} icon="chevron-right" onPress={open} /></View>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          {...sliderProps}
+          collapsable={false}
+          aria-label={summary.name}
+          aria-valuetext={index === null ? summary.value : `${readout.name}: ${readout.value}`}
+          // A hidden screen is laid out at no width.
+          onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(Math.round(nativeEvent.layout.width))}
+        >
+          <DrawingView shapes={shapes} {...size} colors={colors} scale={1} />
+          {outline && <View style={[styles.chosen, outline]} />}
+        </View>
+      </GestureDetector>
     </View>
   )
 }

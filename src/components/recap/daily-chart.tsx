@@ -1,45 +1,40 @@
 import { useState } from 'react'
-import { View } from 'react-native'
 
 import { drawBars } from '@/components/charts/draw-bars'
 import { ChoiceBar } from '@/components/ui/choice-bar'
-import { periodKey } from '@/core/periods'
 import { useUnits } from '@/hooks/use-units'
-import { barChartOf, readBar } from '@/report/bar-chart'
+import { barChartOf, barReadout, totalLine } from '@/report/bar-chart'
 import { FIGURE_KINDS } from '@/report/figures'
 import { chartedKeys } from '@/report/sections'
-import { TEXT_LOOKS } from '@/theme/fonts'
-import { GAP } from '@/theme/metrics'
 
 import { ChartInspector } from './chart-inspector'
-import { PanelSection } from './panel-section'
 
-import type { SectionProps } from './section-panel'
+import type { SectionProps } from './section-props'
 import type { ReactElement } from 'react'
 
-/** Bars for one of the section's figures, with a choice where several were recorded. */
-export function DailyChart({ recap, section, onOpen }: SectionProps): ReactElement {
+/** Bars for one of the section's figures, with a choice where several have any. */
+export function DailyChart({ recap, section, onOpen }: SectionProps): ReactElement | null {
   const units = useUnits()
-  const keys = chartedKeys(recap, section)
   const [wanted, setWanted] = useState<string>()
-  const key = keys.find(charted => charted === wanted) ?? keys[0]
-  const chart = barChartOf(recap, key, units)
+  const charts = chartedKeys(recap, section).flatMap(key => barChartOf(recap, key, units) ?? [])
+  const chart = charts.find(({ key }) => key === wanted) ?? charts.at(0)
+  if (!chart)
+    return null
+  const names = Object.fromEntries(charts.map(({ key }) => [key, FIGURE_KINDS[key].daily.label]))
   return (
-    <PanelSection>
+    <>
       <ChartInspector
-        periodKey={periodKey(recap.period)}
-        caption={chart.caption}
+        period={recap.period}
+        summary={{ name: chart.caption, value: totalLine(chart, units) }}
         slots={chart.bars}
         height={() => chart.kind === 'day' ? 88 : 132}
-        draw={box => drawBars(chart, { box, textSize: TEXT_LOOKS.fine.fontSize, labels: 'datesAndAxis' })}
-        read={index => readBar(chart, index, units)}
+        draw={frame => drawBars(chart, { ...frame, labels: 'axis' })}
+        readoutAt={index => barReadout(chart, index, units)}
         onOpen={onOpen}
       />
-      {keys.length > 1 && (
-        <View style={{ marginTop: GAP.m }}>
-          <ChoiceBar<string> label="Charted figure" names={Object.fromEntries(keys.map(charted => [charted, FIGURE_KINDS[charted].daily.label]))} value={key} onChange={setWanted} />
-        </View>
+      {charts.length > 1 && (
+        <ChoiceBar<string> label="Charted figure" names={names} value={chart.key} onChange={setWanted} />
       )}
-    </PanelSection>
+    </>
   )
 }

@@ -1,53 +1,57 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Label } from '@/components/ui/label'
-import { useSingleColumn } from '@/hooks/use-single-column'
+import { schemeStyles } from '@/hooks/use-colors'
+import { useSingleColumn } from '@/hooks/use-text-scale'
+import { amountText } from '@/report/amounts'
 import { hasAmount } from '@/report/figures'
-import { amountText } from '@/report/measures'
 import { GAP } from '@/theme/metrics'
 
 import { DeltaChip } from './delta-chip'
 
 import type { Figure } from '@/report/figures'
 import type { ReactElement } from 'react'
-import type { ViewStyle } from 'react-native'
 
-const styles = StyleSheet.create({
+/** A longer number, which only a corrupt record gives, needs the panel's whole width. */
+const LONGEST_PAIRED_VALUE = '1,234:05'.length
+
+const useStyles = schemeStyles(() => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP.m },
+  tile: { alignItems: 'flex-start', gap: 2 },
   // The second column has the longer labels.
   first: { width: '48%' },
   second: { width: '52%' },
-  tile: { alignItems: 'flex-start', gap: 2 },
   wide: { width: '100%' },
-})
+}))
 
-interface TileProps {
-  figure: Figure
-  look: 'title' | 'heading'
-  testID: string
-  width: ViewStyle
+interface FigureGridProps {
+  figures: Figure[]
+  look?: 'title' | 'heading'
+  /** A tile's test id is this and the figure's key. */
+  idPrefix?: string
 }
 
-function FigureTile({ figure: { label, current: { value, unit }, previous, delta, raw }, look, testID, width }: TileProps): ReactElement {
-  return (
-    <View testID={testID} style={[styles.tile, width]}>
-      <Label look="fine" tone="muted">{label}</Label>
-      <Label look={look} tabular maxScale={1.6}>
-        {value}
-        {unit !== '' && <Label look="smallStrong" tone="muted">{` ${unit}`}</Label>}
-      </Label>
-      <DeltaChip delta={delta} />
-      {raw.previous !== null && hasAmount({ raw }) && <Label look="fine" tone="muted" tabular>{`was ${amountText(previous)}`}</Label>}
-    </View>
-  )
-}
-
-/** Each figure with its delta and what it was. The tiles' test ids are `idPrefix` and the figure's key. */
-export function FigureGrid({ figures, look = 'title', idPrefix = '' }: { figures: Figure[], look?: TileProps['look'], idPrefix?: string }): ReactElement {
-  const widths = useSingleColumn() ? [styles.wide] : [styles.first, styles.second]
+/** Each figure with its delta and what it was. */
+export function FigureGrid({ figures, look = 'title', idPrefix = '' }: FigureGridProps): ReactElement {
+  const styles = useStyles()
+  const values = figures.flatMap(({ current, previous }) => [current.value, previous.value])
+  const singleColumn = useSingleColumn() || values.some(value => value.length > LONGEST_PAIRED_VALUE)
+  const widths = singleColumn ? [styles.wide] : [styles.first, styles.second]
   return (
     <View style={styles.grid}>
-      {figures.map((figure, place) => <FigureTile key={figure.key} figure={figure} look={look} testID={idPrefix + figure.key} width={widths[place % widths.length]} />)}
+      {figures.map(({ key, label, current, previous, delta, raw }, place) => (
+        <View key={key} testID={idPrefix + key} style={[styles.tile, widths[place % widths.length]]}>
+          <Label look="fine" tone="muted">{label}</Label>
+          <Label look={look} tabular maxScale={1.6}>
+            {current.value}
+            {current.unit !== '' && <Label look="smallStrong" tone="muted">{` ${current.unit}`}</Label>}
+          </Label>
+          <DeltaChip delta={delta} />
+          {raw.previous !== null && hasAmount({ raw }) && (
+            <Label look="fine" tone="muted" tabular>{`was ${amountText(previous)}`}</Label>
+          )}
+        </View>
+      ))}
     </View>
   )
 }

@@ -1,15 +1,13 @@
-import { router } from 'expo-router'
 import { View } from 'react-native'
 
-import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
-import { periodParams } from '@/components/workouts/period-link'
+import { openWorkoutList } from '@/components/workouts/period-link'
 import { useListedWorkouts } from '@/components/workouts/use-listed-workouts'
 import { WorkoutRow } from '@/components/workouts/workout-row'
-import { formatCount } from '@/report/measures'
+import { formatCount } from '@/report/amounts'
 import { sportOf } from '@/report/sports'
-import { setTypeFilter } from '@/stores/selection'
+import { clearTypeFilter } from '@/stores/selection'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -19,17 +17,19 @@ const MOST_ROWS = 7
 
 export function LatestWorkouts({ recap }: { recap: RecapResult }): ReactElement {
   const { type, workouts } = useListedWorkouts(recap)
+  const title = type === null ? 'Workout list' : `${sportOf(type).name} only`
   return (
-    <Panel testID="workout-list" title={type === null ? 'Workout list' : `${sportOf(type).name} only`} icon="format-list-bulleted">
+    <Panel testID="workout-list" title={title} icon="format-list-bulleted">
       <View>
-        {workouts.length === 0 && <Label look="small" tone="muted">None in this period</Label>}
         {workouts.slice(0, MOST_ROWS).map((workout, place) => (
-          // eslint-disable-next-line react/no-array-index-key -- Another period refills the rows, which is quicker than rebuilding them.
+          // eslint-disable-next-line react/no-array-index-key -- Refilling the rows is quicker than rebuilding them.
           <WorkoutRow key={place} workout={workout} recap={recap} />
         ))}
       </View>
-      {workouts.length > MOST_ROWS && <PillButton label={`Show all ${formatCount(workouts.length)}`} onPress={() => router.push({ pathname: '/workouts', params: periodParams(recap.period) })} />}
-      {type !== null && <PillButton label="Clear filter" onPress={() => setTypeFilter(null, recap.period)} />}
+      {workouts.length > MOST_ROWS && (
+        <PillButton label={`Show all ${formatCount(workouts.length)}`} onPress={() => openWorkoutList(recap.period)} />
+      )}
+      {type !== null && <PillButton label="Clear filter" onPress={clearTypeFilter} />}
     </Panel>
   )
 }

@@ -12,7 +12,7 @@ export function LevelBar({ length, color }: { length: number, color: string }): 
   return (
     <Svg width="100%" height={HEIGHT}>
       <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={useColors().inset} />
-      {length > 0 && <Rect width={`${Math.max(length * 100, SHORTEST_PERCENT)}%`} height={HEIGHT} rx={HEIGHT / 2} fill={color} />}
+      <Rect width={`${Math.max(length * 100, SHORTEST_PERCENT)}%`} height={HEIGHT} rx={HEIGHT / 2} fill={color} />
     </Svg>
   )
 }

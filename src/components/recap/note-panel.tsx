@@ -1,18 +1,20 @@
 import { useFocusEffect } from 'expo-router'
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react'
 import { TextInput } from 'react-native'
 
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
+import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { NOTE_LIMIT, noteLength } from '@/core/notes'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
+import { placeCaret } from '@/lib/caret'
 import { errorHaptic } from '@/lib/haptics'
 import { MANUAL_TEXT_SCALE } from '@/lib/text-scale'
-import { formatCount } from '@/report/measures'
+import { formatCount } from '@/report/amounts'
 import { periodTitle } from '@/report/period-text'
 import { useMoment } from '@/stores/moment'
-import { editNote, saveNotes, useNote, useNoteKey } from '@/stores/notes'
+import { editNote, saveNotes, useNote, useNoteFailed, useNoteKey } from '@/stores/notes'
 import { stayOnPeriod } from '@/stores/selection'
 import { TEXT_LOOKS } from '@/theme/fonts'
 import { CORNER, GAP } from '@/theme/metrics'
@@ -33,58 +35,75 @@ const useStyles = schemeStyles(colors => ({
   },
 }))
 
-/** Give each period's panel its own `key`, so that neither a late keystroke nor Undo can carry text into another period. */
+const LIMIT_TEXT = formatCount(NOTE_LIMIT)
+
+function refusalText(excess: number): string {
+  return `Not added: that would be ${formatCount(excess)} over the limit of ${LIMIT_TEXT} characters.`
+}
+
+function Alert({ text }: { text: string }): ReactElement {
+  return <Label role="alert" aria-live="assertive" look="smallStrong">{text}</Label>
+}
+
+/** Give each period's panel its own `key`, so that no late keystroke or Undo carries text into another period. */
 export function NotePanel({ period }: { period: Period }): ReactElement {
   const colors = useColors()
   const styles = useStyles()
-  const shownKey = useNoteKey(period)
-  // Held while the field has focus, so that emptying a week's note does not bring its twin's under the cursor.
-  const [writingKey, setWritingKey] = useState<string | null>(null)
-  const noteKey = writingKey ?? shownKey
+  const noteKey = useNoteKey(period)
   const text = useNote(noteKey)
-  const [excess, setExcess] = useState(0)
+  const failed = useNoteFailed(noteKey)
+  const [writing, setWriting] = useState(false)
+  const [refusal, setRefusal] = useState<{ excess: number, start: number, end: number } | null>(null)
+  const fieldRef = useRef<TextInput>(null)
+  const caretRef = useRef({ start: 0, end: 0 })
 
-  useFocusEffect(useCallback(() => () => {
+  function leave(): void {
     saveNotes()
-    setExcess(0)
-    setWritingKey(null)
-  }, []))
-  useEffect(() => writingKey === null ? undefined : useMoment.subscribe((_, before) => stayOnPeriod(before.now)), [writingKey])
+    setWriting(false)
+    setRefusal(null)
+  }
+
+  useFocusEffect(useCallback(() => leave, []))
+  useEffect(() => writing ? useMoment.subscribe((_, before) => stayOnPeriod(before.now)) : undefined, [writing])
+  // Putting the text back moves the caret to its end.
+  useLayoutEffect(() => {
+    if (refusal && fieldRef.current)
+      placeCaret(fieldRef.current, refusal.start, refusal.end)
+  }, [refusal])
 
   // An edit past the limit is refused whole. `maxLength` would cut a paste without a word.
   function edit(edited: string): void {
-    const over = noteLength(edited) - Math.max(NOTE_LIMIT, noteLength(text))
-    setExcess(over)
-    setWritingKey(noteKey)
-    if (over > 0)
+    const excess = noteLength(edited) - Math.max(NOTE_LIMIT, noteLength(text))
+    setRefusal(excess > 0 ? { excess, ...caretRef.current } : null)
+    setWriting(true)
+    if (excess > 0)
       errorHaptic()
     else
       editNote(noteKey, edited)
   }
 
-  function leave(): void {
-    saveNotes()
-    setWritingKey(null)
-  }
-
   return (
     <Panel title="Note" icon="pencil-outline">
       <TextInput
+        ref={fieldRef}
         multiline
         aria-label="Note for this period"
         placeholder="How did it go?"
         placeholderTextColor={colors.muted}
         value={text}
         onChangeText={edit}
-        onFocus={() => setWritingKey(noteKey)}
+        onSelectionChange={event => caretRef.current = event.nativeEvent.selection}
+        onFocus={() => setWriting(true)}
         onBlur={leave}
         maxFontSizeMultiplier={2}
         style={styles.field}
       />
-      {excess > 0 && <Label role="alert" look="smallStrong">{`Not added: that would be ${formatCount(excess)} over the limit of ${formatCount(NOTE_LIMIT)} characters.`}</Label>}
+      {refusal && <Alert text={refusalText(refusal.excess)} />}
+      {failed && <Alert text="Not saved. This text is lost if the app closes." />}
+      {failed && <PillButton label="Save again" onPress={saveNotes} />}
       <Row spread wrap>
         <Label look="fine" tone="muted">{`For ${periodTitle(period, null)}`}</Label>
-        <Label look="fine" tone="muted" tabular>{`${formatCount(noteLength(text))} / ${formatCount(NOTE_LIMIT)}`}</Label>
+        <Label look="fine" tone="muted" tabular>{`${formatCount(noteLength(text))} / ${LIMIT_TEXT}`}</Label>
       </Row>
     </Panel>
   )

@@ -1,17 +1,20 @@
 import { useRef } from 'react'
 import { RefreshControl } from 'react-native'
 
+import { PendingRead } from '@/components/notices/pending-read'
+import { RecapNotices } from '@/components/notices/recap-notices'
 import { PeriodPicker } from '@/components/period/period-picker'
 import { Page } from '@/components/ui/page'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { choiceAt } from '@/core/periods'
+import { choiceEnding, periodKey } from '@/core/periods'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { useColors } from '@/hooks/use-colors'
-import { usePeriodContext } from '@/hooks/use-period-context'
-import { renewMoment } from '@/stores/moment'
+import { SECTIONS } from '@/report/sections'
+import { renewMoment, useMoment } from '@/stores/moment'
 import { changePeriod, useSelection } from '@/stores/selection'
 
-import { RecapBody } from './recap-body'
+import { NotePanel } from './note-panel'
+import { SectionPanel } from './section-panel'
 import { useEndAboveKeyboard } from './use-end-above-keyboard'
 import { useWithoutFlash } from './use-without-flash'
 
@@ -20,23 +23,28 @@ import type { ReactElement } from 'react'
 import type { ScrollView } from 'react-native'
 
 export function RecapScreen(): ReactElement {
-  const colors = useColors()
-  const context = usePeriodContext()
-  const read = useWithoutFlash(useRecap(useSelection(selection => selection.choice)))
+  const { muted } = useColors()
+  const pulled = useMoment(moment => moment.pulled)
+  const { period, state } = useWithoutFlash(useRecap(useSelection(selection => selection.choice)))
   const scrollRef = useRef<ScrollView>(null)
   const scrolling = useEndAboveKeyboard(scrollRef)
-  const refreshing = read.state.status === 'refreshing'
+  const recap = state.data
+  const refreshing = state.status === 'refreshing'
 
   function open(kind: PeriodKind, date: number): void {
-    changePeriod(() => choiceAt(kind, date, context))
+    changePeriod((_, context) => choiceEnding(kind, date, context))
     scrollRef.current?.scrollTo({ y: 0, animated: false })
   }
 
+  const pull = (): void => renewMoment({ pulled: true })
+  const refreshControl = <RefreshControl refreshing={refreshing && pulled} onRefresh={pull} tintColor={muted} />
   return (
     <Page>
-      <ScrollBody ref={scrollRef} {...scrolling} refreshControl={<RefreshControl refreshing={refreshing && context.pulled} onRefresh={() => renewMoment({ pulled: true })} tintColor={colors.muted} />}>
-        <PeriodPicker period={read.period} onChange={changePeriod} refreshing={refreshing && !context.pulled} />
-        <RecapBody read={read} onOpen={open} />
+      <ScrollBody ref={scrollRef} {...scrolling} refreshControl={refreshControl}>
+        <PeriodPicker period={period} onChange={changePeriod} refreshing={refreshing && !pulled} />
+        {recap ? <RecapNotices recap={recap} /> : <PendingRead state={state} />}
+        {recap && SECTIONS.map(one => <SectionPanel key={one.id} recap={recap} section={one} onOpen={open} />)}
+        <NotePanel key={periodKey(period)} period={period} />
       </ScrollBody>
     </Page>
   )

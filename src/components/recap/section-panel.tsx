@@ -1,8 +1,11 @@
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
+import { Row } from '@/components/ui/row'
 import { useUnits } from '@/hooks/use-units'
 import { figureOf } from '@/report/figures'
+import { emptyLineOf, isBlank, isUnused } from '@/report/sections'
 
 import { DailyChart } from './daily-chart'
 import { FigureGrid } from './figure-grid'
@@ -10,38 +13,39 @@ import { LatestWorkouts } from './latest-workouts'
 import { TrainingChart } from './training-chart'
 import { TypeChart } from './type-chart'
 
-import type { OpenPeriod } from './chart-inspector'
-import type { RecapResult } from '@/core/types'
-import type { Section } from '@/report/sections'
+import type { SectionProps } from './section-props'
 import type { ReactElement } from 'react'
 
-export interface SectionProps {
-  recap: RecapResult
-  section: Section
-  onOpen: OpenPeriod
-}
-
-function FiguresPanel({ recap, section, onOpen }: SectionProps): ReactElement {
+function FiguresPanel(props: SectionProps): ReactElement {
+  const { recap, section } = props
   const units = useUnits()
-  const emptyLine = section.emptyLine(recap)
-  const Chart = section.chart === 'calendar' ? TrainingChart : DailyChart
+  const emptyLine = emptyLineOf(recap, section.id)
+  const empty = emptyLine && <Label look="small" tone="muted">{emptyLine}</Label>
+  // Zeros and dashes would only stand between the user and the sections that have something.
+  if (isUnused(recap, section) && !isBlank(recap)) {
+    return (
+      <Panel role="region" aria-label={section.title}>
+        <Row><Icon name={section.icon} size={20} tone="muted" />{empty}</Row>
+      </Panel>
+    )
+  }
   return (
     <Panel title={section.title} icon={section.icon}>
-      {emptyLine && <Label look="small" tone="muted">{emptyLine}</Label>}
+      {empty}
       <FigureGrid figures={section.figures.map(key => figureOf(recap, key, units))} />
       <Remarks lines={section.remarks?.(recap) ?? []} />
-      {emptyLine === null && <Chart recap={recap} section={section} onOpen={onOpen} />}
+      {section.chart === 'calendar' ? <TrainingChart {...props} /> : <DailyChart {...props} />}
     </Panel>
   )
 }
 
-export function SectionPanel(props: SectionProps): ReactElement {
+export function SectionPanel(props: SectionProps): ReactElement | null {
   const { recap, section } = props
   if (section.chart !== 'mix')
     return <FiguresPanel {...props} />
   return (
     <>
-      <TypeChart {...props} />
+      {!isUnused(recap, section) && <TypeChart {...props} />}
       {recap.workoutCount > 0 && <LatestWorkouts recap={recap} />}
     </>
   )

@@ -1,27 +1,34 @@
 import { View } from 'react-native'
 
 import { Panel } from '@/components/ui/panel'
-import { useListedWorkouts } from '@/components/workouts/use-listed-workouts'
-import { listedTypes } from '@/report/figures'
+import { Remarks } from '@/components/ui/remarks'
+import { useUnits } from '@/hooks/use-units'
+import { amountText } from '@/report/amounts'
+import { lapsedTypes, typeFiguresOf } from '@/report/figures'
+import { sportOf } from '@/report/sports'
 
 import { TypeRow } from './type-row'
 
-import type { SectionProps } from './section-panel'
+import type { SectionProps } from './section-props'
 import type { ReactElement } from 'react'
 
-export function TypeChart({ recap, section }: SectionProps): ReactElement | null {
-  const { type: chosen } = useListedWorkouts(recap)
-  const types = listedTypes(recap)
-  if (types.length === 0)
-    return null
+export function TypeChart({ recap, section }: SectionProps): ReactElement {
+  const units = useUnits()
+  const lapsed = lapsedTypes(recap).map((type) => {
+    const { previous, raw } = typeFiguresOf(recap, type, units).durationSec
+    return `${sportOf(type).name}: none${raw.previous === null ? '' : `, was ${amountText(previous)}`}`
+  })
   return (
     <Panel testID="type-breakdown" title={section.title} icon={section.icon}>
-      <View>
-        {types.map((type, place) => (
-          // eslint-disable-next-line react/no-array-index-key -- Another period refills the rows, which is quicker than rebuilding them.
-          <TypeRow key={place} recap={recap} type={type} chosen={type === chosen} />
-        ))}
-      </View>
+      {recap.byType.length > 0 && (
+        <View>
+          {recap.byType.map(({ activityType }, place) => (
+            // eslint-disable-next-line react/no-array-index-key -- Refilling the rows is quicker than rebuilding them.
+            <TypeRow key={place} recap={recap} type={activityType} />
+          ))}
+        </View>
+      )}
+      <Remarks lines={lapsed} />
     </Panel>
   )
 }

@@ -6,12 +6,13 @@ import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { useUnits } from '@/hooks/use-units'
+import { amountText, withNoun } from '@/report/amounts'
 import { deltaInWords } from '@/report/deltas'
-import { hasAmount, typeFiguresOf } from '@/report/figures'
-import { amountText, withNoun } from '@/report/measures'
+import { hasAmount, isWorthShowing, typeFiguresOf } from '@/report/figures'
 import { sportOf } from '@/report/sports'
-import { setTypeFilter } from '@/stores/selection'
+import { filterIn, toggleType, useSelection } from '@/stores/selection'
 import { CORNER, GAP } from '@/theme/metrics'
+import { outlined } from '@/theme/outlined'
 
 import { DeltaChip } from './delta-chip'
 import { FigureGrid } from './figure-grid'
@@ -23,17 +24,22 @@ import type { ReactElement } from 'react'
 const useStyles = schemeStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s },
   text: { flex: 1, gap: 2 },
-  figures: { marginBottom: GAP.s, padding: GAP.m, borderRadius: CORNER.inner, borderWidth: 1, borderColor: colors.grid },
+  figures: { ...outlined(colors, CORNER.inner), marginBottom: GAP.s, padding: GAP.m, borderColor: colors.grid },
 }))
 
 /** Choosing a type opens all its figures, and narrows the calendar and the list to it. */
-export function TypeRow({ recap, type, chosen }: { recap: RecapResult, type: string, chosen: boolean }): ReactElement {
+export function TypeRow({ recap, type }: { recap: RecapResult, type: string }): ReactElement {
   const colors = useColors()
   const styles = useStyles()
+  const filter = useSelection(selection => filterIn(selection, recap.period))
+  const chosen = filter?.type === type
   const { name, icon, family } = sportOf(type)
-  const figures = typeFiguresOf(recap, type, useUnits())
+  const units = useUnits()
+  const figures = typeFiguresOf(recap, type, units)
   const { count, durationSec: time, distanceM: distance } = figures
-  const amounts = [withNoun(count.current, count.noun), ...distance.raw.current ? [distance.current] : []].map(amountText)
+  const counted = amountText(withNoun(count.current, count.noun))
+  const amounts = isWorthShowing(distance, units) ? [counted, amountText(distance.current)] : [counted]
+  const length = (time.raw.current ?? 0) / (recap.byType[0].durationSec || 1)
 
   return (
     <>
@@ -41,7 +47,7 @@ export function TypeRow({ recap, type, chosen }: { recap: RecapResult, type: str
         role="checkbox"
         checked={chosen}
         label={[name, amountText(time.current), deltaInWords(time.delta), ...amounts].join(', ')}
-        onPress={() => setTypeFilter(chosen ? null : type, recap.period)}
+        onPress={() => toggleType(type, recap.period)}
         style={styles.row}
       >
         <IconBadge name={chosen ? 'check' : icon} paint={family} />
@@ -50,14 +56,18 @@ export function TypeRow({ recap, type, chosen }: { recap: RecapResult, type: str
             <Label look="smallStrong">{name}</Label>
             <Label look="smallStrong" tabular>{amountText(time.current)}</Label>
           </Row>
-          <LevelBar length={(time.raw.current ?? 0) / (recap.byType.at(0)?.durationSec || 1)} color={colors[family]} />
+          {recap.byType.length > 1 && <LevelBar length={length} color={colors[family]} />}
           <Row wrap spread>
             <Label look="fine" tone="muted" tabular>{amounts.join(' · ')}</Label>
             <DeltaChip delta={time.delta} />
           </Row>
         </View>
       </Tappable>
-      {chosen && <View style={styles.figures}><FigureGrid look="heading" idPrefix="type-" figures={Object.values(figures).filter(hasAmount)} /></View>}
+      {filter?.opened.includes(type) && (
+        <View style={styles.figures}>
+          <FigureGrid look="heading" idPrefix={`${type}-`} figures={Object.values(figures).filter(hasAmount)} />
+        </View>
+      )}
     </>
   )
 }

@@ -15,8 +15,8 @@ function isSameAnswer(a: RecapRead | null, b: RecapRead | null): boolean {
 }
 
 /**
- * On a change of period, stays on the one before, title and numbers together, until the next is read or the grace runs out.
- * A quick read then redraws the sections in place, where a flash of the spinner would have torn them down.
+ * On a change of period, stays on the one before, title and numbers together, until the next is read or the grace
+ * runs out. A quick read then redraws the sections in place, where a flash of the spinner would have torn them down.
  */
 export function useWithoutFlash(read: RecapRead): RecapRead {
   const [held, setHeld] = useState<RecapRead | null>(null)

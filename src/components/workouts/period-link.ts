@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import * as z from 'zod/mini'
 
 import { isoDate } from '@/core/calendar'
@@ -6,14 +6,22 @@ import { PERIOD_KINDS } from '@/core/types'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { useSelection } from '@/stores/selection'
 
-import type { Period } from '@/core/types'
+import type { KeptWorkout, Period } from '@/core/types'
 import type { RecapRead } from '@/hooks/queries/use-recap'
 
 const linkedPeriod = z.object({ kind: z.enum(PERIOD_KINDS), date: z.iso.date() })
 
-/** The link to a list or a workout names its period, so that the screen stays on it when Recap moves on at midnight. */
-export function periodParams({ kind, start }: Period): z.infer<typeof linkedPeriod> {
+/** A link names its period, so that the screen stays on it when Recap moves on at midnight. */
+function periodParams({ kind, start }: Period): z.infer<typeof linkedPeriod> {
   return { kind, date: isoDate(start) }
+}
+
+export function openWorkout({ id }: KeptWorkout, period: Period): void {
+  router.push({ pathname: '/workout/[id]', params: { id, ...periodParams(period) } })
+}
+
+export function openWorkoutList(period: Period): void {
+  router.push({ pathname: '/workouts', params: periodParams(period) })
 }
 
 /** A link that names no period gets Recap's. */

@@ -2,7 +2,6 @@ import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { useUnits } from '@/hooks/use-units'
 import { dateAndClock, workoutFigures } from '@/report/workout-text'
-import { GAP } from '@/theme/metrics'
 
 import type { HealthWorkout } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -18,7 +17,7 @@ export function RecordFacts({ record }: { record: HealthWorkout }): ReactElement
   return (
     <>
       {Object.entries(facts).map(([name, value]) => (
-        <Row key={name} spread wrap gap={GAP.l}>
+        <Row key={name} spread wrap>
           <Label look="small" tone="muted">{name}</Label>
           <Label look="smallStrong" tabular={name !== 'Source'}>{value}</Label>
         </Row>

@@ -1,12 +1,10 @@
-import { listedTypes } from '@/report/figures'
-import { useSelection } from '@/stores/selection'
+import { filterIn, useSelection } from '@/stores/selection'
 
 import type { KeptWorkout, RecapResult } from '@/core/types'
 
-/** The workouts of the chosen type. The choice lapses when the period moves on or no longer lists that type. */
+/** The workouts of the chosen type. The choice lapses when the period no longer has any. */
 export function useListedWorkouts(recap: RecapResult): { type: string | null, workouts: KeptWorkout[] } {
-  const type = useSelection(({ filter }) => filter?.periodStart === recap.period.start ? filter.type : null)
-  return type !== null && listedTypes(recap).includes(type)
-    ? { type, workouts: recap.workouts.filter(workout => workout.activityType === type) }
-    : { type: null, workouts: recap.workouts }
+  const type = useSelection(selection => filterIn(selection, recap.period)?.type ?? null)
+  const workouts = recap.workouts.filter(workout => workout.activityType === type)
+  return workouts.length > 0 ? { type, workouts } : { type: null, workouts: recap.workouts }
 }

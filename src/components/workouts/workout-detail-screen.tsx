@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router'
 
 import { PendingRead } from '@/components/notices/pending-read'
+import { goToRecap } from '@/components/shell/navigation'
 import { Notice } from '@/components/ui/notice'
 import { Page } from '@/components/ui/page'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { goToRecap } from '@/lib/navigation'
 
 import { useLinkedRecap } from './period-link'
 import { WorkoutDetail } from './workout-detail'
@@ -22,7 +22,12 @@ export function WorkoutDetailScreen(): ReactElement {
         {!state.data && <PendingRead state={state} />}
         {workout && <WorkoutDetail workout={workout} />}
         {state.data && !workout && (
-          <Notice title="Workout not found" text="It is not in this period, or it has been removed." action="Back to Recap" onAction={goToRecap} />
+          <Notice
+            title="Workout not found"
+            text="It is not in this period, or it has been removed."
+            action="Back to Recap"
+            onAction={goToRecap}
+          />
         )}
       </ScrollBody>
     </Page>

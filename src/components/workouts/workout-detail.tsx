@@ -3,10 +3,10 @@ import { View } from 'react-native'
 import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
+import { Remarks } from '@/components/ui/remarks'
 import { Row } from '@/components/ui/row'
 import { sportOf } from '@/report/sports'
-import { mergedLine } from '@/report/workout-text'
-import { GAP } from '@/theme/metrics'
+import { mergedLine, takenFromLines } from '@/report/workout-text'
 
 import { RecordFacts } from './record-facts'
 
@@ -18,19 +18,22 @@ export function WorkoutDetail({ workout }: { workout: KeptWorkout }): ReactEleme
   return (
     <>
       <Panel>
-        <Row gap={GAP.m}>
+        <Row>
           <IconBadge name={icon} paint={family} />
           <Label role="heading" look="title" maxScale={1.2}>{name}</Label>
         </Row>
         <RecordFacts record={workout} />
+        <Remarks lines={takenFromLines(workout)} />
       </Panel>
       {workout.duplicates.length > 0 && (
-        <View style={{ gap: GAP.xs, marginTop: GAP.s }}>
+        <View>
           <Label look="strong">{mergedLine(workout)}</Label>
-          <Label look="small" tone="muted">The same workout was recorded more than once. Only the record above is counted.</Label>
+          <Label look="small" tone="muted">It was recorded more than once, and counts only as shown above.</Label>
         </View>
       )}
-      {workout.duplicates.map(duplicate => <Panel key={duplicate.id} testID="dropped-record"><RecordFacts record={duplicate} /></Panel>)}
+      {workout.duplicates.map(duplicate => (
+        <Panel key={duplicate.id} testID="dropped-record"><RecordFacts record={duplicate} /></Panel>
+      ))}
     </>
   )
 }

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list'
 import { format } from 'date-fns/format'
 import { startOfMonth } from 'date-fns/startOfMonth'
 import groupBy from 'lodash/groupBy'
-import { StyleSheet } from 'react-native'
 
 import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
-import { countOf } from '@/report/measures'
+import { schemeStyles } from '@/hooks/use-colors'
+import { countOf } from '@/report/amounts'
 import { emptyLineOf } from '@/report/sections'
 import { sportOf } from '@/report/sports'
 import { GAP } from '@/theme/metrics'
@@ -23,10 +23,10 @@ interface MonthHeading {
   count: number
 }
 
-const styles = StyleSheet.create({
+const useStyles = schemeStyles(() => ({
   list: { paddingHorizontal: GAP.l, paddingVertical: GAP.s },
   heading: { paddingTop: GAP.xl, paddingBottom: GAP.s },
-})
+}))
 
 function withHeadings(workouts: KeptWorkout[]): (MonthHeading | KeptWorkout)[] {
   const months = groupBy(workouts, workout => `month ${startOfMonth(workout.start).getTime()}`)
@@ -35,7 +35,7 @@ function withHeadings(workouts: KeptWorkout[]): (MonthHeading | KeptWorkout)[] {
 
 function MonthRow({ month, count }: MonthHeading): ReactElement {
   return (
-    <Row spread wrap style={styles.heading}>
+    <Row spread wrap style={useStyles().heading}>
       <Label role="heading" look="heading">{format(month, 'MMMM')}</Label>
       <Label look="small" tone="muted">{countOf(count, 'workout')}</Label>
     </Row>
@@ -44,7 +44,8 @@ function MonthRow({ month, count }: MonthHeading): ReactElement {
 
 export function WorkoutList({ recap }: { recap: RecapResult }): ReactElement {
   const { type, workouts } = useListedWorkouts(recap)
-  const caption = emptyLineOf(recap, 'workouts') ?? `${countOf(workouts.length, 'workout')}${type === null ? '' : `, ${sportOf(type).name} only`}, newest first`
+  const only = type === null ? '' : `, ${sportOf(type).name} only`
+  const caption = emptyLineOf(recap, 'workouts') ?? `${countOf(workouts.length, 'workout')}${only}, newest first`
   return (
     <FlashList
       testID="all-workouts"
@@ -53,7 +54,7 @@ export function WorkoutList({ recap }: { recap: RecapResult }): ReactElement {
       getItemType={item => 'month' in item ? 'heading' : 'workout'}
       renderItem={({ item }) => 'month' in item ? <MonthRow {...item} /> : <WorkoutRow workout={item} recap={recap} />}
       ListHeaderComponent={<Label look="small" tone="muted">{caption}</Label>}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={useStyles().list}
     />
   )
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import { View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
@@ -7,19 +6,26 @@ import { Label } from '@/components/ui/label'
 import { Tappable } from '@/components/ui/tappable'
 import { schemeStyles } from '@/hooks/use-colors'
 import { useUnits } from '@/hooks/use-units'
-import { DASH } from '@/report/measures'
-import { dayName } from '@/report/period-text'
+import { DASH } from '@/report/amounts'
+import { dayName, formatClock } from '@/report/period-text'
 import { sportOf } from '@/report/sports'
 import { rowRemarks, workoutFigures } from '@/report/workout-text'
 import { GAP } from '@/theme/metrics'
 
-import { periodParams } from './period-link'
+import { openWorkout } from './period-link'
 
 import type { KeptWorkout, RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
 
 const useStyles = schemeStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s, borderTopWidth: 1, borderColor: colors.line },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.m,
+    paddingVertical: GAP.s,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
   text: { flex: 1 },
   name: { marginRight: GAP.xl },
   chevron: { position: 'absolute', top: 2, right: 0 },
@@ -29,15 +35,15 @@ export function WorkoutRow({ workout, recap }: { workout: KeptWorkout, recap: Re
   const styles = useStyles()
   const units = useUnits()
   const { name, icon, family } = sportOf(workout.activityType)
-  const date = dayName(workout.start)
+  const date = `${dayName(workout.start)}, ${formatClock(workout.start, units)}`
   const figures = Object.values(workoutFigures(workout, units)).filter(figure => figure !== DASH)
   const remarks = rowRemarks(workout, recap.workouts, units)
 
   return (
     <Tappable
-      once
+      changesSpot
       label={[name, date, ...figures, workout.sourceName, ...remarks].join(', ')}
-      onPress={() => router.push({ pathname: '/workout/[id]', params: { id: workout.id, ...periodParams(recap.period) } })}
+      onPress={() => openWorkout(workout, recap.period)}
       style={styles.row}
     >
       <IconBadge name={icon} paint={family} />
