@@ -1,15 +1,13 @@
 import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
-import { useSingleFlight } from '@/hooks/use-single-flight'
 import { copyText } from '@/lib/clipboard'
 import { shareText } from '@/lib/share-text'
 import { showError, showToast } from '@/stores/toast'
-import { GAP } from '@/theme/metrics'
 
 import type { ReactElement } from 'react'
 
 function copy(text: string): Promise<void> {
-  return copyText(text).then(() => showToast('Copied'), () => showError('Couldn’t copy. Select the text and copy it by hand.'))
+  return copyText(text).then(() => showToast('Copied'), () => showError('Couldn’t copy. Try Share instead.'))
 }
 
 function share(text: string): Promise<void> {
@@ -18,11 +16,11 @@ function share(text: string): Promise<void> {
 
 /** `text` is the previewed string, or null while there is none to send. */
 export function ExportActions({ text }: { text: string | null }): ReactElement {
-  const [, run] = useSingleFlight()
+  const disabled = text === null
   return (
-    <Row gap={GAP.m}>
-      <PillButton grow primary label="Copy" icon="content-copy" disabled={text === null} onPress={() => text && copy(text)} />
-      <PillButton grow label="Share" icon="export-variant" disabled={text === null} onPress={() => text && run(() => share(text))} />
+    <Row>
+      <PillButton grow primary label="Copy" icon="content-copy" disabled={disabled} onPress={() => text && copy(text)} />
+      <PillButton grow label="Share" icon="export-variant" disabled={disabled} onPress={() => text && share(text)} />
     </Row>
   )
 }

@@ -1,50 +1,101 @@
+import { FlashList } from '@shopify/flash-list'
 import { useIsFocused } from 'expo-router'
-import { Platform } from 'react-native'
+import chunk from 'lodash/chunk'
+import { Platform, View } from 'react-native'
 
 import { PendingRead } from '@/components/notices/pending-read'
-import { PeriodPicker } from '@/components/period/period-picker'
+import { RecapNotices } from '@/components/notices/recap-notices'
+import { CompactPeriodPicker } from '@/components/period/period-picker'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
 import { Panel } from '@/components/ui/panel'
-import { ScrollBody } from '@/components/ui/scroll-body'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { refreshHint } from '@/hooks/queries/read-state'
 import { useRecap } from '@/hooks/queries/use-recap'
+import { schemeStyles } from '@/hooks/use-colors'
 import { useUnits } from '@/hooks/use-units'
 import { exportText } from '@/report/export-text'
 import { useExportOptions } from '@/stores/export-options'
 import { useMoment } from '@/stores/moment'
 import { useNote, useNoteKey } from '@/stores/notes'
 import { changeExportPeriod, exportChoiceOf, useSelection } from '@/stores/selection'
-import { GAP } from '@/theme/metrics'
+import { CORNER, GAP } from '@/theme/metrics'
+import { outlined } from '@/theme/outlined'
 
 import { ExportActions } from './export-actions'
 import { QuestionPicker } from './question-picker'
 
 import type { ReactElement } from 'react'
 
-/** Inter would draw "->" in a note as an arrow, and takes twice as long to lay out a year. */
-const AS_TYPED = { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' }
+/** iOS draws a text as one bitmap, and may leave one as tall as a year's blank. */
+const LINES_PER_CHUNK = 40
+
+const useStyles = schemeStyles(colors => ({
+  list: { paddingHorizontal: GAP.l, paddingTop: GAP.s },
+  head: { gap: GAP.s, marginBottom: GAP.s },
+  // The chunks join into one panel.
+  chunk: { ...outlined(colors, 0), borderTopWidth: 0, borderBottomWidth: 0, paddingHorizontal: GAP.l },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: CORNER.panel,
+    borderTopRightRadius: CORNER.panel,
+    paddingTop: GAP.m,
+  },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: CORNER.panel,
+    borderBottomRightRadius: CORNER.panel,
+    paddingBottom: GAP.m,
+  },
+  // Inter would draw "->" in a note as an arrow.
+  text: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
+}))
+
+const { setState } = useExportOptions
+
+function ExportChoices(): ReactElement {
+  const options = useExportOptions()
+  return (
+    <Panel ofRows>
+      <SwitchRow label="Include note" on={options.includeNote} onChange={on => setState({ includeNote: on })} />
+      <SwitchRow label="Include daily data" on={options.includeDaily} onChange={on => setState({ includeDaily: on })} />
+      <QuestionPicker />
+    </Panel>
+  )
+}
 
 export function ExportScreen(): ReactElement {
+  const styles = useStyles()
   const { period, state } = useRecap(useSelection(exportChoiceOf), useIsFocused())
   const options = useExportOptions()
   const units = useUnits()
   const timeZone = useMoment(moment => moment.timeZone)
   const note = useNote(useNoteKey(period))
   const text = state.data ? exportText({ recap: state.data, note, options, units, timeZone }) : null
+  const chunks = chunk(text?.split('\n'), LINES_PER_CHUNK).map(lines => lines.join('\n'))
 
+  const head = (
+    <View style={styles.head}>
+      <CompactPeriodPicker period={period} onChange={changeExportPeriod} />
+      {state.data && <RecapNotices brief recap={state.data} />}
+      <ExportChoices />
+      {!state.data && <PendingRead state={state} />}
+    </View>
+  )
   return (
     <Page hint={refreshHint(state)} footer={<ExportActions text={state.status === 'ready' ? text : null} />}>
-      <ScrollBody>
-        <PeriodPicker period={period} onChange={changeExportPeriod} />
-        <Panel style={{ gap: 0, paddingVertical: GAP.xs }}>
-          <SwitchRow label="Include note" on={options.includeNote} onChange={includeNote => useExportOptions.setState({ includeNote })} />
-          <SwitchRow label="Include daily data" on={options.includeDaily} onChange={includeDaily => useExportOptions.setState({ includeDaily })} />
-          <QuestionPicker />
-        </Panel>
-        {text === null ? <PendingRead state={state} /> : <Panel title="Preview"><Label testID="export-text" selectable look="fine" style={AS_TYPED}>{text}</Label></Panel>}
-      </ScrollBody>
+      <FlashList
+        testID="export"
+        data={chunks}
+        renderItem={({ item, index }) => (
+          <View style={[styles.chunk, index === 0 && styles.first, index === chunks.length - 1 && styles.last]}>
+            <Label testID={`export-text-${index}`} selectable look="fine" style={styles.text}>{item}</Label>
+          </View>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={head}
+      />
     </Page>
   )
 }

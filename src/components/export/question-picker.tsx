@@ -1,10 +1,11 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
+import { schemeStyles } from '@/hooks/use-colors'
 import { QUESTIONS } from '@/report/export-text'
 import { useExportOptions } from '@/stores/export-options'
 import { GAP } from '@/theme/metrics'
@@ -13,13 +14,14 @@ import type { ReactElement } from 'react'
 
 const CHOICES = [{ id: null, text: 'None' }, ...QUESTIONS]
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: 2 },
+const useStyles = schemeStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s },
   text: { flex: 1 },
-})
+}))
 
 /** One row until it is opened, which leaves room for the preview above Copy on a small phone. */
 export function QuestionPicker(): ReactElement {
+  const styles = useStyles()
   const [open, setOpen] = useState(false)
   const questionId = useExportOptions(options => options.questionId)
   const chosen = CHOICES.find(choice => choice.id === questionId) ?? CHOICES[0]
@@ -41,8 +43,16 @@ export function QuestionPicker(): ReactElement {
       {open && (
         <View role="radiogroup" aria-label="Question for the assistant">
           {CHOICES.map(choice => (
-            <Tappable key={choice.text} once role="radio" label={choice.text} checked={choice === chosen} onPress={() => pick(choice.id)} style={styles.row}>
-              <Icon name={choice === chosen ? 'radiobox-marked' : 'radiobox-blank'} tone={choice === chosen ? 'accent' : 'muted'} />
+            <Tappable
+              key={choice.text}
+              changesSpot
+              role="radio"
+              label={choice.text}
+              checked={choice === chosen}
+              onPress={() => pick(choice.id)}
+              style={styles.row}
+            >
+              {choice === chosen ? <Icon name="radiobox-marked" tone="accent" /> : <Icon name="radiobox-blank" />}
               <Label look="small">{choice.text}</Label>
             </Tappable>
           ))}

@@ -1,3 +1,5 @@
+import Constants from 'expo-constants'
+
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
 import { Panel } from '@/components/ui/panel'
@@ -10,9 +12,9 @@ import type { ReactElement } from 'react'
 /** Where Settings and the privacy link in Health Connect lead, the link before onboarding too. */
 export function PrivacyScreen(): ReactElement {
   return (
-    <Page back title="Privacy">
+    <Page back title="About and privacy">
       <ScrollBody>
-        <Panel>
+        <Panel title={`Workout Recap ${Constants.expoConfig?.version}`}>
           {PRIVACY_TEXT.map(paragraph => <Label key={paragraph} look="small" tone="muted">{paragraph}</Label>)}
           <Label look="smallStrong">{DISCLAIMER}</Label>
         </Panel>

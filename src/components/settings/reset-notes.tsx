@@ -1,25 +1,42 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 
+import { LinkRow } from '@/components/ui/link-row'
 import { PillButton } from '@/components/ui/pill-button'
+import { PromptDialog } from '@/components/ui/prompt-dialog'
 import { resetNotes } from '@/stores/notes'
-
-import { ConfirmDialog } from './confirm-dialog'
 
 import type { ReactElement } from 'react'
 
-export function ResetNotes(): ReactElement {
-  const [asking, setAsking] = useState(false)
+const WARNING = 'The note of every period will be gone for good. Your settings stay.'
+/** No stray tap can delete the notes, wherever it lands. */
+const DELETE_WAITS_MS = 500
 
-  function close(confirmed: boolean): void {
-    setAsking(false)
-    if (confirmed)
-      resetNotes()
+function DeleteDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const [armed, setArmed] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(setArmed, DELETE_WAITS_MS, true)
+    return () => clearTimeout(timer)
+  }, [])
+
+  function confirm(): void {
+    onClose()
+    resetNotes()
   }
 
   return (
+    <PromptDialog title="Delete all notes?" text={WARNING} onClose={onClose}>
+      <PillButton primary label="Cancel" onPress={onClose} />
+      <PillButton label="Delete notes" disabled={!armed} onPress={confirm} />
+    </PromptDialog>
+  )
+}
+
+export function ResetNotes(): ReactElement {
+  const [asking, setAsking] = useState(false)
+  return (
     <>
-      <PillButton label="Reset notes" onPress={() => setAsking(true)} />
-      {asking && <ConfirmDialog title="Delete all notes?" text="The note of every period will be gone for good. Your settings stay." action="Delete notes" onClose={close} />}
+      <LinkRow label="Reset notes" onPress={() => setAsking(true)} />
+      {asking && <DeleteDialog onClose={() => setAsking(false)} />}
     </>
   )
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { PendingRead } from '@/components/notices/pending-read'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
+import { schemeStyles } from '@/hooks/use-colors'
 import { distinctName } from '@/report/source-text'
 import { GAP } from '@/theme/metrics'
 
@@ -13,21 +14,31 @@ import { useSourceRows } from './use-source-rows'
 
 import type { ReactElement } from 'react'
 
+const useStyles = schemeStyles(() => ({
+  list: { paddingHorizontal: GAP.l, paddingTop: GAP.xs, paddingBottom: GAP.m },
+  apart: { marginTop: GAP.m },
+}))
+
 function Head(): ReactElement {
   return (
-    <View style={{ gap: GAP.m }}>
+    <>
       <Preferences />
-      <View style={{ gap: GAP.xs, marginTop: GAP.xs }}>
-        <Label role="heading" look="heading">Sources</Label>
-        <Label look="small" tone="muted">Switch one off to leave it out of every recap, card and export.</Label>
-      </View>
-    </View>
+      <Label role="heading" look="heading" style={useStyles().apart}>Sources</Label>
+      <Label look="small" tone="muted">Switch one off to leave out its data.</Label>
+    </>
   )
 }
 
 /** The sources come last, so that nothing moves when they arrive. */
 export function SettingsScreen(): ReactElement {
+  const styles = useStyles()
   const { rows, state } = useSourceRows()
+  const footer = (
+    <View style={styles.apart}>
+      {!state.data && <PendingRead state={state} />}
+      {state.data && rows.length === 0 && <Label look="smallStrong">No source was found in the last year.</Label>}
+    </View>
+  )
   return (
     <Page title="Settings">
       <FlashList
@@ -36,14 +47,9 @@ export function SettingsScreen(): ReactElement {
         keyExtractor={source => source.id}
         renderItem={({ item }) => <SourceSwitch source={item} name={distinctName(item, rows)} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: GAP.l, paddingVertical: GAP.m }}
+        contentContainerStyle={styles.list}
         ListHeaderComponent={Head}
-        ListFooterComponent={(
-          <View style={{ marginTop: GAP.s }}>
-            {state.data?.length === 0 && <Label look="smallStrong">No source has written anything in the last year.</Label>}
-            {!state.data && <PendingRead state={state} />}
-          </View>
-        )}
+        ListFooterComponent={footer}
       />
     </Page>
   )

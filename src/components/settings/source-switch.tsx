@@ -1,22 +1,27 @@
 import { SwitchRow } from '@/components/ui/switch-row'
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { suppliesText } from '@/report/source-text'
 import { setExcluded, useExclusions } from '@/stores/exclusions'
-import { CORNER, GAP } from '@/theme/metrics'
+import { GAP } from '@/theme/metrics'
+import { outlined } from '@/theme/outlined'
 
-import type { SeenSource } from '@/core/types'
+import type { SourceRow } from './use-source-rows'
 import type { ReactElement } from 'react'
 
-export function SourceSwitch({ source, name }: { source: SeenSource, name: string }): ReactElement {
-  const colors = useColors()
+const useStyles = schemeStyles(colors => ({
+  // Tall enough for two lines of detail, so that it does not grow when they arrive.
+  row: { ...outlined(colors), minHeight: 62, marginTop: GAP.s, paddingHorizontal: GAP.l },
+}))
+
+export function SourceSwitch({ source, name }: { source: SourceRow, name: string }): ReactElement {
   const excluded = useExclusions(({ sources }) => sources.some(({ id }) => id === source.id))
   return (
     <SwitchRow
       label={name}
-      detail={suppliesText(source)}
+      detail={suppliesText(source.supplies)}
       on={!excluded}
       onChange={on => setExcluded(source, !on)}
-      style={{ minHeight: 56, marginTop: GAP.s, paddingHorizontal: GAP.l, borderRadius: CORNER.panel, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.panel }}
+      style={useStyles().row}
     />
   )
 }

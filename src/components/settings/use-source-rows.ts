@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual'
 import sortBy from 'lodash/sortBy'
 import unionBy from 'lodash/unionBy'
 import { useState } from 'react'
@@ -10,23 +9,32 @@ import { usePeriodContext } from '@/hooks/use-period-context'
 import { useExclusions } from '@/stores/exclusions'
 import { exportChoiceOf, useSelection } from '@/stores/selection'
 
-import type { SeenSource } from '@/core/types'
+import type { PeriodChoice } from '@/core/periods'
+import type { DataKind, SeenSource, Source } from '@/core/types'
 import type { ReadState } from '@/hooks/queries/read-state'
 
-/** A row never moves or leaves, since a finger may be on its way to it. Sources that are found later go underneath. */
-function extended(rows: SeenSource[], found: SeenSource[]): SeenSource[] {
-  const updated = rows.map(row => found.find(({ id }) => id === row.id) ?? row)
-  return unionBy(updated, sortBy(found, source => source.name.toLowerCase(), source => source.id), source => source.id)
+export interface SourceRow extends Source {
+  /** Null until the store has answered. */
+  supplies: DataKind[] | null
 }
 
 /** The sources that count in the last year or in a period on show, and the excluded ones, however old. */
-export function useSourceRows(): { rows: SeenSource[], state: ReadState<SeenSource[]> } {
+export function useSourceRows(): { rows: SourceRow[], state: ReadState<SeenSource[]> } {
   const context = usePeriodContext()
-  const state = useSources(useSelection(selection => Math.min(...[selection.choice, exportChoiceOf(selection)].map(choice => spansToRead(periodOf(choice, context)).workouts.start))))
-  const excluded = useExclusions(exclusions => exclusions.sources).map(source => ({ ...source, supplies: [] }))
-  const [listed, setListed] = useState<SeenSource[]>([])
-  const rows = state.status === 'loading' ? listed : extended(listed, unionBy(state.data, excluded, source => source.id))
-  if (!isEqual(rows, listed))
-    setListed(rows)
-  return { rows: listed, state }
+  const reachOf = (choice: PeriodChoice): number => spansToRead(periodOf(choice, context)).workouts.start
+  const reach = useSelection(selection => Math.min(reachOf(selection.choice), reachOf(exportChoiceOf(selection))))
+  const state = useSources(reach)
+  const excluded = useExclusions(exclusions => exclusions.sources)
+
+  // A row never moves or leaves, since a finger may be on its way to it. Sources that are found later go underneath.
+  const [listed, setListed] = useState<Source[]>([])
+  const known = sortBy([...state.data ?? [], ...excluded], source => source.name.toLowerCase(), source => source.id)
+  const all = unionBy(listed, known, source => source.id)
+  if (all.length > listed.length)
+    setListed(all)
+
+  const rows = all.map(({ id, name }) => (
+    state.data?.find(found => found.id === id) ?? { id, name, supplies: state.data ? [] : null }
+  ))
+  return { rows, state }
 }

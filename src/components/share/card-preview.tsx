@@ -1,9 +1,10 @@
 import { View } from 'react-native'
 
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles } from '@/hooks/use-colors'
 import { POINTS_PER_CARD_PIXEL } from '@/lib/card-image'
 import { CARD_SIZE } from '@/theme/card-size'
 import { CORNER } from '@/theme/metrics'
+import { outlined } from '@/theme/outlined'
 
 import { RecapCard } from './card/recap-card'
 
@@ -11,7 +12,7 @@ import type { Size } from '@/components/charts/drawing'
 import type { CardContent } from '@/report/card-content'
 import type { ReactElement, Ref } from 'react'
 
-interface CardPreviewProps {
+export interface CardPreviewProps {
   content: CardContent
   room: Size
   cardRef?: Ref<View>
@@ -19,14 +20,21 @@ interface CardPreviewProps {
 
 const FULL = { width: CARD_SIZE.width * POINTS_PER_CARD_PIXEL, height: CARD_SIZE.height * POINTS_PER_CARD_PIXEL }
 
+const useStyles = schemeStyles(colors => ({
+  frame: { ...outlined(colors, CORNER.inner), alignSelf: 'center', overflow: 'hidden', borderColor: colors.grid },
+  room: { direction: 'ltr' },
+  scaled: { position: 'absolute', ...FULL, transformOrigin: 'top left' },
+}))
+
 /** The card keeps its full size. Only its parent is scaled to fit, so the capture stays sharp. */
 export function CardPreview({ content, room, cardRef }: CardPreviewProps): ReactElement {
-  const colors = useColors()
-  const scale = Math.min((room.width - 2) / FULL.width, (room.height - 2) / FULL.height)
+  const styles = useStyles()
+  const { width, height } = FULL
+  const scale = Math.min((room.width - 2) / width, (room.height - 2) / height)
   return (
-    <View role="group" aria-label="Card preview" style={{ alignSelf: 'center', overflow: 'hidden', borderRadius: CORNER.inner, borderWidth: 1, borderColor: colors.grid }}>
-      <View style={{ direction: 'ltr', width: FULL.width * scale, height: FULL.height * scale }}>
-        <View style={{ position: 'absolute', ...FULL, transformOrigin: 'top left', transform: [{ scale }] }}>
+    <View role="group" aria-label="Card preview" style={styles.frame}>
+      <View style={[styles.room, { width: width * scale, height: height * scale }]}>
+        <View style={[styles.scaled, { transform: [{ scale }] }]}>
           <RecapCard ref={cardRef} content={content} />
         </View>
       </View>

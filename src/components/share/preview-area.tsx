@@ -1,13 +1,15 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
+import { Dialog } from '@/components/ui/dialog'
 import { Icon } from '@/components/ui/icon'
+import { PillButton } from '@/components/ui/pill-button'
 import { Tappable } from '@/components/ui/tappable'
-import { CORNER } from '@/theme/metrics'
+import { schemeStyles } from '@/hooks/use-colors'
 
 import { CardPreview } from './card-preview'
-import { EnlargedCard } from './enlarged-card'
 
+import type { CardPreviewProps } from './card-preview'
 import type { Size } from '@/components/charts/drawing'
 import type { CardContent } from '@/report/card-content'
 import type { ReactElement, ReactNode, Ref } from 'react'
@@ -19,29 +21,44 @@ interface PreviewAreaProps {
   children: ReactNode
 }
 
-const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 200, justifyContent: 'center' },
-  centred: { justifyContent: 'center' },
+const WIDEST_ENLARGED = 540
+
+const useStyles = schemeStyles(() => ({
+  area: { flexGrow: 1, minHeight: 168, justifyContent: 'center' },
+  filling: { position: 'absolute', inset: 0, justifyContent: 'center' },
   // Over the card and not around it, so that a screen reader can still go through the card's text.
-  enlarge: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'flex-end', borderRadius: CORNER.inner },
-})
+  enlarge: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'flex-end' },
+}))
+
+/** It is mounted only with a card, so a card that comes back after a failure is not enlarged. */
+function EnlargeableCard(props: CardPreviewProps): ReactElement {
+  const { content, room } = props
+  const styles = useStyles()
+  const width = Math.min(useWindowDimensions().width, WIDEST_ENLARGED)
+  const [enlarged, setEnlarged] = useState(false)
+  const hasRoomBeside = room.width > room.height * 0.8 + 56
+  return (
+    <View style={styles.filling}>
+      <CardPreview {...props} />
+      <Tappable changesSpot label="Enlarge the card" onPress={() => setEnlarged(true)} style={styles.enlarge}>
+        {hasRoomBeside && <Icon name="magnify-plus-outline" tone="muted" />}
+      </Tappable>
+      {enlarged && (
+        <Dialog label="Enlarged card" onClose={() => setEnlarged(false)}>
+          <CardPreview content={content} room={{ width, height: Infinity }} />
+          <PillButton label="Close" icon="close" onPress={() => setEnlarged(false)} />
+        </Dialog>
+      )}
+    </View>
+  )
+}
 
 /** Takes the height that the controls leave. */
 export function PreviewArea({ content, cardRef, children }: PreviewAreaProps): ReactElement {
   const [room, setRoom] = useState<Size>()
-  const [enlarged, setEnlarged] = useState(false)
   return (
-    <View testID="card-room" style={styles.area} onLayout={event => setRoom(event.nativeEvent.layout)}>
-      {content && room && (
-        <View style={[StyleSheet.absoluteFill, styles.centred]}>
-          <CardPreview content={content} room={room} cardRef={cardRef} />
-          <Tappable label="Enlarge the card" onPress={() => setEnlarged(true)} style={styles.enlarge}>
-            {room.width > room.height * 0.8 + 56 && <Icon name="magnify-plus-outline" tone="muted" />}
-          </Tappable>
-        </View>
-      )}
-      {content && enlarged && <EnlargedCard content={content} onClose={() => setEnlarged(false)} />}
-      {!content && children}
+    <View testID="card-room" style={useStyles().area} onLayout={event => setRoom(event.nativeEvent.layout)}>
+      {content ? room && <EnlargeableCard content={content} room={room} cardRef={cardRef} /> : children}
     </View>
   )
 }

@@ -12,48 +12,71 @@ import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { refreshHint } from '@/hooks/queries/read-state'
 import { useRecap } from '@/hooks/queries/use-recap'
+import { schemeStyles } from '@/hooks/use-colors'
 import { useUnits } from '@/hooks/use-units'
 import { cardContentOf } from '@/report/card-content'
-import { periodTitle } from '@/report/period-text'
-import { SECTIONS } from '@/report/sections'
+import { isBlank } from '@/report/sections'
 import { useCardOptions } from '@/stores/card-options'
 import { changePeriod, useSelection } from '@/stores/selection'
 import { GAP } from '@/theme/metrics'
 
+import { CardSwitches } from './card-switches'
 import { PreviewArea } from './preview-area'
-import { SectionSwitches } from './section-switches'
 import { useCardSharing } from './use-card-sharing'
 
 import type { ReactElement } from 'react'
 
+const THEME_NAMES = { light: 'Light', dark: 'Dark' }
+
+const useStyles = schemeStyles(() => ({
+  body: { gap: GAP.s, paddingTop: GAP.s, paddingBottom: 0 },
+  footer: { rowGap: GAP.s },
+  theme: { flexGrow: 1 },
+}))
+
 export function ShareScreen(): ReactElement {
+  const styles = useStyles()
   const focused = useIsFocused()
   const { period, state } = useRecap(useSelection(selection => selection.choice), focused)
   const options = useCardOptions()
   const units = useUnits()
-  const allHidden = SECTIONS.every(section => !options[section.option])
   const recap = focused ? state.data : undefined
-  const { cardRef, shown, sharing, share } = useCardSharing(recap && !allHidden ? cardContentOf(recap, options, units) : null)
-  const hint = allHidden ? 'Turn on at least one section to share a card.' : refreshHint(state)
+  const { cardRef, shown, sharing, share } = useCardSharing(recap ? cardContentOf(recap, options, units) : null)
+  const noCardHint = recap && isBlank(recap)
+    ? `Nothing was recorded in this ${period.kind}, so there is no card to share.`
+    : 'Turn on at least one section that has data to share a card.'
 
   const footer = (
-    <Row wrap gap={GAP.m} style={{ rowGap: GAP.s }}>
-      <View style={{ flexGrow: 1 }}>
-        <ChoiceBar label="Card theme" names={{ light: 'Light', dark: 'Dark' }} value={options.theme} disabled={sharing} onChange={theme => useCardOptions.setState({ theme })} />
+    <Row wrap style={styles.footer}>
+      <View style={styles.theme}>
+        <ChoiceBar
+          label="Card theme"
+          names={THEME_NAMES}
+          value={options.theme}
+          disabled={sharing}
+          onChange={theme => useCardOptions.setState({ theme })}
+        />
       </View>
-      <PillButton grow primary label="Share" icon="export-variant" disabled={allHidden || sharing || state.status !== 'ready'} onPress={share} />
+      <PillButton
+        grow
+        primary
+        label="Share"
+        icon="export-variant"
+        disabled={!shown || sharing || state.status !== 'ready'}
+        onPress={share}
+      />
     </Row>
   )
   return (
-    <Page footer={footer} hint={hint}>
-      <ScrollBody persistentScrollbar contentContainerStyle={{ paddingBottom: 0 }}>
+    <Page footer={footer} hint={refreshHint(state)}>
+      <ScrollBody persistentScrollbar contentContainerStyle={styles.body}>
         <CompactPeriodPicker period={period} onChange={changePeriod} />
-        {recap && <RecapNotices recap={recap} />}
+        {recap && <RecapNotices brief recap={recap} />}
         <PreviewArea content={shown} cardRef={cardRef}>
-          <Label role="heading" look="heading" centered style={{ marginBottom: GAP.s }}>{periodTitle(period, null)}</Label>
-          {allHidden ? <Label tone="muted" centered>Every section is hidden.</Label> : focused && <PendingRead state={state} />}
+          {recap && <Label role="status" aria-live="polite" tone="muted" centered maxScale={1.5}>{noCardHint}</Label>}
+          {focused && !recap && <PendingRead state={state} />}
         </PreviewArea>
-        <SectionSwitches recap={state.data} locked={sharing} />
+        <CardSwitches recap={state.data} locked={sharing} />
       </ScrollBody>
     </Page>
   )
