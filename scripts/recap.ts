@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs'
 import { parseArgs } from 'node:util'
 
 import { format } from 'date-fns/format'
@@ -6,31 +5,15 @@ import { format } from 'date-fns/format'
 import { isoDate } from '@/core/calendar'
 import { isFuture, periodOf } from '@/core/periods'
 import { PERIOD_KINDS } from '@/core/types'
-import { parseIsoTime, readDataFile } from '@/health/fake/data-file'
 import { FakeHealthReader } from '@/health/fake/fake-health-reader'
 import { loadRecap } from '@/health/load-recap'
 
-import { oneOf, refuse } from './lib/arguments'
+import { dateOf, exitWith, instantOf, oneOf, readHistory } from './lib/arguments'
 
 import type { Period, RecapResult } from '@/core/types'
-import type { HealthHistory } from '@/health/fake/health-history'
 
-const USAGE = 'npm run -s recap -- FILE --kind week --date 2025-03-03 --now 2025-03-05T14:00:00+01:00 [--week-start sun] [--exclude ID]...'
-
-/** JavaScript's Date reads the years 0 to 99 as 1900 to 1999, and no health store is older than 1970. */
-function instantOf(option: string, value: string | undefined, suffix: string, wanted: string): number {
-  const instant = parseIsoTime(`${value}${suffix}`)
-  return instant >= 0 ? instant : refuse(option, value, `${wanted}, from 1970 on`)
-}
-
-function readHistory(file: string): HealthHistory {
-  try {
-    return readDataFile(JSON.parse(new TextDecoder().decode(readFileSync(file))))
-  }
-  catch (error) {
-    throw new Error(`${file}: ${error instanceof SyntaxError ? 'not valid JSON: ' : ''}${(error as Error).message}`)
-  }
-}
+const USAGE = 'npm run -s recap -- FILE --kind week --date 2025-03-03 --now 2025-03-05T14:00:00+01:00 '
+  + '[--week-start sun] [--exclude ID]...'
 
 /** Writes the calculation's epoch milliseconds as local ISO dates and times. */
 function toJson(recap: RecapResult): string {
@@ -55,8 +38,8 @@ function readArguments(): { file: string, period: Period, now: number, excluded:
   })
   if (positionals.length !== 1)
     throw new Error(`give one data file: ${USAGE}`)
-  const choice = { kind: oneOf('kind', values.kind, PERIOD_KINDS), date: isoDate(instantOf('date', values.date, 'T12:00', 'a date such as 2025-03-03')) }
-  const now = instantOf('now', values.now, '', 'a time such as 2025-03-05T14:00:00+01:00')
+  const choice = { kind: oneOf('kind', values.kind, PERIOD_KINDS), date: dateOf(values.date) }
+  const now = instantOf('now', values.now, 'a time such as 2025-03-05T14:00:00+01:00')
   const context = { now, weekStart: oneOf('week-start', values['week-start'], ['mon', 'sun']) }
   if (isFuture(choice, context))
     throw new Error(`the ${choice.kind} of ${choice.date} is in the future: it starts after --now`)
@@ -74,7 +57,4 @@ async function main(): Promise<void> {
   console.log(toJson(await loadRecap(new FakeHealthReader(history, () => now), { period, excluded })))
 }
 
-main().catch((error: Error) => {
-  console.error(`recap: ${error.message.replace(/\s+/g, ' ')}`)
-  process.exitCode = 1
-})
+main().catch(exitWith('recap'))

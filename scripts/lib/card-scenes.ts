@@ -67,7 +67,7 @@ const PEOPLE: Partial<Record<Scene, (sample: HealthHistory) => HealthHistory>> =
 }
 
 /** A preview whose current period of `kind` shows the scene. */
-export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup {
+export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup & { now: string } {
   // The dates are Berlin's, as the preview's are, whichever zone this process was started in.
   process.env.TZ = 'Europe/Berlin'
   const person = PEOPLE[scene]
