@@ -28,8 +28,12 @@ type Filtered = [excluded: readonly string[], reading?: Reading]
 /** The health store of the platform that the app runs on. */
 export interface PlatformStore {
   reader: HealthReader
+  /** Whether `requestRead` can show its prompt a second time. */
+  canAskAgain: boolean
   /** Where the user finds this app's read access. */
   accessDirections: string
+  /** What to choose, on a store that offers to share recent data only. */
+  historyAdvice?: string
   openAccessSettings: (access: HealthAccess) => Promise<void>
 }
 

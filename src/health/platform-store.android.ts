@@ -15,6 +15,7 @@ export const platformStore: PlatformStore = {
     firstGrant,
     now: Date.now,
   }),
+  canAskAgain: true,
   accessDirections: 'In Health Connect, tap App permissions, then Workout Recap. Past data is under Additional access.',
   // Opening the settings of a Health Connect that is not there would end the app.
   openAccessSettings: async ({ store }) => store === 'available'

@@ -7,6 +7,8 @@ import type { PlatformStore } from './health-reader'
 export const platformStore: PlatformStore = {
   // The package's own export copies the module with Object.assign, which loses its methods on the New Architecture.
   reader: createHealthKitReader(NativeModules.AppleHealthKit, Date.now),
+  canAskAgain: false,
+  historyAdvice: 'If Health offers to share only the past 30 days, allow all recorded data instead.',
   accessDirections: 'In the Health app, tap your picture, then Apps under Privacy, then Workout Recap.',
   openAccessSettings: () => Linking.openURL('x-apple-health://'),
 }

@@ -17,6 +17,7 @@ window.previewHealthReader = reader
 
 export const platformStore: PlatformStore = {
   reader,
+  canAskAgain: false,
   accessDirections: 'On a phone, access is set in the Health app or in Health Connect.',
   openAccessSettings: () => Promise.reject(new Error('A browser has no health settings')),
 }

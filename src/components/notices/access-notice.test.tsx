@@ -1,5 +1,6 @@
 import { at, workout } from '@test/builders'
 import { launchApp, setAppState, settle, tap } from '@test/phone-app'
+import { behaveAs } from '@test/phone-store'
 import { screen } from 'expo-router/testing-library'
 
 import { DATA_KINDS } from '@/core/types'
@@ -16,7 +17,10 @@ function answerWith(reader, access, fault) {
   return prompts
 }
 
-beforeEach(() => platformStore.openAccessSettings.mockClear())
+beforeEach(() => {
+  behaveAs('android')
+  platformStore.openAccessSettings.mockClear()
+})
 
 it.each([
   [REFUSED, 'Health access is off'],

@@ -37,8 +37,7 @@ async function allowAccess(access: HealthAccess): Promise<void> {
 function actionFor({ store, refused, readableFrom }: HealthAccess): { label: string, task: (access: HealthAccess) => Promise<void> } {
   if (store !== 'available')
     return { label: 'Get Health Connect', task: openSettings }
-  // HealthKit reveals no refusal, and never asks twice.
-  return refused.length > 0 || readableFrom !== null ? { label: 'Allow access', task: allowAccess } : { label: 'Open Health settings', task: openSettings }
+  return platformStore.canAskAgain && (refused.length > 0 || readableFrom !== null) ? { label: 'Allow access', task: allowAccess } : { label: 'Open Health settings', task: openSettings }
 }
 
 export function AccessNotice({ title, text, access }: AccessNoticeProps): ReactElement {

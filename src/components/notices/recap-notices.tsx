@@ -2,6 +2,7 @@ import compact from 'lodash/compact'
 
 import { Remarks } from '@/components/ui/remarks'
 import { DATA_KINDS } from '@/core/types'
+import { platformStore } from '@/health/platform-store'
 import { historyLine } from '@/report/period-text'
 import { exclusionRemark, unreadableRemark } from '@/report/remarks'
 import { isBlank } from '@/report/sections'
@@ -14,22 +15,26 @@ import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
 
 const STORE_TITLES = { missing: 'Health Connect is missing', outdated: 'Health Connect needs an update' }
+const STORE_TEXT = 'Workout Recap reads your data from it. Install its latest version, then come back.'
+const NO_ACCESS_TEXT = 'Workout Recap can show nothing until you let it read.'
+const HISTORY_TEXT = 'The figures leave out those days, and nothing is compared, until you allow access to older data.'
 
 /** Why figures may be absent or lower than expected. */
 export function RecapNotices({ recap }: { recap: RecapResult }): ReactElement {
   const { access } = recap
   if (access.store !== 'available')
-    return <AccessNotice access={access} title={STORE_TITLES[access.store]} text="Workout Recap reads your data from it. Install its latest version, then come back." />
+    return <AccessNotice access={access} title={STORE_TITLES[access.store]} text={STORE_TEXT} />
   if (access.refused.length === DATA_KINDS.length)
-    return <AccessNotice access={access} title="Health access is off" text="Workout Recap can show nothing until you let it read." />
+    return <AccessNotice access={access} title="Health access is off" text={NO_ACCESS_TEXT} />
 
   const history = historyLine(recap)
+  const historyText = compact([HISTORY_TEXT, platformStore.historyAdvice]).join(' ')
   return (
     <>
       {access.refused.length > 0 && (
         <AccessNotice access={access} title="Some access is off" text={`Not allowed: ${kindsText(access.refused)}.`} />
       )}
-      {history && <AccessNotice access={access} title={history} text="Figures leave it out and nothing is compared until you allow access to past data." />}
+      {history && <AccessNotice access={access} title={history} text={historyText} />}
       {access.refused.length === 0 && isBlank(recap) && <BlankYearHint access={access} />}
       <Remarks centered lines={compact([exclusionRemark(recap), unreadableRemark(recap)])} />
     </>

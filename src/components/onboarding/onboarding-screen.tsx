@@ -17,13 +17,40 @@ import { GAP } from '@/theme/metrics'
 import { AccessWait } from './access-wait'
 import { AppMark } from './app-mark'
 
+import type { IconName } from '@/components/ui/icon'
 import type { ReactElement } from 'react'
 
-const POINTS = [
-  { icon: 'eye-outline', title: 'Read-only', text: 'It reads workouts, steps, active energy, distance and sleep, and never changes them.' },
-  { icon: 'cellphone-lock', title: 'On this phone only', text: 'No account and no internet. Nothing leaves until you tap Share or Copy.' },
-  { icon: 'call-merge', title: 'Counted once', text: 'A workout or a night that two apps recorded is never added twice.' },
-] as const
+interface Point {
+  icon: IconName
+  title: string
+  text: string
+}
+
+const POINTS: Point[] = [
+  {
+    icon: 'eye-outline',
+    title: 'Read-only',
+    text: 'It reads workouts, steps, active energy, distance and sleep, and never changes them.',
+  },
+  {
+    icon: 'cellphone-lock',
+    title: 'On this phone only',
+    text: 'It needs no account and no internet. Nothing leaves the app until you tap Share or Copy.',
+  },
+  {
+    icon: 'call-merge',
+    title: 'Counted once',
+    text: 'A workout or a night that two apps recorded is never added twice.',
+  },
+]
+
+function historyPoints(): Point[] {
+  const { historyAdvice, accessDirections } = platformStore
+  if (!historyAdvice)
+    return []
+  const text = `${historyAdvice} You can change that later. ${accessDirections}`
+  return [{ icon: 'history', title: 'A year needs older data', text }]
+}
 
 function goOn(): void {
   useSettings.setState({ onboarded: true })
@@ -52,7 +79,7 @@ export function OnboardingScreen(): ReactElement {
           <Label role="heading" look="title">Workout Recap</Label>
           <Label tone="muted">Look back on any day, week, month or year, next to the one before.</Label>
         </View>
-        {POINTS.map(({ icon, title, text }) => (
+        {[...POINTS, ...historyPoints()].map(({ icon, title, text }) => (
           <Row key={title} gap={GAP.l} style={{ alignItems: 'flex-start' }}>
             <IconBadge name={icon} />
             <View style={{ flex: 1 }}>
