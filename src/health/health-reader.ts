@@ -1,29 +1,44 @@
-import type { Reading } from './reading'
-import type { DailyQuantity, HealthAccess, HealthWorkout, QuantityKind, SeenSource, SleepSample } from '@/core/types'
+import type { ReadGuard } from './read-guard'
+import type {
+  DailyQuantity,
+  HealthAccess,
+  HealthWorkout,
+  QuantityKind,
+  SeenSource,
+  SleepSample,
+  Span,
+} from '@/core/types'
+
+/** What the reader's methods share during one read. */
+export interface ReadContext extends ReadGuard {
+  /** Records that start in `span` had to be left out. */
+  noteUnreadable?: (span: Span) => void
+}
 
 /** `recent` spares what a store is no longer likely to change. */
-export type Forgotten = 'recent' | 'everything'
+export type ForgetScope = 'recent' | 'everything'
+
+/** The last arguments of a query: the ids of the excluded sources, and its read. */
+type Filter = [excluded: readonly string[], context: ReadContext]
 
 /** Read-only access to a health store. A failed query rejects, and a refused type reads as empty. */
 export interface HealthReader {
   /** Shows the system's prompt. Resolving does not mean that anything was allowed. */
   requestRead: () => Promise<void>
-  getAccess: (reading?: Reading) => Promise<HealthAccess>
-  /** The workouts that start in the range, from every source, in any order. Those of excluded sources may lack distance and energy. */
-  getWorkouts: (start: number, end: number, excluded?: readonly string[], reading?: Reading) => Promise<HealthWorkout[]>
+  getAccess: (context: ReadContext) => Promise<HealthAccess>
+  /** Every source's workouts that start in the range, in any order. Excluded ones may lack distance and energy. */
+  getWorkouts: (start: number, end: number, ...filter: Filter) => Promise<HealthWorkout[]>
   /** The store's merged total for each day that has one, oldest first. `start` is the start of a day. */
-  getDailyQuantity: (kind: QuantityKind, start: number, end: number, ...rest: Filtered) => Promise<DailyQuantity[]>
+  getDailyQuantity: (kind: QuantityKind, start: number, end: number, ...filter: Filter) => Promise<DailyQuantity[]>
   /** Whether `cutoff` falls inside a kept source's whole-day record. */
-  cutsWholeDayRecord: (kind: QuantityKind, cutoff: number, ...rest: Filtered) => Promise<boolean>
+  cutsWholeDayRecord: (kind: QuantityKind, cutoff: number, ...filter: Filter) => Promise<boolean>
   /** The samples of kept sources that start in the range, in any order. */
-  getSleepSamples: (start: number, end: number, ...rest: Filtered) => Promise<SleepSample[]>
+  getSleepSamples: (start: number, end: number, ...filter: Filter) => Promise<SleepSample[]>
   /** Every source that has written something from `since` on. */
-  listSources: (since: number, reading?: Reading) => Promise<SeenSource[]>
+  listSources: (since: number, context: ReadContext) => Promise<SeenSource[]>
   /** For a reader that keeps answers in memory. */
-  forget?: (what: Forgotten) => void
+  forget?: (scope: ForgetScope) => void
 }
-
-type Filtered = [excluded: readonly string[], reading?: Reading]
 
 /** The health store of the platform that the app runs on. */
 export interface PlatformStore {

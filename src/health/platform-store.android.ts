@@ -8,10 +8,11 @@ import { createHealthConnectReader } from './health-connect/health-connect-reade
 import type { PlatformStore } from './health-reader'
 import type { Permission } from 'react-native'
 
+const HISTORY_PERMISSION = 'android.permission.health.READ_HEALTH_DATA_HISTORY' as Permission
+
 export const platformStore: PlatformStore = {
   reader: createHealthConnectReader({
-    api: healthConnect,
-    hasHistoryPermission: () => PermissionsAndroid.check('android.permission.health.READ_HEALTH_DATA_HISTORY' as Permission),
+    api: { ...healthConnect, hasHistoryPermission: () => PermissionsAndroid.check(HISTORY_PERMISSION) },
     firstGrant,
     now: Date.now,
   }),

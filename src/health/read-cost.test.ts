@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy'
 
 import { periodOf } from '@/core/periods'
 
-import { forgetReads, loadRecap, READ_TIMEOUT_MS } from './load-recap'
+import { loadRecap, READ_TIMEOUT_MS } from './load-recap'
 
 const YEAR = { kind: 'year', date: '2024-01-01' }
 const HOUR = 3_600_000
@@ -61,10 +61,10 @@ describe('a dense year on Android', () => {
     const phone = densePhone()
     const first = await phone.recap(YEAR)
     const firstCost = phone.takeCost()
-    forgetReads(phone.reader, 'recent')
+    phone.reader.forget('recent')
     expect(await phone.recap(YEAR)).toEqual(first)
     expect(phone.takeCost().calls).toBeLessThanOrEqual(60)
-    forgetReads(phone.reader, 'everything')
+    phone.reader.forget('everything')
     await phone.recap(YEAR)
     expect(phone.takeCost()).toEqual(firstCost)
   })
@@ -80,7 +80,7 @@ describe('a dense year on Android', () => {
     const phone = densePhone()
     const controller = new AbortController()
     let made
-    phone.native.beforeQuery = () => {
+    phone.native.beforeReply = () => {
       if (!made && phone.native.calls.length >= count) {
         made = phone.native.calls.length
         controller.abort()
@@ -97,11 +97,11 @@ describe('a dense year on Android', () => {
     const whole = densePhone()
     const recap = await whole.recap(YEAR)
     const phone = densePhone()
-    phone.native.beforeQuery = () => phone.native.calls.length > 400 && Promise.reject(Object.assign(new Error('API call quota exceeded'), { code: 'SERVICE_UNAVAILABLE' }))
+    phone.native.beforeReply = () => phone.native.calls.length > 400 && Promise.reject(Object.assign(new Error('API call quota exceeded'), { code: 'SERVICE_UNAVAILABLE' }))
     await expect(phone.recap(YEAR)).rejects.toThrow('quota')
     await new Promise(resolve => setTimeout(resolve))
     expect(phone.takeCost().calls).toBeLessThanOrEqual(405)
-    phone.native.beforeQuery = () => {}
+    phone.native.beforeReply = () => {}
     expect(await phone.recap(YEAR)).toEqual(recap)
     expect(phone.takeCost().calls).toBeLessThanOrEqual(whole.takeCost().calls - 400 + 40)
   })
@@ -110,7 +110,7 @@ describe('a dense year on Android', () => {
     function slowPhone(answers) {
       jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
       const phone = densePhone()
-      phone.native.beforeQuery = () => new Promise(resolve => setTimeout(resolve, phone.native.calls.length <= answers ? 1000 : 2 * READ_TIMEOUT_MS))
+      phone.native.beforeReply = () => new Promise(resolve => setTimeout(resolve, phone.native.calls.length <= answers ? 1000 : 2 * READ_TIMEOUT_MS))
       return phone
     }
 

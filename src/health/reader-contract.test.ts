@@ -1,5 +1,5 @@
 import { app, at, energy, historyOf, keptOf, LATER, recapFrom, recapOf, sleep, steps, workout } from '@test/builders'
-import { android, iphone } from '@test/phone-readers'
+import { android, iphone, newRead } from '@test/phone-readers'
 import range from 'lodash/range'
 import sortBy from 'lodash/sortBy'
 
@@ -92,7 +92,7 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
 
   it('names the source of each sleep sample', async () => {
     const { reader } = storeWith({ sleep: [{ ...sleep('2025-03-04T00:00', '2025-03-04T06:00', 'asleepCore', 'com.ouraring.oura'), sourceName: 'Oura' }] })
-    expect(await reader.getSleepSamples(at('2025-03-03'), at('2025-03-05'), [])).toMatchObject([{ sourceName: 'Oura' }])
+    expect(await reader.getSleepSamples(at('2025-03-03'), at('2025-03-05'), [], newRead())).toMatchObject([{ sourceName: 'Oura' }])
   })
 
   it.each([['steps', steps, 'avgStepsPerDay'], ['energy', energy, 'avgEnergyPerDay']])('merges the %s of two kept sources in one hour while a third is excluded', async (_, sample, figure) => {

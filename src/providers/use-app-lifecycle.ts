@@ -2,7 +2,6 @@ import { useEffect } from 'react'
 import { AppState } from 'react-native'
 
 import { shiftDays } from '@/core/calendar'
-import { forgetReads } from '@/health/load-recap'
 import { platformStore } from '@/health/platform-store'
 import { adoptSystemZone } from '@/lib/engine-zone'
 import { healthCache } from '@/lib/health-cache'
@@ -24,7 +23,7 @@ function followAppState(): () => void {
 
 function followMoments(): () => void {
   return useMoment.subscribe((moment, before) => {
-    forgetReads(platformStore.reader, moment.pulled ? 'everything' : 'recent')
+    platformStore.reader.forget?.(moment.pulled ? 'everything' : 'recent')
     healthCache.clear()
     if (moment.timeZone !== before.timeZone) {
       saveNotes()

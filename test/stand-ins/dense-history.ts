@@ -2,7 +2,7 @@ import range from 'lodash/range'
 
 import { dailyInstants, HOUR_MS, MINUTE_MS } from '@/core/calendar'
 
-import { measureRecord } from './health-connect-records'
+import { amountRecord } from './health-connect-records'
 
 import type { StoredRecord } from './health-connect-records'
 import type { HealthWorkout, QuantitySample, SleepSample } from '@/core/types'
@@ -12,7 +12,12 @@ export const DENSE_APP = { id: 'dense', name: 'Dense' }
 export const METRES_A_MINUTE = 150
 
 /** By weekday. */
-const ROUTINE: Partial<Record<number, [activityType: string, minutes: number]>> = { 1: ['running', 35], 3: ['strengthTraining', 50], 4: ['running', 60], 6: ['cycling', 95] }
+const ROUTINE: Partial<Record<number, { activityType: string, minutes: number }>> = {
+  1: { activityType: 'running', minutes: 35 },
+  3: { activityType: 'strengthTraining', minutes: 50 },
+  4: { activityType: 'running', minutes: 60 },
+  6: { activityType: 'cycling', minutes: 95 },
+}
 
 export interface DenseHistory {
   history: HealthHistory
@@ -22,23 +27,33 @@ export interface DenseHistory {
   now: number
 }
 
+function workoutsOn(morning: number): HealthWorkout[] {
+  const routine = ROUTINE[new Date(morning).getDay()]
+  if (!routine)
+    return []
+  const { activityType, minutes } = routine
+  const start = morning + 4 * HOUR_MS + 20_000
+  const times = { start, end: start + minutes * MINUTE_MS, durationSec: minutes * 60 }
+  const source = { sourceId: DENSE_APP.id, sourceName: DENSE_APP.name, isFromWatch: true }
+  return [{ id: `w${morning}`, activityType, ...times, distanceM: null, energyKcal: minutes * 8, ...source }]
+}
+
 /** 2023 and 2024 from an app that writes by the minute, with four workouts a week. A phone counts steps too. */
 export function denseHistory(): DenseHistory {
-  const days = dailyInstants(new Date(2023, 0, 1).getTime(), 731, 8)
+  const mornings = dailyInstants(new Date(2023, 0, 1).getTime(), 731, 8)
   const sourceId = DENSE_APP.id
-  const workouts = days.flatMap((morning): HealthWorkout[] => {
-    const [activityType, minutes] = ROUTINE[new Date(morning).getDay()] ?? []
-    const start = morning + 4 * HOUR_MS + 20_000
-    return activityType && minutes
-      ? [{ id: `w${morning}`, activityType, start, end: start + minutes * MINUTE_MS, durationSec: minutes * 60, distanceM: null, energyKcal: minutes * 8, sourceId, sourceName: DENSE_APP.name, isFromWatch: true }]
-      : []
-  })
-  const quantities = days.flatMap(start => [sourceId, 'phone'].map((id): QuantitySample => ({ kind: 'steps', start, end: start + 10 * HOUR_MS, value: 9000, sourceId: id })))
-  const sleep = days.map((morning): SleepSample => ({ start: morning - 9 * HOUR_MS, end: morning - 2 * HOUR_MS, stage: 'asleepCore', sourceId }))
-  const { fields } = measureRecord({ start: 0, end: 0, sourceId }, METRES_A_MINUTE)
+  const quantities = mornings.flatMap(start => [sourceId, 'phone'].map((id): QuantitySample => (
+    { kind: 'steps', start, end: start + 10 * HOUR_MS, value: 9000, sourceId: id }
+  )))
+  const sleep = mornings.map((morning): SleepSample => (
+    { start: morning - 9 * HOUR_MS, end: morning - 2 * HOUR_MS, stage: 'asleepCore', sourceId }
+  ))
+  const sources = [DENSE_APP, { id: 'phone', name: 'Phone' }]
+  const { fields } = amountRecord({ start: 0, end: 0, sourceId }, METRES_A_MINUTE)
+  const minutes = mornings.flatMap(morning => range(morning, morning + 10 * HOUR_MS, MINUTE_MS))
   return {
-    history: { sources: [DENSE_APP, { id: 'phone', name: 'Phone' }], workouts, quantities, sleep },
-    stream: days.flatMap(morning => range(morning, morning + 10 * HOUR_MS, MINUTE_MS).map(start => ({ start, end: start + MINUTE_MS, sourceId, value: METRES_A_MINUTE, fields }))),
+    history: { sources, workouts: mornings.flatMap(workoutsOn), quantities, sleep },
+    stream: minutes.map(start => ({ start, end: start + MINUTE_MS, sourceId, value: METRES_A_MINUTE, fields })),
     now: new Date(2024, 11, 31, 22).getTime(),
   }
 }

@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy'
 import groupBy from 'lodash/groupBy'
 
 import { HOUR_MS } from '@/core/calendar'
@@ -21,23 +22,28 @@ export interface StoredRecord extends Span {
 
 const STAGE_CODES = { awake: 1, asleepUnspecified: 2, asleepCore: 4, asleepDeep: 5, asleepREM: 6, inBed: 7 }
 
-/** As Java's Instant prints them: no fraction when it is zero. */
-export function nativeTimes({ start, end }: Span): { startTime: string, endTime: string } {
-  const text = (instant: number): string => Number.isNaN(instant) ? 'not a time' : new Date(instant).toISOString().replace('.000', '')
-  return { startTime: text(start), endTime: text(end) }
+/** As Java's Instant prints it: no fraction when that is zero. */
+function nativeTime(instant: number): string {
+  return Number.isNaN(instant) ? 'not a time' : new Date(instant).toISOString().replace('.000', '')
 }
 
-export function measureRecord({ start, end, sourceId }: Span & { sourceId: string }, value: number): StoredRecord {
-  return { start, end, sourceId, value, fields: { count: value, distance: { inMeters: value }, energy: { inKilocalories: value, inCalories: value * 1000 } } }
+export function nativeTimes({ start, end }: Span): { startTime: string, endTime: string } {
+  return { startTime: nativeTime(start), endTime: nativeTime(end) }
+}
+
+export function amountRecord({ start, end, sourceId }: Span & { sourceId: string }, value: number): StoredRecord {
+  const energy = { inKilocalories: value, inCalories: value * 1000 }
+  return { start, end, sourceId, value, fields: { count: value, distance: { inMeters: value }, energy } }
 }
 
 function exerciseSession(workout: HealthWorkout & { native?: object }): StoredRecord {
   const pause = { start: workout.start + workout.durationSec * 1000, end: workout.end }
+  const isPaused = pause.start >= workout.start && pause.end > pause.start
   return {
-    ...measureRecord(workout, 0),
+    ...amountRecord(workout, 0),
     fields: {
       exerciseType: [...TYPE_BY_EXERCISE_CODE].find(([, type]) => type === workout.activityType)?.[0] ?? 0,
-      segments: pause.start >= workout.start && pause.end > pause.start ? [{ ...nativeTimes(pause), segmentType: 39 }] : [],
+      segments: isPaused ? [{ ...nativeTimes(pause), segmentType: 39 }] : [],
       metadata: { id: workout.id, device: workout.isFromWatch ? { type: 1 } : null },
       ...workout.native,
     },
@@ -53,21 +59,23 @@ function sleepSessions(samples: SleepSample[]): StoredRecord[] {
     nights[nights.length - 1].push(sample)
   })
   return nights.map(stages => ({
-    ...measureRecord({ ...stages[0], end: Math.max(...stages.map(stage => stage.end)) }, 0),
+    ...amountRecord({ ...stages[0], end: Math.max(...stages.map(stage => stage.end)) }, 0),
     fields: { stages: stages.map(stage => ({ ...nativeTimes(stage), stage: STAGE_CODES[stage.stage] ?? 0 })) },
   }))
 }
 
 /** A history as Health Connect holds it: a workout's distance and energy are records of their own. */
 export function toStoredRecords({ workouts, quantities, sleep }: HealthHistory): Record<ReadableType, StoredRecord[]> {
-  const ofKind = (kind: string): StoredRecord[] => quantities.filter(sample => sample.kind === kind).map(sample => measureRecord(sample, sample.value))
-  const ofWorkouts = (field: 'distanceM' | 'energyKcal'): StoredRecord[] => workouts.filter(workout => workout[field] !== null).map(workout => measureRecord(workout, workout[field] ?? 0))
+  const ofKind = (kind: string): StoredRecord[] =>
+    quantities.filter(sample => sample.kind === kind).map(sample => amountRecord(sample, sample.value))
+  const ofWorkouts = (field: 'distanceM' | 'energyKcal'): StoredRecord[] =>
+    workouts.flatMap(workout => workout[field] === null ? [] : amountRecord(workout, workout[field]))
+  const boundsOf = ({ sourceId, start, end }: StoredRecord): string => `${sourceId} ${start} ${end}`
   const energy = ofKind('activeEnergy')
-  const written = new Set(energy.map(({ sourceId, start, end }) => `${sourceId} ${start} ${end}`))
   return {
     ExerciseSession: workouts.map(exerciseSession),
     Distance: ofWorkouts('distanceM'),
-    ActiveCaloriesBurned: [...energy, ...ofWorkouts('energyKcal').filter(({ sourceId, start, end }) => !written.has(`${sourceId} ${start} ${end}`))],
+    ActiveCaloriesBurned: [...energy, ...differenceBy(ofWorkouts('energyKcal'), energy, boundsOf)],
     Steps: ofKind('steps'),
     SleepSession: Object.values(groupBy(sleep, sample => sample.sourceId)).flatMap(sleepSessions),
   }

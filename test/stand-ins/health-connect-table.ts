@@ -13,16 +13,18 @@ const indexes = new WeakMap<StoredRecord[], { sorted: StoredRecord[], longestMs:
 export function recordsNear(records: StoredRecord[], span: Span): StoredRecord[] {
   let index = indexes.get(records)
   if (index?.sorted.length !== records.length) {
-    index = { sorted: [...records].sort(byStart), longestMs: records.reduce((longest, record) => Math.max(longest, lengthOf(record) || 0), 0) }
+    const longestMs = records.reduce((longest, record) => Math.max(longest, lengthOf(record) || 0), 0)
+    index = { sorted: [...records].sort(byStart), longestMs }
     indexes.set(records, index)
   }
   return startingIn(index.sorted, { start: span.start - index.longestMs, end: span.end })
 }
 
-/** As Android's aggregator adds up one app's records: at each instant the last written counts, and then the last started. */
+/** As Android adds up one app's records: at each instant the last written counts, and then the last started. */
 export function totalOfOneApp(records: StoredRecord[], span: Span): number {
   const ranked = sortBy(records, [record => record.written ?? record.end, 'start', 'end', 'value']).reverse()
-  const edges = uniq([span, ...records].flatMap(({ start, end }) => [start, end])).filter(edge => edge >= span.start && edge <= span.end).sort((a, b) => a - b)
+  const bounds = uniq([span, ...records].flatMap(({ start, end }) => [start, end]))
+  const edges = bounds.filter(edge => edge >= span.start && edge <= span.end).sort((a, b) => a - b)
   return sumBy(edges.slice(1).map((end, index) => ({ start: edges[index], end })), (slice) => {
     const counted = ranked.find(record => overlapMs(record, slice) > 0)
     return counted ? counted.value * lengthOf(slice) / lengthOf(counted) : 0

@@ -38,15 +38,27 @@ function fail(code: string, message: string): never {
 
 function resultOf(recordType: ReadableType, total: number, dataOrigins: string[]): object {
   if (recordType === 'Steps')
-    return { COUNT_TOTAL: total, dataOrigins }
-  return { dataOrigins, ...recordType === 'Distance' ? { DISTANCE: { inMeters: total } } : { ACTIVE_CALORIES_TOTAL: { inKilocalories: total, inCalories: total * 1000 } } }
+    return { dataOrigins, COUNT_TOTAL: total }
+  if (recordType === 'Distance')
+    return { dataOrigins, DISTANCE: { inMeters: total } }
+  return { dataOrigins, ACTIVE_CALORIES_TOTAL: { inKilocalories: total, inCalories: total * 1000 } }
+}
+
+function replyOf(recordType: string, record: StoredRecord): object {
+  const { count, distance, energy, ...fields } = record.fields
+  const amount = { Steps: { count }, Distance: { distance }, ActiveCaloriesBurned: { energy } }[recordType]
+  const lastModifiedTime = new Date(record.written ?? (record.end || 0)).toISOString()
+  const metadata = { ...fields.metadata, dataOrigin: record.sourceId, lastModifiedTime }
+  return { ...nativeTimes(record), ...fields, ...amount, metadata }
 }
 
 /** Replies as react-native-health-connect does, going by its Kotlin and Health Connect's documented behaviour. */
 export class HealthConnectStandIn {
   calls: Call[] = []
-  /** Runs before each query of the data. It can wait, or throw. */
-  beforeQuery: (call: Call) => Promise<void> | void = () => {}
+  /** Runs before each reply with data or permissions. It can wait, or throw. */
+  beforeReply: (call: Call) => Promise<void> | void = () => {}
+  /** Runs while the permission dialog is up. */
+  dialog: () => Promise<void> | void = () => {}
   sdkStatus = 3
   granted = [...TYPES]
   historyGranted = true
@@ -57,6 +69,13 @@ export class HealthConnectStandIn {
   unreadable: ReadableType[] = []
   /** Apps that aggregates leave out. */
   offPriorityList: string[] = []
+  inBackground = false
+  /** Phones are reported to do either. An empty reply has no permissions in it too, which is the worst case. */
+  backgroundReply: 'empty' | 'error' = 'empty'
+  /** How many more calls for data or permissions are answered. */
+  quota = Infinity
+  /** Only the message tells, and it differs between versions. */
+  quotaError = { code: 'SERVICE_UNAVAILABLE', message: 'API call quota exceeded' }
   storedFirstGrant: number | null = null
   grantedAt: number
   now: number
@@ -73,16 +92,16 @@ export class HealthConnectStandIn {
   get host(): HealthConnectHost {
     const api = {
       getSdkStatus: async () => this.count('getSdkStatus', this.sdkStatus),
-      initialize: async () => this.count('initialize', this.initialized = this.sdkStatus === 3 || fail('SERVICE_UNAVAILABLE', 'Service not available')),
-      requestPermission: async (permissions: object[]) => this.count('requestPermission', permissions),
-      getGrantedPermissions: async () => this.count('getGrantedPermissions', this.granted.map(recordType => ({ accessType: 'read', recordType }))),
+      initialize: async () => this.count('initialize', this.initialize()),
+      requestPermission: async () => this.count('requestPermission', this.dialog()),
+      getGrantedPermissions: () => this.grantedPermissions(),
+      hasHistoryPermission: async () => this.count('checkHistory', this.historyGranted && this.reportsHistoryGrant),
       readRecords: (recordType: ReadableType, options: Request) => this.readPage({ ...options, recordType }),
       aggregateRecord: (request: Request) => this.aggregate(request),
       aggregateGroupByPeriod: (request: Request) => this.aggregateByDay(request),
     }
     return {
       api: api as unknown as HealthConnectApi,
-      hasHistoryPermission: async () => this.count('checkHistory', this.historyGranted && this.reportsHistoryGrant),
       firstGrant: { read: () => this.storedFirstGrant, write: instant => this.storedFirstGrant = instant },
       now: () => this.now,
     }
@@ -93,23 +112,42 @@ export class HealthConnectStandIn {
     return reply
   }
 
-  private async open(name: string, request: Request): Promise<{ call: Call, span: Span, records: StoredRecord[] }> {
-    const call = { name, request }
+  private initialize(): boolean {
+    this.initialized = this.sdkStatus === 3
+    return this.initialized || fail('SERVICE_UNAVAILABLE', 'Service not available')
+  }
+
+  private async admit(call: Call): Promise<void> {
     this.calls.push(call)
-    await this.beforeQuery(call)
-    const span = { start: Date.parse(request.timeRangeFilter.startTime), end: Date.parse(request.timeRangeFilter.endTime) }
+    await this.beforeReply(call)
     if (!this.initialized)
       fail('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized')
-    if (!this.granted.includes(request.recordType))
-      fail('PERMISSION_ERROR', `Caller doesn't have permission to read ${request.recordType}`)
-    if (!(span.end > span.start) || (request.pageSize ?? 0) > 5000)
-      fail('ARGUMENT_VALIDATION_ERROR', 'The range is empty or the page is too large')
+    if (this.quota-- <= 0)
+      fail(this.quotaError.code, this.quotaError.message)
+    if (this.inBackground && this.backgroundReply === 'error')
+      fail('PERMISSION_ERROR', 'The caller must be in foreground')
+  }
+
+  private async grantedPermissions(): Promise<object[]> {
+    await this.admit({ name: 'getGrantedPermissions' })
+    return this.inBackground ? [] : this.granted.map(recordType => ({ accessType: 'read', recordType }))
+  }
+
+  private async open(name: string, request: Request): Promise<{ call: Call, span: Span, records: StoredRecord[] }> {
+    const call = { name, request }
+    await this.admit(call)
+    const { recordType, timeRangeFilter, pageSize = 0, dataOriginFilter: origins = [] } = request
+    const span = { start: Date.parse(timeRangeFilter.startTime), end: Date.parse(timeRangeFilter.endTime) }
+    if (!this.granted.includes(recordType))
+      fail('PERMISSION_ERROR', `Caller doesn't have permission to read ${recordType}`)
+    if (!(span.end > span.start) || pageSize > 5000 || !Number.isInteger(pageSize))
+      fail('ARGUMENT_VALIDATION_ERROR', 'The range is empty or the page size is bad')
     const oldest = this.historyGranted ? -Infinity : this.grantedAt - 30 * DAY_MS
-    const origins = request.dataOriginFilter ?? []
     const hidden = name === 'readRecords' ? [] : this.offPriorityList
-    const records = recordsNear(this.records[request.recordType], span)
-      .filter(({ start, sourceId }) => start >= oldest && start < this.now && (origins.length === 0 || origins.includes(sourceId)) && !hidden.includes(sourceId))
-    return { call, span, records }
+    const records = recordsNear(this.records[recordType], span)
+      .filter(({ start }) => start >= oldest && start < this.now)
+      .filter(({ sourceId }) => (origins.length === 0 || origins.includes(sourceId)) && !hidden.includes(sourceId))
+    return { call, span, records: this.inBackground ? [] : records }
   }
 
   private async readPage(request: Request): Promise<object> {
@@ -125,12 +163,7 @@ export class HealthConnectStandIn {
     call.records = page.length
     return {
       pageToken: to < matches.length ? String(to) : this.lastPageToken,
-      records: page.map(({ fields: { count, distance, energy, ...fields }, ...record }) => ({
-        ...nativeTimes(record),
-        ...fields,
-        ...{ Steps: { count }, Distance: { distance }, ActiveCaloriesBurned: { energy } }[request.recordType as string],
-        metadata: { ...fields.metadata, dataOrigin: record.sourceId, lastModifiedTime: new Date(record.written ?? (record.end || 0)).toISOString() },
-      })),
+      records: page.map(record => replyOf(request.recordType, record)),
     }
   }
 
@@ -154,8 +187,10 @@ export class HealthConnectStandIn {
     for (let day = 0; edge(day) < span.end; day++)
       buckets.push({ start: edge(day), end: edge(day + 1) })
     const local = (instant: number): string => format(instant, 'yyyy-MM-dd\'T\'HH:mm')
-    return this.totals(records, buckets).map((total, index) => (
-      { startTime: local(buckets[index].start), endTime: local(buckets[index].end), result: resultOf(request.recordType, total, []) }
-    ))
+    return this.totals(records, buckets).map((total, index) => ({
+      startTime: local(buckets[index].start),
+      endTime: local(buckets[index].end),
+      result: resultOf(request.recordType, total, []),
+    }))
   }
 }

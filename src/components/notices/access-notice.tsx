@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual'
 
 import { Notice } from '@/components/ui/notice'
 import { platformStore } from '@/health/platform-store'
+import { NO_GUARD } from '@/health/read-guard'
 import { useSingleFlight } from '@/hooks/use-single-flight'
 import { renewMoment } from '@/stores/moment'
 import { showError } from '@/stores/toast'
@@ -19,7 +20,7 @@ interface AccessNoticeProps {
 async function askAgain(before: HealthAccess): Promise<boolean> {
   const { reader } = platformStore
   await reader.requestRead()
-  return !isEqual(await reader.getAccess(), before)
+  return !isEqual(await reader.getAccess({ ...NO_GUARD }), before)
 }
 
 /** The app reads everything again on return from the settings, so the notice clears by itself. */

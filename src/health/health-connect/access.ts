@@ -1,7 +1,8 @@
+import partition from 'lodash/partition'
+
 import { shiftDays } from '@/core/calendar'
 import { DATA_KINDS } from '@/core/types'
 
-import { READ_STOPPED } from '../reading'
 import { between, RECORD_TYPES } from './native-api'
 
 import type { HealthConnectApi } from './native-api'
@@ -9,8 +10,6 @@ import type { DataKind, HealthAccess } from '@/core/types'
 
 export interface HealthConnectHost {
   api: HealthConnectApi
-  /** The library never reports this grant, and Android does only from version 14. */
-  hasHistoryPermission: () => Promise<boolean>
   firstGrant: { read: () => number | null, write: (instant: number | null) => void }
   now: () => number
 }
@@ -31,13 +30,10 @@ async function connect(api: HealthConnectApi): Promise<HealthAccess['store']> {
 }
 
 async function findsRecordBefore(api: HealthConnectApi, granted: DataKind[], end: number): Promise<boolean> {
-  const timeRangeFilter = between({ start: 0, end })
-  // A look that fails proves nothing. If the store is really failing, the recap's own reads say so.
-  const looks = await Promise.all(granted.map(kind => api.readRecords(RECORD_TYPES[kind], { timeRangeFilter, pageSize: 1 }).then(
-    page => page.records.length > 0,
-    error => error === READ_STOPPED && Promise.reject(error),
-  )))
-  return looks.includes(true)
+  const options = { timeRangeFilter: between({ start: 0, end }), pageSize: 1 }
+  // A look that fails proves nothing. If the store is really failing, the recap's own queries say so.
+  const looks = await Promise.allSettled(granted.map(kind => api.readRecords(RECORD_TYPES[kind], options)))
+  return looks.some(look => look.status === 'fulfilled' && look.value.records.length > 0)
 }
 
 async function readableFrom(host: HealthConnectHost, granted: DataKind[]): Promise<number | null> {
@@ -46,11 +42,12 @@ async function readableFrom(host: HealthConnectHost, granted: DataKind[]): Promi
   const firstGrant = granted.length > 0 ? stored ?? host.now() : null
   if (firstGrant !== stored)
     host.firstGrant.write(firstGrant)
-  if (firstGrant === null || await host.hasHistoryPermission())
+  if (firstGrant === null || await host.api.hasHistoryPermission())
     return null
-  const proven = await findsRecordBefore(host.api, granted, shiftDays(firstGrant, -HISTORY_LIMIT_DAYS - PROOF_MARGIN_DAYS))
+  const limit = shiftDays(firstGrant, -HISTORY_LIMIT_DAYS)
+  const proven = await findsRecordBefore(host.api, granted, shiftDays(limit, -PROOF_MARGIN_DAYS))
   // The limit falls inside a day, so the first whole day is the next one.
-  return proven ? null : shiftDays(firstGrant, 1 - HISTORY_LIMIT_DAYS)
+  return proven ? null : shiftDays(limit, 1)
 }
 
 export async function checkAccess(host: HealthConnectHost): Promise<HealthAccess> {
@@ -58,14 +55,15 @@ export async function checkAccess(host: HealthConnectHost): Promise<HealthAccess
   if (store !== 'available')
     return { store, refused: [...DATA_KINDS], readableFrom: null }
   const permissions = await host.api.getGrantedPermissions()
-  const granted = DATA_KINDS.filter(kind => permissions.some(({ accessType, recordType }) => accessType === 'read' && recordType === RECORD_TYPES[kind]))
-  return { store, refused: DATA_KINDS.filter(kind => !granted.includes(kind)), readableFrom: await readableFrom(host, granted) }
+  const readable = permissions.filter(({ accessType }) => accessType === 'read').map(({ recordType }) => recordType)
+  const [granted, refused] = partition(DATA_KINDS, kind => readable.includes(RECORD_TYPES[kind]))
+  return { store, refused, readableFrom: await readableFrom(host, granted) }
 }
 
-export async function requestAccess(host: HealthConnectHost): Promise<void> {
-  if (await connect(host.api) !== 'available')
+export async function requestAccess(api: HealthConnectApi): Promise<void> {
+  if (await connect(api) !== 'available')
     return
-  await host.api.requestPermission([
+  await api.requestPermission([
     ...DATA_KINDS.map(kind => ({ accessType: 'read' as const, recordType: RECORD_TYPES[kind] })),
     { accessType: 'read', recordType: 'ReadHealthDataHistory' },
   ])

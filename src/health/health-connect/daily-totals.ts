@@ -5,7 +5,7 @@ import { lengthOf } from '@/core/spans'
 
 import { checkedDays } from '../record-checks'
 import { dayBefore, isProratedAt } from '../whole-day'
-import { toMeasures } from './measures'
+import { toAmounts } from './amounts'
 import { between, originOf, readAllPages, readOrigins, totalOf, unlessMalformed } from './native-api'
 import { isKept } from './origins'
 
@@ -35,7 +35,7 @@ export async function cutsWholeDayRecord(api: HealthConnectApi, recordType: Tota
   const read = (span: Span): Promise<NativeRecord<TotalType>[] | null> => unlessMalformed(readAllPages(api, recordType, span, origins))
   // Where a malformed record hides the day, its first minute is the likeliest place.
   const records = await read(dayBefore(cutoff)) ?? await read({ start: midnight, end: midnight + MINUTE_MS }) ?? []
-  return toMeasures(records.filter(record => isKept(originOf(record), excluded))).some(record => isProratedAt(cutoff, record))
+  return toAmounts(records.filter(record => isKept(originOf(record), excluded))).some(record => isProratedAt(cutoff, record))
 }
 
 export async function readDailyTotals(api: HealthConnectApi, recordType: TotalType, span: Span, excluded: readonly string[]): Promise<DailyQuantity[]> {

@@ -1,5 +1,5 @@
 import { at, sleep, steps, workout } from '@test/builders'
-import { android } from '@test/phone-readers'
+import { android, newRead } from '@test/phone-readers'
 import { nativeTimes } from '@test/stand-ins/health-connect-records'
 import range from 'lodash/range'
 
@@ -47,7 +47,7 @@ describe('the 30-day limit', () => {
     const recap = await phone.recap({ kind: 'month' })
     expect([recap.access.readableFrom, recap.workoutCount, figureOf(recap, 'workoutCount', {}).delta.kind]).toEqual([at('2025-02-19'), 1, 'none'])
     phone.native.now = at('2025-06-01')
-    expect((await phone.reader.getAccess()).readableFrom).toBe(at('2025-02-19'))
+    expect((await phone.reader.getAccess(newRead())).readableFrom).toBe(at('2025-02-19'))
   })
 
   it('is lifted by finding an older record, where Android does not report the grant', async () => {
@@ -57,7 +57,7 @@ describe('the 30-day limit', () => {
 
   it('starts again after every permission was taken away', async () => {
     const phone = android({}, NOW, { granted: [], storedFirstGrant: at('2024-01-01') })
-    await phone.reader.getAccess()
+    await phone.reader.getAccess(newRead())
     expect(phone.native.storedFirstGrant).toBeNull()
   })
 })
@@ -94,13 +94,13 @@ describe('steps', () => {
 
   it('shows the phone\'s two packages as one source, and excludes both', async () => {
     const phone = android({ quantities: [...quantities(), steps('2025-04-03T12:00', 10, 50, 'org.example.steps')] })
-    expect(await phone.reader.listSources(at('2025-01-01'))).toMatchObject([{ id: 'android', name: 'This phone' }, { id: 'com.strava', name: 'Strava' }, { id: 'org.example.steps', name: 'org.example.steps' }])
+    expect(await phone.reader.listSources(at('2025-01-01'), newRead())).toMatchObject([{ id: 'android', name: 'This phone' }, { id: 'com.strava', name: 'Strava' }, { id: 'org.example.steps', name: 'org.example.steps' }])
     expect((await phone.recap({ ...DAY, excluded: ['android'] })).avgStepsPerDay).toBe(50)
   })
 
   it('makes no grouped call when every origin is excluded, since an empty filter means all', async () => {
     const phone = android({ quantities: quantities() })
-    expect(await phone.reader.getDailyQuantity('steps', at('2025-03-03'), at('2025-03-04'), ['android', 'com.strava'])).toEqual([])
+    expect(await phone.reader.getDailyQuantity('steps', at('2025-03-03'), at('2025-03-04'), ['android', 'com.strava'], newRead())).toEqual([])
     expect(phone.calls('aggregateGroupByPeriod')).toEqual([])
   })
 })

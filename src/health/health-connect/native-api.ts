@@ -1,9 +1,17 @@
-import type { Reading } from '../reading'
+import mapValues from 'lodash/mapValues'
+
+import type { ReadGuard } from '../read-guard'
 import type { DataKind, Span } from '@/core/types'
 import type * as Library from 'react-native-health-connect'
 
+type SetupCalls = 'getSdkStatus' | 'initialize' | 'requestPermission' | 'getGrantedPermissions'
+type DataCalls = 'readRecords' | 'aggregateRecord' | 'aggregateGroupByPeriod'
+
 /** The calls that the reader makes. None of them writes. */
-export type HealthConnectApi = Pick<typeof Library, 'getSdkStatus' | 'initialize' | 'requestPermission' | 'getGrantedPermissions' | 'readRecords' | 'aggregateRecord' | 'aggregateGroupByPeriod'>
+export interface HealthConnectApi extends Pick<typeof Library, SetupCalls | DataCalls> {
+  /** The library never reports this grant, and Android does only from version 14. */
+  hasHistoryPermission: () => Promise<boolean>
+}
 
 /** A wrong name here would end the app: the library does not catch that exception. */
 export const RECORD_TYPES = {
@@ -18,22 +26,17 @@ export type ReadableType = typeof RECORD_TYPES[DataKind]
 export type NativeRecord<Type extends ReadableType> = Library.RecordResult<Type>
 export type TotalType = 'Distance' | 'Steps' | 'ActiveCaloriesBurned'
 
-/** The same calls, each made through `reading`. */
-export function watchedApi(api: HealthConnectApi, { call }: Reading): HealthConnectApi {
-  return {
-    getSdkStatus: () => call(() => api.getSdkStatus()),
-    initialize: () => call(() => api.initialize()),
-    requestPermission: api.requestPermission,
-    getGrantedPermissions: () => call(() => api.getGrantedPermissions()),
-    readRecords: (type, options) => call(() => api.readRecords(type, options)),
-    aggregateRecord: request => call(() => api.aggregateRecord(request)),
-    aggregateGroupByPeriod: request => call(() => api.aggregateGroupByPeriod(request)),
-  }
+/** The same calls, each made through `call`. */
+export function guardedApi(api: HealthConnectApi, call: ReadGuard['call']): HealthConnectApi {
+  type Method = (...args: never[]) => Promise<unknown>
+  return mapValues(api, (method: Method): Method => (...args) => call(() => method(...args))) as HealthConnectApi
 }
 
 /** Null when the reply was lost to a malformed record: its constructor throws, and takes the whole page with it. */
 export function unlessMalformed<Reply>(reply: Promise<Reply>): Promise<Reply | null> {
-  return reply.catch((error: { code?: string }) => error.code === 'ARGUMENT_VALIDATION_ERROR' ? null : Promise.reject(error))
+  return reply.catch((error: { code?: string }) => {
+    return error.code === 'ARGUMENT_VALIDATION_ERROR' ? null : Promise.reject(error)
+  })
 }
 
 export function between({ start, end }: Span): { operator: 'between', startTime: string, endTime: string } {
@@ -53,18 +56,30 @@ export function writtenAt({ metadata }: { metadata?: { lastModifiedTime?: string
   return Date.parse(metadata?.lastModifiedTime ?? '') || 0
 }
 
+interface Aggregate {
+  COUNT_TOTAL?: number
+  DISTANCE?: { inMeters: number }
+  ACTIVE_CALORIES_TOTAL?: { inKilocalories: number }
+}
+
 /** Steps, metres or kcal. */
 export function totalOf(result: Library.AggregateResult<TotalType>): number {
-  const total = result as Partial<Library.AggregateResult<'Steps'> & Library.AggregateResult<'Distance'> & Library.AggregateResult<'ActiveCaloriesBurned'>>
-  return total.COUNT_TOTAL ?? total.DISTANCE?.inMeters ?? total.ACTIVE_CALORIES_TOTAL?.inKilocalories ?? 0
+  const { COUNT_TOTAL, DISTANCE, ACTIVE_CALORIES_TOTAL } = result as Aggregate
+  return COUNT_TOTAL ?? DISTANCE?.inMeters ?? ACTIVE_CALORIES_TOTAL?.inKilocalories ?? 0
 }
 
 /** Every record that starts in `span`. The last page's token is null on some versions and empty on others. */
-export async function readAllPages<Type extends ReadableType>(api: HealthConnectApi, type: Type, span: Span, origins?: string[]): Promise<NativeRecord<Type>[]> {
+export async function readAllPages<Type extends ReadableType>(
+  api: HealthConnectApi,
+  type: Type,
+  span: Span,
+  origins?: string[],
+): Promise<NativeRecord<Type>[]> {
+  const filters = { timeRangeFilter: between(span), ...origins && { dataOriginFilter: origins } }
   const records: NativeRecord<Type>[] = []
   let pageToken: string | undefined
   do {
-    const page = await api.readRecords(type, { timeRangeFilter: between(span), ...origins && { dataOriginFilter: origins }, ...pageToken && { pageToken } })
+    const page = await api.readRecords(type, { ...filters, ...pageToken && { pageToken } })
     records.push(...page.records)
     pageToken = page.pageToken
   } while (pageToken)

@@ -1,6 +1,6 @@
 import { app, at, workout } from '@test/builders'
-import { android } from '@test/phone-readers'
-import { measureRecord } from '@test/stand-ins/health-connect-records'
+import { android, newRead } from '@test/phone-readers'
+import { amountRecord } from '@test/stand-ins/health-connect-records'
 import fc from 'fast-check'
 import range from 'lodash/range'
 
@@ -9,7 +9,7 @@ const START = at('2025-03-04T07:10')
 
 /** A record of the workout's app, in minutes from the workout's start. */
 function record(from, minutes, value, fields = {}) {
-  return { ...measureRecord({ start: START + Math.round(from * MINUTE), end: START + Math.round((from + minutes) * MINUTE), sourceId: 'watch' }, value), ...fields }
+  return { ...amountRecord({ start: START + Math.round(from * MINUTE), end: START + Math.round((from + minutes) * MINUTE), sourceId: 'watch' }, value), ...fields }
 }
 
 function stream(from, to, minutes, value) {
@@ -33,7 +33,7 @@ function phoneWith(records, way, { minutes = 30, activityType = 'running', ...se
 }
 
 async function totalsOf(phone) {
-  const { distanceM, energyKcal } = (await phone.reader.getWorkouts(at('2025-02-01'), at('2025-04-01'))).find(({ id }) => id === 'a')
+  const { distanceM, energyKcal } = (await phone.reader.getWorkouts(at('2025-02-01'), at('2025-04-01'), [], newRead())).find(({ id }) => id === 'a')
   return [distanceM, energyKcal].map(total => total && Number(total.toFixed(6)))
 }
 
@@ -92,7 +92,7 @@ it('keeps a session\'s own record when a malformed one lies inside it', async ()
 
 it('fails on a page that the store refuses, and tries no aggregate for it', async () => {
   const phone = android({ workouts: [workout('a', START, 30, { ...app('Trail'), distanceM: 5000 })] })
-  phone.native.beforeQuery = ({ request }) => request.recordType === 'Distance' && Promise.reject(Object.assign(new Error('API call quota exceeded'), { code: 'SERVICE_UNAVAILABLE' }))
+  phone.native.beforeReply = ({ request }) => request?.recordType === 'Distance' && Promise.reject(Object.assign(new Error('API call quota exceeded'), { code: 'SERVICE_UNAVAILABLE' }))
   await expect(phone.recap()).rejects.toThrow('quota')
   expect(phone.calls('aggregateRecord')).toEqual([])
 })

@@ -4,10 +4,10 @@ import partition from 'lodash/partition'
 import { byStart, lengthOf } from '@/core/spans'
 
 import { isWholeDay, WHOLE_DAY_MS } from '../whole-day'
-import { OWN_BOUNDS_MS, ownTotal, streamTotal, toMeasures } from './measures'
+import { OWN_BOUNDS_MS, ownTotal, streamTotal, toAmounts } from './amounts'
 import { between, readAllPages, totalOf, unlessMalformed } from './native-api'
 
-import type { Measure } from './measures'
+import type { Amount } from './amounts'
 import type { HealthConnectApi } from './native-api'
 import type { Span } from '@/core/types'
 
@@ -26,7 +26,7 @@ export interface Feed {
 }
 
 interface Page {
-  measures: Measure[]
+  amounts: Amount[]
   /** It holds every record that starts before this. */
   completeUntil: number
 }
@@ -54,8 +54,8 @@ function around({ start, end }: Span, lookBackMs: number): Span {
   return { start: start - Math.max(lookBackMs, OWN_BOUNDS_MS), end: end + OWN_BOUNDS_MS + 1 }
 }
 
-function totalFrom(session: Session, measures: Measure[]): number {
-  return ownTotal(session, measures) ?? (session.ownRecordOnly ? 0 : streamTotal(session, measures))
+function totalFrom(session: Session, amounts: Amount[]): number {
+  return ownTotal(session, amounts) ?? (session.ownRecordOnly ? 0 : streamTotal(session, amounts))
 }
 
 /** Null if it holds a malformed record. */
@@ -63,18 +63,18 @@ async function readPage({ api, recordType, origin }: Feed, span: Span, pageSize:
   const page = await unlessMalformed(api.readRecords(recordType, { timeRangeFilter: between(span), dataOriginFilter: [origin], pageSize, ascendingOrder }))
   if (!page)
     return null
-  const measures = toMeasures(page.records)
-  return { measures, completeUntil: page.pageToken ? measures.at(-1)?.start ?? -Infinity : Infinity }
+  const amounts = toAmounts(page.records)
+  return { amounts, completeUntil: page.pageToken ? amounts.at(-1)?.start ?? -Infinity : Infinity }
 }
 
-function patternOf(sample: Measure[]): WritingPattern {
-  const lengths = sample.filter(measure => !isWholeDay(measure)).map(lengthOf).sort((a, b) => a - b)
+function patternOf(sample: Amount[]): WritingPattern {
+  const lengths = sample.filter(amount => !isWholeDay(amount)).map(lengthOf).sort((a, b) => a - b)
   return { typicalMs: lengths[lengths.length >> 1] ?? 0, longestMs: lengths.at(-1) ?? 0, writesWholeDays: lengths.length < sample.length }
 }
 
 /** Finds totals from pages that span many sessions, while that is cheap. Gives the sessions that are left. */
 async function readByPages(feed: Feed): Promise<{ left: Session[], pattern: WritingPattern }> {
-  let sample: Measure[] = []
+  let sample: Amount[] = []
   let dense = false
   let rejected = 0
 
@@ -89,8 +89,8 @@ async function readByPages(feed: Feed): Promise<{ left: Session[], pattern: Writ
       return half === 0 ? sessions : [...await settle(sessions.slice(0, half)), ...await settle(sessions.slice(half))]
     }
     const [covered, rest] = partition(sessions, session => session.end <= page.completeUntil)
-    covered.forEach(session => session.found(totalFrom(session, page.measures)))
-    sample = page.measures.length >= sample.length ? page.measures : sample
+    covered.forEach(session => session.found(totalFrom(session, page.amounts)))
+    sample = page.amounts.length >= sample.length ? page.amounts : sample
     dense = rest.length > 0 && covered.length * RECORDS_PER_SESSION < PAGE_SIZE
     return settle(rest)
   }
@@ -102,12 +102,12 @@ async function readByPages(feed: Feed): Promise<{ left: Session[], pattern: Writ
 /** From every record around the session, however many there are. Null if one is malformed. */
 async function readInFull({ api, recordType, origin }: Feed, session: Session, pattern: WritingPattern): Promise<number | null> {
   const records = await unlessMalformed(readAllPages(api, recordType, around(session, pattern.longestMs), [origin]))
-  return records && totalFrom(session, toMeasures(records))
+  return records && totalFrom(session, toAmounts(records))
 }
 
 async function readOwnTotal(feed: Feed, session: Session): Promise<number | undefined> {
   const page = await readPage(feed, around({ start: session.start, end: session.start }, 0), RECORDS_FOR_ONE_CALL)
-  return ownTotal(session, page?.measures ?? [])
+  return ownTotal(session, page?.amounts ?? [])
 }
 
 /** The store adds up the stream, but knows nothing of own records or whole-day totals. */
@@ -130,16 +130,16 @@ async function readAlone(feed: Feed, session: Session, pattern: WritingPattern, 
   const page = await readPage(feed, span, pageSize)
   if (!page)
     return await readOwnTotal(feed, session) ?? readAggregate(feed, session)
-  const own = ownTotal(session, page.measures)
+  const own = ownTotal(session, page.amounts)
   if (own !== undefined)
     return own
   if (page.completeUntil < session.end)
     return readLongStream(feed, session, pattern)
-  if (page.measures[0]?.start <= session.start)
-    return streamTotal(session, page.measures)
+  if (page.amounts[0]?.start <= session.start)
+    return streamTotal(session, page.amounts)
   // The page begins after the session does, so a longer record may still reach in.
   const before = await readPage(feed, { start: span.start - WHOLE_DAY_MS, end: span.start }, RECORDS_BEFORE, false)
-  return streamTotal(session, [...before?.measures ?? [], ...page.measures])
+  return streamTotal(session, [...before?.amounts ?? [], ...page.amounts])
 }
 
 /** Tells each session of one app's feeds its total, for as few calls and records as that app's way of writing allows. */

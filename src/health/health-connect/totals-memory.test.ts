@@ -1,9 +1,8 @@
 import { at, workout } from '@test/builders'
 import { android } from '@test/phone-readers'
-import { measureRecord } from '@test/stand-ins/health-connect-records'
+import { amountRecord } from '@test/stand-ins/health-connect-records'
 import range from 'lodash/range'
 
-import { forgetReads } from '../load-recap'
 import { createTotalsMemory, TOTALS_KEPT } from './totals-memory'
 
 const NOW = '2025-03-09T12:00'
@@ -15,11 +14,11 @@ it('reads recent and just written workouts again at a new moment, and settled on
   const distances = async () => (await phone.recap()).workouts.reverse().map(({ distanceM }) => distanceM)
   await distances()
 
-  phone.native.records.Distance = workouts.map(session => measureRecord(session, 2000))
+  phone.native.records.Distance = workouts.map(session => amountRecord(session, 2000))
   expect(await distances()).toEqual([1000, 1000, 1000])
-  forgetReads(phone.reader, 'recent')
+  phone.reader.forget('recent')
   expect(await distances()).toEqual([1000, 2000, 2000])
-  forgetReads(phone.reader, 'everything')
+  phone.reader.forget('everything')
   expect(await distances()).toEqual([2000, 2000, 2000])
 })
 
@@ -28,7 +27,7 @@ it('reads a settled workout again once its app has edited it, and shows no dista
   await phone.recap()
   const [session] = phone.native.records.ExerciseSession
   session.written = at('2025-03-09T09:00')
-  phone.native.records.Distance = [measureRecord(session, 2000)]
+  phone.native.records.Distance = [amountRecord(session, 2000)]
   expect((await phone.recap()).totalDistanceM).toBe(2000)
   phone.native.granted = ['ExerciseSession']
   expect((await phone.recap()).workouts).toMatchObject([{ distanceM: null }])

@@ -1,13 +1,13 @@
 import { DAY_MS, HOUR_MS } from '@/core/calendar'
 
-import type { Forgotten } from '../health-reader'
+import type { ForgetScope } from '../health-reader'
 
 /** Workouts' distances and energies, which can each cost a call to read. In memory only. */
 export interface TotalsMemory {
   get: (key: string) => number | undefined
   /** Takes when the workout ended and when the store received it. */
   set: (key: string, total: number, workout: { end: number, written: number }) => void
-  forget: (what: Forgotten) => void
+  forget: (scope: ForgetScope) => void
 }
 
 /** Two for each workout: about eight years of the busiest histories. */
@@ -27,6 +27,6 @@ export function createTotalsMemory(now: () => number): TotalsMemory {
         totals.delete(oldest)
       }
     },
-    forget: what => totals.forEach(({ settled }, key) => (what === 'everything' || !settled) && totals.delete(key)),
+    forget: scope => totals.forEach(({ settled }, key) => (scope === 'everything' || !settled) && totals.delete(key)),
   }
 }

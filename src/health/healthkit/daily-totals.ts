@@ -6,8 +6,8 @@ import { checkedDays } from '../record-checks'
 import type { MergedTotal } from './native-module'
 import type { DailyQuantity, Span } from '@/core/types'
 
-/** One statistics query: buckets of `minutes` each, from the start of `span`. */
-type QueryBuckets = (span: Span, minutes: number) => Promise<MergedTotal[]>
+/** One statistics query: buckets of `minutes` each, from `start` on. */
+type QueryBuckets = (buckets: Span & { minutes: number }) => Promise<MergedTotal[]>
 
 /** Splits days into runs of equally long ones, since a query has one bucket length. */
 function evenRuns(days: Span[]): Span[][] {
@@ -21,15 +21,16 @@ function evenRuns(days: Span[]): Span[][] {
   return runs
 }
 
-/** A day with a clock change, or one cut short, gets a query of its own, so that no later day slips and a bucket ends at the cutoff. */
-export async function readDailyTotals(query: QueryBuckets, span: Span): Promise<DailyQuantity[]> {
+/** A day with a clock change, or one that ends at a cutoff, gets its own query, so that each bucket is one day. */
+export async function readDailyTotals(span: Span, query: QueryBuckets): Promise<DailyQuantity[]> {
   const replies = await Promise.all(evenRuns(daysOf(span)).map(async (run) => {
     const minutes = Math.floor(lengthOf(run[0]) / MINUTE_MS)
     const { start } = run[0]
     const end = start + run.length * minutes * MINUTE_MS
-    const buckets = minutes > 0 ? await query({ start, end }, minutes) : []
+    const buckets = minutes > 0 ? await query({ start, end, minutes }) : []
     // A sample across either edge adds a bucket outside the run, which holds only part of its day.
-    return buckets.map(bucket => ({ date: Math.round(bucket.start), value: bucket.value })).filter(({ date }) => date >= start && date < end)
+    const days = buckets.map(bucket => ({ date: Math.round(bucket.start), value: bucket.value }))
+    return days.filter(({ date }) => date >= start && date < end)
   }))
   return checkedDays(replies.flat())
 }

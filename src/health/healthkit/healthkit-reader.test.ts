@@ -1,5 +1,5 @@
 import { at, sleep, steps, workout } from '@test/builders'
-import { iphone } from '@test/phone-readers'
+import { iphone, newRead } from '@test/phone-readers'
 
 import { isoDate } from '@/core/calendar'
 
@@ -32,7 +32,7 @@ it('counts the watch in the morning and the phone alone later', async () => {
 it('keeps each date once across New York\'s change of 7 November 2021', async () => {
   setTimeZone('America/New_York')
   const { reader } = iphone({ quantities: [steps('2021-11-07T23:30', 10, 7), steps('2021-11-08T12:00', 10, 50), steps('2021-11-08T23:30', 10, 1), steps('2021-11-10T00:00', 10, 999)] })
-  const days = await reader.getDailyQuantity('steps', at('2021-11-06'), at('2021-11-10'), [])
+  const days = await reader.getDailyQuantity('steps', at('2021-11-06'), at('2021-11-10'), [], newRead())
   expect(days.map(day => [isoDate(day.date), day.value])).toEqual([['2021-11-07', 7], ['2021-11-08', 51]])
 })
 
@@ -70,7 +70,7 @@ it('drops the buckets that a sample across an edge adds before and after a query
   setTimeZone('Europe/Berlin')
   // The 30th is 23 hours long, so each of these days is a query of its own.
   const quantities = ['28', '29', '30', '31'].flatMap(day => [steps(`2025-03-${day}T12:00`, 10, 1000), steps(`2025-03-${day}T23:30`, 60, 200)])
-  const days = await iphone({ quantities }).reader.getDailyQuantity('steps', at('2025-03-29'), at('2025-04-01'), [])
+  const days = await iphone({ quantities }).reader.getDailyQuantity('steps', at('2025-03-29'), at('2025-04-01'), [], newRead())
   expect(days.map(day => [isoDate(day.date), day.value])).toEqual([['2025-03-29', 1200], ['2025-03-30', 1200], ['2025-03-31', 1200]])
 })
 

@@ -11,7 +11,7 @@ import type { NativeRecord, TotalType } from './native-api'
 import type { Span } from '@/core/types'
 
 /** A record of steps, metres or kcal. */
-export interface Measure extends Span {
+export interface Amount extends Span {
   value: number
   written: number
 }
@@ -21,21 +21,21 @@ export const OWN_BOUNDS_MS = MINUTE_MS
 const OWN_BOUNDS_SHARE = 0.05
 
 /** Sorted by start, without those that make no sense. */
-export function toMeasures(records: NativeRecord<TotalType>[]): Measure[] {
-  return records.map((record): Measure => {
+export function toAmounts(records: NativeRecord<TotalType>[]): Amount[] {
+  return records.map((record): Amount => {
     const { count, distance, energy } = record as Partial<NativeRecord<'Steps'> & NativeRecord<'Distance'> & NativeRecord<'ActiveCaloriesBurned'>>
     const { start, end } = spanOf(record)
     return { start, end, value: count ?? distance?.inMeters ?? energy?.inKilocalories ?? Number.NaN, written: writtenAt(record) }
-  }).filter(measure => isValidSpan(measure) && isValidAmount(measure.value)).sort(byStart)
+  }).filter(amount => isValidSpan(amount) && isValidAmount(amount.value)).sort(byStart)
 }
 
 /** Where records of one app overlap, the store counts the one that this puts first. */
-function byPrecedence(a: Measure, b: Measure): number {
+function byPrecedence(a: Amount, b: Amount): number {
   return b.written - a.written || b.start - a.start || b.end - a.end || b.value - a.value
 }
 
 /** The value of the record that has the session's bounds, if there is one. */
-export function ownTotal(session: Span, sorted: Measure[]): number | undefined {
+export function ownTotal(session: Span, sorted: Amount[]): number | undefined {
   const tolerance = Math.min(OWN_BOUNDS_MS, lengthOf(session) * OWN_BOUNDS_SHARE)
   const near = startingIn(sorted, { start: session.start - tolerance, end: session.start + tolerance + 1 })
   const own = near.filter(({ end }) => Math.abs(end - session.end) <= tolerance).sort(byPrecedence)
@@ -43,16 +43,16 @@ export function ownTotal(session: Span, sorted: Measure[]): number | undefined {
 }
 
 /** What the store's aggregate gives, less whole-day totals: overlapping time once, and a record across an edge prorated. */
-export function streamTotal(session: Span, sorted: Measure[]): number {
+export function streamTotal(session: Span, sorted: Amount[]): number {
   const touching = startingIn(sorted, { start: session.start - WHOLE_DAY_MS, end: session.end })
-    .filter(measure => overlapMs(measure, session) > 0 && !isWholeDay(measure))
+    .filter(amount => overlapMs(amount, session) > 0 && !isWholeDay(amount))
   let total = 0
-  let open: Measure[] = []
+  let open: Amount[] = []
   for (let from = session.start, next = 0; from < session.end;) {
     while (touching[next]?.start <= from)
       open.push(touching[next++])
-    open = open.filter(measure => measure.end > from).sort(byPrecedence)
-    const counted: Measure | undefined = open[0]
+    open = open.filter(amount => amount.end > from).sort(byPrecedence)
+    const counted: Amount | undefined = open[0]
     const to = Math.min(session.end, touching[next]?.start ?? Infinity, counted?.end ?? Infinity)
     if (counted)
       total += counted.value * ((to - from) / lengthOf(counted))
