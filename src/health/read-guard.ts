@@ -13,7 +13,7 @@ export interface ReadGuard {
 
 export const NO_GUARD: ReadGuard = { call: send => send(), waitForUser: prompt => prompt }
 
-/** Runs `read` until it settles, times out or is aborted. After that no call reaches the store. */
+/** Runs `read` until it settles, times out or is aborted. After that, no call is sent and no reply is passed on. */
 export function guardRead<Result>(read: (guard: ReadGuard) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
   let stopped = signal?.aborted
   let prompts = 0
@@ -45,7 +45,9 @@ export function guardRead<Result>(read: (guard: ReadGuard) => Promise<Result>, s
     const guard: ReadGuard = {
       async call(send) {
         throwIfStopped()
-        return send().finally(restartTimeout)
+        const reply = await send().finally(restartTimeout)
+        throwIfStopped()
+        return reply
       },
       waitForUser(prompt) {
         countPrompt(1)

@@ -1,4 +1,5 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query'
+import { QueryClient } from '@tanstack/react-query'
+import { AppState } from 'react-native'
 
 import { MINUTE_MS } from '@/core/calendar'
 
@@ -11,6 +12,8 @@ export const healthCache = new QueryClient({
     queries: {
       // The default pauses every query in airplane mode.
       networkMode: 'always',
+      // In the background Health Connect may answer with no records, so no read starts there.
+      enabled: () => AppState.currentState !== 'background',
       retry: false,
       staleTime: Infinity,
       gcTime: UNSEEN_RECAP_MS,
@@ -19,6 +22,3 @@ export const healthCache = new QueryClient({
     },
   },
 })
-
-// The default timer puts a tenth more time between a tap and an unread week's numbers.
-notifyManager.setScheduler(callback => void Promise.resolve().then(callback))

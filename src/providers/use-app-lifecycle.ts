@@ -8,7 +8,7 @@ import { healthCache } from '@/lib/health-cache'
 import { renewMoment, useMoment } from '@/stores/moment'
 import { saveNotes } from '@/stores/notes'
 
-/** Control Centre and the share sheet make the app inactive, which is no reason to read a year again. */
+/** On an iPhone, Control Centre and the share sheet make the app inactive, which is no reason to read again. */
 function followAppState(): () => void {
   let away = AppState.currentState === 'background'
   const subscription = AppState.addEventListener('change', (state) => {
@@ -16,6 +16,9 @@ function followAppState(): () => void {
       saveNotes()
     else if (away)
       renewMoment()
+    // No reply can be trusted there. The screens stay as they are, and the return reads again.
+    if (state === 'background')
+      void healthCache.cancelQueries({}, { silent: true, revert: false })
     away = state === 'background' || (away && state !== 'active')
   })
   return () => subscription.remove()
@@ -32,14 +35,17 @@ function followMoments(): () => void {
   })
 }
 
-/** Saves notes on leaving the foreground, and reads again on return from the background and at midnight. */
+/** Saves notes and stops reads as the user leaves. Takes a new moment on mounting, on return and at midnight. */
 export function useAppLifecycle(): void {
   const moment = useMoment()
   useEffect(followAppState, [])
   useEffect(followMoments, [])
+  // Android can mount the app again in an engine that is hours old, as after a change of font size.
+  useEffect(() => renewMoment(), [])
   useEffect(() => {
-    // In the background the return does it, and Health Connect would refuse the read.
-    const timer = setTimeout(() => AppState.currentState !== 'background' && renewMoment(), shiftDays(moment.now, 1) - Date.now())
+    const untilMidnight = shiftDays(moment.now, 1) - Date.now()
+    // In the background, the return takes the new moment.
+    const timer = setTimeout(() => AppState.currentState !== 'background' && renewMoment(), untilMidnight)
     return () => clearTimeout(timer)
   }, [moment])
 }

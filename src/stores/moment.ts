@@ -27,7 +27,7 @@ function takeMoment(serial: number, pulled: boolean): Moment {
 
 export const useMoment = create<Moment>(() => takeMoment(0, false))
 
-/** Called on return from the background, at midnight and on pull to refresh. Every recap is read again. */
+/** Called at launch, on return from the background, at midnight and on pull to refresh. Every recap is read again. */
 export function renewMoment({ pulled = false } = {}): void {
   useMoment.setState(({ serial }) => takeMoment(serial + 1, pulled))
 }
