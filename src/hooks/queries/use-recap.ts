@@ -1,12 +1,10 @@
-import { useQuery } from '@tanstack/react-query'
-
 import { periodOf } from '@/core/periods'
 import { loadRecap } from '@/health/load-recap'
 import { platformStore } from '@/health/platform-store'
 import { usePeriodContext } from '@/hooks/use-period-context'
 import { useExclusions } from '@/stores/exclusions'
 
-import { readStateOf } from './read-state'
+import { useHealthQuery } from './use-health-query'
 
 import type { ReadState } from './read-state'
 import type { PeriodChoice } from '@/core/periods'
@@ -15,7 +13,7 @@ import type { Period, RecapResult } from '@/core/types'
 export interface RecapRead {
   /** The period to name on screen. It is always the one that `state.data` belongs to. */
   period: Period
-  /** Everything but the period that the numbers depend on. Once it changes, no earlier numbers may stay on screen. */
+  /** Everything but the period that the numbers depend on. When it changes, no earlier numbers may stay on screen. */
   basis: string
   state: ReadState<RecapResult>
 }
@@ -26,14 +24,11 @@ export function useRecap(choice: PeriodChoice, inView = true): RecapRead {
   const excluded = useExclusions(exclusions => exclusions.sources).map(source => source.id).sort()
   const period = periodOf(choice, context)
   const basis = JSON.stringify([context.timeZone, excluded])
-  const request = `${period.kind} ${period.start} ${basis}`
-
-  const state = readStateOf(useQuery({
-    queryKey: ['recap', request, context.serial],
-    queryFn: ({ signal }) => loadRecap(platformStore.reader, { period, excluded }, signal),
-    subscribed: inView,
-    // A refresh keeps the screen and its scroll position. Another period, other sources or an older moment never lend numbers.
-    placeholderData: (earlier, query) => query?.queryKey[1] === request && query.queryKey[2] === context.serial - 1 ? earlier : undefined,
-  }))
+  const state = useHealthQuery({
+    topic: 'recap',
+    request: `${period.kind} ${period.start} ${basis}`,
+    load: signal => loadRecap(platformStore.reader, { period, excluded }, signal),
+    inView,
+  })
   return { period: state.data?.period ?? period, basis, state }
 }

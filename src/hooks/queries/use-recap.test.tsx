@@ -1,0 +1,52 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { workout } from '@test/builders'
+import { launchApp, leaveAndReturn, settle } from '@test/phone-app'
+import { act, renderHook, screen } from 'expo-router/testing-library'
+
+import { healthCache } from '@/lib/health-cache'
+import { renewMoment } from '@/stores/moment'
+import { THIS_WEEK } from '@/stores/selection'
+
+import { useRecap } from './use-recap'
+
+const RUN = { workouts: [workout('a', '2025-03-04T07:00', 30)] }
+
+it.each([['Recap', '/'], ['the list', '/workouts']])('keeps %s up through two returns in one read', async (_, url) => {
+  const reader = await launchApp(RUN, { url })
+  const row = () => screen.queryByRole('button', { name: /^Running, Tue/ })
+  const before = row()
+  expect(before).toBeOnTheScreen()
+  reader.faults = () => ({ delayMs: 5000 })
+  await leaveAndReturn()
+  await leaveAndReturn()
+  const isStillMounted = row() === before
+  expect(isStillMounted).toBe(true)
+  await settle(5000)
+  expect(before).toBeOnTheScreen()
+})
+
+describe('a screen that is out of view while a read fails', () => {
+  async function hiddenDuringFailure(choice) {
+    const reader = await launchApp(RUN)
+    const wrapper = ({ children }) => <QueryClientProvider client={healthCache}>{children}</QueryClientProvider>
+    const hook = renderHook(inView => useRecap(choice, inView).state.status, { wrapper, initialProps: true })
+    await settle()
+    expect(hook.result.current).toBe('ready')
+    hook.rerender(false)
+    for (const outcome of ['throw', 'hang']) {
+      reader.faults = () => ({ outcome })
+      act(() => renewMoment())
+      await settle()
+    }
+    hook.rerender(true)
+    return hook.result.current
+  }
+
+  it('does not bring back that period\'s earlier figures', async () => {
+    expect(await hiddenDuringFailure(THIS_WEEK)).toBe('loading')
+  })
+
+  it('keeps those of another period', async () => {
+    expect(await hiddenDuringFailure({ kind: 'month', date: null })).toBe('refreshing')
+  })
+})
