@@ -16,17 +16,22 @@ export interface Amount extends Span {
   written: number
 }
 
-/** How far each bound of a session's own record may lie from the session's: this long, and this share of its length. */
+type AnyRecord = Partial<NativeRecord<'Steps'> & NativeRecord<'Distance'> & NativeRecord<'ActiveCaloriesBurned'>>
+
+/** How far a bound of a session's own record may lie from the session's: this long, and this share of its length. */
 export const OWN_BOUNDS_MS = MINUTE_MS
 const OWN_BOUNDS_SHARE = 0.05
 
+function toAmount(record: NativeRecord<TotalType>): Amount {
+  const { count, distance, energy } = record as AnyRecord
+  const { start, end } = spanOf(record)
+  const value = count ?? distance?.inMeters ?? energy?.inKilocalories ?? Number.NaN
+  return { start, end, value, written: writtenAt(record) }
+}
+
 /** Sorted by start, without those that make no sense. */
 export function toAmounts(records: NativeRecord<TotalType>[]): Amount[] {
-  return records.map((record): Amount => {
-    const { count, distance, energy } = record as Partial<NativeRecord<'Steps'> & NativeRecord<'Distance'> & NativeRecord<'ActiveCaloriesBurned'>>
-    const { start, end } = spanOf(record)
-    return { start, end, value: count ?? distance?.inMeters ?? energy?.inKilocalories ?? Number.NaN, written: writtenAt(record) }
-  }).filter(amount => isValidSpan(amount) && isValidAmount(amount.value)).sort(byStart)
+  return records.map(toAmount).filter(amount => isValidSpan(amount) && isValidAmount(amount.value)).sort(byStart)
 }
 
 /** Where records of one app overlap, the store counts the one that this puts first. */

@@ -35,6 +35,6 @@ it('reads a settled workout again once its app has edited it, and shows no dista
 
 it('drops the oldest totals beyond its limit', () => {
   const memory = createTotalsMemory(() => at(NOW))
-  range(TOTALS_KEPT + 1).forEach(index => memory.set(`${index}`, index, { end: 0, written: 0 }))
-  expect(['0', '1', `${TOTALS_KEPT}`].map(memory.get)).toEqual([undefined, 1, TOTALS_KEPT])
+  range(TOTALS_KEPT + 1).forEach(id => memory.set('Distance', { id }, id))
+  expect([0, 1, TOTALS_KEPT].map(id => memory.get('Distance', { id }))).toEqual([undefined, 1, TOTALS_KEPT])
 })

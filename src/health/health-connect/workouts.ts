@@ -10,8 +10,7 @@ import { isKept, sourceOf } from './origins'
 import { readSessionTotals } from './session-totals'
 
 import type { HealthConnectApi, NativeRecord } from './native-api'
-import type { Feed } from './session-totals'
-import type { TotalsMemory } from './totals-memory'
+import type { Session, TotalsMemory } from './totals-memory'
 import type { DataKind, HealthWorkout } from '@/core/types'
 
 interface TotalsSource {
@@ -21,18 +20,13 @@ interface TotalsSource {
   excluded: readonly string[]
 }
 
-interface Entry {
-  workout: HealthWorkout
-  origin: string
-  written: number
-}
+type ExerciseSession = NativeRecord<'ExerciseSession'>
 
-const TOTAL_FIELDS = { distance: 'distanceM', activeEnergy: 'energyKcal' } as const
 const PAUSE_SEGMENT = 39
 /** A watch and a fitness band. The library's enum lacks the first. */
 const WRIST_DEVICES: (number | undefined)[] = [1, 6]
 
-function toWorkout(session: NativeRecord<'ExerciseSession'>): HealthWorkout {
+function toWorkout(session: ExerciseSession): HealthWorkout {
   const span = spanOf(session)
   const pauses = (session.segments ?? []).filter(segment => segment.segmentType === PAUSE_SEGMENT).map(spanOf)
   const source = sourceOf(originOf(session))
@@ -49,33 +43,33 @@ function toWorkout(session: NativeRecord<'ExerciseSession'>): HealthWorkout {
   }
 }
 
-/** Fills in the totals of one app's workouts that are in memory. The feed holds the others, to be filled in as they are read. */
-function feedOf({ api, memory }: TotalsSource, kind: keyof typeof TOTAL_FIELDS, entries: Entry[]): Feed {
-  const sessions: Feed['sessions'] = []
-  for (const { workout, written } of entries) {
-    const { id, start, end, activityType } = workout
-    const key = `${kind} ${id} ${activityType} ${start} ${end} ${written}`
-    workout[TOTAL_FIELDS[kind]] = memory.get(key) ?? null
-    if (workout[TOTAL_FIELDS[kind]] !== null)
-      continue
-    sessions.push({
-      start,
-      end,
-      ownRecordOnly: kind === 'distance' && !coversGround(activityType),
-      found(total) {
-        workout[TOTAL_FIELDS[kind]] = total
-        memory.set(key, total, { end, written })
-      },
+async function workoutsOfApp(
+  origin: string,
+  records: ExerciseSession[],
+  { api, memory, refused, excluded }: TotalsSource,
+): Promise<HealthWorkout[]> {
+  const workouts = records.map(toWorkout)
+
+  async function totalsOf(kind: 'distance' | 'activeEnergy'): Promise<Map<string, number | undefined>> {
+    if (refused.includes(kind) || !isKept(origin, excluded))
+      return new Map()
+    const sessions = workouts.map(({ id, start, end, activityType }, index): Session => {
+      const ownRecordOnly = kind === 'distance' && !coversGround(activityType)
+      return { id, start, end, written: writtenAt(records[index]), ownRecordOnly }
     })
+    const feed = { api, recordType: RECORD_TYPES[kind], origin }
+    return readSessionTotals(feed, sessions.filter(session => lengthOf(session) > 0), memory)
   }
-  return { api, recordType: RECORD_TYPES[kind], origin: entries[0].origin, sessions }
+
+  const [distances, energies] = await Promise.all([totalsOf('distance'), totalsOf('activeEnergy')])
+  return workouts.map(workout => (
+    { ...workout, distanceM: distances.get(workout.id) ?? null, energyKcal: energies.get(workout.id) ?? null }
+  ))
 }
 
 /** Sessions as workouts, with the distance and energy that their own app recorded. */
-export async function toWorkouts(sessions: NativeRecord<'ExerciseSession'>[], source: TotalsSource): Promise<HealthWorkout[]> {
-  const entries = sessions.map((session): Entry => ({ workout: toWorkout(session), origin: originOf(session), written: writtenAt(session) }))
-  const wanted = entries.filter(({ workout, origin }) => lengthOf(workout) > 0 && isKept(origin, source.excluded))
-  const kinds = (['distance', 'activeEnergy'] as const).filter(kind => !source.refused.includes(kind))
-  await Promise.all(Object.values(groupBy(wanted, entry => entry.origin)).map(own => readSessionTotals(kinds.map(kind => feedOf(source, kind, own)))))
-  return checkedWorkouts(entries.map(entry => entry.workout))
+export async function toWorkouts(records: ExerciseSession[], source: TotalsSource): Promise<HealthWorkout[]> {
+  const byApp = Object.entries(groupBy(records, originOf))
+  const workouts = await Promise.all(byApp.map(([origin, own]) => workoutsOfApp(origin, own, source)))
+  return checkedWorkouts(workouts.flat())
 }
