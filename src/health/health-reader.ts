@@ -40,6 +40,9 @@ export interface HealthReader {
   forget?: (scope: ForgetScope) => void
 }
 
+/** What a query rejects with when the store has had too many calls, and will answer again in a few minutes. */
+export class QuotaError extends Error {}
+
 /** The health store of the platform that the app runs on. */
 export interface PlatformStore {
   reader: HealthReader

@@ -7,6 +7,7 @@ import { act, renderRouter, screen, within } from 'expo-router/testing-library'
 import { AppState } from 'react-native'
 
 import { READ_TIMEOUT_MS } from '@/health/load-recap'
+import { renewMoment } from '@/stores/moment'
 import { changePeriod } from '@/stores/selection'
 
 const NOW = '2025-03-05T14:00'
@@ -84,4 +85,17 @@ it('takes a new moment when Android mounts the app again, as after a change of f
   await settle()
   expect(screen.getByText(/up to 19:00/)).toBeOnTheScreen()
   expect(figure('workoutCount', '1')).toBeOnTheScreen()
+})
+
+it('says that Health Connect limits reads, and a pull to refresh goes on from where it stopped', async () => {
+  await launchApp()
+  const phone = denseAndroid(denseHistory())
+  phone.native.quota = 300
+  act(() => changePeriod(() => ({ kind: 'year', date: '2024-01-01' })))
+  await readFrom(phone)
+  expect(screen.getByText(/Health Connect limits .* in a few minutes/)).toBeOnTheScreen()
+  phone.native.quota = 300
+  act(() => renewMoment({ pulled: true }))
+  await settle()
+  expect(figure('totalDistanceM', /^1,487\.3/)).toBeOnTheScreen()
 })

@@ -8,7 +8,9 @@ import { GAP } from '@/theme/metrics'
 import type { ReadState } from '@/hooks/queries/read-state'
 import type { ReactElement } from 'react'
 
-const READING = 'Reading Health data'
+const BUSY_TEXT = 'Reading Health data'
+const FAILED_TEXT = 'The health store failed or took too long. Nothing was changed.'
+const QUOTA_TEXT = 'Health Connect limits how much an app can read. Retry in a few minutes to go on from here.'
 
 /** What stands in for data that is not there: a spinner, or the failure with Retry. */
 export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElement {
@@ -16,14 +18,20 @@ export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElem
   if (state.status === 'failed') {
     return (
       <View role="alert">
-        <Notice title="Couldn't read Health data" text="The health store failed or took too long. Nothing was changed." icon="alert-circle-outline" action="Retry" onAction={state.retry} />
+        <Notice
+          title="Couldn't read Health data"
+          text={state.overQuota ? QUOTA_TEXT : FAILED_TEXT}
+          icon="alert-circle-outline"
+          action="Retry"
+          onAction={state.retry}
+        />
       </View>
     )
   }
   return (
     <View style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.m, padding: GAP.xxl }}>
-      <ActivityIndicator aria-label={READING} size="large" color={colors.bar} />
-      <Label look="small" tone="muted" centered>{`${READING}…`}</Label>
+      <ActivityIndicator aria-label={BUSY_TEXT} size="large" color={colors.bar} />
+      <Label look="small" tone="muted" centered>{`${BUSY_TEXT}…`}</Label>
     </View>
   )
 }

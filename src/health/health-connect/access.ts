@@ -3,6 +3,7 @@ import partition from 'lodash/partition'
 import { shiftDays } from '@/core/calendar'
 import { DATA_KINDS } from '@/core/types'
 
+import { QuotaError } from '../health-reader'
 import { between, RECORD_TYPES } from './native-api'
 
 import type { HealthConnectApi } from './native-api'
@@ -32,8 +33,11 @@ async function connect(api: HealthConnectApi): Promise<HealthAccess['store']> {
 async function findsRecordBefore(api: HealthConnectApi, granted: DataKind[], end: number): Promise<boolean> {
   const options = { timeRangeFilter: between({ start: 0, end }), pageSize: 1 }
   // A look that fails proves nothing. If the store is really failing, the recap's own queries say so.
-  const looks = await Promise.allSettled(granted.map(kind => api.readRecords(RECORD_TYPES[kind], options)))
-  return looks.some(look => look.status === 'fulfilled' && look.value.records.length > 0)
+  const looks = await Promise.all(granted.map(kind => api.readRecords(RECORD_TYPES[kind], options).then(
+    page => page.records.length > 0,
+    error => error instanceof QuotaError && Promise.reject(error),
+  )))
+  return looks.includes(true)
 }
 
 async function readableFrom(host: HealthConnectHost, granted: DataKind[]): Promise<number | null> {

@@ -1,7 +1,9 @@
 import intersectionBy from 'lodash/intersectionBy'
 
+import { shiftDays } from '@/core/calendar'
 import { DATA_KINDS } from '@/core/types'
 
+import { QuotaError } from '../health-reader'
 import { seenSources } from '../seen-sources'
 import { checkAccess, requestAccess } from './access'
 import { cutsWholeDayRecord, readDailyTotals } from './daily-totals'
@@ -13,20 +15,26 @@ import { createTotalsMemory } from './totals-memory'
 import { toWorkouts } from './workouts'
 
 import type { HealthReader, ReadContext } from '../health-reader'
-import type { SourceRow } from '../seen-sources'
 import type { HealthConnectHost } from './access'
-import type { HealthConnectApi } from './native-api'
+import type { HealthConnectApi, NativeRecord } from './native-api'
+import type { Searches } from './sessions'
 import type { DataKind, HealthAccess, Span } from '@/core/types'
 
-type ReadRows<Row> = (api: HealthConnectApi, span: Span) => Promise<Row[]>
-
 export function createHealthConnectReader(host: HealthConnectHost): HealthReader {
-  const totals = createTotalsMemory(host.now)
+  const memory = createTotalsMemory(host.now)
+  const searches: Searches = new Map()
   const accessChecks = new WeakMap<ReadContext, Promise<HealthAccess>>()
+  let stoppedByQuota = false
   let request: Promise<void> | undefined
 
   function apiFor({ call }: ReadContext): HealthConnectApi {
-    return guardedApi(host.api, call)
+    return guardedApi(host.api, send => call(send).catch((error: Error) => {
+      // Its code differs between versions of Android, and only the message tells.
+      if (!/quota/i.test(error.message))
+        throw error
+      stoppedByQuota = true
+      throw new QuotaError(error.message)
+    }))
   }
 
   /** The queries of one read share a check. The next read checks again, since grants change in the settings. */
@@ -36,57 +44,73 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
     return check
   }
 
+  /** A query for a refused type would reject, where the app needs an empty list. */
   async function isGranted(kind: DataKind, context: ReadContext): Promise<boolean> {
     return !(await getAccess(context)).refused.includes(kind)
   }
 
-  /** A refused type and an empty range would both reject, where the app needs an empty list. */
-  async function ifReadable<Row>(kind: DataKind, span: Span, context: ReadContext, read: ReadRows<Row>): Promise<Row[]> {
-    return await isGranted(kind, context) && span.end > span.start ? read(apiFor(context), span) : []
+  async function sessionsOf<Kind extends 'workouts' | 'sleep'>(
+    kind: Kind,
+    span: Span,
+    excluded: readonly string[],
+    context: ReadContext,
+  ): Promise<NativeRecord<typeof RECORD_TYPES[Kind]>[]> {
+    if (!await isGranted(kind, context))
+      return []
+    const query = { api: apiFor(context), type: RECORD_TYPES[kind], span, excluded, searches }
+    const { records, lost } = await readSessions(query)
+    lost.forEach(span => context.noteUnreadable?.(span))
+    return records
   }
 
-  async function writersOf(kind: DataKind, since: number, context: ReadContext): Promise<SourceRow[]> {
-    const origins = await ifReadable(kind, { start: since, end: host.now() }, context, async (api, span) => {
-      // Sessions are read whole, because an aggregate skips apps that the user took off the store's priority list.
-      return kind === 'workouts' || kind === 'sleep'
-        ? (await readSessions(api, RECORD_TYPES[kind], span, [])).records.map(originOf)
-        : readOrigins(api, RECORD_TYPES[kind], span)
-    })
-    return origins.map(sourceOf).map(({ id, name }) => ({ sourceId: id, sourceName: name }))
+  async function originsOf(kind: DataKind, span: Span, context: ReadContext): Promise<string[]> {
+    // Sessions are read whole, because an aggregate skips apps that the user took off the store's priority list.
+    if (kind === 'workouts' || kind === 'sleep')
+      return (await sessionsOf(kind, span, [], context)).map(originOf)
+    return await isGranted(kind, context) ? readOrigins(apiFor(context), RECORD_TYPES[kind], span) : []
   }
 
   return {
     getAccess,
-    forget: totals.forget,
     // The library handles one request at a time.
     requestRead: () => request ??= requestAccess(host.api).finally(() => request = undefined),
 
-    getWorkouts: (start, end, excluded, context) => ifReadable('workouts', { start, end }, context, async (api, span) => {
+    forget(scope) {
+      // Starting from nothing would run into the quota again.
+      const dropsAll = scope === 'everything' && !stoppedByQuota
+      memory.forget(dropsAll ? 'everything' : 'recent')
+      if (dropsAll)
+        searches.clear()
+    },
+
+    async getWorkouts(start, end, excluded, context) {
+      const records = await sessionsOf('workouts', { start, end }, excluded, context)
       const { refused } = await getAccess(context)
-      const { records, lost } = await readSessions(api, RECORD_TYPES.workouts, span, excluded)
-      lost.forEach(span => context.noteUnreadable?.(span))
-      return toWorkouts(records, { api, memory: totals, refused, excluded })
-    }),
+      const workouts = await toWorkouts(records, { api: apiFor(context), memory, refused, excluded })
+      stoppedByQuota = false
+      return workouts
+    },
 
-    getSleepSamples: (start, end, excluded, context) => ifReadable('sleep', { start, end }, context, async (api, span) => {
-      const { records, lost } = await readSessions(api, RECORD_TYPES.sleep, span, excluded)
-      lost.forEach(span => context.noteUnreadable?.(span))
-      return toSleepSamples(records, excluded)
-    }),
+    getSleepSamples: async (start, end, excluded, context) =>
+      toSleepSamples(await sessionsOf('sleep', { start, end }, excluded, context), excluded),
 
-    getDailyQuantity: (kind, start, end, ...[excluded, context]) =>
-      ifReadable(kind, { start, end }, context, (api, span) => readDailyTotals(api, RECORD_TYPES[kind], span, excluded)),
+    async getDailyQuantity(kind, start, end, ...[excluded, context]) {
+      // An empty range would reject too.
+      const isReadable = await isGranted(kind, context) && end > start
+      return isReadable ? readDailyTotals(apiFor(context), RECORD_TYPES[kind], { start, end }, excluded) : []
+    },
 
     cutsWholeDayRecord: async (kind, cutoff, excluded, context) =>
       await isGranted(kind, context) && cutsWholeDayRecord(apiFor(context), RECORD_TYPES[kind], cutoff, excluded),
 
     async listSources(since, context) {
-      const [workouts, distance, steps, activeEnergy, sleep] = await Promise.all(
-        DATA_KINDS.map(kind => writersOf(kind, since, context)),
-      )
+      // Up to midnight, the range stays the same all day, and so does its search for malformed records.
+      const span = { start: since, end: shiftDays(host.now(), 1) }
+      const origins = await Promise.all(DATA_KINDS.map(kind => originsOf(kind, span, context)))
+      const [workouts, anyDistance, steps, activeEnergy, sleep] = origins.map(ofKind => ofKind.map(sourceOf))
       // Distance counts only through the same app's workouts.
-      const ofWorkouts = intersectionBy(distance, workouts, row => row.sourceId)
-      return seenSources({ workouts, distance: ofWorkouts, steps, activeEnergy, sleep })
+      const distance = intersectionBy(anyDistance, workouts, source => source.sourceId)
+      return seenSources({ workouts, distance, steps, activeEnergy, sleep })
     },
   }
 }

@@ -1,6 +1,6 @@
-import type { Source } from '@/core/types'
+import type { SourceRow } from '../seen-sources'
 
-const PHONE: Source = { id: 'android', name: 'This phone' }
+const PHONE = { sourceId: 'android', sourceName: 'This phone' }
 
 /** Health Connect gives only package names. */
 const APP_NAMES = new Map([
@@ -22,12 +22,12 @@ const APP_NAMES = new Map([
 ])
 
 /** The phone's own steps come under two package names, which are one source. */
-export function sourceOf(origin: string): Source {
-  if (origin === PHONE.id || origin.startsWith('com.android.healthconnect.phone.'))
+export function sourceOf(origin: string): Required<SourceRow> {
+  if (origin === PHONE.sourceId || origin.startsWith('com.android.healthconnect.phone.'))
     return PHONE
-  return { id: origin, name: APP_NAMES.get(origin) ?? origin }
+  return { sourceId: origin, sourceName: APP_NAMES.get(origin) ?? origin }
 }
 
 export function isKept(origin: string, excluded: readonly string[]): boolean {
-  return !excluded.includes(sourceOf(origin).id)
+  return !excluded.includes(sourceOf(origin).sourceId)
 }

@@ -10,7 +10,15 @@ import type { NativeRecord } from './native-api'
 import type { SleepSample, SleepStage, Span } from '@/core/types'
 
 /** By code. 0 is unknown, 3 is out of bed and 7 is awake in bed. */
-const STAGES: (SleepStage | undefined)[] = [undefined, 'awake', 'asleepUnspecified', 'awake', 'asleepCore', 'asleepDeep', 'asleepREM', 'inBed']
+const STAGES: Partial<Record<number, SleepStage>> = {
+  1: 'awake',
+  2: 'asleepUnspecified',
+  3: 'awake',
+  4: 'asleepCore',
+  5: 'asleepDeep',
+  6: 'asleepREM',
+  7: 'inBed',
+}
 
 interface Session extends Span {
   sourceId: string
@@ -19,7 +27,7 @@ interface Session extends Span {
 }
 
 function toSession(record: NativeRecord<'SleepSession'>): Session {
-  const { id: sourceId, name: sourceName } = sourceOf(originOf(record))
+  const { sourceId, sourceName } = sourceOf(originOf(record))
   const stages: SleepSample[] = []
   let endTime = ''
   let end = Number.NaN
@@ -41,7 +49,8 @@ function isStaged(session: Session): boolean {
 
 /**
  * A session with no asleep stage counts as asleep, less its waking stages and the time that staged sessions cover.
- * Where they cover half of it or more, they saw the same night better, and it does not count. Nor does one of over a day.
+ * Where they cover half of it or more, they saw the same night better, and it does not count.
+ * Nor does a session of over a day.
  */
 export function toSleepSamples(records: NativeRecord<'SleepSession'>[], excluded: readonly string[]): SleepSample[] {
   const sessions = records.filter(record => isKept(originOf(record), excluded)).map(toSession).filter(isValidSpan)
@@ -52,6 +61,6 @@ export function toSleepSamples(records: NativeRecord<'SleepSession'>[], excluded
       return stages
     const waking = mergeSpans(stages)
     const asleep = subtractSpans(session, staged).flatMap(part => subtractSpans(part, waking))
-    return [...stages, ...asleep.map(({ start, end }): SleepSample => ({ start, end, stage: 'asleepUnspecified', sourceId, sourceName }))]
+    return stages.concat(asleep.map(span => ({ ...span, stage: 'asleepUnspecified', sourceId, sourceName })))
   })
 }

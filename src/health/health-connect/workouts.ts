@@ -31,14 +31,13 @@ function toWorkout(session: ExerciseSession): HealthWorkout {
   const pauses = (session.segments ?? []).filter(segment => segment.segmentType === PAUSE_SEGMENT).map(spanOf)
   const source = sourceOf(originOf(session))
   return {
-    id: session.metadata?.id ?? `${source.id}:${session.startTime}`,
+    id: session.metadata?.id ?? `${source.sourceId}:${session.startTime}`,
     activityType: TYPE_BY_EXERCISE_CODE.get(session.exerciseType) ?? 'other',
     ...span,
     durationSec: uncoveredMs(span, mergeSpans(pauses, isValidSpan)) / 1000,
     distanceM: null,
     energyKcal: null,
-    sourceId: source.id,
-    sourceName: source.name,
+    ...source,
     isFromWatch: WRIST_DEVICES.includes(session.metadata?.device?.type),
   }
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 
+import { QuotaError } from '@/health/health-reader'
 import { oldestShowable } from '@/lib/health-cache'
 import { useMoment } from '@/stores/moment'
 
@@ -23,14 +24,14 @@ function canStandIn([, earlierRequest, earlierSerial]: HealthKey, [, request]: H
 /** Reads again at each new moment. */
 export function useHealthQuery<Data>({ topic, request, load, inView }: HealthQuery<Data>): ReadState<Data> {
   const queryKey: HealthKey = [topic, request, useMoment(moment => moment.serial)]
-  const { data, isError, isPlaceholderData, errorUpdateCount, refetch } = useQuery({
+  const { data, error, isPlaceholderData, errorUpdateCount, refetch } = useQuery({
     queryKey,
     queryFn: ({ signal }) => load(signal),
     subscribed: inView,
     placeholderData: (earlier, query) => query && canStandIn(query.queryKey, queryKey) ? earlier : undefined,
   })
-  if (isError)
-    return { status: 'failed', retry: () => void refetch() }
+  if (error)
+    return { status: 'failed', overQuota: error instanceof QuotaError, retry: () => void refetch() }
   // During a Retry, the earlier data would look as if it had worked.
   if (data === undefined || (isPlaceholderData && errorUpdateCount > 0))
     return { status: 'loading' }
