@@ -35,10 +35,16 @@ it.each([
   expect(platformStore.openAccessSettings).not.toHaveBeenCalled()
 })
 
-it.each([['changes nothing', undefined], ['fails', { outcome: 'throw' }]])('opens the settings when asking %s', async (_, fault) => {
+it.each([
+  ['changes nothing', undefined],
+  ['fails', { outcome: 'throw' }],
+])('offers the settings, and says where to look, when asking %s', async (_, fault) => {
   const reader = await launchApp(RUN, { access: REFUSED })
   const prompts = answerWith(reader, { ...reader.access }, fault)
   await tap('Allow access')
+  expect(platformStore.openAccessSettings).not.toHaveBeenCalled()
+  expect(screen.getByText(/In Health Connect, tap App permissions/)).toBeOnTheScreen()
+  await tap('Open Health settings')
   expect(prompts).toHaveBeenCalledTimes(1)
   expect(platformStore.openAccessSettings.mock.calls).toEqual([[reader.access]])
 })

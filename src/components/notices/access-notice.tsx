@@ -1,8 +1,8 @@
-import isEqual from 'lodash/isEqual'
+import noop from 'lodash/noop'
+import { useState } from 'react'
 
 import { Notice } from '@/components/ui/notice'
 import { platformStore } from '@/health/platform-store'
-import { NO_GUARD } from '@/health/read-guard'
 import { useSingleFlight } from '@/hooks/use-single-flight'
 import { renewMoment } from '@/stores/moment'
 import { showError } from '@/stores/toast'
@@ -16,41 +16,31 @@ interface AccessNoticeProps {
   access: HealthAccess
 }
 
-/** Whether the system's prompt changed anything. After two refusals it no longer appears, and tells nobody. */
-async function askAgain(before: HealthAccess): Promise<boolean> {
-  const { reader } = platformStore
-  await reader.requestRead()
-  return !isEqual(await reader.getAccess({ ...NO_GUARD }), before)
-}
-
-/** The app reads everything again on return from the settings, so the notice clears by itself. */
-async function openSettings(access: HealthAccess): Promise<void> {
-  await platformStore.openAccessSettings(access).catch(() => showError('Couldn’t open the settings from here.'))
-}
-
-async function allowAccess(access: HealthAccess): Promise<void> {
-  if (await askAgain(access).catch(() => false))
-    renewMoment()
-  else
-    await openSettings(access)
-}
-
-function actionFor({ store, refused, readableFrom }: HealthAccess): { label: string, task: (access: HealthAccess) => Promise<void> } {
-  if (store !== 'available')
-    return { label: 'Get Health Connect', task: openSettings }
-  return platformStore.canAskAgain && (refused.length > 0 || readableFrom !== null) ? { label: 'Allow access', task: allowAccess } : { label: 'Open Health settings', task: openSettings }
-}
-
+/**
+ * Offers the system's prompt first, and the settings if the notice is still there afterwards.
+ * It never opens the settings by itself: a prompt that Android no longer shows ends just like one that the user
+ * has left by its privacy link, and the settings would cover the policy.
+ */
 export function AccessNotice({ title, text, access }: AccessNoticeProps): ReactElement {
   const [, run] = useSingleFlight()
-  const { label, task } = actionFor(access)
-  return (
-    <Notice
-      title={title}
-      text={access.store === 'available' ? `${text} ${platformStore.accessDirections}` : text}
-      icon="lock-outline"
-      action={label}
-      onAction={() => run(() => task(access))}
-    />
-  )
+  const [hasAsked, setHasAsked] = useState(false)
+
+  async function ask(): Promise<void> {
+    await platformStore.reader.requestRead().catch(noop)
+    setHasAsked(true)
+    renewMoment()
+  }
+
+  /** The app reads everything again on return from the settings, so the notice clears by itself. */
+  async function openSettings(): Promise<void> {
+    await platformStore.openAccessSettings(access).catch(() => showError('Couldn’t open the settings from here.'))
+  }
+
+  const notice = { title, text, icon: 'lock-outline', onAction: () => run(openSettings) } as const
+  if (access.store !== 'available')
+    return <Notice {...notice} action="Get Health Connect" />
+  const lacksAccess = access.refused.length > 0 || access.readableFrom !== null
+  if (platformStore.canAskAgain && lacksAccess && !hasAsked)
+    return <Notice {...notice} action="Allow access" onAction={() => run(ask)} />
+  return <Notice {...notice} text={`${text} ${platformStore.accessDirections}`} action="Open Health settings" />
 }
