@@ -3,7 +3,8 @@ const path = require('node:path')
 
 const { withDangerousMod } = require('expo/config-plugins')
 
-const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
   <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
 </manifest>
 `

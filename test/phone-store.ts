@@ -12,7 +12,8 @@ jest.mock('react-native-health-connect', () => ({}))
 
 /** Gives the app a platform's own words and rules. Its reader and its way into the settings stay the test's. */
 export function behaveAs(platform: 'ios' | 'android') {
-  const { reader, openAccessSettings, ...rest } = jest.requireActual(`@/health/platform-store.${platform}`).platformStore
+  const actual = jest.requireActual(`@/health/platform-store.${platform}`)
+  const { reader, openAccessSettings, ...rest } = actual.platformStore
   Object.assign(platformStore, { historyAdvice: undefined }, rest)
 }
 

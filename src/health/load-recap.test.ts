@@ -6,14 +6,21 @@ import { FakeHealthReader } from './fake/fake-health-reader'
 import { loadRecap, loadSources, READ_TIMEOUT_MS } from './load-recap'
 
 function readerWith(faults) {
-  return Object.assign(new FakeHealthReader(historyOf({ workouts: [workout('a', '2025-03-04T07:00', 30)] }), () => at(LATER)), { faults })
+  const history = historyOf({ workouts: [workout('a', '2025-03-04T07:00', 30)] })
+  return Object.assign(new FakeHealthReader(history, () => at(LATER)), { faults })
 }
 
 const failing = name => call => call === name ? { outcome: 'throw' } : undefined
 
 afterEach(() => jest.useRealTimers())
 
-it.each(['getAccess', 'getWorkouts', 'getDailyQuantity', 'getSleepSamples', 'cutsWholeDayRecord'])('fails when only %s does', async (name) => {
+it.each([
+  'getAccess',
+  'getWorkouts',
+  'getDailyQuantity',
+  'getSleepSamples',
+  'cutsWholeDayRecord',
+])('fails when only %s does', async (name) => {
   await expect(recapFrom(readerWith(failing(name)), { now: '2025-03-05T14:00' })).rejects.toThrow(name)
 })
 
@@ -42,6 +49,7 @@ it('makes no call for a signal that is aborted already, and rejects as soon as o
   controller.abort()
   await expect(listing).rejects.toThrow('Nobody waits')
   const period = periodOf({ kind: 'week', date: null }, { now: at(LATER), weekStart: 'mon' })
-  await expect(loadRecap(readerWith(faults), { period, excluded: [] }, controller.signal)).rejects.toThrow('Nobody waits')
+  const loading = loadRecap(readerWith(faults), { period, excluded: [] }, controller.signal)
+  await expect(loading).rejects.toThrow('Nobody waits')
   expect(faults.mock.calls).toEqual([['listSources']])
 })

@@ -24,7 +24,8 @@ const ASKS = [
   { kind: 'week', date: '2025-03-03', now: '2025-03-05T14:05' },
   { kind: 'day', date: '2025-03-05', now: '2025-03-05T00:00' },
   { kind: 'day', date: '2025-03-05', now: '2025-03-05T23:59' },
-  // Clocks change on 30 March and 26 October in Berlin, 6 April and 7 September in Santiago, 6 April and 5 October on Lord Howe.
+  // Clocks change on 30 March and 26 October in Berlin, on 6 April and 7 September in Santiago,
+  // and on 6 April and 5 October on Lord Howe.
   { kind: 'month', date: '2025-04-01', now: '2025-05-02T09:00' },
   { kind: 'week', date: '2025-04-06', now: '2025-04-06T19:30' },
   { kind: 'week', date: '2025-09-07', now: '2025-09-10T10:20', weekStart: 'sun' },
@@ -39,12 +40,15 @@ describe.each([['iPhone', iphone], ['Android', android]])('the reader on %s', (_
 
   it.each(ASKS)('gives the fake\'s recap of the $kind of $date at $now, with and without exclusions', async (ask) => {
     const phone = phoneWith(history, ask.now)
-    for (const excluded of EXCLUSIONS)
-      expect(comparable(await phone.recap({ ...ask, excluded }))).toEqual(comparable(await recapOf(history, { ...ask, excluded })))
+    for (const excluded of EXCLUSIONS) {
+      const expected = await recapOf(history, { ...ask, excluded })
+      expect(comparable(await phone.recap({ ...ask, excluded }))).toEqual(comparable(expected))
+    }
   })
 
   it('leaves pauses out of a duration', async () => {
-    expect((await phoneWith({ workouts: [workout('a', '2025-03-04T07:00', 60, { durationSec: 2400 })] }).recap()).totalDurationSec).toBe(2400)
+    const phone = phoneWith({ workouts: [workout('a', '2025-03-04T07:00', 60, { durationSec: 2400 })] })
+    expect((await phone.recap()).totalDurationSec).toBe(2400)
   })
 
   it('leaves out a malformed record and counts the rest', async () => {
@@ -54,7 +58,7 @@ describe.each([['iPhone', iphone], ['Android', android]])('the reader on %s', (_
         workout('backwards', '2025-03-04T07:00', -30),
         workout('unparsable', '2025-03-05T07:00', 30, { end: Number.NaN }),
       ],
-      quantities: [steps('2025-03-03T09:00', 60, 700), steps('2025-03-04T09:00', 60, -5), steps('2025-03-05T09:00', 60, Infinity)],
+      quantities: [700, -5, Infinity].map((value, day) => steps(`2025-03-0${3 + day}T09:00`, 60, value)),
       sleep: [
         sleep('2025-03-03T00:00', '2025-03-03T07:00'),
         sleep('2025-03-04T07:00', '2025-03-04T00:00'),
@@ -62,7 +66,8 @@ describe.each([['iPhone', iphone], ['Android', android]])('the reader on %s', (_
       ],
     }).recap()
     expect(keptOf(recap)).toEqual({ good: [] })
-    expect(recap).toMatchObject({ totalDistanceM: 1609.344, avgStepsPerDay: 100, avgSleepSec: 25_200, nightsRecorded: 1 })
+    expect(recap).toMatchObject({ totalDistanceM: 1609.344, avgStepsPerDay: 100 })
+    expect(recap).toMatchObject({ avgSleepSec: 25_200, nightsRecorded: 1 })
   })
 })
 
@@ -79,10 +84,15 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
         workout('b', '2025-03-04T07:00', 30, app('Gym')),
         workout('c', '2021-11-01T07:00', 30, app('Gone')),
       ],
-      quantities: [steps('2025-03-04T07:00', 30, 100, 'phone'), energy('2025-03-04T07:00', 30, 100, 'band'), steps('2025-03-04T07:00', 30, 100, 'band')],
+      quantities: [
+        steps('2025-03-04T07:00', 30, 100, 'phone'),
+        energy('2025-03-04T07:00', 30, 100, 'band'),
+        steps('2025-03-04T07:00', 30, 100, 'band'),
+      ],
       sleep: [sleep('2025-03-04T00:00', '2025-03-04T06:00', 'inBed', 'phone')],
     })
-    expect(sortBy(await loadSources(reader, at('2021-12-01')), 'id').map(({ id, supplies }) => [id, supplies])).toEqual([
+    const sources = sortBy(await loadSources(reader, at('2021-12-01')), 'id')
+    expect(sources.map(({ id, supplies }) => [id, supplies])).toEqual([
       ['band', ['steps', 'activeEnergy']],
       ['gym', ['workouts']],
       ['phone', ['steps', 'sleep']],
@@ -91,15 +101,26 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
   })
 
   it('names the source of each sleep sample', async () => {
-    const { reader } = storeWith({ sleep: [{ ...sleep('2025-03-04T00:00', '2025-03-04T06:00', 'asleepCore', 'com.ouraring.oura'), sourceName: 'Oura' }] })
-    expect(await reader.getSleepSamples(at('2025-03-03'), at('2025-03-05'), [], newRead())).toMatchObject([{ sourceName: 'Oura' }])
+    const night = sleep('2025-03-04T00:00', '2025-03-04T06:00', 'asleepCore', 'com.ouraring.oura')
+    const { reader } = storeWith({ sleep: [{ ...night, sourceName: 'Oura' }] })
+    const samples = await reader.getSleepSamples(at('2025-03-03'), at('2025-03-05'), [], newRead())
+    expect(samples).toMatchObject([{ sourceName: 'Oura' }])
   })
 
-  it.each([['steps', steps, 'avgStepsPerDay'], ['energy', energy, 'avgEnergyPerDay']])('merges the %s of two kept sources in one hour while a third is excluded', async (_, sample, figure) => {
-    const quantities = [sample('2025-03-03T10:00', 10, 2000, 'watch'), sample('2025-03-03T10:30', 10, 1500, 'phone'), sample('2025-03-03T10:00', 60, 4000, 'ring')]
+  it.each([
+    ['steps', steps, 'avgStepsPerDay'],
+    ['energy', energy, 'avgEnergyPerDay'],
+  ])('merges the %s of two kept sources in one hour while a third is excluded', async (_, sample, figure) => {
+    const quantities = [
+      sample('2025-03-03T10:00', 10, 2000, 'watch'),
+      sample('2025-03-03T10:30', 10, 1500, 'phone'),
+      sample('2025-03-03T10:00', 60, 4000, 'ring'),
+    ]
     const store = storeWith({ quantities })
     const totalWithout = async (...excluded) => (await store.recap({ kind: 'day', excluded }))[figure]
-    expect([await totalWithout('ring'), await totalWithout('ring', 'watch'), await totalWithout('ring', 'watch', 'phone')]).toEqual([3500, 1500, 0])
+    expect(await totalWithout('ring')).toBe(3500)
+    expect(await totalWithout('ring', 'watch')).toBe(1500)
+    expect(await totalWithout('ring', 'watch', 'phone')).toBe(0)
   })
 
   it.each([
@@ -112,7 +133,8 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
     [{ distanceM: Number.NaN }, { distanceM: null }],
   ])('keeps a ride with %p, and its sound fields', async (bad, mended) => {
     const sound = { activityType: 'cycling', durationSec: 1800, distanceM: 1609.344, energyKcal: 200 }
-    expect((await storeWith({ workouts: [workout('a', '2025-03-04T07:00', 30, { ...sound, ...bad })] }).recap()).workouts).toMatchObject([{ ...sound, ...mended }])
+    const store = storeWith({ workouts: [workout('a', '2025-03-04T07:00', 30, { ...sound, ...bad })] })
+    expect((await store.recap()).workouts).toMatchObject([{ ...sound, ...mended }])
   })
 
   describe('the day that is cut for the comparison', () => {
@@ -125,13 +147,13 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
 
     it.each([
       ['a record for 00:00–24:00', [steps('2025-03-02', 1440, 10_000)], ['steps']],
-      ['records of both kinds for 00:00–23:59', [steps('2025-03-02', 1439, 10_000), energy('2025-03-02', 1439, 500)], ['steps', 'activeEnergy']],
+      ['both kinds for 00:00–23:59', [steps, energy].map(of => of('2025-03-02', 1439, 500)), ['steps', 'activeEnergy']],
       ['a record of 22 hours', [energy('2025-03-02T01:00', 1320, 500)], ['activeEnergy']],
       ['another zone\'s day', [steps('2025-03-01T19:00', 1440, 10_000)], ['steps']],
       ['a whole-day record beside a stream', [steps('2025-03-02', 1440, 10_000), ...byTheMinute], ['steps']],
       ['a record of under 22 hours', [steps('2025-03-02T01:00', 1319, 10_000)], []],
       ['a stream', byTheMinute, []],
-      ['whole-day records on the days around it', [steps('2025-03-01', 1440, 10_000), steps('2025-03-03', 1440, 1000)], []],
+      ['whole-day records on the days around it', ['2025-03-01', '2025-03-03'].map(day => steps(day, 1440, 1000)), []],
       ['a whole-day record of nothing', [steps('2025-03-02', 1440, 0)], []],
     ])('with %s', async (_, quantities, kinds) => {
       expect(await prorated(quantities)).toEqual(kinds)
@@ -139,17 +161,24 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
 
     it('is not prorated from an excluded source', async () => {
       const quantities = [steps('2025-03-02', 1440, 10_000, 'ring'), steps('2025-03-02T08:00', 10, 1000)]
-      expect([await prorated(quantities, { excluded: ['ring'] }), await prorated(quantities, { excluded: ['phone'] })]).toEqual([[], ['steps']])
+      expect(await prorated(quantities, { excluded: ['ring'] })).toEqual([])
+      expect(await prorated(quantities, { excluded: ['phone'] })).toEqual(['steps'])
     })
 
     it('is the same day of the week before', async () => {
-      expect(await prorated([steps('2025-02-26', 1440, 10_000)], { kind: 'week', now: '2025-03-05T09:00' })).toEqual(['steps'])
+      const quantities = [steps('2025-02-26', 1440, 10_000)]
+      expect(await prorated(quantities, { kind: 'week', now: '2025-03-05T09:00' })).toEqual(['steps'])
     })
 
-    it.each([['at midnight', 'day', '2025-03-01T00:00'], ['when the month before is shorter', 'month', '2025-03-31T09:00']])('is not looked for %s', async (_, kind, now) => {
-      const { reader } = storeWith({ quantities: [steps('2025-02-27T12:00', 1440, 10_000), steps('2025-02-28T12:00', 1440, 10_000)] }, now)
+    it.each([
+      ['at midnight', 'day', '2025-03-01T00:00'],
+      ['when the month before is shorter', 'month', '2025-03-31T09:00'],
+    ])('is not looked for %s', async (_, kind, now) => {
+      const quantities = [steps('2025-02-27T12:00', 1440, 10_000), steps('2025-02-28T12:00', 1440, 10_000)]
+      const { reader } = storeWith({ quantities }, now)
       const look = jest.spyOn(reader, 'cutsWholeDayRecord')
-      const replies = await readReplies(reader, { period: periodOf({ kind, date: null }, { now: at(now), weekStart: 'mon' }), excluded: [] })
+      const period = periodOf({ kind, date: null }, { now: at(now), weekStart: 'mon' })
+      const replies = await readReplies(reader, { period, excluded: [] })
       expect([replies.prorated, look.mock.calls]).toEqual([[], []])
     })
   })

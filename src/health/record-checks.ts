@@ -19,7 +19,7 @@ function recordedAmount(value: number | null): number | null {
   return value && isValidAmount(value) ? value : null
 }
 
-/** Only bad times remove a workout: a bad duration becomes its span, and a bad amount is missing. Also unifies the types. */
+/** Unifies types. Only bad times remove a workout: a bad duration becomes its span, and a bad amount is missing. */
 export function checkedWorkouts(workouts: readonly HealthWorkout[]): HealthWorkout[] {
   return workouts
     .filter(isValidSpan)
@@ -34,5 +34,5 @@ export function checkedWorkouts(workouts: readonly HealthWorkout[]): HealthWorko
 
 /** Oldest first. A store may report an empty day as 0 or leave it out, and both mean no data. */
 export function checkedDays(days: readonly DailyQuantity[]): DailyQuantity[] {
-  return days.filter(({ date, value }) => !Number.isNaN(date) && isValidAmount(value) && value > 0).sort((a, b) => a.date - b.date)
+  return days.filter(({ date, value }) => !Number.isNaN(date) && recordedAmount(value)).sort((a, b) => a.date - b.date)
 }

@@ -1,5 +1,5 @@
 import { at, workout } from '@test/builders'
-import { launchApp, setAppState, settle, tap } from '@test/phone-app'
+import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
 import { behaveAs } from '@test/phone-store'
 import { screen } from 'expo-router/testing-library'
 
@@ -49,6 +49,14 @@ it.each([
   expect(platformStore.openAccessSettings.mock.calls).toEqual([[reader.access]])
 })
 
+it('names what is refused, and clears on return from the settings', async () => {
+  const reader = await launchApp(RUN, { access: { refused: ['distance', 'sleep'] } })
+  expect(screen.getByText(/not allowed to read this data: distance, sleep/)).toBeOnTheScreen()
+  reader.access = OPEN_ACCESS
+  await leaveAndReturn()
+  expect(screen.queryByText('Some access is off')).toBeNull()
+})
+
 it('asks once while the prompt is up', async () => {
   const prompts = answerWith(await launchApp(RUN, { access: REFUSED }), OPEN_ACCESS, { delayMs: 5000 })
   await tap('Allow access')
@@ -64,8 +72,7 @@ it('leads to Health Connect, and asks once that is installed', async () => {
   expect([prompts.mock.calls.length, platformStore.openAccessSettings.mock.calls.length]).toEqual([0, 1])
 
   reader.access = { ...OPEN_ACCESS, ...REFUSED }
-  await setAppState('background')
-  await setAppState('active')
+  await leaveAndReturn()
   await settle(2000)
   await tap('Allow access')
   await settle()

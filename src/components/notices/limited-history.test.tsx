@@ -14,7 +14,7 @@ it('says on an iPhone\'s Onboarding to allow all recorded data, and where', asyn
   expect(screen.getByText(ADVICE_AND_PLACE)).toBeOnTheScreen()
 })
 
-it('says so on an iPhone\'s history notice, which leads to the Health app since HealthKit never asks twice', async () => {
+it('says so on an iPhone\'s history notice, and leads to the Health app since HealthKit never asks twice', async () => {
   behaveAs('ios')
   await launchApp()
   const phone = iphone({ workouts: [workout('a', '2025-03-04T07:00', 30)] }, '2025-03-05T14:00')

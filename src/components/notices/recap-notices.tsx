@@ -27,13 +27,12 @@ export function RecapNotices({ recap }: { recap: RecapResult }): ReactElement {
   if (access.refused.length === DATA_KINDS.length)
     return <AccessNotice access={access} title="Health access is off" text={NO_ACCESS_TEXT} />
 
+  const refusedText = `Workout Recap is not allowed to read this data: ${kindsText(access.refused)}.`
   const history = historyLine(recap)
   const historyText = compact([HISTORY_TEXT, platformStore.historyAdvice]).join(' ')
   return (
     <>
-      {access.refused.length > 0 && (
-        <AccessNotice access={access} title="Some access is off" text={`Not allowed: ${kindsText(access.refused)}.`} />
-      )}
+      {access.refused.length > 0 && <AccessNotice access={access} title="Some access is off" text={refusedText} />}
       {history && <AccessNotice access={access} title={history} text={historyText} />}
       {access.refused.length === 0 && isBlank(recap) && <BlankYearHint access={access} />}
       <Remarks centered lines={compact([exclusionRemark(recap), unreadableRemark(recap)])} />

@@ -47,7 +47,7 @@ export function ownTotal(session: Span, sorted: Amount[]): number | undefined {
   return minBy(own, ({ start, end }) => Math.abs(start - session.start) + Math.abs(end - session.end))?.value
 }
 
-/** What the store's aggregate gives, less whole-day totals: overlapping time once, and a record across an edge prorated. */
+/** Adds up as the store does, less whole-day totals: overlaps count once, and a record across an edge is prorated. */
 export function streamTotal(session: Span, sorted: Amount[]): number {
   const touching = startingIn(sorted, { start: session.start - WHOLE_DAY_MS, end: session.end })
     .filter(amount => overlapMs(amount, session) > 0 && !isWholeDay(amount))

@@ -1,7 +1,6 @@
 import { parseISO } from 'date-fns/parseISO'
 
 import { MINUTE_MS, shiftDays } from '@/core/calendar'
-import { lengthOf } from '@/core/spans'
 
 import { checkedDays } from '../record-checks'
 import { dayBefore, isProratedAt } from '../whole-day'
@@ -9,46 +8,56 @@ import { toAmounts } from './amounts'
 import { between, originOf, readAllPages, readOrigins, totalOf, unlessMalformed } from './native-api'
 import { isKept } from './origins'
 
-import type { HealthConnectApi, NativeRecord, TotalType } from './native-api'
+import type { HealthConnectApi, TotalType } from './native-api'
 import type { DailyQuantity, Span } from '@/core/types'
 
+interface DailyQuery {
+  api: HealthConnectApi
+  recordType: TotalType
+  excluded: readonly string[]
+}
+
 /** Buckets repeat the clock time of the range's start, so a first day that has no midnight is read by itself. */
-function midnightAligned(span: Span): Span[] {
-  if (new Date(span.start).getHours() === 0)
-    return [span]
-  const secondDay = Math.min(shiftDays(span.start, 1), span.end)
-  return [{ start: span.start, end: secondDay }, { start: secondDay, end: span.end }].filter(part => lengthOf(part) > 0)
+function midnightAligned({ start, end }: Span): Span[] {
+  const secondDay = shiftDays(start, 1)
+  const isAligned = new Date(start).getHours() === 0 || end <= secondDay
+  return isAligned ? [{ start, end }] : [{ start, end: secondDay }, { start: secondDay, end }]
 }
 
 /** The origins to include, or undefined for all. The store would take an empty list to mean all, too. */
-async function originsToRead(api: HealthConnectApi, recordType: TotalType, span: Span, excluded: readonly string[]): Promise<string[] | undefined> {
+async function originsToRead({ api, recordType, excluded }: DailyQuery, span: Span): Promise<string[] | undefined> {
   const origins = excluded.length > 0 ? await readOrigins(api, recordType, span) : []
   const kept = origins.filter(origin => isKept(origin, excluded))
   return kept.length < origins.length ? kept : undefined
 }
 
-export async function cutsWholeDayRecord(api: HealthConnectApi, recordType: TotalType, cutoff: number, excluded: readonly string[]): Promise<boolean> {
-  const origins = await originsToRead(api, recordType, dayBefore(cutoff), excluded)
+export async function cutsWholeDayRecord(query: DailyQuery, cutoff: number): Promise<boolean> {
+  const { api, recordType, excluded } = query
+  const origins = await originsToRead(query, dayBefore(cutoff))
   if (origins?.length === 0)
     return false
   const midnight = shiftDays(cutoff, 0)
-  const read = (span: Span): Promise<NativeRecord<TotalType>[] | null> => unlessMalformed(readAllPages(api, recordType, span, origins))
   // Where a malformed record hides the day, its first minute is the likeliest place.
-  const records = await read(dayBefore(cutoff)) ?? await read({ start: midnight, end: midnight + MINUTE_MS }) ?? []
-  return toAmounts(records.filter(record => isKept(originOf(record), excluded))).some(record => isProratedAt(cutoff, record))
+  const records = await unlessMalformed(readAllPages(api, recordType, dayBefore(cutoff), origins))
+    ?? await unlessMalformed(readAllPages(api, recordType, { start: midnight, end: midnight + MINUTE_MS }, origins))
+  const kept = (records ?? []).filter(record => isKept(originOf(record), excluded))
+  return toAmounts(kept).some(amount => isProratedAt(cutoff, amount))
 }
 
-export async function readDailyTotals(api: HealthConnectApi, recordType: TotalType, span: Span, excluded: readonly string[]): Promise<DailyQuantity[]> {
-  const origins = await originsToRead(api, recordType, span, excluded)
+export async function readDailyTotals(query: DailyQuery, span: Span): Promise<DailyQuantity[]> {
+  const origins = await originsToRead(query, span)
   if (origins?.length === 0)
     return []
 
-  const buckets = await Promise.all(midnightAligned(span).map(part => api.aggregateGroupByPeriod({
-    recordType,
+  const buckets = await Promise.all(midnightAligned(span).map(part => query.api.aggregateGroupByPeriod({
+    recordType: query.recordType,
     timeRangeFilter: between(part),
     timeRangeSlicer: { period: 'DAYS', length: 1 },
     ...origins && { dataOriginFilter: origins },
   })))
-  // Bucket times are local and carry no zone.
-  return checkedDays(buckets.flat().map(bucket => ({ date: parseISO(bucket.startTime.slice(0, 10)).getTime(), value: totalOf(bucket.result) })))
+  return checkedDays(buckets.flat().map(({ startTime, result }) => ({
+    // Bucket times are local and carry no zone.
+    date: parseISO(startTime.slice(0, 10)).getTime(),
+    value: totalOf(result),
+  })))
 }

@@ -1,6 +1,6 @@
 import { indexTypes } from '@/core/activity-types'
 
-/** ExerciseSessionRecord's type codes. Those for single exercises, such as a deadlift, count as their kind of training. */
+/** ExerciseSessionRecord's type codes. A single exercise, such as a deadlift, counts as its kind of training. */
 export const TYPE_BY_EXERCISE_CODE = indexTypes({
   other: [0],
   strengthTraining: [70, 81, 1, 3, 6, 17, 18, 19, 20, 21, 22, 23, 24, 42, 43, 67],

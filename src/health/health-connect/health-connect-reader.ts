@@ -95,13 +95,15 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
       toSleepSamples(await sessionsOf('sleep', { start, end }, excluded, context), excluded),
 
     async getDailyQuantity(kind, start, end, ...[excluded, context]) {
+      const query = { api: apiFor(context), recordType: RECORD_TYPES[kind], excluded }
       // An empty range would reject too.
-      const isReadable = await isGranted(kind, context) && end > start
-      return isReadable ? readDailyTotals(apiFor(context), RECORD_TYPES[kind], { start, end }, excluded) : []
+      return await isGranted(kind, context) && end > start ? readDailyTotals(query, { start, end }) : []
     },
 
-    cutsWholeDayRecord: async (kind, cutoff, excluded, context) =>
-      await isGranted(kind, context) && cutsWholeDayRecord(apiFor(context), RECORD_TYPES[kind], cutoff, excluded),
+    async cutsWholeDayRecord(kind, cutoff, excluded, context) {
+      const query = { api: apiFor(context), recordType: RECORD_TYPES[kind], excluded }
+      return await isGranted(kind, context) && cutsWholeDayRecord(query, cutoff)
+    },
 
     async listSources(since, context) {
       // Up to midnight, the range stays the same all day, and so does its search for malformed records.

@@ -66,7 +66,7 @@ describe.each(Object.keys(WAYS))('read %s, a session', (way) => {
     expect(await totalsOf(phoneWith(records, way))).toEqual([total, total])
   })
 
-  it.each([[30, 630], [31, 600]])('of ten minutes, with a record that ends %i s late, takes %i', async (late, total) => {
+  it.each([[30, 630], [31, 600]])('of ten minutes, whose record ends %i s late, takes %i', async (late, total) => {
     const phone = phoneWith([record(0, 10 + late / 60, 600 + late)], way, { minutes: 10 })
     expect(await totalsOf(phone)).toEqual([total, total])
   })

@@ -28,55 +28,76 @@ function spoil(phone, type, isBad) {
 
 const onDays = (...days) => (_, index) => days.includes(index)
 
-it.each([['ExerciseSession', 365, 366], ['SleepSession', 366, 365]])('counts all but one malformed %s, and says so', async (type, workoutCount, nightsRecorded) => {
+it.each([
+  ['ExerciseSession', 365, 366],
+  ['SleepSession', 366, 365],
+])('counts all but one malformed %s, and says so', async (type, workoutCount, nightsRecorded) => {
   const phone = spoil(phoneWith(), type, onDays(100))
-  expect(await phone.recap(YEAR)).toMatchObject({ workoutCount, totalDistanceM: workoutCount * 5000, nightsRecorded, someUnreadable: true })
+  const totalDistanceM = workoutCount * 5000
+  expect(await phone.recap(YEAR)).toMatchObject({ workoutCount, totalDistanceM, nightsRecorded, someUnreadable: true })
   expect(phone.takeCost().calls).toBeLessThanOrEqual(60)
-  expect(await loadSources(phone.reader, at('2023-06-01'))).toMatchObject([{ id: 'watch', supplies: ['workouts', 'distance', 'sleep'] }])
+  const sources = await loadSources(phone.reader, at('2023-06-01'))
+  expect(sources).toMatchObject([{ id: 'watch', supplies: ['workouts', 'distance', 'sleep'] }])
 })
 
 it('finds several, at the ends and side by side', async () => {
-  expect(await spoil(phoneWith(), 'ExerciseSession', onDays(0, 100, 101, 250, 365)).recap(YEAR)).toMatchObject({ workoutCount: 361, someUnreadable: true })
+  const phone = spoil(phoneWith(), 'ExerciseSession', onDays(0, 100, 101, 250, 365))
+  expect(await phone.recap(YEAR)).toMatchObject({ workoutCount: 361, someUnreadable: true })
 })
 
 it('keeps the same app\'s workout of two minutes later, and another app\'s of the same instant', async () => {
   const start = DAYS[100] + 12 * HOUR
-  const phone = spoil(phoneWith({ workouts: [workout('next', start + 120_000, 9, { activityType: 'yoga' }), workout('copy', start, 30, app('Trail'))] }), 'ExerciseSession', onDays(100))
-  expect((await phone.recap({ kind: 'day', date: '2024-04-10' })).workouts.map(({ id }) => id)).toEqual(['next', 'copy'])
+  const next = workout('next', start + 120_000, 9, { activityType: 'yoga' })
+  const copy = workout('copy', start, 30, app('Trail'))
+  const phone = spoil(phoneWith({ workouts: [next, copy] }), 'ExerciseSession', onDays(100))
+  const { workouts } = await phone.recap({ kind: 'day', date: '2024-04-10' })
+  expect(workouts.map(({ id }) => id)).toEqual(['next', 'copy'])
 })
 
-it('keeps every night of a watch beside an app whose every night is malformed, in a bounded number of calls', async () => {
-  const phone = spoil(phoneWith({ nights: DAYS.map(day => night(day, 'ring')) }), 'SleepSession', record => record.sourceId === 'ring')
+it('keeps every night of a watch beside an app whose every night is malformed, in bounded calls', async () => {
+  const nights = DAYS.map(day => night(day, 'ring'))
+  const phone = spoil(phoneWith({ nights }), 'SleepSession', record => record.sourceId === 'ring')
   expect(await phone.recap(YEAR)).toMatchObject({ nightsRecorded: 366, someUnreadable: true })
   expect(phone.takeCost().calls).toBeLessThanOrEqual(NARROWING_CALLS + 40)
-  expect(await phone.recap({ ...YEAR, excluded: ['ring'] })).toMatchObject({ nightsRecorded: 366, someUnreadable: false })
+  const withoutRing = await phone.recap({ ...YEAR, excluded: ['ring'] })
+  expect(withoutRing).toMatchObject({ nightsRecorded: 366, someUnreadable: false })
 })
 
 it('says nothing where the record belongs to neither period', async () => {
   const phone = spoil(phoneWith(), 'ExerciseSession', onDays(100))
-  const flags = await Promise.all(['09', '10', '11', '13'].map(async day => (await phone.recap({ kind: 'day', date: `2024-04-${day}` })).someUnreadable))
-  expect(flags).toEqual([false, true, true, false])
+  const dates = ['2024-04-09', '2024-04-10', '2024-04-11', '2024-04-13']
+  const recaps = await Promise.all(dates.map(date => phone.recap({ kind: 'day', date })))
+  expect(recaps.map(recap => recap.someUnreadable)).toEqual([false, true, true, false])
 })
 
 it('still says so after a Retry', async () => {
   const phone = spoil(phoneWith(), 'ExerciseSession', onDays(100))
-  phone.native.beforeReply = ({ request }) => request?.recordType === 'Steps' && new Promise((_, reject) => setTimeout(reject, 0, new Error('Binder died')))
+  const failLate = () => new Promise((_, reject) => setTimeout(reject, 0, new Error('Binder died')))
+  phone.native.beforeReply = ({ request }) => request?.recordType === 'Steps' && failLate()
   await expect(phone.recap(YEAR)).rejects.toThrow('Binder died')
   phone.native.beforeReply = () => {}
   expect(await phone.recap(YEAR)).toMatchObject({ workoutCount: 365, someUnreadable: true })
 })
 
-it.each(['ARGUMENT_VALIDATION_ERROR', 'SERVICE_UNAVAILABLE', 'IO_EXCEPTION'])('fails at once on a store that answers every read of sleep with %s', async (code) => {
+it.each([
+  'ARGUMENT_VALIDATION_ERROR',
+  'SERVICE_UNAVAILABLE',
+  'IO_EXCEPTION',
+])('fails at once on a store that answers every read of sleep with %s', async (code) => {
   const phone = phoneWith()
-  phone.native.beforeReply = ({ request }) => request?.recordType === 'SleepSession' && Promise.reject(Object.assign(new Error('Out of order'), { code }))
+  const isForSleep = ({ request }) => request?.recordType === 'SleepSession'
+  const failure = Object.assign(new Error('Out of order'), { code })
+  phone.native.beforeReply = call => isForSleep(call) && Promise.reject(failure)
   await expect(phone.recap(YEAR)).rejects.toThrow('Out of order')
-  expect(phone.calls('readRecords').filter(call => call.request.recordType === 'SleepSession').length).toBeLessThanOrEqual(2)
+  expect(phone.calls('readRecords').filter(isForSleep).length).toBeLessThanOrEqual(2)
   await expect(loadSources(phone.reader, at('2024-01-01'))).rejects.toThrow('Out of order')
 })
 
 it('finds a whole-day record of steps beside a malformed one', async () => {
   const now = '2025-03-03T09:00'
-  const phone = spoil(android({ quantities: [steps('2025-03-02', 1440, 10_000, 'ring'), steps('2025-03-02T08:00', 1, 5)] }, now), 'Steps', record => record.sourceId === 'phone')
+  const quantities = [steps('2025-03-02', 1440, 10_000, 'ring'), steps('2025-03-02T08:00', 1, 5)]
+  const phone = spoil(android({ quantities }, now), 'Steps', record => record.sourceId === 'phone')
   const period = periodOf({ kind: 'day', date: null }, { now: at(now), weekStart: 'mon' })
-  expect(await readReplies(phone.reader, { period, excluded: [] })).toMatchObject({ prorated: ['steps'], someUnreadable: false })
+  const replies = await readReplies(phone.reader, { period, excluded: [] })
+  expect(replies).toMatchObject({ prorated: ['steps'], someUnreadable: false })
 })
