@@ -4,9 +4,9 @@ import { MINUTE_MS, shiftDays } from '@/core/calendar'
 
 import { checkedDays } from '../record-checks'
 import { dayBefore, isProratedAt } from '../whole-day'
-import { toAmounts } from './amounts'
 import { between, originOf, readAllPages, readOrigins, totalOf, unlessMalformed } from './native-api'
 import { isKept } from './origins'
+import { toTallies } from './tallies'
 
 import type { HealthConnectApi, TotalType } from './native-api'
 import type { DailyQuantity, Span } from '@/core/types'
@@ -41,7 +41,7 @@ export async function cutsWholeDayRecord(query: DailyQuery, cutoff: number): Pro
   const records = await unlessMalformed(readAllPages(api, recordType, dayBefore(cutoff), origins))
     ?? await unlessMalformed(readAllPages(api, recordType, { start: midnight, end: midnight + MINUTE_MS }, origins))
   const kept = (records ?? []).filter(record => isKept(originOf(record), excluded))
-  return toAmounts(kept).some(amount => isProratedAt(cutoff, amount))
+  return toTallies(kept).some(amount => isProratedAt(cutoff, amount))
 }
 
 export async function readDailyTotals(query: DailyQuery, span: Span): Promise<DailyQuantity[]> {

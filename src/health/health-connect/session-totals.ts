@@ -5,11 +5,11 @@ import { HOUR_MS, MINUTE_MS } from '@/core/calendar'
 import { byStart, lengthOf } from '@/core/spans'
 
 import { WHOLE_DAY_MS } from '../whole-day'
-import { OWN_BOUNDS_MS, ownTotal, streamTotal, toAmounts } from './amounts'
 import { between, readAllPages, totalOf, unlessMalformed } from './native-api'
+import { OWN_BOUNDS_MS, ownTotal, streamTotal, toTallies } from './tallies'
 
-import type { Amount } from './amounts'
 import type { HealthConnectApi } from './native-api'
+import type { Tally } from './tallies'
 import type { Session, TotalsMemory } from './totals-memory'
 import type { Span } from '@/core/types'
 
@@ -27,8 +27,8 @@ const SESSIONS_PER_PAGE = 20
 const RECORDS_BEFORE = 10
 const PARALLEL_SESSIONS = 4
 
-function totalFrom(session: Session, amounts: Amount[]): number {
-  return ownTotal(session, amounts) ?? (session.ownRecordOnly ? 0 : streamTotal(session, amounts))
+function totalFrom(session: Session, tallies: Tally[]): number {
+  return ownTotal(session, tallies) ?? (session.ownRecordOnly ? 0 : streamTotal(session, tallies))
 }
 
 /** A page of the records that can touch a span. It is null if it holds a malformed record. */
@@ -36,26 +36,26 @@ async function readPage(
   { api, recordType, origin }: Feed,
   { start, end }: Span,
   options: { pageSize: number, ascendingOrder: boolean },
-): Promise<{ amounts: Amount[], isLast: boolean } | null> {
+): Promise<{ tallies: Tally[], isLast: boolean } | null> {
   const filters = { timeRangeFilter: between({ start: start - WHOLE_DAY_MS, end }), dataOriginFilter: [origin] }
   const page = await unlessMalformed(api.readRecords(recordType, { ...filters, ...options }))
-  return page && { amounts: toAmounts(page.records), isLast: !page.pageToken }
+  return page && { tallies: toTallies(page.records), isLast: !page.pageToken }
 }
 
 /** Every record that starts in `span`. It is null if one of them is malformed. */
-async function readAll({ api, recordType, origin }: Feed, span: Span): Promise<Amount[] | null> {
+async function readAll({ api, recordType, origin }: Feed, span: Span): Promise<Tally[] | null> {
   const records = await unlessMalformed(readAllPages(api, recordType, span, [origin]))
-  return records && toAmounts(records)
+  return records && toTallies(records)
 }
 
 /** Reads backwards from the session's end. One call holds a record for each minute, and finer records take two. */
-async function readStream(feed: Feed, session: Session): Promise<Amount[] | null> {
+async function readStream(feed: Feed, session: Session): Promise<Tally[] | null> {
   const pageSize = Math.min(PAGE_SIZE, Math.ceil(lengthOf(session) / MINUTE_MS) + RECORDS_BEFORE)
   const page = await readPage(feed, session, { pageSize, ascendingOrder: false })
   if (!page)
     return null
-  const reachesStart = page.isLast || page.amounts[0]?.start < session.start - OWN_BOUNDS_MS
-  return reachesStart ? page.amounts : readAll(feed, { start: session.start - HOUR_MS, end: session.end })
+  const reachesStart = page.isLast || page.tallies[0]?.start < session.start - OWN_BOUNDS_MS
+  return reachesStart ? page.tallies : readAll(feed, { start: session.start - HOUR_MS, end: session.end })
 }
 
 async function readAlone(feed: Feed, session: Session): Promise<number> {
@@ -95,9 +95,9 @@ export async function readSessionTotals(
       const half = Math.ceil(group.length / 2)
       return half < SESSIONS_PER_PAGE ? group : (await Promise.all(chunk(group, half).map(readTogether))).flat()
     }
-    const completeUntil = page.isLast ? Infinity : page.amounts.at(-1)?.start ?? -Infinity
+    const completeUntil = page.isLast ? Infinity : page.tallies.at(-1)?.start ?? -Infinity
     const [served, rest] = partition(group, session => session.end <= completeUntil)
-    served.forEach(session => keep(session, totalFrom(session, page.amounts)))
+    served.forEach(session => keep(session, totalFrom(session, page.tallies)))
     return served.length < SESSIONS_PER_PAGE ? rest : readTogether(rest)
   }
 

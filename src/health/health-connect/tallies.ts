@@ -11,7 +11,7 @@ import type { NativeRecord, TotalType } from './native-api'
 import type { Span } from '@/core/types'
 
 /** A record of steps, metres or kcal. */
-export interface Amount extends Span {
+export interface Tally extends Span {
   value: number
   written: number
 }
@@ -22,7 +22,7 @@ type AnyRecord = Partial<NativeRecord<'Steps'> & NativeRecord<'Distance'> & Nati
 export const OWN_BOUNDS_MS = MINUTE_MS
 const OWN_BOUNDS_SHARE = 0.05
 
-function toAmount(record: NativeRecord<TotalType>): Amount {
+function toTally(record: NativeRecord<TotalType>): Tally {
   const { count, distance, energy } = record as AnyRecord
   const { start, end } = spanOf(record)
   const value = count ?? distance?.inMeters ?? energy?.inKilocalories ?? Number.NaN
@@ -30,17 +30,17 @@ function toAmount(record: NativeRecord<TotalType>): Amount {
 }
 
 /** Sorted by start, without those that make no sense. */
-export function toAmounts(records: NativeRecord<TotalType>[]): Amount[] {
-  return records.map(toAmount).filter(amount => isValidSpan(amount) && isValidAmount(amount.value)).sort(byStart)
+export function toTallies(records: NativeRecord<TotalType>[]): Tally[] {
+  return records.map(toTally).filter(tally => isValidSpan(tally) && isValidAmount(tally.value)).sort(byStart)
 }
 
 /** Where records of one app overlap, the store counts the one that this puts first. */
-function byPrecedence(a: Amount, b: Amount): number {
+function byPrecedence(a: Tally, b: Tally): number {
   return b.written - a.written || b.start - a.start || b.end - a.end || b.value - a.value
 }
 
 /** The value of the record that has the session's bounds, if there is one. */
-export function ownTotal(session: Span, sorted: Amount[]): number | undefined {
+export function ownTotal(session: Span, sorted: Tally[]): number | undefined {
   const tolerance = Math.min(OWN_BOUNDS_MS, lengthOf(session) * OWN_BOUNDS_SHARE)
   const near = startingIn(sorted, { start: session.start - tolerance, end: session.start + tolerance + 1 })
   const own = near.filter(({ end }) => Math.abs(end - session.end) <= tolerance).sort(byPrecedence)
@@ -48,16 +48,16 @@ export function ownTotal(session: Span, sorted: Amount[]): number | undefined {
 }
 
 /** Adds up as the store does, less whole-day totals: overlaps count once, and a record across an edge is prorated. */
-export function streamTotal(session: Span, sorted: Amount[]): number {
+export function streamTotal(session: Span, sorted: Tally[]): number {
   const touching = startingIn(sorted, { start: session.start - WHOLE_DAY_MS, end: session.end })
-    .filter(amount => overlapMs(amount, session) > 0 && !isWholeDay(amount))
+    .filter(tally => overlapMs(tally, session) > 0 && !isWholeDay(tally))
   let total = 0
-  let open: Amount[] = []
+  let open: Tally[] = []
   for (let from = session.start, next = 0; from < session.end;) {
     while (touching[next]?.start <= from)
       open.push(touching[next++])
-    open = open.filter(amount => amount.end > from).sort(byPrecedence)
-    const counted: Amount | undefined = open[0]
+    open = open.filter(tally => tally.end > from).sort(byPrecedence)
+    const counted: Tally | undefined = open[0]
     const to = Math.min(session.end, touching[next]?.start ?? Infinity, counted?.end ?? Infinity)
     if (counted)
       total += counted.value * ((to - from) / lengthOf(counted))
