@@ -9,10 +9,12 @@ import { useExclusions } from '@/stores/exclusions'
 import { renewMoment } from '@/stores/moment'
 import { changePeriod, THIS_WEEK } from '@/stores/selection'
 import { useSettings } from '@/stores/settings'
-import { useTapShield } from '@/stores/tap-shield'
 import { useToast } from '@/stores/toast'
 
 import { at, historyOf } from './builders'
+
+// Reanimated's own mock lacks this hook.
+require('react-native-reanimated').useReducedMotion = jest.fn()
 
 /** Starts the whole app as a phone would, on Wednesday 5 March 2025, over a fake store. */
 export async function launchApp(records = {}, { url = '/', onboarded = true, access = {} } = {}) {
@@ -24,7 +26,6 @@ export async function launchApp(records = {}, { url = '/', onboarded = true, acc
   useSettings.setState({ onboarded })
   useCardOptions.setState(useCardOptions.getInitialState())
   useExclusions.setState({ sources: [] })
-  useTapShield.setState({ up: false })
   useToast.setState({ message: null })
   changePeriod(() => THIS_WEEK)
   renewMoment()
@@ -36,21 +37,21 @@ export async function launchApp(records = {}, { url = '/', onboarded = true, acc
 
 /** React renders as each round ends, and a render can start a read that the next round answers. */
 export async function settle(ms = 10) {
-  for (const round of [1, ms, 1])
-    await act(() => jest.advanceTimersByTimeAsync(round))
+  for (const round of [1, ms, 1]) await act(() => jest.advanceTimersByTimeAsync(round))
 }
 
-/** As a person would, it waits out the moment after a change of screen in which the app takes no tap. */
 export async function tap(name, role = 'button') {
-  while (useTapShield.getState().up)
-    await settle(50)
   const [control] = screen.getAllByRole(role, { name })
   fireEvent(control, role === 'switch' ? 'valueChange' : 'press')
   await settle()
 }
 
 export async function setAppState(state) {
-  act(() => AppState.addEventListener.mock.calls.filter(([event]) => event === 'change').forEach(([, listener]) => listener(state)))
+  act(() =>
+    AppState.addEventListener.mock.calls
+      .filter(([event]) => event === 'change')
+      .forEach(([, listener]) => listener(state)),
+  )
   await settle()
 }
 

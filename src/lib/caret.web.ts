@@ -1,3 +1,4 @@
+/** React puts a refused edit's text back only after its effects have run. */
 export function placeCaret(field: HTMLTextAreaElement, start: number, end: number): void {
-  field.setSelectionRange(start, end)
+  queueMicrotask(() => field.setSelectionRange(start, end))
 }

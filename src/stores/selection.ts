@@ -35,7 +35,8 @@ function presentContext(): PeriodContext {
 }
 
 export function changePeriod(change: ChoiceChange): void {
-  useSelection.setState(({ choice }) => ({ choice: change(choice, presentContext()), exportChoice: null, filter: null }))
+  const choice = change(useSelection.getState().choice, presentContext())
+  useSelection.setState({ choice, exportChoice: null, filter: null })
 }
 
 export function exportChoiceOf({ exportChoice, choice }: Selection): PeriodChoice {

@@ -1,14 +1,31 @@
 import formatOne from '@test/fixtures/storage-format-1.json'
 
 // Stores are plain state here, so their hooks can be read outside React.
-jest.mock('react', () => ({ ...jest.requireActual('react'), useSyncExternalStore: (_, read) => read(), useCallback: callback => callback, useDebugValue: () => {} }))
+jest.mock('react', () => ({
+  ...jest.requireActual('react'),
+  useSyncExternalStore: (_, read) => read(),
+  useCallback: callback => callback,
+  useDebugValue: () => {},
+}))
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2025-03-05T13:00Z') }))
 
 function restart(entries = Object.fromEntries(stored)) {
   globalThis.stored = new Map(Object.entries(entries))
   jest.resetModules()
-  return Object.assign({}, ...['settings', 'card-options', 'export-options', 'exclusions', '../lib/first-grant', '../lib/stored-json', 'notes', 'toast'].map(name => require(`./${name}`)))
+  return Object.assign(
+    {},
+    ...[
+      'settings',
+      'card-options',
+      'export-options',
+      'exclusions',
+      '../lib/first-grant',
+      '../lib/stored-json',
+      'notes',
+      'toast',
+    ].map(name => require(`./${name}`)),
+  )
 }
 
 function choicesOf(app) {
@@ -24,13 +41,27 @@ function choicesOf(app) {
 
 const STORED = {
   settings: { weekStart: 'sun', distanceUnit: 'mi', energyUnit: 'kJ', onboarded: true },
-  card: { showWorkouts: true, showTypes: false, showDaily: true, showSleep: false, showComparison: true, theme: 'dark' },
+  card: {
+    showWorkouts: true,
+    showTypes: false,
+    showDaily: true,
+    showSleep: false,
+    showComparison: true,
+    theme: 'dark',
+  },
   export: { includeNote: false, includeDaily: true, questionId: 'compare' },
   excluded: [{ id: 'com.example.trail', name: 'Trail' }],
   firstGrant: 1741179600000,
   notes: ['Первая строка\nQuestion 🏃‍♀️ <b>bold</b>', 'A good year.'],
 }
-const ALL_HIDDEN = { showWorkouts: false, showTypes: false, showDaily: false, showSleep: false, showComparison: false, theme: 'light' }
+const ALL_HIDDEN = {
+  showWorkouts: false,
+  showTypes: false,
+  showDaily: false,
+  showSleep: false,
+  showComparison: false,
+  theme: 'light',
+}
 
 it('opens what format 1 stored, whole and without rewriting it', () => {
   expect(choicesOf(restart(formatOne))).toEqual(STORED)
@@ -52,14 +83,31 @@ it('writes format 1', () => {
 })
 
 it.each([
-  ['settings', '{"weekStart":"sun","distanceUnit":7,"energyUnit":"kJ","onboarded":true}', { settings: { ...STORED.settings, distanceUnit: 'km' } }],
-  ['settings', '{"weekSt', { settings: { weekStart: 'mon', distanceUnit: 'km', energyUnit: 'kcal', onboarded: false } }],
+  [
+    'settings',
+    '{"weekStart":"sun","distanceUnit":7,"energyUnit":"kJ","onboarded":true}',
+    { settings: { ...STORED.settings, distanceUnit: 'km' } },
+  ],
+  [
+    'settings',
+    '{"weekSt',
+    { settings: { weekStart: 'mon', distanceUnit: 'km', energyUnit: 'kcal', onboarded: false } },
+  ],
   ['card-options', '', { card: ALL_HIDDEN }],
   ['card-options', 'null', { card: ALL_HIDDEN }],
   ['card-options', '{"showTypes":false,"showSleep":"true","theme":"dark"}', {}],
   ['card-options', '{"showTypes":false,"showSleep":false,"theme":"dark","showPulse":true}', {}],
   ['export-options', '[]', { export: { includeNote: true, includeDaily: true, questionId: null } }],
-  ['excluded-sources', '{"sources":[3,{"id":"a","name":5},{"id":"b","name":"B"}]}', { excluded: [{ id: 'a', name: 'a' }, { id: 'b', name: 'B' }] }],
+  [
+    'excluded-sources',
+    '{"sources":[3,{"id":"a","name":5},{"id":"b","name":"B"}]}',
+    {
+      excluded: [
+        { id: 'a', name: 'a' },
+        { id: 'b', name: 'B' },
+      ],
+    },
+  ],
   ['note:week:2025-03-02', '{"text":4}', { notes: ['', 'A good year.'] }],
   ['note:year:2024-01-01', '{"text":"A good year.","updatedAt":false}', {}],
 ])('with %s damaged as %j, falls back for that alone', (key, damaged, fallback) => {
@@ -83,7 +131,10 @@ it('keeps a note whose write fails, says so, and saves it at the next chance', (
   })
   app.editNote('day:2025-03-05', 'Keep me')
   app.saveNotes()
-  expect([app.useNote('day:2025-03-05'), app.useToast().message]).toEqual(['Keep me', expect.stringContaining('Couldn’t save')])
+  expect([app.useNote('day:2025-03-05'), app.useToast().message]).toEqual([
+    'Keep me',
+    expect.stringContaining('Couldn’t save'),
+  ])
   expect(app.useNoteFailed('day:2025-03-05')).toBe(true)
   app.saveNotes()
   expect(app.useNoteFailed('day:2025-03-05')).toBe(false)

@@ -16,11 +16,11 @@ function share(text: string): Promise<void> {
 
 /** `text` is the previewed string, or null while there is none to send. */
 export function ExportActions({ text }: { text: string | null }): ReactElement {
-  const disabled = text === null
+  const off = text === null
   return (
     <Row>
-      <PillButton grow primary label="Copy" icon="content-copy" disabled={disabled} onPress={() => text && copy(text)} />
-      <PillButton grow label="Share" icon="export-variant" disabled={disabled} onPress={() => text && share(text)} />
+      <PillButton grow primary label="Copy" icon="content-copy" disabled={off} onPress={() => text && copy(text)} />
+      <PillButton grow label="Share" icon="export-variant" disabled={off} onPress={() => text && share(text)} />
     </Row>
   )
 }

@@ -5,15 +5,42 @@ import { notificationAsync } from 'expo-haptics'
 import { screen } from 'expo-router/testing-library'
 import { Share } from 'react-native'
 
+const chunks = () => screen.getAllByTestId(/^export-text-/).map(chunk => chunk.props.children)
+
 it('gives the previewed string to Copy and to the share sheet, and takes a cancelled sheet for no error', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction })
   await launchApp({ workouts: [workout('a', '2025-03-04T07:00', 30)] }, { url: '/export' })
-  const previewed = screen.getByTestId('export-text').props.children
+  const previewed = chunks().join('\n')
   await tap('Share')
   expect(screen.queryByText(/isn’t available/)).toBeNull()
   await tap('Copy')
   expect(previewed).toContain('Workout time: 0:30 h')
   expect([share.mock.calls, recorder.copied]).toEqual([[[{ message: previewed }]], [previewed]])
+})
+
+it('shows a year in short chunks, and copies it whole', async () => {
+  await launchApp({ workouts: [workout('a', '2024-03-04T07:00', 30)] }, { url: '/export' })
+  await tap('Year', 'radio')
+  await tap('Previous year')
+  await tap('Copy')
+  const copied = recorder.copied.pop()
+  expect([copied.startsWith(chunks().join('\n')), copied.match(/^2024-/gm).length]).toEqual([true, 366])
+  expect(Math.max(...chunks().map(chunk => chunk.split('\n').length))).toBe(40)
+})
+
+it('can share again after a sheet that never settles', async () => {
+  const share = jest.spyOn(Share, 'share').mockClear().mockReturnValue(new Promise(() => {}))
+  await launchApp({}, { url: '/export' })
+  await tap('Share')
+  await tap('Share')
+  expect(share).toHaveBeenCalledTimes(2)
+})
+
+it('says that access may be off, and opens the way to mend it', async () => {
+  await launchApp({}, { url: '/export' })
+  await settle()
+  await tap('Check Health access')
+  expect(screen.getByRole('button', { name: 'Open Health settings' })).toBeOnTheScreen()
 })
 
 it('does not say "Copied" when the clipboard refuses the text', async () => {

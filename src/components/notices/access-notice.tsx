@@ -7,12 +7,11 @@ import { useSingleFlight } from '@/hooks/use-single-flight'
 import { renewMoment } from '@/stores/moment'
 import { showError } from '@/stores/toast'
 
+import type { NoticeProps } from '@/components/ui/notice'
 import type { HealthAccess } from '@/core/types'
 import type { ReactElement } from 'react'
 
-interface AccessNoticeProps {
-  title: string
-  text: string
+interface AccessNoticeProps extends Pick<NoticeProps, 'title' | 'text' | 'brief'> {
   access: HealthAccess
 }
 
@@ -21,7 +20,7 @@ interface AccessNoticeProps {
  * It never opens the settings by itself: a prompt that Android no longer shows ends just like one that the user
  * has left by its privacy link, and the settings would cover the policy.
  */
-export function AccessNotice({ title, text, access }: AccessNoticeProps): ReactElement {
+export function AccessNotice({ title, text, brief, access }: AccessNoticeProps): ReactElement {
   const [, run] = useSingleFlight()
   const [hasAsked, setHasAsked] = useState(false)
 
@@ -36,7 +35,7 @@ export function AccessNotice({ title, text, access }: AccessNoticeProps): ReactE
     await platformStore.openAccessSettings(access).catch(() => showError('Couldn’t open the settings from here.'))
   }
 
-  const notice = { title, text, icon: 'lock-outline', onAction: () => run(openSettings) } as const
+  const notice = { title, text, brief, icon: 'lock-outline', onAction: () => run(openSettings) } as const
   if (access.store !== 'available')
     return <Notice {...notice} action="Get Health Connect" />
   const lacksAccess = access.refused.length > 0 || access.readableFrom !== null

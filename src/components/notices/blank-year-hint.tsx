@@ -10,8 +10,10 @@ import { PendingRead } from './pending-read'
 import type { HealthAccess } from '@/core/types'
 import type { ReactElement } from 'react'
 
+const NOTHING_FOUND = 'Nothing was found in the last year, so access may be off.'
+
 /** HealthKit answers a refusal with empty results, so a year with nothing in it is the only sign of one. */
-export function BlankYearHint({ access }: { access: HealthAccess }): ReactElement | null {
+export function BlankYearHint({ access, brief }: { access: HealthAccess, brief?: boolean }): ReactElement | null {
   const state = useSources()
   const sources = state.data
   const excluded = useExclusions(exclusions => exclusions.sources)
@@ -19,8 +21,16 @@ export function BlankYearHint({ access }: { access: HealthAccess }): ReactElemen
   if (state.status === 'failed')
     return <PendingRead state={state} />
   if (sources?.length === 0)
-    return <AccessNotice access={access} title="Check Health access" text="Nothing was found in the last year, so access may be off." />
-  if (sources?.every(source => excluded.some(({ id }) => id === source.id)))
-    return <Notice title="Every source is excluded" text="Switch a source back on to see its data." action="Choose sources" onAction={() => router.navigate('/settings')} />
-  return null
+    return <AccessNotice access={access} brief={brief} title="Check Health access" text={NOTHING_FOUND} />
+  if (!sources?.every(source => excluded.some(({ id }) => id === source.id)))
+    return null
+  return (
+    <Notice
+      brief={brief}
+      title="Every source is excluded"
+      text="Switch a source back on to see its data."
+      action="Choose sources"
+      onAction={() => router.navigate('/settings')}
+    />
+  )
 }

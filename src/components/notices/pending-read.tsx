@@ -1,8 +1,9 @@
 import { ActivityIndicator, View } from 'react-native'
 
+import { Announced } from '@/components/ui/announced'
 import { Label } from '@/components/ui/label'
 import { Notice } from '@/components/ui/notice'
-import { useColors } from '@/hooks/use-colors'
+import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 
 import type { ReadState } from '@/hooks/queries/read-state'
@@ -12,12 +13,17 @@ const BUSY_TEXT = 'Reading Health data'
 const FAILED_TEXT = 'The health store failed or took too long. Nothing was changed.'
 const QUOTA_TEXT = 'Health Connect limits how much an app can read. Retry in a few minutes to go on from here.'
 
+const useStyles = schemeStyles(() => ({
+  busy: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.m, padding: GAP.xxl },
+}))
+
 /** What stands in for data that is not there: a spinner, or the failure with Retry. */
 export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElement {
   const colors = useColors()
+  const styles = useStyles()
   if (state.status === 'failed') {
     return (
-      <View role="alert">
+      <Announced role="alert">
         <Notice
           title="Couldn't read Health data"
           text={state.overQuota ? QUOTA_TEXT : FAILED_TEXT}
@@ -25,11 +31,11 @@ export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElem
           action="Retry"
           onAction={state.retry}
         />
-      </View>
+      </Announced>
     )
   }
   return (
-    <View style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.m, padding: GAP.xxl }}>
+    <View style={styles.busy}>
       <ActivityIndicator aria-label={BUSY_TEXT} size="large" color={colors.bar} />
       <Label look="small" tone="muted" centered>{`${BUSY_TEXT}…`}</Label>
     </View>

@@ -20,21 +20,22 @@ const NO_ACCESS_TEXT = 'Workout Recap can show nothing until you let it read.'
 const HISTORY_TEXT = 'The figures leave out those days, and nothing is compared, until you allow access to older data.'
 
 /** Why figures may be absent or lower than expected. */
-export function RecapNotices({ recap }: { recap: RecapResult }): ReactElement {
+export function RecapNotices({ recap, brief }: { recap: RecapResult, brief?: boolean }): ReactElement {
   const { access } = recap
+  const shared = { access, brief }
   if (access.store !== 'available')
-    return <AccessNotice access={access} title={STORE_TITLES[access.store]} text={STORE_TEXT} />
+    return <AccessNotice {...shared} title={STORE_TITLES[access.store]} text={STORE_TEXT} />
   if (access.refused.length === DATA_KINDS.length)
-    return <AccessNotice access={access} title="Health access is off" text={NO_ACCESS_TEXT} />
+    return <AccessNotice {...shared} title="Health access is off" text={NO_ACCESS_TEXT} />
 
   const refusedText = `Workout Recap is not allowed to read this data: ${kindsText(access.refused)}.`
   const history = historyLine(recap)
   const historyText = compact([HISTORY_TEXT, platformStore.historyAdvice]).join(' ')
   return (
     <>
-      {access.refused.length > 0 && <AccessNotice access={access} title="Some access is off" text={refusedText} />}
-      {history && <AccessNotice access={access} title={history} text={historyText} />}
-      {access.refused.length === 0 && isBlank(recap) && <BlankYearHint access={access} />}
+      {access.refused.length > 0 && <AccessNotice {...shared} title="Some access is off" text={refusedText} />}
+      {history && <AccessNotice {...shared} title={history} text={historyText} />}
+      {access.refused.length === 0 && isBlank(recap) && <BlankYearHint {...shared} />}
       <Remarks centered lines={compact([exclusionRemark(recap), unreadableRemark(recap)])} />
     </>
   )

@@ -9,6 +9,7 @@ import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { platformStore } from '@/health/platform-store'
+import { schemeStyles } from '@/hooks/use-colors'
 import { useSingleFlight } from '@/hooks/use-single-flight'
 import { renewMoment } from '@/stores/moment'
 import { useSettings } from '@/stores/settings'
@@ -44,6 +45,13 @@ const POINTS: Point[] = [
   },
 ]
 
+const useStyles = schemeStyles(() => ({
+  body: { justifyContent: 'center', gap: GAP.xl, paddingHorizontal: GAP.xl },
+  head: { gap: GAP.s },
+  point: { alignItems: 'flex-start', columnGap: GAP.l },
+  text: { flex: 1 },
+}))
+
 function historyPoints(): Point[] {
   const { historyAdvice, accessDirections } = platformStore
   if (!historyAdvice)
@@ -64,6 +72,7 @@ async function allowAccess(): Promise<void> {
 }
 
 export function OnboardingScreen(): ReactElement {
+  const styles = useStyles()
   const [asking, run] = useSingleFlight()
   const footer = (
     <>
@@ -73,16 +82,16 @@ export function OnboardingScreen(): ReactElement {
   )
   return (
     <Page outsideTabs footer={footer}>
-      <ScrollBody contentContainerStyle={{ justifyContent: 'center', gap: GAP.xl, paddingHorizontal: GAP.xl }}>
+      <ScrollBody contentContainerStyle={styles.body}>
         <AppMark size={72} />
-        <View style={{ gap: GAP.s }}>
+        <View style={styles.head}>
           <Label role="heading" look="title">Workout Recap</Label>
           <Label tone="muted">Look back on any day, week, month or year, next to the one before.</Label>
         </View>
         {[...POINTS, ...historyPoints()].map(({ icon, title, text }) => (
-          <Row key={title} gap={GAP.l} style={{ alignItems: 'flex-start' }}>
+          <Row key={title} style={styles.point}>
             <IconBadge name={icon} />
-            <View style={{ flex: 1 }}>
+            <View style={styles.text}>
               <Label look="strong">{title}</Label>
               <Label look="small" tone="muted">{text}</Label>
             </View>

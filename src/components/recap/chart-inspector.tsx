@@ -60,7 +60,9 @@ function ReadoutLines({ name, value }: Readout): ReactElement {
   return (
     <View testID="chart-readout" style={{ height }}>
       <Label look="fine" tone="muted" {...lines}>{name}</Label>
-      <Label look="smallStrong" {...lines}>{value}</Label>
+      {value === ''
+        ? <Label look="small" tone="muted" {...lines}>Touch a bar for its value</Label>
+        : <Label look="smallStrong" {...lines}>{value}</Label>}
     </View>
   )
 }

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react'
 import { TextInput } from 'react-native'
 
+import { Announced } from '@/components/ui/announced'
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
@@ -42,7 +43,7 @@ function refusalText(excess: number): string {
 }
 
 function Alert({ text }: { text: string }): ReactElement {
-  return <Label role="alert" aria-live="assertive" look="smallStrong">{text}</Label>
+  return <Announced role="alert"><Label look="smallStrong">{text}</Label></Announced>
 }
 
 /** Give each period's panel its own `key`, so that no late keystroke or Undo carries text into another period. */

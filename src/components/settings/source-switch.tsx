@@ -5,7 +5,7 @@ import { setExcluded, useExclusions } from '@/stores/exclusions'
 import { GAP } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
 
-import type { SourceRow } from './use-source-rows'
+import type { ListedSource } from './use-source-rows'
 import type { ReactElement } from 'react'
 
 const useStyles = schemeStyles(colors => ({
@@ -13,7 +13,7 @@ const useStyles = schemeStyles(colors => ({
   row: { ...outlined(colors), minHeight: 62, marginTop: GAP.s, paddingHorizontal: GAP.l },
 }))
 
-export function SourceSwitch({ source, name }: { source: SourceRow, name: string }): ReactElement {
+export function SourceSwitch({ source, name }: { source: ListedSource, name: string }): ReactElement {
   const excluded = useExclusions(({ sources }) => sources.some(({ id }) => id === source.id))
   return (
     <SwitchRow

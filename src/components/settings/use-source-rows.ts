@@ -13,13 +13,13 @@ import type { PeriodChoice } from '@/core/periods'
 import type { DataKind, SeenSource, Source } from '@/core/types'
 import type { ReadState } from '@/hooks/queries/read-state'
 
-export interface SourceRow extends Source {
+export interface ListedSource extends Source {
   /** Null until the store has answered. */
   supplies: DataKind[] | null
 }
 
 /** The sources that count in the last year or in a period on show, and the excluded ones, however old. */
-export function useSourceRows(): { rows: SourceRow[], state: ReadState<SeenSource[]> } {
+export function useSourceRows(): { rows: ListedSource[], state: ReadState<SeenSource[]> } {
   const context = usePeriodContext()
   const reachOf = (choice: PeriodChoice): number => spansToRead(periodOf(choice, context)).workouts.start
   const reach = useSelection(selection => Math.min(reachOf(selection.choice), reachOf(exportChoiceOf(selection))))

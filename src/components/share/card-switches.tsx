@@ -17,24 +17,30 @@ const useStyles = schemeStyles(() => ({
   whole: { width: '100%', paddingHorizontal: GAP.s },
 }))
 
-export function CardSwitches({ recap, locked }: { recap?: RecapResult, locked: boolean }): ReactElement {
+interface CardSwitchesProps {
+  recap?: RecapResult
+  locked: boolean
+}
+
+function CardSwitch({ entry, recap, locked }: CardSwitchesProps & { entry: typeof SWITCHES[number] }): ReactElement {
   const styles = useStyles()
-  const options = useCardOptions()
-  const width = useSingleColumn() ? styles.whole : styles.half
   return (
-    <Panel style={styles.panel}>
-      {SWITCHES.map(({ title, option, hasData }) => (
-        <SwitchRow
-          key={option}
-          compact
-          label={title}
-          detail={recap && !hasData(recap) ? 'No data' : undefined}
-          on={options[option]}
-          disabled={locked}
-          onChange={on => useCardOptions.setState({ [option]: on })}
-          style={width}
-        />
-      ))}
+    <SwitchRow
+      compact
+      label={entry.title}
+      detail={recap && !entry.hasData(recap) ? 'No data' : undefined}
+      on={useCardOptions(options => options[entry.option])}
+      disabled={locked}
+      onChange={on => useCardOptions.setState({ [entry.option]: on })}
+      style={useSingleColumn() ? styles.whole : styles.half}
+    />
+  )
+}
+
+export function CardSwitches(props: CardSwitchesProps): ReactElement {
+  return (
+    <Panel style={useStyles().panel}>
+      {SWITCHES.map(entry => <CardSwitch key={entry.option} entry={entry} {...props} />)}
     </Panel>
   )
 }

@@ -10,7 +10,10 @@ const card = () => within(screen.getByTestId('card'))
 const shareButton = () => screen.getAllByRole('button', { name: 'Share' })[0]
 
 async function openShare(setup) {
-  const reader = await launchApp({ workouts: [workout('a', '2025-03-04T07:00', 30)], sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:00')] }, { url: '/share', ...setup })
+  const reader = await launchApp(
+    { workouts: [workout('a', '2025-03-04T07:00', 30)], sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:00')] },
+    { url: '/share', ...setup },
+  )
   fireEvent(screen.getByTestId('card-room'), 'layout', { nativeEvent: { layout: { width: 358, height: 440 } } })
   return reader
 }
@@ -20,12 +23,16 @@ beforeEach(() => {
   recorder.files.clear()
   recorder.shared = []
   isAvailableAsync.mockResolvedValue(true)
-  shareAsync.mockImplementation(async uri => void recorder.shared.push([uri, recorder.files.get(uri.replace('file:///cache/', ''))]))
+  shareAsync.mockImplementation(
+    async uri => void recorder.shared.push([uri, recorder.files.get(uri.replace('file:///cache/', ''))]),
+  )
   // The stand-in's picture tells whether sleep was on the card when it was taken.
-  captureRef.mockReset().mockImplementation(async () => btoa(card().queryByText(/asleep/) ? 'with sleep' : 'without sleep'))
+  captureRef
+    .mockReset()
+    .mockImplementation(async () => btoa(card().queryByText(/a night/) ? 'with sleep' : 'without sleep'))
 })
 
-it('writes nothing until Share, then shares the previewed view under a new name each time, and keeps only the last', async () => {
+it('writes nothing until Share, gives each capture of the preview a new name, and keeps only the last', async () => {
   await openShare()
   expect(recorder.files.size).toBe(0)
   await tap('Share')
@@ -38,11 +45,19 @@ it('writes nothing until Share, then shares the previewed view under a new name 
   expect([...recorder.files.values()]).toEqual(['without sleep'])
 })
 
-it.each([['ios', PixelRatio.get()], ['android', 1]])('lays out and captures 1080 × 1350 pixels on %s', async (platform, pixelsPerUnit) => {
+it.each([
+  ['ios', PixelRatio.get()],
+  ['android', 1],
+])('lays out and captures 1080 × 1350 pixels on %s', async (platform, pixelsPerUnit) => {
   await openShare()
   jest.replaceProperty(Platform, 'OS', platform)
   await tap('Share')
-  expect(captureRef.mock.calls[0][1]).toEqual({ format: 'png', result: 'base64', width: 1080 / pixelsPerUnit, height: 1350 / pixelsPerUnit })
+  expect(captureRef.mock.calls[0][1]).toEqual({
+    format: 'png',
+    result: 'base64',
+    width: 1080 / pixelsPerUnit,
+    height: 1350 / pixelsPerUnit,
+  })
   expect(StyleSheet.flatten(screen.getByTestId('card').props.style).width * PixelRatio.get()).toBe(1080)
 })
 
@@ -57,10 +72,10 @@ it('shares once on a double tap, and holds the switches and the card during the 
   captureRef.mockImplementation(() => new Promise(resolve => setTimeout(resolve, 2000, btoa('slow'))))
   fireEvent.press(shareButton())
   await tap('Share')
-  expect(screen.getAllByRole('switch').map(control => control.props.disabled)).toEqual([true, true, true, true])
+  expect(screen.getAllByRole('switch').map(control => control.props.disabled)).toEqual([true, true, true, true, true])
   reader.faults = () => ({ outcome: 'empty' })
   await leaveAndReturn()
-  expect(card().getByText(/7:00 h asleep/)).toBeOnTheScreen()
+  expect(card().getByText(/7:00 h a night/)).toBeOnTheScreen()
   await settle(2000)
   expect(recorder.shared).toEqual([[expect.stringMatching(/\.png$/), 'slow']])
 })
@@ -74,7 +89,7 @@ it.each([
   await tap('Share')
   await settle(600)
   expect(screen.getByText(message)).toBeOnTheScreen()
-  expect(card().getByText(/7:00 h asleep/)).toBeOnTheScreen()
+  expect(card().getByText(/7:00 h a night/)).toBeOnTheScreen()
   expect(shareButton()).toBeEnabled()
   expect(recorder.files.size).toBe(0)
 })
@@ -92,8 +107,46 @@ it('cannot share while the data is being read or has failed', async () => {
 
 it('says which sections have no data, and why where the user can help it', async () => {
   await openShare({ access: { refused: ['steps'] } })
-  expect(screen.getAllByRole('switch').map(control => control.props.accessibilityHint)).toEqual([undefined, undefined, 'No data', undefined])
+  expect(screen.getAllByRole('switch').map(control => control.props.accessibilityHint)).toEqual([
+    undefined,
+    undefined,
+    'No data',
+    undefined,
+    undefined,
+  ])
   expect(screen.getByText('Some access is off')).toBeOnTheScreen()
+})
+
+it('names each switch for VoiceOver, and centres it in its row', async () => {
+  await openShare()
+  expect(screen.getAllByRole('switch').map(control => control.props.accessibilityLabel)).toEqual([
+    'Workouts',
+    'Type breakdown',
+    'Daily activity',
+    'Sleep',
+    'Comparison',
+  ])
+  expect(screen.getAllByRole('switch')[0]).toHaveStyle({ alignSelf: 'center' })
+})
+
+it('has no card while only Comparison and empty sections are on', async () => {
+  await openShare()
+  for (const name of ['Workouts', 'Type breakdown', 'Sleep']) await tap(name, 'switch')
+  expect(shareButton()).toBeDisabled()
+  expect(screen.getByText(/^Turn on at least one section/)).toBeOnTheScreen()
+  expect(screen.queryByTestId('card')).toBeNull()
+})
+
+it('does not enlarge the card again after a failed refresh and Retry', async () => {
+  const reader = await openShare()
+  await tap('Enlarge the card')
+  expect(screen.getAllByTestId('card')).toHaveLength(2)
+  reader.faults = () => ({ outcome: 'throw' })
+  await leaveAndReturn()
+  reader.faults = () => undefined
+  await tap('Retry')
+  await settle()
+  expect(screen.getAllByTestId('card')).toHaveLength(1)
 })
 
 it('sizes its SVG in percent, which no density truncates', async () => {

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { PendingRead } from '@/components/notices/pending-read'
 import { RecapNotices } from '@/components/notices/recap-notices'
 import { CompactPeriodPicker } from '@/components/period/period-picker'
+import { Announced } from '@/components/ui/announced'
 import { ChoiceBar } from '@/components/ui/choice-bar'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
@@ -42,8 +43,8 @@ export function ShareScreen(): ReactElement {
   const units = useUnits()
   const recap = focused ? state.data : undefined
   const { cardRef, shown, sharing, share } = useCardSharing(recap ? cardContentOf(recap, options, units) : null)
-  const noCardHint = recap && isBlank(recap)
-    ? `Nothing was recorded in this ${period.kind}, so there is no card to share.`
+  const hint = recap && isBlank(recap)
+    ? `There is no data for this ${period.kind}, so there is no card to share.`
     : 'Turn on at least one section that has data to share a card.'
 
   const footer = (
@@ -73,7 +74,7 @@ export function ShareScreen(): ReactElement {
         <CompactPeriodPicker period={period} onChange={changePeriod} />
         {recap && <RecapNotices brief recap={recap} />}
         <PreviewArea content={shown} cardRef={cardRef}>
-          {recap && <Label role="status" aria-live="polite" tone="muted" centered maxScale={1.5}>{noCardHint}</Label>}
+          {recap && <Announced role="status"><Label tone="muted" centered maxScale={1.5}>{hint}</Label></Announced>}
           {focused && !recap && <PendingRead state={state} />}
         </PreviewArea>
         <CardSwitches recap={state.data} locked={sharing} />

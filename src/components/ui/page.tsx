@@ -5,6 +5,7 @@ import { goBack } from '@/components/shell/navigation'
 import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 
+import { Announced } from './announced'
 import { IconButton } from './icon-button'
 import { Label } from './label'
 import { Row } from './row'
@@ -46,7 +47,9 @@ export function Page({ title, back, outsideTabs = back, footer, hint, children }
         {footer && (
           <View style={styles.footer}>
             {hint && (
-              <Label role="status" aria-live="polite" look="small" tone="muted" centered maxScale={1.5}>{hint}</Label>
+              <Announced role="status">
+                <Label look="small" tone="muted" centered maxScale={1.5}>{hint}</Label>
+              </Announced>
             )}
             {footer}
           </View>

@@ -23,7 +23,7 @@ interface SwitchRowProps {
 
 const useStyles = schemeStyles(() => ({
   row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: GAP.xs, paddingVertical: 2 },
-  target: { position: 'absolute', inset: 0 },
+  area: { position: 'absolute', inset: 0 },
   // On iOS a switch would otherwise stand at the top of its row.
   switch: { alignSelf: 'center' },
   text: { flex: 1, pointerEvents: 'none' },
@@ -45,14 +45,13 @@ export function SwitchRow({ label, detail, on, onChange, disabled, compact, styl
 
   return (
     <View testID="switch-row" style={[styles.row, style]}>
-      <Pressable aria-hidden accessible={false} tabIndex={-1} disabled={disabled} onPress={flip} style={styles.target} />
+      <Pressable aria-hidden accessible={false} tabIndex={-1} disabled={disabled} onPress={flip} style={styles.area} />
       <View style={styles.text}>
         <Label look={compact ? 'smallStrong' : 'strong'} numberOfLines={3}>{label}</Label>
         {detail && <Label look="fine" tone="muted">{detail}</Label>}
       </View>
       <Switch
-        // A phone's Switch reads only the second, and a browser's only the first.
-        aria-label={label}
+        // A phone's Switch does not pass on `aria-label`.
         accessibilityLabel={label}
         accessibilityHint={detail}
         value={on}
