@@ -23,16 +23,33 @@ export function arbitraryHistory(from, days) {
     distanceM: amount,
     energyKcal: amount,
   })
-  const workouts = list(fc.tuple(start, fc.array(record, { minLength: 1, maxLength: 4 }))).map(groups => groups.flatMap(([time, records], group) =>
-    records.map(({ shift, minutes, active, source, ...fields }, index) =>
-      workout(`w${group}-${index}`, time + shift * QUARTER_HOUR, minutes, { ...fields, ...source, durationSec: minutes * 60 * active })),
-  ))
+  const workouts = list(fc.tuple(start, fc.array(record, { minLength: 1, maxLength: 4 }))).map(groups =>
+    groups.flatMap(([time, records], group) =>
+      records.map(({ shift, minutes, active, source, ...fields }, index) =>
+        workout(`w${group}-${index}`, time + shift * QUARTER_HOUR, minutes, {
+          ...fields,
+          ...source,
+          durationSec: minutes * 60 * active,
+        }),
+      ),
+    ),
+  )
 
-  return fc.record({
-    workouts,
-    quantities: list(fc.tuple(fc.constantFrom(steps, energy), start, minutes, fc.nat(9000), sourceId).map(([build, ...fields]) => build(...fields))),
-    sleep: list(fc.tuple(start, minutes, fc.constantFrom(...SLEEP_STAGES), sourceId).map(([time, length, ...fields]) => sleep(time, time + length * 60_000, ...fields))),
-  }).map(historyOf)
+  return fc
+    .record({
+      workouts,
+      quantities: list(
+        fc
+          .tuple(fc.constantFrom(steps, energy), start, minutes, fc.nat(9000), sourceId)
+          .map(([build, ...fields]) => build(...fields)),
+      ),
+      sleep: list(
+        fc
+          .tuple(start, minutes, fc.constantFrom(...SLEEP_STAGES), sourceId)
+          .map(([time, length, ...fields]) => sleep(time, time + length * 60_000, ...fields)),
+      ),
+    })
+    .map(historyOf)
 }
 
 export function shuffled(list) {

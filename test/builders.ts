@@ -21,7 +21,16 @@ export function app(name) {
 }
 
 export function workout(id, from, minutes, fields = {}) {
-  return { id, activityType: 'running', ...span(from, minutes), durationSec: minutes * 60, distanceM: null, energyKcal: null, ...WATCH, ...fields }
+  return {
+    id,
+    activityType: 'running',
+    ...span(from, minutes),
+    durationSec: minutes * 60,
+    distanceM: null,
+    energyKcal: null,
+    ...WATCH,
+    ...fields,
+  }
 }
 
 export function steps(from, minutes, value, sourceId = 'phone') {
@@ -38,13 +47,24 @@ export function sleep(from, to, stage = 'asleepCore', sourceId = 'watch') {
 
 /** The watch ranks first for steps and energy, then the other sources as they appear. */
 export function historyOf({ workouts = [], quantities = [], sleep = [] } = {}) {
-  const writers = [...workouts, ...quantities, ...sleep].map(row => ({ id: row.sourceId, name: row.sourceName ?? row.sourceId }))
-  return { sources: uniqBy([...writers.filter(({ id }) => id === 'watch'), ...writers], 'id'), workouts, quantities, sleep }
+  const writers = [...workouts, ...quantities, ...sleep].map(row => ({
+    id: row.sourceId,
+    name: row.sourceName ?? row.sourceId,
+  }))
+  return {
+    sources: uniqBy([...writers.filter(({ id }) => id === 'watch'), ...writers], 'id'),
+    workouts,
+    quantities,
+    sleep,
+  }
 }
 
 export const LATER = '2025-12-01T12:00'
 
-export function recapFrom(reader, { kind = 'week', date = '2025-03-03', now = LATER, weekStart = 'mon', excluded = [] } = {}) {
+export function recapFrom(
+  reader,
+  { kind = 'week', date = '2025-03-03', now = LATER, weekStart = 'mon', excluded = [] } = {},
+) {
   return loadRecap(reader, { period: periodOf({ kind, date }, { now: at(now), weekStart }), excluded })
 }
 

@@ -13,3 +13,16 @@ export const cardOf = async (...args) => layOutCard(await contentOf(...args))
 export const textOf = line => line.runs.map(run => run.text).join('').replace(/\s/g, ' ')
 export const linesOf = shapes => shapes.filter(shape => shape.kind === 'line')
 export const iconsOf = shapes => shapes.filter(shape => shape.kind === 'icon').map(icon => icon.name)
+
+/** All of a card's text, with what a chart writes in brackets. The initials of weekdays are left out. */
+export async function wordsOf(records, ask) {
+  const lines = linesOf(await cardOf(records, ask)).filter(line => !/^[MTWFS]$/.test(textOf(line)))
+  return lines
+    .map(line => (line.decorative ? `[${textOf(line)}]` : textOf(line)))
+    .join(' | ')
+    .replaceAll('] | [', ' ')
+}
+
+export async function expectWords(records, ask, words) {
+  expect(await wordsOf(records, ask)).toBe(`${words.trim().replace(/\s*\n\s*/g, ' ')} | Workout Recap`)
+}

@@ -104,9 +104,10 @@ export function indexTypes<Code>(codes: Partial<Record<ActivityType, Code[]>>): 
   return new Map(Object.entries(codes).flatMap(([type, list]) => list.map(code => [code, type] as const)))
 }
 
-const TYPE_BY_LOWER_NAME = new Map([...TYPES.map(type => [type, type] as const), ...indexTypes(OTHER_NAMES)].map(([name, type]) => [name.toLowerCase(), type]))
+const TYPE_BY_NAME = [...TYPES.map(type => [type, type] as const), ...indexTypes(OTHER_NAMES)]
+const TYPE_BY_LOWER_NAME = new Map(TYPE_BY_NAME.map(([name, type]) => [name.toLowerCase(), type]))
 
-/** The one name under which an activity is matched and counted, in whatever letter case it came. An unknown name stays its own type. */
+/** The one name under which an activity is matched and counted. An unknown name stays its own type. */
 export function unifyType(name: string): string {
   const anywhere = name.toLowerCase().replace(/^(?:in|out)door|(?:in|out)door$/, '')
   return TYPE_BY_LOWER_NAME.get(anywhere) ?? (anywhere || 'other')

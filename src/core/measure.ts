@@ -21,12 +21,12 @@ export function measureOf(workouts: readonly HealthWorkout[]): Measure {
 }
 
 /** In metres or seconds. */
-export function totalOf(workouts: readonly HealthWorkout[], measure: Measure): number {
+export function sumIn(workouts: readonly HealthWorkout[], measure: Measure): number {
   return sumBy(workouts, workout => measure === 'distance' ? workout.distanceM ?? 0 : workout.durationSec)
 }
 
 /** Of equals, the first in the list. */
 export function longestOf<Workout extends HealthWorkout>(workouts: readonly Workout[]): Workout | undefined {
   const measure = measureOf(workouts)
-  return maxBy(workouts, workout => totalOf([workout], measure))
+  return maxBy(workouts, workout => sumIn([workout], measure))
 }

@@ -2,7 +2,16 @@ import { at } from '@test/builders'
 import fc from 'fast-check'
 
 import { daysOf, isoDate } from './calendar'
-import { currentWindow, isFuture, periodKey, periodOf, previousWindow, shiftChoice, withKind, withWeekStart } from './periods'
+import {
+  currentWindow,
+  isFuture,
+  periodKey,
+  periodOf,
+  previousWindow,
+  shiftChoice,
+  withKind,
+  withWeekStart,
+} from './periods'
 import { PERIOD_KINDS } from './types'
 
 function current(kind, now, weekStart = 'mon') {
@@ -17,11 +26,20 @@ describe('periodOf', () => {
     ['month', 'mon', '2025-03-01', '2025-04-01'],
     ['year', 'mon', '2025-01-01', '2026-01-01'],
   ])('bounds a %s (weeks from %s)', (kind, weekStart, start, end) => {
-    expect(current(kind, '2025-03-05T14:00', weekStart)).toEqual({ kind, start: at(start), end: at(end), inProgress: true, elapsedEnd: at('2025-03-05T14:00') })
+    expect(current(kind, '2025-03-05T14:00', weekStart)).toEqual({
+      kind,
+      start: at(start),
+      end: at(end),
+      inProgress: true,
+      elapsedEnd: at('2025-03-05T14:00'),
+    })
   })
 
   it('is complete from the instant of its end', () => {
-    expect(periodOf({ kind: 'week', date: '2025-03-03' }, { now: at('2025-03-10'), weekStart: 'mon' })).toMatchObject({ inProgress: false, elapsedEnd: at('2025-03-10') })
+    expect(periodOf({ kind: 'week', date: '2025-03-03' }, { now: at('2025-03-10'), weekStart: 'mon' })).toMatchObject({
+      inProgress: false,
+      elapsedEnd: at('2025-03-10'),
+    })
   })
 
   it('gives the current period for a date that lies ahead', () => {
@@ -66,20 +84,22 @@ describe('shiftChoice', () => {
   const now = fc.integer({ min: Date.UTC(2019, 0), max: Date.UTC(2030, 0) })
 
   it('walks periods that touch, and comes back to following today', () => {
-    fc.assert(fc.property(now, fc.constantFrom(...PERIOD_KINDS), fc.constantFrom('mon', 'sun'), (now, kind, weekStart) => {
-      const context = { now, weekStart }
-      let choice = { kind, date: null }
-      for (let step = 0; step < 15; step++) {
-        const later = periodOf(choice, context)
-        choice = shiftChoice(choice, -1, context)
-        const earlier = periodOf(choice, context)
-        expect([earlier.start, earlier.end]).toEqual([previousWindow(later).start, later.start])
-        expect(new Set(daysOf(earlier).map(day => isoDate(day.start))).size).toBe(currentWindow(earlier).days)
-      }
-      for (let step = 0; step < 15; step++)
-        choice = shiftChoice(choice, 1, context)
-      expect(choice).toEqual({ kind, date: null })
-    }), { numRuns: 25 })
+    fc.assert(
+      fc.property(now, fc.constantFrom(...PERIOD_KINDS), fc.constantFrom('mon', 'sun'), (now, kind, weekStart) => {
+        const context = { now, weekStart }
+        let choice = { kind, date: null }
+        for (let step = 0; step < 15; step++) {
+          const later = periodOf(choice, context)
+          choice = shiftChoice(choice, -1, context)
+          const earlier = periodOf(choice, context)
+          expect([earlier.start, earlier.end]).toEqual([previousWindow(later).start, later.start])
+          expect(new Set(daysOf(earlier).map(day => isoDate(day.start))).size).toBe(currentWindow(earlier).days)
+        }
+        for (let step = 0; step < 15; step++) choice = shiftChoice(choice, 1, context)
+        expect(choice).toEqual({ kind, date: null })
+      }),
+      { numRuns: 25 },
+    )
   })
 })
 
@@ -91,18 +111,22 @@ it.each([
   ['2025-03-09T12:00', null, 'sun', 'mon', '2025-03-03'],
 ])('at %s, the week of %s from %s becomes the one from %s %s', (time, date, before, weekStart, start) => {
   const now = at(time)
-  expect(periodOf(withWeekStart({ kind: 'week', date }, weekStart, { now, weekStart: before }), { now, weekStart }).start).toBe(at(start))
+  expect(
+    periodOf(withWeekStart({ kind: 'week', date }, weekStart, { now, weekStart: before }), { now, weekStart }).start,
+  ).toBe(at(start))
 })
 
 it('comes back to the week that it showed when the week start is changed and changed back', () => {
   const now = fc.integer({ min: at('2025-03-01'), max: at('2025-03-15') })
   const starts = fc.constantFrom(['mon', 'sun'], ['sun', 'mon'])
-  fc.assert(fc.property(now, starts, fc.constantFrom(null, '2025-02-22'), (now, [first, second], date) => {
-    const context = { now, weekStart: first }
-    const choice = { kind: 'week', date }
-    const back = withWeekStart(withWeekStart(choice, second, context), first, { now, weekStart: second })
-    expect([periodOf(back, context), back.date === null]).toEqual([periodOf(choice, context), date === null])
-  }))
+  fc.assert(
+    fc.property(now, starts, fc.constantFrom(null, '2025-02-22'), (now, [first, second], date) => {
+      const context = { now, weekStart: first }
+      const choice = { kind: 'week', date }
+      const back = withWeekStart(withWeekStart(choice, second, context), first, { now, weekStart: second })
+      expect([periodOf(back, context), back.date === null]).toEqual([periodOf(choice, context), date === null])
+    }),
+  )
 })
 
 describe('on 6 January', () => {

@@ -98,7 +98,8 @@ export function previousWindow(period: Period): CountedWindow {
   if (!period.inProgress)
     return whole
   const { days } = currentWindow(period)
-  return { start, end: Math.min(shiftDays(start, days - 1, period.elapsedEnd), whole.end), days: Math.min(days, whole.days) }
+  const cutoff = shiftDays(start, days - 1, period.elapsedEnd)
+  return { start, end: Math.min(cutoff, whole.end), days: Math.min(days, whole.days) }
 }
 
 /** The end of a window's last date, which lies past the cutoff when that date is partial. */

@@ -9,7 +9,20 @@ import { addTypeTotals, totalsByType } from './type-totals'
 
 import type { Gaps } from './figure-status'
 import type { Nights } from './sleep'
-import type { CountedWindow, DailyQuantity, DayFigures, HealthAccess, HealthWorkout, KeptWorkout, Period, QuantityKind, RecapResult, RecapSummary, SleepSample, Span } from './types'
+import type {
+  CountedWindow,
+  DailyQuantity,
+  DayFigures,
+  HealthAccess,
+  HealthWorkout,
+  KeptWorkout,
+  Period,
+  QuantityKind,
+  RecapResult,
+  RecapSummary,
+  SleepSample,
+  Span,
+} from './types'
 
 /** Stores match on a record's start, and a duplicate or a sleep can start in a neighbouring period. */
 const MARGIN_DAYS = 7
@@ -60,7 +73,7 @@ function figuresPerDay(window: CountedWindow, quantities: DailyReplies, nights: 
   const dates = dailyInstants(window.start, window.days)
   const steps = valuesOn(dates, quantities.steps)
   const energy = valuesOn(dates, quantities.activeEnergy)
-  return dates.map((date, index) => ({ date, steps: steps[index], energyKcal: energy[index], sleepSec: nights.seconds[index] }))
+  return dates.map((date, day) => ({ date, steps: steps[day], energyKcal: energy[day], sleepSec: nights.seconds[day] }))
 }
 
 function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFigures[], gaps: Gaps): RecapSummary {

@@ -52,9 +52,12 @@ function nightEdges(window: CountedWindow): number[] {
   return dailyInstants(shiftDays(window.start, -1), window.days + 1, NIGHT_ENDS_AT_HOUR)
 }
 
-/** Whether a sleep is dated no later than the night that ends at `edge`. One under way then goes by the date of its end. */
+/** Whether a sleep is dated no later than the night that ends at `edge`. One under way goes by its end. */
 function isOverBy(sleep: Sleep, edge: number): boolean {
-  return sleep.end <= edge || (sleep.start < edge && lengthOf(sleep) <= LONGEST_SLEEP_MS && sleep.end <= shiftDays(edge, 1))
+  if (sleep.end <= edge)
+    return true
+  const staysWhole = sleep.start < edge && lengthOf(sleep) <= LONGEST_SLEEP_MS
+  return staysWhole && sleep.end <= shiftDays(edge, 1)
 }
 
 /** Gives each sleep its date, and only then clips it at the window's cutoff. */
@@ -98,7 +101,8 @@ export function nightsIn(window: CountedWindow, sleeps: readonly Sleep[]): Night
 /** The names of the sources that recorded time asleep in `span`. */
 export function sleepSourcesIn({ start, end }: Span, samples: readonly SleepSample[]): string[] {
   const names = new Map<string, string>()
-  for (const sample of samples) {
+  for (let index = 0; index < samples.length; index++) {
+    const sample = samples[index]
     if (sample.end > start && sample.start < end && !names.has(sample.sourceId) && counts(sample))
       names.set(sample.sourceId, sample.sourceName ?? sample.sourceId)
   }

@@ -61,7 +61,8 @@ export function startingIn<T extends Span>(sorted: readonly T[], { start, end }:
 export function subtractSpans(span: Span, holes: readonly Span[]): Span[] {
   const parts: Span[] = []
   let from = span.start
-  for (let index = firstWhere(holes, hole => hole.end > span.start); index < holes.length && holes[index].start < span.end; index++) {
+  const first = firstWhere(holes, hole => hole.end > span.start)
+  for (let index = first; index < holes.length && holes[index].start < span.end; index++) {
     if (holes[index].start > from)
       parts.push({ start: from, end: holes[index].start })
     from = holes[index].end

@@ -14,7 +14,7 @@ import type { Readout, Slot } from './slots'
 import type { DayMetric } from '@/core/averages'
 import type { PeriodKind, RecapResult, Units } from '@/core/types'
 
-export interface Bar extends Slot {
+interface Bar extends Slot {
   /** Null where nothing was recorded. */
   value: number | null
   tick: string | null

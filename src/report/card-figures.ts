@@ -35,11 +35,11 @@ const QUANTITY_OF: Partial<Record<FigureKey, QuantityKind>> = {
   avgEnergyPerDay: 'activeEnergy',
 }
 
-/** "data on 56 of 365 days", for steps or energy that many days lack. */
-function gapNote({ coverage }: RecapSummary, key: FigureKey): string | undefined {
+/** "56 of 365 days", for steps or energy that many days lack. */
+function daysWithData({ coverage }: RecapSummary, key: FigureKey): string | undefined {
   const kind = QUANTITY_OF[key]
   return kind && coverage[kind] > 0 && coverage[kind] < coverage.days * WELL_COVERED
-    ? `data on ${formatCount(coverage[kind])} of ${countOf(coverage.days, 'day')}`
+    ? `${formatCount(coverage[kind])} of ${countOf(coverage.days, 'day')}`
     : undefined
 }
 
@@ -56,7 +56,7 @@ function changeText({ delta, raw, dimension }: Figure, { recap, units }: CardInp
 
 export function changeOf(figure: Figure, input: CardInput): Change | undefined {
   // Against an average with gaps, a change would mostly measure the gaps.
-  const compares = input.options.showComparison && !gapNote(input.recap.previous, figure.key)
+  const compares = input.options.showComparison && !daysWithData(input.recap.previous, figure.key)
   const text = compares ? changeText(figure, input) : null
   return text === null ? undefined : { text, rise: isRise(figure.delta) }
 }
@@ -67,11 +67,12 @@ export function cardFigures([first, ...others]: Figure[], input: CardInput): Car
   const allNew = shown.every(({ delta }) => delta.kind === 'new')
   return shown.map((figure, place) => {
     const { value, unit } = withNoun(briefAmount(figure.raw.current ?? 0, figure.dimension, input.units), figure.noun)
-    return {
-      value,
-      unit: unit + (figure.suffix ?? ''),
-      change: allNew && place > 0 ? undefined : changeOf(figure, input),
-      note: gapNote(input.recap, figure.key),
-    }
+    const change = allNew && place > 0 ? undefined : changeOf(figure, input)
+    const plain = { value, unit: unit + (figure.suffix ?? ''), change }
+    const days = daysWithData(input.recap, figure.key)
+    if (!days)
+      return plain
+    // Only the leading figure has room for a line of its own. On the others, the days take the delta's place.
+    return place === 0 ? { ...plain, note: `data on ${days}` } : { value, unit: `${plain.unit}, ${days}` }
   })
 }

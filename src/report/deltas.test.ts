@@ -3,7 +3,9 @@ import { METRIC } from '@test/builders'
 import { deltaInWords, deltaOf, deltaText } from './deltas'
 
 const known = value => ({ value, status: 'known' })
-const text = (current, previous, dimension = 'count', units = METRIC) => deltaText(deltaOf(current, previous, dimension, units))
+function text(current, previous, dimension = 'count', units = METRIC) {
+  return deltaText(deltaOf(current, previous, dimension, units))
+}
 
 it.each([
   [0, 0, 'count', '—'],

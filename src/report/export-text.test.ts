@@ -6,15 +6,22 @@ const EVERYTHING = { includeNote: true, includeDaily: true, questionId: 'compare
 const HEADINGS = ['Period', 'Notes', 'Retrospective results', 'Daily data', 'Question']
 
 async function textOf({ note = 'Legs felt heavy.', options, units = METRIC, access } = {}) {
-  const recap = await recapOf({
-    workouts: [
-      workout('a', '2025-03-03T07:00', 45, { distanceM: 8000, energyKcal: 500, sourceName: 'Robin’s Watch' }),
-      workout('b', '2025-02-24T07:00', 30, { distanceM: 5000, energyKcal: 500 }),
-      workout('c', '2025-02-24T19:00', 30, { activityType: 'yoga' }),
-    ],
-    quantities: [steps('2025-03-03T09:00', 60, 9000), steps('2025-02-24T09:00', 60, 6000), energy('2025-03-04T09:00', 60, 400)],
-    sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:05')],
-  }, { now: '2025-03-04T14:05', access, excluded: ['ring'] })
+  const recap = await recapOf(
+    {
+      workouts: [
+        workout('a', '2025-03-03T07:00', 45, { distanceM: 8000, energyKcal: 500, sourceName: 'Robin’s Watch' }),
+        workout('b', '2025-02-24T07:00', 30, { distanceM: 5000, energyKcal: 500 }),
+        workout('c', '2025-02-24T19:00', 30, { activityType: 'yoga' }),
+      ],
+      quantities: [
+        steps('2025-03-03T09:00', 60, 9000),
+        steps('2025-02-24T09:00', 60, 6000),
+        energy('2025-03-04T09:00', 60, 400),
+      ],
+      sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:05')],
+    },
+    { now: '2025-03-04T14:05', access, excluded: ['ring'] },
+  )
   return exportText({ recap, note, options: { ...EVERYTHING, ...options }, units, timeZone: 'Europe/Berlin' })
 }
 
@@ -74,10 +81,16 @@ it.each([
   expect(headingsOf(await textOf(input))).toEqual(HEADINGS.filter(heading => heading !== absent))
 })
 
-it.each(['\n', '\r', '\r\n', '\u2028', '\u0085', '\f'])('keeps a note from posing as a heading after %j', async (lineBreak) => {
-  const text = await textOf({ note: `Question${lineBreak}Daily data`, options: { includeDaily: false, questionId: null } })
-  expect(headingsOf(text)).toEqual(['Period', 'Notes', 'Retrospective results'])
-})
+it.each(['\n', '\r', '\r\n', '\u2028', '\u0085', '\f'])(
+  'keeps a note from posing as a heading after %j',
+  async (lineBreak) => {
+    const text = await textOf({
+      note: `Question${lineBreak}Daily data`,
+      options: { includeDaily: false, questionId: null },
+    })
+    expect(headingsOf(text)).toEqual(['Period', 'Notes', 'Retrospective results'])
+  },
+)
 
 it('uses the chosen units throughout, and always the 24-hour clock', async () => {
   const text = await textOf({ units: { distanceUnit: 'mi', energyUnit: 'kJ', hour12: true } })

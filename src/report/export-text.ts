@@ -26,7 +26,7 @@ export const QUESTIONS = [
   { id: 'goal', text: 'What would be a realistic training goal for next period?' },
 ]
 
-export interface ExportInput {
+interface ExportInput {
   recap: RecapResult
   note: string
   options: ExportOptions

@@ -26,7 +26,9 @@ it('shows an empty week as a drop where zero is a fact, and as a dash where noth
 })
 
 it('shows a dash and no delta when the workouts all lack a figure', async () => {
-  const recap = await recapOf({ workouts: [...lastWeek().workouts, workout('new', '2025-03-04T07:00', 30, { distanceM: 0 })] })
+  const recap = await recapOf({
+    workouts: [...lastWeek().workouts, workout('new', '2025-03-04T07:00', 30, { distanceM: 0 })],
+  })
   expect(shown(recap, 'totalEnergyKcal')).toEqual(['—', '—'])
   expect(shown(recap, 'totalDistanceM')).toEqual(['—', '—'])
   expect(show(typeFiguresOf(recap, 'running', METRIC).distanceM)).toEqual(['—', '—'])
@@ -35,33 +37,62 @@ it('shows a dash and no delta when the workouts all lack a figure', async () => 
 
 it('never shows a refused type as zero', async () => {
   const recap = await recapOf({}, { access: { refused: ['sleep', 'workouts'] } })
-  expect([shown(recap, 'nightsRecorded'), shown(recap, 'workoutCount')]).toEqual([['—', '—'], ['—', '—']])
-  expect(['sleep', 'types', 'daily'].map(section => emptyLineOf(recap, section))).toEqual(['No access to sleep', 'No access to workouts', 'No activity recorded in this period'])
+  expect([shown(recap, 'nightsRecorded'), shown(recap, 'workoutCount')]).toEqual([
+    ['—', '—'],
+    ['—', '—'],
+  ])
+  expect(['sleep', 'types', 'daily'].map(section => emptyLineOf(recap, section))).toEqual([
+    'No access to sleep',
+    'No access to workouts',
+    'No activity recorded in this period',
+  ])
 })
 
 it('shows no delta, and no zero, beyond readable history', async () => {
   const access = { readableFrom: at('2025-03-01') }
-  expect(shown(await recapOf({ workouts: [workout('a', '2025-03-04T07:00', 30)] }, { access }), 'workoutCount')).toEqual(['1', '—'])
+  expect(
+    shown(await recapOf({ workouts: [workout('a', '2025-03-04T07:00', 30)] }, { access }), 'workoutCount'),
+  ).toEqual(['1', '—'])
   const older = await recapOf({}, { access, date: '2025-02-10' })
-  expect([...shown(older, 'workoutCount'), emptyLineOf(older, 'workouts')]).toEqual(['—', '—', 'Older data is unavailable'])
+  expect([...shown(older, 'workoutCount'), emptyLineOf(older, 'workouts')]).toEqual([
+    '—',
+    '—',
+    'Older data is unavailable',
+  ])
 })
 
 it('shows a week of lifting as a true 0 km, and still lists last week\'s running', async () => {
-  const recap = await recapOf({ workouts: [...lastWeek().workouts, workout('gym', '2025-03-04T07:00', 30, { activityType: 'strengthTraining' })] })
+  const recap = await recapOf({
+    workouts: [...lastWeek().workouts, workout('gym', '2025-03-04T07:00', 30, { activityType: 'strengthTraining' })],
+  })
   expect([shown(recap, 'totalDistanceM'), lapsedTypes(recap)]).toEqual([['0.0 km', '▼ 5.0 (100%)'], ['running']])
 })
 
 it('reads a day as a day', async () => {
   const recap = await recapOf({}, { kind: 'day' })
-  expect(['avgStepsPerDay', 'avgEnergyPerDay', 'avgSleepSec'].map(key => figureOf(recap, key, METRIC).label)).toEqual(['Steps', 'Active energy', 'Time asleep'])
+  expect(['avgStepsPerDay', 'avgEnergyPerDay', 'avgSleepSec'].map(key => figureOf(recap, key, METRIC).label)).toEqual([
+    'Steps',
+    'Active energy',
+    'Time asleep',
+  ])
 })
 
 describe('with one record of steps for each whole day, at 09:00', () => {
-  const quantities = [steps('2025-02-24', 1440, 10_000), steps('2025-02-25', 1440, 10_000), steps('2025-03-03', 1440, 10_000), steps('2025-03-04', 1440, 1000)]
-  const figure = async kind => figureOf(await recapOf({ quantities }, { kind, date: null, now: '2025-03-04T09:00' }), 'avgStepsPerDay', METRIC)
+  const quantities = [
+    steps('2025-02-24', 1440, 10_000),
+    steps('2025-02-25', 1440, 10_000),
+    steps('2025-03-03', 1440, 10_000),
+    steps('2025-03-04', 1440, 1000),
+  ]
+  const figure = async kind =>
+    figureOf(await recapOf({ quantities }, { kind, date: null, now: '2025-03-04T09:00' }), 'avgStepsPerDay', METRIC)
 
   it('compares a day with nothing', async () => {
-    expect(await figure('day')).toMatchObject({ current: { value: '1,000' }, raw: { previous: null }, delta: { kind: 'none' } })
+    expect(await figure('day')).toMatchObject({
+      current: { value: '1,000' },
+      raw: { previous: null },
+      delta: { kind: 'none' },
+    })
   })
 
   it('marks a week\'s delta as an estimate', async () => {

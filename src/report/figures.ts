@@ -10,7 +10,7 @@ import type { Delta, FigureValue } from './deltas'
 import type { DayMetric } from '@/core/averages'
 import type { FigureKey, RecapResult, RecapSummary, TypeTotals, Units } from '@/core/types'
 
-export interface FigureKind {
+interface FigureKind {
   label: string
   dimension: Dimension
   /** What a count counts, which is its unit. */

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy'
 import orderBy from 'lodash/orderBy'
 
-import { measureOf, onlyTypeOf, totalOf } from '@/core/measure'
+import { measureOf, onlyTypeOf, sumIn } from '@/core/measure'
 import { totalsByType } from '@/core/type-totals'
 
 import { briefAmount, formatWithUnit, inShownUnits } from './amounts'
@@ -57,18 +57,18 @@ export function trainingCalendarOf(recap: RecapResult, shown: Shown, units: Unit
 
   function trainingsOf(own: HealthWorkout[]): Training[] {
     const trainings = Object.values(groupBy(own, workout => tellsSports && workout.activityType))
-      .map(group => ({ sport: tellsSports ? sportOf(group[0].activityType) : null, amount: totalOf(group, measure) }))
+      .map(group => ({ sport: tellsSports ? sportOf(group[0].activityType) : null, amount: sumIn(group, measure) }))
     return trainings.length > 1 ? orderBy(trainings, ['amount', 'sport.name'], ['desc', 'asc']) : trainings
   }
 
   function filled(slots: Slot[], labelled = true): CalendarSlot[] {
     const groups = bySlot(slots, workouts, workout => workout.start)
-    const amounts = groups.map(own => totalOf(own, measure))
+    const amounts = groups.map(own => sumIn(own, measure))
     const fine = kind === 'week' || inTenths(Math.max(...amounts)) < FINE_DISTANCES_UNDER * 10
     return slots.map(({ date, counted }, index) => {
       const amount = amounts[index]
       const label = labelled && inTenths(amount) > 0 ? briefAmount(amount, measure, units, fine ? 100 : 1).value : ''
-      const trainings = trainingsOf(groups[index])
+      const trainings = groups[index].length > 0 ? trainingsOf(groups[index]) : []
       return { date, counted: counted || trainings.length > 0, amount, label, trainings }
     })
   }
@@ -98,7 +98,7 @@ function dayLine(workouts: HealthWorkout[], units: Units): string {
     return `${sportOf(types[0].activityType).name} ${timeAndDistance(workouts, units)}`
   const time = (seconds: number): string => formatWithUnit(seconds, 'duration', units).replace(' ', '\u00A0')
   const parts = types.map(type => `${sportOf(type.activityType).name} ${time(type.durationSec)}`)
-  return `${time(totalOf(workouts, 'duration'))} in all: ${parts.join(', ')}`
+  return `${time(sumIn(workouts, 'duration'))} in all: ${parts.join(', ')}`
 }
 
 export function calendarReadout(calendar: TrainingCalendar, index: number, shown: Shown, units: Units): Readout {

@@ -2,7 +2,7 @@ import compact from 'lodash/compact'
 import uniqBy from 'lodash/uniqBy'
 
 import { MINUTE_MS } from '@/core/calendar'
-import { totalOf } from '@/core/measure'
+import { sumIn } from '@/core/measure'
 import { overlapMs } from '@/core/spans'
 
 import { countOf, formatWithUnit, inShownUnits } from './amounts'
@@ -29,9 +29,9 @@ export function workoutFigures(workout: HealthWorkout, units: Units): Record<Fig
 
 /** "12:40 h, 118.2 km", without a distance that would read as zero. */
 export function timeAndDistance(workouts: readonly HealthWorkout[], units: Units): string {
-  const metres = totalOf(workouts, 'distance')
+  const metres = sumIn(workouts, 'distance')
   return compact([
-    formatWithUnit(totalOf(workouts, 'duration'), 'duration', units),
+    formatWithUnit(sumIn(workouts, 'duration'), 'duration', units),
     inShownUnits(metres, 'distance', units) > 0 && formatWithUnit(metres, 'distance', units),
   ]).join(', ')
 }
@@ -62,12 +62,13 @@ export function takenFromLines({ takenFrom: { distanceM, energyKcal } }: KeptWor
 export function rowRemarks(workout: KeptWorkout, workouts: readonly KeptWorkout[], units: Units): string[] {
   const { duplicates } = workout
   const longest = duplicates.reduce((most, duplicate) => Math.max(most, duplicate.durationSec), 0)
+  const stoppedEarly = longest > MUCH_LONGER * workout.durationSec
   const beside = workouts.find(other => (
     other.activityType !== workout.activityType && overlapMs(other, workout) >= LEAST_NOTED_OVERLAP_MS
   ))
   return compact([
     duplicates.length > 0 && `${countOf(duplicates.length + 1, 'record')} merged`,
-    longest > MUCH_LONGER * workout.durationSec && `A dropped record lasted ${formatWithUnit(longest, 'duration', units)}`,
+    stoppedEarly && `A dropped record lasted ${formatWithUnit(longest, 'duration', units)}`,
     beside && `Overlaps ${sportOf(beside.activityType).name}, counted too`,
   ])
 }

@@ -5,7 +5,9 @@ import { DAY_GLOW, DIM_OPACITY, GLOW_OPACITY, SCHEME_COLORS } from './palette'
 const channelsOf = hex => hex.match(/\w\w/g).map(pair => Number.parseInt(pair, 16) / 255)
 
 function luminance(channels) {
-  const [red, green, blue] = channels.map(value => value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4)
+  const [red, green, blue] = channels.map(value =>
+    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
+  )
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue
 }
 
@@ -20,13 +22,27 @@ const GROUNDS_OF_TEXT = {
   accent: ['page', 'panel', 'accentWash'],
   onSolid: ['solid'],
 }
-const FAMILIES = ['running', 'cycling', 'swimming', 'strengthTraining', 'hiking', 'yoga', 'dance', 'tennis', 'snowSports', 'other'].map(type => sportOf(type).family)
+const FAMILIES = [
+  'running',
+  'cycling',
+  'swimming',
+  'strengthTraining',
+  'hiking',
+  'yoga',
+  'dance',
+  'tennis',
+  'snowSports',
+  'other',
+].map(type => sportOf(type).family)
 const MARKS = [...FAMILIES, 'bar', 'sleep', 'faint']
 
 describe.each(Object.entries(SCHEME_COLORS))('%s', (scheme, colors) => {
   const of = paint => channelsOf(colors[paint])
   /** The card's ground under each colour of glow, at a share of its full strength. */
-  const glowing = share => MARKS.map(glow => of('poster').map((value, index) => value + (of(glow)[index] - value) * GLOW_OPACITY[scheme] * share))
+  const glowing = share =>
+    MARKS.map(glow =>
+      of('poster').map((value, index) => value + (of(glow)[index] - value) * GLOW_OPACITY[scheme] * share),
+    )
   const worst = (paint, grounds) => Math.min(...grounds.map(ground => contrast(of(paint), ground)))
 
   it.each(Object.entries(GROUNDS_OF_TEXT))('%s text has a contrast of 4.5', (text, grounds) => {
@@ -50,6 +66,8 @@ describe.each(Object.entries(SCHEME_COLORS))('%s', (scheme, colors) => {
 
   // Only the title's line lies in the corner itself.
   it('keeps the card\'s text at 4.5 under its glow', () => {
-    expect(Math.min(worst('ink', glowing(DAY_GLOW)), worst('soft', glowing(0.7)), worst('muted', glowing(0.7)))).toBeGreaterThanOrEqual(4.5)
+    expect(
+      Math.min(worst('ink', glowing(DAY_GLOW)), worst('soft', glowing(0.7)), worst('muted', glowing(0.7))),
+    ).toBeGreaterThanOrEqual(4.5)
   })
 })

@@ -55,8 +55,12 @@ describe('a week', () => {
   it('has an icon only on a part with room for it, and tells rest days from days to come', async () => {
     const days = await drawn('week')
     expect(days.map(day => day.icons)).toEqual([['run'], [], ['bike', 'dumbbell'], [], [], [], []])
-    expect(days.slice(1, 5).map(day => day.paints.join()))
-      .toEqual(['running,water,mindAndBody', 'cycling,strength', 'faint', 'grid outline'])
+    expect(days.slice(1, 5).map(day => day.paints.join())).toEqual([
+      'running,water,mindAndBody',
+      'cycling,strength',
+      'faint',
+      'grid outline',
+    ])
   })
 
   it('of one sport goes by distance, with amounts and no icons', async () => {
@@ -77,11 +81,17 @@ describe('a month', () => {
 
   it('of one sport has the amounts in its discs', async () => {
     const days = (await drawn('month', RUNS)).filter(day => day.paints[0] === 'running')
-    expect(days.map(day => [day.texts, day.icons])).toEqual([[['5'], []], [['20'], []]])
+    expect(days.map(day => [day.texts, day.icons])).toEqual([
+      [['5'], []],
+      [['20'], []],
+    ])
     expect(days[0].marks[0].height).toBeLessThan(days[1].marks[0].height)
   })
 
-  it.each([['mon', 5], ['sun', 6]])('starts under its weekday when weeks start on %s', async (weekStart, column) => {
+  it.each([
+    ['mon', 5],
+    ['sun', 6],
+  ])('starts under its weekday when weeks start on %s', async (weekStart, column) => {
     const days = await drawn('month', MIXED, { weekStart })
     expect([days[0].x, new Set(days.map(day => day.y)).size]).toEqual([column * 100, 6])
   })
@@ -92,7 +102,12 @@ describe('a year', () => {
     const months = await drawn('year', RUNS)
     expect(months.slice(0, 4).map(month => month.texts)).toEqual([['Jan', '20'], ['Feb'], ['Mar', '25'], ['Apr']])
     expect(months.map(month => month.marks.length)).toEqual([31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31])
-    expect(months.flatMap(month => month.lines).filter(line => line.runs[0].bold).map(textOf)).toEqual(['Mar', '25'])
+    expect(
+      months
+        .flatMap(month => month.lines)
+        .filter(line => line.runs[0].bold)
+        .map(textOf),
+    ).toEqual(['Mar', '25'])
   })
 
   it('gives a longer day a larger dot', async () => {
@@ -102,6 +117,11 @@ describe('a year', () => {
   })
 
   it('names every third month where its rows are too low for text', async () => {
-    expect((await drawn('year', RUNS, { height: 200 })).flatMap(month => month.texts)).toEqual(['Jan', 'Apr', 'Jul', 'Oct'])
+    expect((await drawn('year', RUNS, { height: 200 })).flatMap(month => month.texts)).toEqual([
+      'Jan',
+      'Apr',
+      'Jul',
+      'Oct',
+    ])
   })
 })

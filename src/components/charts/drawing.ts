@@ -48,7 +48,7 @@ export interface Line {
 }
 
 /** `x` and `y` are its centre. */
-export interface Pictogram {
+interface Pictogram {
   kind: 'icon'
   name: IconName
   paint: Paint
@@ -58,7 +58,7 @@ export interface Pictogram {
 }
 
 /** What a screen reader says for a picture. */
-export interface AltText extends Box {
+interface AltText extends Box {
   kind: 'alt'
   text: string
 }

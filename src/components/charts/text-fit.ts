@@ -14,7 +14,7 @@ const WIDTHS: [characters: string, ems: number][] = [
   ['04×<>≈±+BPRSTZ', 0.67],
   ['ACDGHKNOQUVXY', 0.77],
 ]
-const EMS = new Map(WIDTHS.flatMap(([characters, ems]) => Array.from(characters, character => [character, ems] as const)))
+const EMS = new Map(WIDTHS.flatMap(([characters, ems]) => Array.from(characters, one => [one, ems] as const)))
 const WIDEST = 1.04
 
 /** Android draws text wider than it is measured. */

@@ -1,83 +1,71 @@
-import { at, energy, sleep, steps, workout } from '@test/builders'
-import { cardOf, contentOf, iconsOf, linesOf, textOf } from '@test/card-shapes'
+import { steps } from '@test/builders'
+import { daily, DAYS, did, EVERYTHING, LIFTS, RUNS } from '@test/card-histories'
+import { cardOf, contentOf, expectWords, iconsOf, linesOf, textOf, wordsOf } from '@test/card-shapes'
 import range from 'lodash/range'
 
 import { PERIOD_KINDS } from '@/core/types'
 
 import { glowOf, layOutCard } from './card-layout'
 
-function did(activityType, time, minutes, distanceM = null, energyKcal = null) {
-  return workout(activityType + time, time, minutes, { activityType, distanceM, energyKcal })
-}
-
-const daily = (build, from, values) => values.map((value, day) => build(at(from) + day * 86_400_000, 60, value))
-
-const RUNS = [
-  did('running', '2025-03-03T07:00', 60, 10_000, 600),
-  did('running', '2025-03-05T07:00', 30, 5400, 300),
-  did('running', '2025-03-02T07:00', 120, 20_000, 799),
-  did('running', '2025-02-04T07:00', 30, 4000, 250),
-  did('running', '2024-06-01T07:00', 240, 39_300, 1949),
-]
-const LIFTS = [
-  did('strengthTraining', '2025-03-03T18:00', 48, null, 286),
-  did('strengthTraining', '2025-03-06T18:00', 62, null, 300),
-  did('strengthTraining', '2025-02-25T18:00', 100, null, 585),
-]
-const DAYS = {
-  quantities: [
-    ...daily(steps, '2025-02-24T09:00', range(14).map(day => 7000 + day * 500)),
-    ...daily(energy, '2025-02-24T09:00', range(14).map(() => 700)),
-  ],
-  sleep: [sleep('2025-03-03T00:00', '2025-03-03T06:00'), sleep('2025-03-02T00:00', '2025-03-02T08:00')],
-}
-const EVERYTHING = { workouts: [...RUNS, ...LIFTS], ...DAYS }
-
-/** All of a card's text, with what a chart writes in brackets. The initials of weekdays are left out. */
-async function wordsOf(records, ask) {
-  const lines = linesOf(await cardOf(records, ask)).filter(line => !/^[MTWFS]$/.test(textOf(line)))
-  return lines.map(line => line.decorative ? `[${textOf(line)}]` : textOf(line)).join(' | ').replaceAll('] | [', ' ')
-}
-
-async function expectWords(records, ask, words) {
-  expect(await wordsOf(records, ask)).toBe(`${words.trim().replace(/\s*\n\s*/g, ' ')} | Workout Recap`)
-}
-
 describe('one sport', () => {
   it('with distance leads with it, in a year with its month totals', async () => {
-    await expectWords({ workouts: RUNS }, { kind: 'year' }, `
+    await expectWords(
+      { workouts: RUNS },
+      { kind: 'year' },
+      `
       2025 | 39.4 | km running ▲ <1% | 20.0 km | longest | [Jan Feb 4 Mar 35 Apr May Jun Jul Aug Sep Oct Nov Dec]
-      | 4 runs | was 1 | 4:00 h | ±0% | 1,949 kcal | ±0% | vs 2024`)
+      | 4 runs | was 1 | 4:00 h | ±0% | 1,949 kcal | ±0% | vs 2024`,
+    )
   })
 
   it('says what a thin month before was', async () => {
-    await expectWords({ workouts: RUNS }, { kind: 'month' }, `
+    await expectWords(
+      { workouts: RUNS },
+      { kind: 'month' },
+      `
       March 2025 | 35.4 | km running was 4.0 | 20.0 km | longest | [20 10 5] | 3 runs | ▲ 200% | 3:30 h | was 0:30
-      | 1,699 kcal | was 250 | vs February 2025`)
+      | 1,699 kcal | was 250 | vs February 2025`,
+    )
   })
 
   it('has its figures beside the hero above other sections', async () => {
-    await expectWords({ workouts: RUNS, ...DAYS }, {}, `
+    await expectWords(
+      { workouts: RUNS, ...DAYS },
+      {},
+      `
       Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 2 runs ▲ 100% | 1:30 h ▼ 25% | 900 kcal ▲ 13% | 10.0 km longest
       | [10.0 5.4] | 12,000 steps/day ▲ 41% | 700 kcal/day ±0% | 6:00 h a night ▼ 25% | 1 night ±0%
-      | vs 24 Feb – 2 Mar 2025`)
+      | vs 24 Feb – 2 Mar 2025`,
+    )
   })
 
   it('without distance leads with its count', async () => {
-    await expectWords({ workouts: LIFTS }, {}, `
+    await expectWords(
+      { workouts: LIFTS },
+      {},
+      `
       Week of 3 Mar 2025 | 2 | strength workouts ▲ 100% | [0:48 1:02] | 1:50 h | ▲ 10% | 586 kcal | ▲ <1%
-      | vs 24 Feb – 2 Mar 2025`)
+      | vs 24 Feb – 2 Mar 2025`,
+    )
   })
 
   it('is only its name with Workouts off', async () => {
-    await expectWords({ workouts: RUNS }, { shown: ['types'] }, `
-      Week of 3 Mar 2025 | Running`)
+    await expectWords(
+      { workouts: RUNS },
+      { shown: ['types'] },
+      `
+      Week of 3 Mar 2025 | Running`,
+    )
   })
 
   it('is plain workouts by time with Type breakdown off', async () => {
-    await expectWords({ workouts: RUNS }, { shown: ['workouts'] }, `
+    await expectWords(
+      { workouts: RUNS },
+      { shown: ['workouts'] },
+      `
       Week of 3 Mar 2025 | 2 | workouts ▲ 100% | [1:00 0:30] | 1:30 h | ▼ 25% | 15.4 km | ▼ 23% | 900 kcal | ▲ 13%
-      | vs 24 Feb – 2 Mar 2025`)
+      | vs 24 Feb – 2 Mar 2025`,
+    )
   })
 
   it('compares with that sport alone', async () => {
@@ -91,38 +79,62 @@ describe('a day', () => {
   const DAY = { kind: 'day' }
 
   it('with one workout shows it large, and tells its energy from the day\'s', async () => {
-    await expectWords({ workouts: RUNS, ...DAYS }, DAY, `
+    await expectWords(
+      { workouts: RUNS, ...DAYS },
+      DAY,
+      `
       Mon 3 Mar 2025 | Running | 10.0 km ▼ 50% | 1:00 h | ▼ 50% | 600 kcal | ▼ 25% | 10,500 steps ▲ 5%
-      | 700 kcal all day ±0% | 6:00 h asleep ▼ 25% | vs Sun 2 Mar 2025`)
+      | 700 kcal all day ±0% | 6:00 h asleep ▼ 25% | vs Sun 2 Mar 2025`,
+    )
   })
 
   it('with two shows each, and their totals', async () => {
-    await expectWords({ workouts: [...RUNS, ...LIFTS] }, DAY, `
+    await expectWords(
+      { workouts: [...RUNS, ...LIFTS] },
+      DAY,
+      `
       Mon 3 Mar 2025 | Running | 10.0 km | 1:00 h | 600 kcal | Strength training | 0:48 h | 286 kcal | 2 workouts
-      | ▲ 100% | 1:48 h | ▼ 10% | 886 kcal | ▲ 11% | vs Sun 2 Mar 2025`)
+      | ▲ 100% | 1:48 h | ▼ 10% | 886 kcal | ▲ 11% | vs Sun 2 Mar 2025`,
+    )
   })
 
   it('names no sport with Type breakdown off', async () => {
-    await expectWords(EVERYTHING, { ...DAY, shown: ['workouts'], comparison: false }, `
+    await expectWords(
+      EVERYTHING,
+      { ...DAY, shown: ['workouts'], comparison: false },
+      `
       Mon 3 Mar 2025 | Workout | 1:00 h | 10.0 km | 600 kcal | Workout | 0:48 h | 286 kcal | 2 workouts | 1:48 h
-      | 886 kcal`)
+      | 886 kcal`,
+    )
   })
 
   it('counts the workouts past what fits', async () => {
     const workouts = range(7).map(place => did('walking', `2025-03-03T1${place}:00`, 10 + place))
-    await expectWords({ workouts }, DAY, `
-      Mon 3 Mar 2025 | Walking | 0:16 h | Walking | 0:15 h | Walking | 0:14 h | +4 more | 7 workouts | 1:31 h`)
+    await expectWords(
+      { workouts },
+      DAY,
+      `
+      Mon 3 Mar 2025 | Walking | 0:16 h | Walking | 0:15 h | Walking | 0:14 h | +4 more | 7 workouts | 1:31 h`,
+    )
   })
 
   it('without workouts stands beside the day before', async () => {
-    await expectWords(DAYS, DAY, `
+    await expectWords(
+      DAYS,
+      DAY,
+      `
       Mon 3 Mar 2025 | 10,500 | steps ▲ 5% | 700 kcal active ±0% | [Sun Mon 10,000] | 6:00 h asleep ▼ 25%
-      | vs Sun 2 Mar 2025`)
+      | vs Sun 2 Mar 2025`,
+    )
   })
 
   it('has no day before with Comparison off', async () => {
-    await expectWords(DAYS, { ...DAY, comparison: false }, `
-      Mon 3 Mar 2025 | 10,500 | steps | 700 kcal active | 6:00 h asleep`)
+    await expectWords(
+      DAYS,
+      { ...DAY, comparison: false },
+      `
+      Mon 3 Mar 2025 | 10,500 | steps | 700 kcal active | 6:00 h asleep`,
+    )
   })
 
   it('is never in progress or new', async () => {
@@ -133,47 +145,78 @@ describe('a day', () => {
 
 describe('no workouts', () => {
   it('has the total of the steps and the value of the tallest bar', async () => {
-    await expectWords(DAYS, {}, `
+    await expectWords(
+      DAYS,
+      {},
+      `
       Week of 3 Mar 2025 | 12,000 | steps a day ▲ 41% | 84,000 in all | 700 kcal/day ±0% | [13,500]
-      | 6:00 h a night ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`)
+      | 6:00 h a night ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
+    )
   })
 
   it('says on how few days there was data', async () => {
-    await expectWords(DAYS, { kind: 'year', shown: ['daily'] }, `
-      2025 | 393 | steps a day new | data on 14 of 365 days | 143,500 in all | 27 kcal/day | data on 14 of 365 days
-      | [Jan Apr Jul Oct 3,339 in March] | vs 2024`)
+    await expectWords(
+      DAYS,
+      { kind: 'year', shown: ['daily'] },
+      `
+      2025 | 393 | steps a day new | data on 14 of 365 days | 143,500 in all | 27 kcal/day, 14 of 365 days
+      | [Jan Apr Jul Oct 3,339 in March] | vs 2024`,
+    )
   })
 
   it('leads with sleep where that is all', async () => {
-    await expectWords(DAYS, { shown: ['sleep'] }, `
-      Week of 3 Mar 2025 | 6:00 | hours a night ▼ 25% | 1 night ±0% | [6:00] | vs 24 Feb – 2 Mar 2025`)
+    await expectWords(
+      DAYS,
+      { shown: ['sleep'] },
+      `
+      Week of 3 Mar 2025 | 6:00 | hours a night ▼ 25% | 1 night ±0% | [6:00] | vs 24 Feb – 2 Mar 2025`,
+    )
   })
 
   it('gives millions of steps in words, and no change against a year with gaps', async () => {
-    const quantities = daily(steps, '2024-12-01T12:00', range(396).map(() => 10_604))
-    expect(await wordsOf({ quantities }, { kind: 'year' })).toMatch(/^2025 \| 10,604 \| steps a day \| 3.9 million in all/)
+    const quantities = daily(
+      steps,
+      '2024-12-01T12:00',
+      range(396).map(() => 10_604),
+    )
+    expect(await wordsOf({ quantities }, { kind: 'year' })).toMatch(
+      /^2025 \| 10,604 \| steps a day \| 3.9 million in all/,
+    )
   })
 })
 
 describe('several sports', () => {
   it('have their rows between the calendar and the other sections', async () => {
-    await expectWords(EVERYTHING, {}, `
+    await expectWords(
+      EVERYTHING,
+      {},
+      `
       Week of 3 Mar 2025 | 4 | workouts ▲ 100% | 3:20 h ▼ 9% | 15.4 km ▼ 23% | 1,486 kcal ▲ 7% | [1:48]
       | Strength training | 2× | 1:50 h | ▲ 10% | Running | 2× · 15.4 km | 1:30 h | ▼ 25% | 12,000 steps/day ▲ 41%
-      | 700 kcal/day ±0% | 6:00 h a night ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`)
+      | 700 kcal/day ±0% | 6:00 h a night ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
+    )
   })
 
   it('hold nothing of the period before with Comparison off', async () => {
-    await expectWords(EVERYTHING, { kind: 'year', comparison: false }, `
+    await expectWords(
+      EVERYTHING,
+      { kind: 'year', comparison: false },
+      `
       2025 | 7 | workouts on 6 days | 7:30 h | 39.4 km | 3,120 kcal
       | [Jan Feb 2:10 Mar 5:20 Apr May Jun Jul Aug Sep Oct Nov Dec] | Running | 4× · 39.4 km | 4:00 h
-      | Strength training | 3× | 3:30 h | 393 steps/day | 27 kcal/day | data on 14 of 365 days | 7:00 h a night
-      | 2 nights`)
+      | Strength training | 3× | 3:30 h | 393 steps/day | data on 14 of 365 days
+      | 27 kcal/day, 14 of 365 days | 7:00 h a night
+      | 2 nights`,
+    )
   })
 
   it('have only their shares with Workouts off', async () => {
-    await expectWords(EVERYTHING, { shown: ['types'] }, `
-      Week of 3 Mar 2025 | Strength training | 55% | of workout time | Running | 45%`)
+    await expectWords(
+      EVERYTHING,
+      { shown: ['types'] },
+      `
+      Week of 3 Mar 2025 | Strength training | 55% | of workout time | Running | 45%`,
+    )
   })
 
   const TYPES = `running cycling yoga golf swimming rowing tennis dance boxing hiking walking squash rugby soccer hockey
@@ -183,28 +226,35 @@ describe('several sports', () => {
   it('draw the mix to scale', async () => {
     const workouts = [30, 20, 10].map((minutes, place) => did(TYPES[place], '2025-03-04T07:00', minutes))
     const widths = (await cardOf({ workouts })).filter(shape => shape.height === 26).map(part => part.width)
-    expect(widths.map(width => Math.round(width / widths[0] * 50))).toEqual([50, 33, 17])
+    expect(widths.map(width => Math.round((width / widths[0]) * 50))).toEqual([50, 33, 17])
   })
 
   it('count as "more" only those that have neither a row nor an icon', async () => {
     const shapes = await cardOf({ workouts: many(25) }, { shown: ['types'] })
-    const [, more] = linesOf(shapes).map(textOf).join().match(/\+(\d+) more/)
+    const [, more] = linesOf(shapes)
+      .map(textOf)
+      .join()
+      .match(/\+(\d+) more/)
     expect(iconsOf(shapes).length + Number(more)).toBe(25)
   })
 })
 
 it('says that a period is in progress, and what it is compared with', async () => {
-  expect(await wordsOf(EVERYTHING, { now: '2025-03-05T14:05' }))
-    .toMatch(/^Week of 3 Mar 2025 \| in progress .* vs 24–26 Feb 2025, up to 14:05 \| Workout Recap$/)
+  expect(await wordsOf(EVERYTHING, { now: '2025-03-05T14:05' })).toMatch(
+    /^Week of 3 Mar 2025 \| in progress .* vs 24–26 Feb 2025, up to 14:05 \| Workout Recap$/,
+  )
 })
 
-it.each([[39_940, '▲ 299%'], [39_950, 'was 10.0'], [10_000, '±0%'], [9990, '±0%'], [100, '▼ 99%']])(
-  'writes %d m after 10 km as "%s"',
-  async (metres, change) => {
-    const workouts = [did('running', '2025-02-25T07:00', 60, 10_000), did('running', '2025-03-04T07:00', 60, metres)]
-    expect(await wordsOf({ workouts })).toContain(`| km running ${change} |`)
-  },
-)
+it.each([
+  [39_940, '▲ 299%'],
+  [39_950, 'was 10.0'],
+  [10_000, '±0%'],
+  [9990, '±0%'],
+  [100, '▼ 99%'],
+])('writes %d m after 10 km as "%s"', async (metres, change) => {
+  const workouts = [did('running', '2025-02-25T07:00', 60, 10_000), did('running', '2025-03-04T07:00', 60, metres)]
+  expect(await wordsOf({ workouts })).toContain(`| km running ${change} |`)
+})
 
 it('highlights rises, and leaves drops quiet', async () => {
   const runs = (await cardOf(EVERYTHING)).flatMap(shape => shape.runs ?? [])

@@ -10,7 +10,7 @@ import type { Box, Run, Shape } from '@/components/charts/drawing'
 import type { DaySection, DayWorkout } from '@/report/card-workouts'
 import type { Sport } from '@/report/sports'
 
-const WORKOUT_HEIGHT = { least: 170, most: 310, alone: 440 }
+const WORKOUT_HEIGHT = { least: 164, most: 310, alone: 440 }
 const WORKOUT_GAP = 72
 const MORE_ROOM = 76
 

@@ -45,7 +45,8 @@ function linesUnder({ hero, under = [] }: Headline, size: number): Run[][] {
 /** One line above the other, up from the last baseline. */
 export function drawColumn(linesAt: (size: number) => Run[][], box: Box, align?: 'right'): Line[] {
   const lines = linesAt(sizeToFit(linesAt, SUPPORT_SIZE, box.width))
-  const baselineOf = (place: number): number => box.y + box.height - (lines.length - 1 - place) * SUPPORT_PITCH
+  const pitch = align === 'right' ? SUPPORT_PITCH - 8 : SUPPORT_PITCH
+  const baselineOf = (place: number): number => box.y + box.height - (lines.length - 1 - place) * pitch
   return lines.map((runs, place) => lineOf(runs, box, baselineOf(place), align))
 }
 
@@ -54,31 +55,32 @@ export function columnWidth(headline: Headline): number {
   return widest([unitRuns(headline.hero), ...linesUnder(headline, SUPPORT_SIZE)])
 }
 
+/** The column beside the hero ends level with the unit, unless that is so long that it must pass underneath. */
+function besideColumn({ hero, sport, beside = [] }: Headline, width: number): { level: boolean, width: number } {
+  const afterUnit = width - (sport ? ICON_ROOM : 0) - widthOf(unitRuns(hero)) - COLUMN_GAP
+  const level = beside.length > 1 && afterUnit >= widest(figureLines(beside, UNIT_SIZE))
+  return { level, width: Math.min(widest(figureLines(beside, SUPPORT_SIZE)), level ? afterUnit : width * 0.55) }
+}
+
 function drawHeadline(headline: Headline, box: Box): Shape[] {
   const { hero, sport, beside = [] } = headline
   const underRoom = linesUnder(headline, FINE).length * SUPPORT_PITCH
   const heroRoom = box.height - underRoom - UNIT_ROOM
   const unitBaseline = box.y + heroRoom + UNIT_ROOM
-  const indent = sport ? ICON_ROOM : 0
-
-  // The column ends level with the unit, and gives up width for that. A long unit passes under it instead.
-  const besideAt = (size: number): Run[][] => figureLines(beside, size)
-  const leftOfUnit = box.width - indent - widthOf(unitRuns(hero)) - COLUMN_GAP
-  const level = beside.length > 2 || (beside.length > 1 && leftOfUnit >= widest(besideAt(SUPPORT_SIZE)))
-  const besideWidth = Math.min(widest(besideAt(SUPPORT_SIZE)), level ? Math.max(leftOfUnit, 380) : box.width / 2)
-  const left = { ...box, width: box.width - (beside.length > 0 ? besideWidth + COLUMN_GAP : 0) }
+  const { level, width: besideWidth } = besideColumn(headline, box.width)
+  const left = { ...box, width: box.width - (besideWidth && besideWidth + COLUMN_GAP) }
   const size = sizeToFit(trial => [bold(hero.value, trial)], heroRoom / heroEms(hero), left.width)
   const heroBaseline = box.y + heroRoom - size * (heroEms(hero) - CAP_HEIGHT)
   const column = { ...after(box, box.width - besideWidth), height: (level ? unitBaseline : heroBaseline) - box.y }
 
   const iconPlace = { x: box.x, y: unitBaseline - UNIT_SIZE * CAP_HEIGHT / 2, width: UNIT_SIZE, height: 0 }
-  const unitPlace = after(level ? left : box, indent)
+  const unitPlace = after(level ? left : box, sport ? ICON_ROOM : 0)
   const unitSize = (trial: number): Run[] => unitRuns(hero).map(run => ({ ...run, size: Math.min(run.size, trial) }))
   return [
     lineOf(bold(hero.value, size), left, heroBaseline),
     ...sport ? [iconIn(iconPlace, sport.icon, UNIT_SIZE + 4, sport.family)] : [],
     lineOf(unitSize(sizeToFit(trial => [unitSize(trial)], UNIT_SIZE, unitPlace.width)), unitPlace, unitBaseline),
-    ...drawColumn(besideAt, column, beside.length === 1 ? 'right' : undefined),
+    ...drawColumn(trial => figureLines(beside, trial), column, beside.length === 1 ? 'right' : undefined),
     ...drawColumn(trial => linesUnder(headline, trial), box),
   ]
 }
@@ -87,9 +89,11 @@ function drawHeadline(headline: Headline, box: Box): Shape[] {
 export function headlineBlock(headline: Headline, width: number): Block {
   const { hero, beside = [] } = headline
   const fixed = UNIT_ROOM + linesUnder(headline, FINE).length * SUPPORT_PITCH
-  const heroWidth = width - (beside.length > 0 ? widest(figureLines(beside, SUPPORT_SIZE)) + COLUMN_GAP : 0)
+  const column = besideColumn(headline, width)
+  const columnHeight = beside.length * SUPPORT_PITCH - 20 + (column.level ? 0 : UNIT_ROOM)
+  const heroWidth = width - (column.width && column.width + COLUMN_GAP)
   const largest = sizeToFit(size => [bold(hero.value, size)], HERO_SIZE.most, heroWidth)
-  const heightAt = (size: number): number => Math.max(size * heroEms(hero) + fixed, beside.length * SUPPORT_PITCH - 20)
+  const heightAt = (size: number): number => Math.max(size * heroEms(hero) + fixed, columnHeight)
   return {
     least: heightAt(Math.min(HERO_SIZE.least, largest)),
     most: heightAt(largest),

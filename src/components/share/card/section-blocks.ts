@@ -98,10 +98,8 @@ function barsGroup({ figures: [hero, ...others], total, chart }: BarsSection, wi
   return [headline, { least, most, yields: true, draw: box => drawChart(chart, box, 'callout') }]
 }
 
-/** The first figure is the larger. A note that the next one has too stands once, under both. */
 function linesAt({ figures: [first, ...others] }: BarsSection, size: number): Run[][] {
-  const note = first.note === others.at(0)?.note ? undefined : first.note
-  return [...figureLines([{ ...first, note }], size), ...figureLines(others, FINE)]
+  return [...figureLines([first], size), ...figureLines(others, FINE)]
 }
 
 /** Sections that do not lead stand side by side, each with its figures over small bars. A day has no such bars. */
@@ -112,7 +110,7 @@ function smallSectionsBlock(sections: BarsSection[], withBars: boolean): Block {
   const textHeight = most * CAP_HEIGHT + (lineCount - 1) * LINE_PITCH
 
   function draw(box: Box): Shape[] {
-    const columns = columnsOf(sections.map(({ figures }) => widest(figureLines(figures, FINE * 1.3))), box, GAP)
+    const columns = columnsOf(sections.map(section => widest(linesAt(section, FINE * 1.3))), box, GAP)
     const sizes = sections.map((own, at) => sizeToFit(size => linesAt(own, size).slice(0, 1), most, columns[at].width))
     return columns.flatMap((column, at) => {
       const lines = linesAt(sections[at], Math.min(...sizes))

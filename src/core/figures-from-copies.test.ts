@@ -1,0 +1,64 @@
+import { recapOf } from '@test/builders'
+import { CLUB, legs, MULTISPORT, on, OTHER, TRAIL } from '@test/copies'
+
+const RIDE = { activityType: 'cycling' }
+const both = (distanceM, energyKcal) => ({ distanceM, energyKcal })
+
+it.each([
+  [
+    'takes it from a copy, and keeps what it has',
+    [
+      on('a', '18:00', 60, { ...RIDE, energyKcal: 520 }),
+      on('b', '18:02', 56, { ...TRAIL, ...RIDE, ...both(24_000, 600) }),
+    ],
+    both(24_000, 520),
+    { distanceM: ['Trail'] },
+  ],
+  [
+    'takes it once from two copies',
+    [
+      on('a', '07:00', 45),
+      on('b', '07:01', 43, { ...TRAIL, ...both(8000, null) }),
+      on('c', '07:02', 41, { ...CLUB, ...both(7900, 495) }),
+    ],
+    both(8000, 495),
+    { distanceM: ['Trail'], energyKcal: ['Club'] },
+  ],
+  [
+    'adds up the legs',
+    [on('t', '08:00', 150, MULTISPORT), ...legs({ ...TRAIL, ...both(1000, 200) })],
+    both(3000, 600),
+    { distanceM: ['Trail'], energyKcal: ['Trail'] },
+  ],
+  [
+    'takes no distance where it covers no ground',
+    [
+      on('a', '18:00', 60, { activityType: 'strengthTraining' }),
+      on('b', '18:00', 58, { ...TRAIL, ...OTHER, ...both(400, 330) }),
+    ],
+    both(null, 330),
+    { energyKcal: ['Trail'] },
+  ],
+  [
+    'takes from a copy that lies half inside it',
+    [on('a', '07:00', 30), on('b', '07:00', 60, { ...TRAIL, ...both(9000, null) })],
+    both(9000, null),
+    { distanceM: ['Trail'] },
+  ],
+  [
+    'takes nothing from a copy that lies mostly outside it',
+    [on('a', '07:00', 30), on('b', '07:00', 61, { ...TRAIL, ...both(9000, 500) })],
+    both(null, null),
+    {},
+  ],
+])('a kept record that lacks a figure %s', async (_, workouts, figures, takenFrom) => {
+  const recap = await recapOf({ workouts })
+  expect(recap.workouts).toEqual([expect.objectContaining({ ...figures, takenFrom })])
+  expect(recap.workouts[0].duplicates).toEqual(expect.arrayContaining(workouts.slice(1)))
+  expect([recap.totalDistanceM, recap.totalEnergyKcal]).toEqual([figures.distanceM ?? 0, figures.energyKcal ?? 0])
+})
+
+it('takes nothing from an excluded source', async () => {
+  const workouts = [on('a', '07:00', 30), on('b', '07:00', 30, { ...TRAIL, distanceM: 5000 })]
+  expect((await recapOf({ workouts }, { excluded: ['trail'] })).totalDistanceM).toBe(0)
+})
