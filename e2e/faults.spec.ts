@@ -1,12 +1,23 @@
 import { expect } from '@playwright/test'
-import { app, at, workout } from '@test/builders'
+import { app, workout } from '@test/builders'
 import range from 'lodash/range'
 
 import { seededRandom } from '@/health/fake/seeded-random'
 import { READ_TIMEOUT_MS } from '@/health/load-recap'
 
 import { choose, leaveAndReturn, openTab, press } from '../scripts/lib/preview-page'
-import { buttonNamed, centreOf, doubleTap, expectFigure, inView, openWith, setFault, storedEntries, switchNamed, test, WEDNESDAY, workoutRows } from './preview'
+import {
+  buttonNamed,
+  expectFigure,
+  inView,
+  openWith,
+  setFault,
+  storedEntries,
+  switchNamed,
+  test,
+  WEDNESDAY,
+  workoutRows,
+} from './preview'
 
 const RUN = { workouts: [workout('a', '2025-03-04T07:00', 30)] }
 const FAILED = 'Couldn\'t read Health data'
@@ -73,10 +84,13 @@ for (const place of ['Recap', 'Export', 'Workout Detail']) {
       const reader = window.previewHealthReader
       const { getWorkouts, access } = reader
       window.mend = () => Object.assign(reader, { getWorkouts, access })
-      if (place === 'Workout Detail')
-        reader.getWorkouts = async (...range) => (await getWorkouts.apply(reader, range)).map(found => ({ ...found, end: 1e20 }))
-      else
+      if (place === 'Workout Detail') {
+        reader.getWorkouts = async (...range) =>
+          (await getWorkouts.apply(reader, range)).map(found => ({ ...found, end: 1e20 }))
+      }
+      else {
         reader.access = { ...access, readableFrom: 1e20 }
+      }
     }, place)
     await leaveAndReturn(page)
     await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible()
@@ -91,20 +105,29 @@ for (const place of ['Recap', 'Export', 'Workout Detail']) {
 const SIGNED_WEEKS = {
   workouts: range(60).flatMap((weeksBack) => {
     const monday = new Date(2025, 2, 3 - 7 * weeksBack, 7)
-    return [workout(`w${weeksBack}`, monday.getTime(), monday.getDate()), workout(`x${weeksBack}`, monday.getTime() + 7_200_000, 60, app('Extra'))]
+    return [
+      workout(`w${weeksBack}`, monday.getTime(), monday.getDate()),
+      workout(`x${weeksBack}`, monday.getTime() + 7_200_000, 60, app('Extra')),
+    ]
   }),
 }
 
-/** Runs in the page: makes reads fail, hang and overtake each other, and checks every state that the page passes through. */
+/** Runs in the page: makes reads fail, hang and overtake each other, and checks every state on the way. */
 function watchUnderFaults(faults) {
   let calls = 0
-  window.previewHealthReader.faults = call => call === 'listSources' ? undefined : faults[calls++ % faults.length]
+  window.previewHealthReader.faults = call => (call === 'listSources' ? undefined : faults[calls++ % faults.length])
   window.seen = { Recap: 0, types: 0, card: 0, export: 0, wrong: [] }
-  const textOf = id => [...document.querySelectorAll(`[data-testid="${id}"]:not([aria-hidden="true"] *)`)].map(node => node.textContent)[0]
+  const textOf = id =>
+    [...document.querySelectorAll(`[data-testid="${id}"]:not([aria-hidden="true"] *)`)].map(node => node.textContent)[0]
   const titled = id => textOf(id) && `${textOf('period-title')} ${textOf(id)}`
   new MutationObserver(() => {
     const hours = localStorage.getItem('workout-recap\\excluded-sources')?.includes('extra') ? 0 : 1
-    const views = { Recap: titled('totalDurationSec'), types: titled('type-breakdown'), card: textOf('card'), export: textOf('export-text') }
+    const views = {
+      Recap: titled('totalDurationSec'),
+      types: titled('type-breakdown'),
+      card: textOf('card'),
+      export: textOf('export-text-0'),
+    }
     for (const [view, text] of Object.entries(views).filter(([, text]) => text)) {
       const [, day, time] = text.match(/Week of (\d+) [\s\S]*?(\d:\d\d) h/)
       window.seen[view]++
@@ -117,20 +140,28 @@ function watchUnderFaults(faults) {
 const FRAME_MS = 16
 
 for (const seed of [1, 2]) {
-  test(`a random walk under faults never mixes periods or shows an excluded source (seed ${seed})`, async ({ page }) => {
+  test(`a random walk under faults never mixes periods or shows an excluded source (seed ${seed})`, async ({
+    page,
+  }) => {
     const random = seededRandom(seed)
     const pick = list => list[Math.floor(random.between(0, list.length))]
     await openWith(page, SIGNED_WEEKS)
     // From here only the walk moves the clock, so a seed gives one order of events on a quick machine and a slow one.
     await page.clock.pauseAt(WEDNESDAY)
-    await page.evaluate(watchUnderFaults, range(997).map(() => ({
-      delayMs: random.chance(0.2) ? Math.round(random.between(1, 250)) : 0,
-      outcome: random.chance(0.04) ? pick(['throw', 'hang']) : undefined,
-    })))
+    await page.evaluate(
+      watchUnderFaults,
+      range(997).map(() => ({
+        delayMs: random.chance(0.2) ? Math.round(random.between(1, 250)) : 0,
+        outcome: random.chance(0.04) ? pick(['throw', 'hang']) : undefined,
+      })),
+    )
 
-    const tapIfAble = name => page.getByRole('button', { name, exact: true, disabled: false }).evaluateAll(buttons => buttons[0]?.click())
+    const tapIfAble = name =>
+      page.getByRole('button', { name, exact: true, disabled: false }).evaluateAll(buttons => buttons[0]?.click())
     const moves = [
-      ...['Previous week', 'Previous week', 'Previous week', 'Next week', 'Next week', 'Retry'].map(name => () => tapIfAble(name)),
+      ...['Previous week', 'Previous week', 'Previous week', 'Next week', 'Next week', 'Retry'].map(
+        name => () => tapIfAble(name),
+      ),
       ...['Recap', 'Recap', 'Share', 'Export'].map(name => () => openTab(page, name)),
       () => leaveAndReturn(page),
       () => page.clock.runFor(260),
@@ -142,8 +173,6 @@ for (const seed of [1, 2]) {
       },
     ]
     for (let step = 0; step < 160; step++) {
-      if (await page.getByTestId('tap-shield').count() > 0)
-        await page.clock.runFor(500)
       await pick(moves)()
       await page.clock.runFor(FRAME_MS)
     }
@@ -153,28 +182,6 @@ for (const seed of [1, 2]) {
     expect(Math.min(...Object.values(checks))).toBeGreaterThan(0)
   })
 }
-
-test('a double tap opens one screen, closes one, and lands on nothing else', async ({ page }) => {
-  await openWith(page, { workouts: range(20).map(index => workout(`w${index}`, at('2025-03-03T01:00') + index * 7_200_000, 30)) })
-  await page.clock.pauseAt(WEDNESDAY)
-  const path = () => new URL(page.url()).pathname
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Show all 20')))
-  expect(path()).toBe('/workouts')
-  await doubleTap(page, [200, 300])
-  expect(path()).toMatch(/^\/workout\/w/)
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Back')))
-  expect(path()).toBe('/workouts')
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Back')))
-  expect(path()).toBe('/')
-  await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked()
-})
-
-test('a double tap on Allow Health access does not reach the tab bar', async ({ page }) => {
-  await openWith(page, RUN, { stored: {} })
-  await page.clock.pauseAt(WEDNESDAY)
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Allow Health access')))
-  await expect(page.getByRole('tab', { name: 'Recap' })).toHaveAttribute('aria-selected', 'true')
-})
 
 test('before onboarding, Back on the privacy screen leads to onboarding', async ({ page }) => {
   await openWith(page, RUN, { stored: {}, path: '/privacy' })

@@ -7,12 +7,15 @@ import { servePreview } from '../scripts/lib/preview-server'
 export const WEDNESDAY = '2025-03-05T14:00:00+01:00'
 
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: [async ({}, provide) => {
-    const server = await servePreview()
-    await provide(server)
-    server.close()
-  }, { scope: 'worker' }],
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const server = await servePreview()
+      await provide(server)
+      server.close()
+    },
+    { scope: 'worker' },
+  ],
   baseURL: ({ server }, provide) => provide(server.url),
 })
 
@@ -31,7 +34,12 @@ export function setFault(page, fault) {
 }
 
 export async function storedEntries(page) {
-  return Object.fromEntries(Object.entries(await page.evaluate(() => ({ ...localStorage }))).map(([key, value]) => [key.replace(STORAGE_PREFIX, ''), value]))
+  return Object.fromEntries(
+    Object.entries(await page.evaluate(() => ({ ...localStorage }))).map(([key, value]) => [
+      key.replace(STORAGE_PREFIX, ''),
+      value,
+    ]),
+  )
 }
 
 export const noteField = page => page.getByRole('textbox', { name: 'Note for this period' })
@@ -40,6 +48,15 @@ export const buttonNamed = (page, name) => page.getByRole('button', { name, exac
 export const workoutRows = page => page.getByTestId('workout-list').getByRole('button', { name: /, / })
 /** Tabs that are out of view stay in the page. */
 export const inView = (page, testId) => page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`)
+
+/** The export's first chunk. */
+export const exportStart = page => page.getByTestId('export-text-0')
+
+/** All of an export that is short enough for its list to mount every chunk. */
+export async function shortExport(page) {
+  await exportStart(page).waitFor()
+  return (await page.getByTestId(/^export-text-/).allTextContents()).join('\n')
+}
 
 export async function centreOf(locator) {
   await locator.scrollIntoViewIfNeeded()
@@ -54,4 +71,10 @@ export async function doubleTap(page, point, ms = 200) {
   await page.clock.runFor(ms)
   await page.mouse.click(...point)
   await page.clock.runFor(600)
+}
+
+/** The browser's font size stands in for a phone's text size. */
+export async function setTextSize(page, percent) {
+  const session = await page.context().newCDPSession(page)
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * percent / 100 } })
 }

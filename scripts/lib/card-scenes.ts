@@ -7,8 +7,21 @@ import type { PreviewSetup } from './preview-page'
 import type { HealthWorkout, PeriodKind, QuantitySample, SleepSample, Span } from '@/core/types'
 import type { HealthHistory } from '@/health/fake/health-history'
 
-export const SCENES = ['sample', 'runner', 'swimmer', 'lifter', 'phone-only', 'first-year', 'one-workout', 'none', 'stopped', 'extreme', 'six-weeks'] as const
-export type Scene = typeof SCENES[number]
+export const SCENES = [
+  'sample',
+  'runner',
+  'swimmer',
+  'lifter',
+  'phone-only',
+  'first-year',
+  'one-workout',
+  'none',
+  'stopped',
+  'extreme',
+  'corrupt',
+  'six-weeks',
+] as const
+export type Scene = (typeof SCENES)[number]
 
 export const SAMPLE_NOW = '2026-10-16T14:05:00+02:00'
 /** The week before it spans two years, which makes the longest footer. */
@@ -18,7 +31,23 @@ const NEW_YEAR_NOW = '2025-01-08T14:05:00+01:00'
 const SIX_WEEKS_NOW = '2026-08-31T21:05:00+02:00'
 
 const SOURCE = { id: 'watch', name: 'Watch' }
-const TWELVE_TYPES = ['australianFootball', 'americanFootball', 'strengthTraining', 'running', 'cycling', 'swimming', 'yoga', 'rowing', 'hiking', 'tennis', 'golf', 'dance']
+const TWELVE_TYPES = [
+  'australianFootball',
+  'americanFootball',
+  'strengthTraining',
+  'running',
+  'cycling',
+  'swimming',
+  'yoga',
+  'rowing',
+  'hiking',
+  'tennis',
+  'golf',
+  'dance',
+]
+
+const CORRUPT = 999_999_999
+const CORRUPT_FIGURES = { durationSec: CORRUPT, distanceM: CORRUPT, energyKcal: CORRUPT }
 
 /** 1,234:05 hours and six-digit kJ in twelve types when `scale` is 1. */
 function extremeRecords(window: Span, scale: number): Omit<HealthHistory, 'sources'> {
@@ -42,27 +71,56 @@ function extremeRecords(window: Span, scale: number): Omit<HealthHistory, 'sourc
       { kind: 'steps', start: day.start, end: day.start + HOUR_MS, value: scale * 188_888, sourceId },
       { kind: 'activeEnergy', start: day.start, end: day.start + HOUR_MS, value: scale * 49_900, sourceId },
     ]),
-    sleep: days.map((day): SleepSample => ({ stage: 'asleepCore', start: day.start, end: day.start + scale * 12.5 * HOUR_MS, sourceId })),
+    sleep: days.map((day): SleepSample => ({
+      stage: 'asleepCore',
+      start: day.start,
+      end: day.start + scale * 12.5 * HOUR_MS,
+      sourceId,
+    })),
   }
 }
 
-function training(history: HealthHistory, change: (workout: HealthWorkout) => Partial<HealthWorkout> | false): HealthHistory {
-  return { ...history, workouts: history.workouts.flatMap(workout => change(workout) ? [{ ...workout, ...change(workout) }] : []) }
+function training(
+  history: HealthHistory,
+  change: (workout: HealthWorkout) => Partial<HealthWorkout> | false,
+): HealthHistory {
+  return {
+    ...history,
+    workouts: history.workouts.flatMap(workout => (change(workout) ? [{ ...workout, ...change(workout) }] : [])),
+  }
 }
 
 /** Other people, each made from the sample. */
 const PEOPLE: Partial<Record<Scene, (sample: HealthHistory) => HealthHistory>> = {
   'sample': sample => sample,
   'runner': sample => training(sample, ({ activityType }) => activityType === 'running' && {}),
-  'swimmer': sample => training(sample, ({ activityType, durationSec }) => ['running', 'swimming'].includes(activityType) && { activityType: 'swimming', distanceM: durationSec * 0.7 }),
-  'lifter': sample => training(sample, ({ activityType }) => ['strengthTraining', 'cycling', 'swimming'].includes(activityType) && { activityType: 'strengthTraining', distanceM: null }),
+  'swimmer': sample =>
+    training(
+      sample,
+      ({ activityType, durationSec }) =>
+        ['running', 'swimming'].includes(activityType) && { activityType: 'swimming', distanceM: durationSec * 0.7 },
+    ),
+  'lifter': sample =>
+    training(
+      sample,
+      ({ activityType }) =>
+        ['strengthTraining', 'cycling', 'swimming'].includes(activityType) && {
+          activityType: 'strengthTraining',
+          distanceM: null,
+        },
+    ),
   'phone-only': ({ sources, quantities, sleep }) => {
     const onPhone = ({ sourceId }: { sourceId: string }): boolean => sourceId === 'sample.phone'
     return { sources, workouts: [], quantities: quantities.filter(onPhone), sleep: sleep.filter(onPhone) }
   },
   'first-year': ({ sources, workouts, quantities, sleep }) => {
     const thisYear = ({ start }: Span): boolean => start >= new Date(2026, 2, 9).getTime()
-    return { sources, workouts: workouts.filter(thisYear), quantities: quantities.filter(thisYear), sleep: sleep.filter(thisYear) }
+    return {
+      sources,
+      workouts: workouts.filter(thisYear),
+      quantities: quantities.filter(thisYear),
+      sleep: sleep.filter(thisYear),
+    }
   },
 }
 
@@ -86,6 +144,11 @@ export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup & { now:
   }
   if (scene === 'stopped')
     return { now: NEW_YEAR_NOW, history: { sources: [SOURCE], ...extremeRecords(previousWindow(period), 1) } }
+  if (scene === 'corrupt') {
+    const workouts = current.workouts.slice(0, 3).map(workout => ({ ...workout, ...CORRUPT_FIGURES }))
+    const quantities = current.quantities.map(sample => ({ ...sample, value: CORRUPT }))
+    return { now: NEW_YEAR_NOW, history: { ...current, sources: [SOURCE], workouts, quantities } }
+  }
   // A 25th of everything makes each delta +2,400%.
   const before = extremeRecords(previousWindow(period), 1 / 25)
   return {
