@@ -19,7 +19,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     // Without this key, iOS leaves Save Image out of the share sheet or ends the app on it.
-    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Workout Recap adds a card to your photos when you choose Save Image.' },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Workout Recap adds a card to your photos when you choose Save Image.',
+    },
   },
 
   android: {
@@ -32,21 +34,36 @@ const config: ExpoConfig = {
     },
     permissions: HEALTH_READS.map(type => `android.permission.health.READ_${type}`),
     // Expo's template and expo-file-system ask for these, and the app has no use for them.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(name => `android.permission.${name}`),
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      name => `android.permission.${name}`,
+    ),
   },
 
   web: { output: 'single', favicon: './src/assets/icon.png' },
 
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-splash-screen', { image: './src/assets/icon-foreground.png', imageWidth: 220, backgroundColor: BRAND_BLUE, dark: { backgroundColor: '#09090B' } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './src/assets/icon-foreground.png',
+        imageWidth: 220,
+        backgroundColor: BRAND_BLUE,
+        dark: { backgroundColor: '#09090B' },
+      },
+    ],
     // A build from Xcode 27 ends at launch without the scene lifecycle.
     ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
-    ['react-native-health', {
-      healthSharePermission: 'Workout Recap reads your workouts, steps, active energy, distance and sleep to calculate recaps on this phone. It sends them nowhere.',
-      // The App Store rejects an upload without this key, even from an app that only reads.
-      healthUpdatePermission: 'Workout Recap never writes to Health and never asks to.',
-    }],
+    [
+      'react-native-health',
+      {
+        healthSharePermission:
+          'Workout Recap reads your workouts, steps, active energy, distance and sleep '
+          + 'to calculate recaps on this phone. It sends them nowhere.',
+        // The App Store rejects an upload without this key, even from an app that only reads.
+        healthUpdatePermission: 'Workout Recap never writes to Health and never asks to.',
+      },
+    ],
     'react-native-health-connect',
     './plugins/with-offline-release',
     './plugins/with-privacy-link',

@@ -23,15 +23,19 @@ export default antfu(
       'max-lines': ['error', { max: 250, skipBlankLines: true, skipComments: true }],
       'max-lines-per-function': ['error', { max: 80, skipBlankLines: true, skipComments: true }],
       'max-params': ['error', 4],
+      'style/max-len': ['error', { code: 120 }],
       'node/prefer-global/process': 'off',
       'node/prefer-global/buffer': 'off',
       'style/jsx-one-expression-per-line': ['error', { allow: 'single-line' }],
-      'perfectionist/sort-imports': ['error', {
-        type: 'natural',
-        groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index'], 'side-effect', 'type'],
-        internalPattern: ['^@/'],
-        newlinesBetween: 1,
-      }],
+      'perfectionist/sort-imports': [
+        'error',
+        {
+          type: 'natural',
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index'], 'side-effect', 'type'],
+          internalPattern: ['^@/'],
+          newlinesBetween: 1,
+        },
+      ],
     },
   },
   {
@@ -48,7 +52,14 @@ export default antfu(
     files: ['src/**/*.{ts,tsx}'],
     ignores: tests,
     plugins: { 'react-hooks': reactHooks },
-    rules: { ...reactHooks.configs['recommended-latest'].rules, 'react-hooks/todo': 'error', 'react-hooks/hooks': 'error', 'react-hooks/invariant': 'error', 'react-hooks/syntax': 'error', 'react-hooks/rule-suppression': 'error' },
+    rules: {
+      ...reactHooks.configs['recommended-latest'].rules,
+      'react-hooks/todo': 'error',
+      'react-hooks/hooks': 'error',
+      'react-hooks/invariant': 'error',
+      'react-hooks/syntax': 'error',
+      'react-hooks/rule-suppression': 'error',
+    },
   },
   {
     // Health data is never logged or sent.
@@ -70,9 +81,18 @@ export default antfu(
     files: ['src/{core,report}/**/*.ts'],
     ignores: tests,
     rules: {
-      'no-restricted-imports': ['error', {
-        patterns: [{ regex: '^(?!\\./|@/core/|date-fns/|lodash/)', message: 'The rules and the report are pure: they import their own folder, the rules, date-fns and lodash.' }],
-      }],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(?!\\./|@/core/|date-fns/|lodash/)',
+              message:
+                'The rules and the report are pure: they import their own folder, the rules, date-fns and lodash.',
+            },
+          ],
+        },
+      ],
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Take `now` as an argument.' }],
     },
   },
@@ -80,9 +100,37 @@ export default antfu(
     files: ['src/health/**/*.ts'],
     ignores: tests,
     rules: {
-      'no-restricted-imports': ['error', {
-        patterns: [{ regex: '^@/(stores|hooks|components|report)/', message: 'Data flows from the readers to the app, never back.' }],
-      }],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^@/(stores|hooks|components|report)/',
+              message: 'Data flows from the readers to the app, never back.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/lib/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^@/(stores|hooks|components)/', message: 'The app uses these wrappers, never the reverse.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{components,providers}/**/*.tsx'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': ['error', { object: 'StyleSheet', message: 'Use schemeStyles.' }],
     },
   },
   {

@@ -2,7 +2,11 @@
 const ZONES = ['Europe/Berlin', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kolkata']
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' }
-const onNode = { moduleNameMapper, roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/scripts'], transform: { '\\.ts$': 'babel-jest' } }
+const onNode = {
+  moduleNameMapper,
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/scripts'],
+  transform: { '\\.ts$': 'babel-jest' },
+}
 
 module.exports = {
   testTimeout: 120_000,

@@ -19,7 +19,10 @@ async function main(): Promise<void> {
   const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } })
   const paths = MARK_STROKES.map(({ path, width }) => `<path d="${path}" stroke-width="${width}"/>`).join('')
   for (const { name, viewBox, background } of ICONS) {
-    await page.setContent(`<body style="margin:0"><svg style="display:block;background:${background}" viewBox="${viewBox}" fill="none" stroke="${mark}" stroke-linecap="round" stroke-linejoin="round">${paths}</svg>`)
+    await page.setContent(
+      `<body style="margin:0"><svg style="display:block;background:${background}" viewBox="${viewBox}"
+        fill="none" stroke="${mark}" stroke-linecap="round" stroke-linejoin="round">${paths}</svg>`,
+    )
     await page.screenshot({ path: `src/assets/${name}.png`, omitBackground: true })
   }
   await browser.close()

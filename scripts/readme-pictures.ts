@@ -1,6 +1,7 @@
 // Draws the README's pictures from the sample history.
+import { cardScene } from './lib/card-scenes'
 import { saveSheet } from './lib/picture-sheet'
-import { choose, downloadCard, openPreview, openTab, showSections, withPreview } from './lib/preview-page'
+import { choose, downloadCard, openPreview, openTab, press, showSections, withPreview } from './lib/preview-page'
 
 const NOW = '2026-10-25T20:30:00+01:00'
 
@@ -10,7 +11,7 @@ void withPreview(async (newPage) => {
   for (const page of [light, dark])
     await openPreview(page, { now: NOW })
   await choose(dark, 'Year')
-  await dark.getByRole('slider').first().click()
+  await dark.getByRole('slider', { name: 'Time (h) by month' }).click({ position: { x: 100, y: 75 } })
   await choose(light, 'Month')
   await light.getByRole('region', { name: 'Sleep' }).waitFor()
   const screens = [await light.screenshot(), await dark.screenshot()]
@@ -19,14 +20,19 @@ void withPreview(async (newPage) => {
   await choose(light, 'Dark')
   screens.push(await light.screenshot())
   const cards = [await downloadCard(light)]
-  await choose(light, 'Light')
-  await choose(light, 'Year')
-  await showSections(light, ['workouts', 'types'])
-  cards.push(await downloadCard(light))
+  await choose(light, 'Day')
+  await press(light, 'Previous day')
+  await light.getByTestId('card').getByText('Sat 24 Oct 2026').waitFor()
   await choose(light, 'Dark')
-  await choose(light, 'Week')
-  await showSections(light, ['workouts', 'daily'])
-  cards.push(await downloadCard(light))
+  const day = await downloadCard(light)
+
+  const runner = await newPage()
+  await openPreview(runner, cardScene('runner', 'year'))
+  await choose(runner, 'Year')
+  await press(runner, 'Previous year')
+  await openTab(runner, 'Share')
+  await showSections(runner, ['workouts', 'types'])
+  cards.push(await downloadCard(runner), day)
 
   const sheet = await newPage()
   await saveSheet(sheet, { pictures: screens, columns: 3, width: 390, path: 'docs/pictures/screens.png' })

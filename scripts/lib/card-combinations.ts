@@ -5,4 +5,6 @@ import { SECTIONS } from '@/report/sections'
 export const SECTION_IDS = SECTIONS.map(section => section.id)
 
 /** Every set of sections that a card can show, the fullest first. */
-export const CARD_COMBINATIONS = range(2 ** SECTIONS.length - 1, 0).map(bits => SECTION_IDS.filter((_, place) => bits >> (SECTIONS.length - 1 - place) & 1))
+export const CARD_COMBINATIONS = range(2 ** SECTIONS.length - 1, 0).map(bits =>
+  SECTION_IDS.filter((_, place) => (bits >> (SECTIONS.length - 1 - place)) & 1),
+)

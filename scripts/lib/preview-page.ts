@@ -27,17 +27,24 @@ export interface PreviewSetup {
 }
 
 export function dataFileText(history: HealthHistory): string {
-  return JSON.stringify(history, (key, value) => key === 'start' || key === 'end' ? new Date(value).toISOString() : value)
+  return JSON.stringify(history, (key, value) =>
+    key === 'start' || key === 'end' ? new Date(value).toISOString() : value)
 }
 
-export async function openPreview(page: Page, { history, now, stored = { settings: '{"onboarded":true}' }, path = '/' }: PreviewSetup = {}): Promise<void> {
+export async function openPreview(
+  page: Page,
+  { history, now, stored = { settings: '{"onboarded":true}' }, path = '/' }: PreviewSetup = {},
+): Promise<void> {
   if (now)
     await page.clock.setFixedTime(now)
-  await page.addInitScript(({ data, entries, prefix }) => {
-    Object.assign(window, { previewHealthData: data })
-    for (const [key, value] of entries)
-      localStorage.setItem(prefix + key, localStorage.getItem(prefix + key) ?? value)
-  }, { data: history && dataFileText(history), entries: Object.entries(stored), prefix: STORAGE_PREFIX })
+  await page.addInitScript(
+    ({ data, entries, prefix }) => {
+      Object.assign(window, { previewHealthData: data })
+      for (const [key, value] of entries)
+        localStorage.setItem(prefix + key, localStorage.getItem(prefix + key) ?? value)
+    },
+    { data: history && dataFileText(history), entries: Object.entries(stored), prefix: STORAGE_PREFIX },
+  )
   await page.goto(path)
   await page.getByRole('heading').first().waitFor()
 }
@@ -56,18 +63,18 @@ export async function choose(page: Page, name: string): Promise<void> {
 
 /** Sends the app to the background and brings it back, as the browser would report it. */
 export async function leaveAndReturn(page: Page, meanwhile: () => Promise<unknown> = async () => {}): Promise<void> {
-  const setVisibility = (value: string): Promise<void> => page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true })
-    document.dispatchEvent(new Event('visibilitychange'))
-  }, value)
+  const setVisibility = (value: string): Promise<void> =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+      document.dispatchEvent(new Event('visibilitychange'))
+    }, value)
   await setVisibility('hidden')
   await meanwhile()
   await setVisibility('visible')
 }
 
 export async function showSections(page: Page, shown: SectionId[]): Promise<void> {
-  for (const { id, title } of SECTIONS)
-    await page.getByRole('switch', { name: title }).setChecked(shown.includes(id))
+  for (const { id, title } of SECTIONS) await page.getByRole('switch', { name: title }).setChecked(shown.includes(id))
 }
 
 export async function downloadCard(page: Page): Promise<Buffer> {
@@ -76,7 +83,9 @@ export async function downloadCard(page: Page): Promise<Buffer> {
 }
 
 /** Serves `dist/` and lends `task` a way to open phone-sized pages on it. */
-export async function withPreview<Result>(task: (newPage: (options?: BrowserContextOptions) => Promise<Page>) => Promise<Result>): Promise<Result> {
+export async function withPreview<Result>(
+  task: (newPage: (options?: BrowserContextOptions) => Promise<Page>) => Promise<Result>,
+): Promise<Result> {
   const server = await servePreview()
   const browser = await chromium.launch(chromiumOptions())
   try {

@@ -14,5 +14,8 @@ export interface PreviewServer {
 export async function servePreview(port = 0): Promise<PreviewServer> {
   const server = createServer(sirv('dist', { single: true, dev: true })).listen(port, '127.0.0.1')
   await once(server, 'listening')
-  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, close: () => server.close().closeAllConnections() }
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  }
 }
