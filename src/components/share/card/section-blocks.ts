@@ -24,7 +24,8 @@ const CALENDAR_HEIGHTS = { day: [0, 0], week: [300, 660], month: [410, 700], yea
 const COLUMN = { least: 350, most: 440 }
 const GAP = 48
 const LINE_PITCH = 48
-const SMALL_BARS = { least: 72, paired: 150, alone: 230 }
+const SMALL_FIGURE_SIZE = 60
+const SMALL_BARS = { least: 72, most: 190 }
 
 function calendarBlock({ calendar }: CalendarSection): Block {
   const [least, most] = CALENDAR_HEIGHTS[calendar.kind]
@@ -102,9 +103,12 @@ function linesAt({ figures: [first, ...others] }: BarsSection, size: number): Ru
   return [...figureLines([first], size), ...figureLines(others, FINE)]
 }
 
-/** Sections that do not lead stand side by side, each with its figures over small bars. A day has no such bars. */
+/**
+ * Sections that do not lead stand side by side, each with its figures over small bars. A day has no such bars. The
+ * row is as tall for one section as for two, so that hiding one moves nothing above it.
+ */
 function smallSectionsBlock(sections: BarsSection[], withBars: boolean): Block {
-  const most = sections.length > 1 ? 58 : 72
+  const most = SMALL_FIGURE_SIZE
   const charts = sections.map(({ chart }) => withBars && chart?.kind !== 'day' ? chart : null)
   const lineCount = Math.max(...sections.map(section => linesAt(section, FINE).length))
   const textHeight = most * CAP_HEIGHT + (lineCount - 1) * LINE_PITCH
@@ -119,8 +123,8 @@ function smallSectionsBlock(sections: BarsSection[], withBars: boolean): Block {
       return chart ? [...lines, ...drawChart(chart, plot, plot.height > 150 ? 'dates' : 'none')] : lines
     })
   }
-  const { least, paired, alone } = charts.some(Boolean) ? SMALL_BARS : { least: 0, paired: 0, alone: 0 }
-  return { least: textHeight + least, most: textHeight + (sections.length > 1 ? paired : alone), draw }
+  const bars = charts.some(Boolean) ? SMALL_BARS : { least: 0, most: 0 }
+  return { least: textHeight + bars.least, most: textHeight + bars.most, draw }
 }
 
 function leadGroups(lead: CardSection, groupsUnder: number, width: number): Block[][] {
