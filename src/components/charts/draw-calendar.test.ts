@@ -53,7 +53,7 @@ describe('a week', () => {
   })
 
   it('has an icon only on a part with room for it, and tells rest days from days to come', async () => {
-    const days = await drawn('week')
+    const days = await drawn('week', MIXED, { height: 400 })
     expect(days.map(day => day.icons)).toEqual([['run'], [], ['bike', 'dumbbell'], [], [], [], []])
     expect(days.slice(1, 5).map(day => day.paints.join())).toEqual([
       'running,water,mindAndBody',

@@ -23,7 +23,7 @@ import { widthOf } from './text-fit'
 import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
 import type { CalendarSlot, Training, TrainingCalendar } from '@/report/training-calendar'
 
-const ICON_SHARE = 0.62
+const ICON_SHARE = 0.7
 /** Of a month's and a year's largest disc, the diameter of the smallest, which must still differ from a rest day. */
 const LEAST_DISC = { month: 0.3, year: 0.36 }
 
@@ -50,8 +50,8 @@ function splitMark([first, second]: Training[], place: Box): Mark[] {
 /** A mark keeps its size, and goes without the icon where that is too small for one. */
 function sportIcon({ sport }: Training, mark: Box, textSize: number): Shape[] {
   const side = Math.min(mark.width, mark.height)
-  const size = Math.max(textSize, Math.round(side * ICON_SHARE))
-  return sport && side >= size * 1.25 ? [iconIn({ ...mark, height: side }, sport.icon, size)] : []
+  const icon = sport && iconIn({ ...mark, height: side }, sport.icon, Math.round(side * ICON_SHARE))
+  return icon && side >= textSize ? [icon] : []
 }
 
 /** A bar for each day, as tall as its amount, with a part for each sport. */

@@ -67,7 +67,7 @@ export type Shape = Mark | Line | Pictogram | AltText
 
 export interface ChartFrame {
   box: Box
-  /** Of its labels. No icon is smaller, and the other sizes follow from it. */
+  /** Of its labels. The other sizes follow from it. */
   textSize: number
 }
 
