@@ -1,4 +1,4 @@
-import { energy, METRIC, recapOf, sleep, steps } from '@test/builders'
+import { at, energy, METRIC, recapOf, sleep, steps } from '@test/builders'
 
 import { isoDate } from '@/core/calendar'
 
@@ -72,4 +72,9 @@ it('gives the period\'s total and its tallest bar', async () => {
   const chart = await chartOf({ kind: 'month' })
   expect(totalLine(chart, METRIC)).toBe('21,000 steps in all')
   expect(chart.callout).toEqual({ index: 2, value: '12,000', when: ' on 3 Mar' })
+})
+
+it('leaves a day that is only partly readable out of the bars and the total, as the average does', async () => {
+  const chart = await chartOf({ access: { readableFrom: at('2025-03-04') } })
+  expect([chart.bars[0].value, totalLine(chart, METRIC)]).toEqual([null, '6,000 steps in all'])
 })

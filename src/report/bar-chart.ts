@@ -27,7 +27,7 @@ export interface BarChart {
   key: ChartedKey
   caption: string
   bars: Bar[]
-  /** The sum of the period's days. Nobody adds up sleep. */
+  /** The sum of the days that its average covers. Nobody adds up sleep. */
   total: number | null
   /** The bar whose value is written out: the tallest, or for a day the day before. */
   callout: { index: number, value: string, when: string }
@@ -48,7 +48,7 @@ function dateBars(recap: RecapResult, metric: DayMetric): Bar[] {
   return dateSlots(recap).map((slot, index) => {
     const everySeventh = index % 7 === 0 ? String(index + 1) : null
     const tick = recap.period.kind === 'week' ? WEEKDAY_INITIALS[new Date(slot.date).getDay()] : everySeventh
-    return { ...slot, value: recap.daily.at(index)?.[metric] ?? null, tick }
+    return { ...slot, value: slot.counted ? recap.daily[index][metric] : null, tick }
   })
 }
 
@@ -92,6 +92,7 @@ export function barChartOf(recap: RecapResult, key: ChartedKey, units: Units): B
   if (value === null)
     return null
 
+  const days = readableDays(recap.daily, recap.access.readableFrom)
   const top = roundTop(inUserUnit(peak, dimension, units))
   const when = { day: '', week: '', month: ` on ${format(date, 'd MMM')}`, year: ` in ${format(date, 'MMMM')}` }[kind]
   return {
@@ -99,7 +100,7 @@ export function barChartOf(recap: RecapResult, key: ChartedKey, units: Units): B
     key,
     caption: captionOf(kind, key, units),
     bars,
-    total: kind === 'day' || metric === 'sleepSec' ? null : sumBy(recap.daily, day => day[metric] ?? 0),
+    total: kind === 'day' || metric === 'sleepSec' ? null : sumBy(days, day => day[metric] ?? 0),
     callout: { index, value: formatAmount(value, dimension, units).value, when },
     axis: { top: top / inUserUnit(1, dimension, units), labels: [axisLabel(top), axisLabel(top / 2)] },
   }

@@ -145,3 +145,9 @@ it('does not call a whole-day total of the day before "no data"', async () => {
   const text = await plainTextOf({ quantities }, { kind: 'day', now: '2025-03-03T09:00' })
   expect(text).toContain('- Steps: 900 steps (cannot be compared with the previous period)')
 })
+
+it('calls a day before readable history unavailable, and gives no part of its steps as the whole', async () => {
+  const quantities = [steps('2025-03-04T21:00', 60, 500), steps('2025-03-05T09:00', 60, 9000)]
+  const text = await plainTextOf({ quantities }, { access: { readableFrom: at('2025-03-05') } })
+  expect(text).toContain('2025-03-03 Mon: unavailable\n2025-03-04 Tue: unavailable\n2025-03-05 Wed: steps 9,000\n')
+})

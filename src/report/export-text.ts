@@ -11,7 +11,7 @@ import { FIGURE_KINDS, figureOf, hasAmount, lapsedTypes, typeFiguresOf } from '.
 import { cutoffClock, historyLine, periodTitle } from './period-text'
 import { coverageLine, estimateRemark, exclusionRemark, overlongRemarks, unreadableRemark } from './remarks'
 import { chartedKeys, emptyLineOf, isUnused, SECTIONS } from './sections'
-import { bySlot, monthSlots } from './slots'
+import { bySlot, dateSlots, monthSlots } from './slots'
 import { sportOf } from './sports'
 import { timeAndDistance, totalsLine } from './workout-text'
 
@@ -140,12 +140,14 @@ function dailyPart({ recap, options, units }: ExportInput): string[] {
     return []
   const keys = SECTIONS.flatMap(section => chartedKeys(recap, section))
   const workouts = bySlot(recap.daily, [...recap.workouts].reverse(), workout => workout.start)
+  const slots = dateSlots(recap)
   const weekdays = recap.daily.slice(0, 7).map(day => format(day.date, 'EEE'))
   return recap.daily.map((day, index) => {
     const partial = recap.period.inProgress && index === recap.daily.length - 1 ? ' (today, partial)' : ''
     const trained = workouts[index].map(one => `${sportOf(one.activityType).name} ${timeAndDistance([one], units)}`)
+    const readable = slots[index].counted
     const facts = compact([
-      ...keys.map(key => dailyFigure(day, key, units)),
+      ...readable ? keys.map(key => dailyFigure(day, key, units)) : ['unavailable'],
       trained.length > 0 && `workouts ${trained.join(' + ')}`,
     ])
     return `${isoDate(day.date)} ${weekdays[index % 7]}${partial}: ${facts.join('; ') || 'nothing recorded'}`
