@@ -33,7 +33,7 @@ function phone(native, reader, now) {
 
 export function iphone(records, now = LATER) {
   const native = new HealthKitStandIn(historyFrom(records), at(now))
-  return phone(native, createHealthKitReader(native, () => at(now)), now)
+  return phone(native, createHealthKitReader(native, native, () => at(now)), now)
 }
 
 export function android(records, now = LATER, settings = {}) {

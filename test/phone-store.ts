@@ -9,6 +9,7 @@ import { setAppState, settle } from './phone-app'
 // For tests of the whole app over a real reader, after `launchApp`.
 
 jest.mock('react-native-health-connect', () => ({}))
+globalThis.expo.modules.HealthAuthorization = {}
 
 /** Gives the app a platform's own words and rules. Its reader and its way into the settings stay the test's. */
 export function behaveAs(platform: 'ios' | 'android') {

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo'
 import { Linking, NativeModules } from 'react-native'
 
 import { createHealthKitReader } from './healthkit/healthkit-reader'
@@ -6,7 +7,7 @@ import type { PlatformStore } from './health-reader'
 
 export const platformStore: PlatformStore = {
   // The package's own export copies the module with Object.assign, which loses its methods on the New Architecture.
-  reader: createHealthKitReader(NativeModules.AppleHealthKit, Date.now),
+  reader: createHealthKitReader(NativeModules.AppleHealthKit, requireNativeModule('HealthAuthorization'), Date.now),
   canAskAgain: false,
   historyAdvice: 'If Health offers to share only the past 30 days, allow all recorded data instead.',
   accessDirections: 'In the Health app, tap your picture, then Apps under Privacy, then Workout Recap.',
