@@ -96,7 +96,7 @@ test('7. With Sleep off, neither the preview nor the PNG holds anything of it', 
     await openWith(page, { workouts: [RUN], quantities: [steps('2025-03-03T09:00', 60, 6000)], sleep: nights })
     await openTab(page, 'Share')
     await switchNamed(page, 'Sleep').check()
-    await expect(page.getByTestId('card')).toContainText(nights.length > 0 ? /a night/ : /steps/)
+    await expect(page.getByTestId('card')).toContainText(nights.length > 0 ? /asleep/ : /steps/)
     const on = await downloadCard(page)
     await switchNamed(page, 'Sleep').uncheck()
     const spoken = await page.getByTestId('card').ariaSnapshot()

@@ -191,7 +191,7 @@ test('a stored "off" holds from the first frame', async ({ page }) => {
   await switchNamed(page, 'Sleep').uncheck()
   await page.addInitScript(() =>
     new MutationObserver(
-      () => (window.sawSleep ||= /a night/.test(document.querySelector('[data-testid="card"]')?.textContent)),
+      () => (window.sawSleep ||= /asleep/.test(document.querySelector('[data-testid="card"]')?.textContent)),
     ).observe(document, { subtree: true, childList: true }),
   )
   await page.reload()

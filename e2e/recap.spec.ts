@@ -36,7 +36,7 @@ test('choosing a type shows its figures and narrows the calendar and the list, u
   expect(bars).toEqual(['100%', '50%'])
   await page.getByRole('checkbox', { name: /^Yoga/ }).check()
   await expectFigure(page, 'yoga-totalDurationSec', '0:20 h', 'new', 'was 0:00 h')
-  await expect(page.getByTestId('chart-readout')).toHaveText('Time (h) by dayYoga on 1 day')
+  await expect(page.getByTestId('chart-readout')).toHaveText('Yoga (h) by dayYoga on 1 day')
   await expect(page.getByRole('button', { name: /^Longest/ })).toHaveText(/Longest: 0:20 hYoga · Mon 3 Mar/)
   await expect(workoutRows(page)).toHaveText([/Yoga.*Mon 3 Mar, 07:00/])
   await expectFigure(page, 'workoutCount', '2', '▲ 1 (100%)', 'was 1')

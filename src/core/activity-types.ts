@@ -109,43 +109,34 @@ const TYPE_BY_LOWER_NAME = new Map(TYPE_BY_NAME.map(([name, type]) => [name.toLo
 
 /** The one name under which an activity is matched and counted. An unknown name stays its own type. */
 export function unifyType(name: string): string {
-  const anywhere = name.toLowerCase().replace(/^(?:in|out)door|(?:in|out)door$/, '')
+  const anywhere = name.trim().toLowerCase().replace(/^(?:in|out)door|(?:in|out)door$/, '').trim()
   return TYPE_BY_LOWER_NAME.get(anywhere) ?? (anywhere || 'other')
 }
 
-const ON_THE_SPOT = new Set<string>([
-  'archery',
-  'barre',
-  'bootCamp',
-  'bowling',
-  'boxing',
-  'calisthenics',
-  'climbing',
-  'cooldown',
-  'coreTraining',
-  'dance',
-  'exerciseClass',
-  'fencing',
-  'fitnessGaming',
-  'flexibility',
-  'gymnastics',
-  'highIntensityIntervalTraining',
-  'jumpRope',
-  'kickboxing',
-  'martialArts',
-  'mindAndBody',
-  'pilates',
-  'preparationAndRecovery',
-  'stairClimbing',
-  'stepTraining',
-  'strengthTraining',
-  'tableTennis',
-  'taiChi',
-  'wrestling',
-  'yoga',
+const GROUND_SPORTS = new Set<string>([
+  'crossCountrySkiing',
+  'cycling',
+  'equestrianSports',
+  'handCycling',
+  'hiking',
+  'multisport',
+  'paddleSports',
+  'rowing',
+  'running',
+  'sailing',
+  'skatingSports',
+  'snowSports',
+  'swimming',
+  'walking',
+  'wheelchair',
 ] satisfies ActivityType[])
 
-/** False for sports such as lifting and yoga. What a step counter measures meanwhile is not their distance. */
+/** False for games and gym work. What a step counter measures meanwhile is not their distance. */
 export function coversGround(type: string): boolean {
-  return !ON_THE_SPOT.has(type)
+  return GROUND_SPORTS.has(type)
+}
+
+/** A workout of no named sport may have been a run, so another record's distance can be its own. */
+export function takesDistance(type: string): boolean {
+  return type === 'other' || coversGround(type)
 }

@@ -5,7 +5,8 @@ import fc from 'fast-check'
 import orderBy from 'lodash/orderBy'
 import range from 'lodash/range'
 
-import { areDuplicates, mergeDuplicates } from './duplicates'
+import { areDuplicates } from './duplicates'
+import { mergeDuplicates } from './kept-workouts'
 
 it.each([
   [
@@ -91,8 +92,23 @@ it.each([
     { a: [], b: [] },
   ],
   [
+    'a copy that was paused, and ended two days later, merges',
+    [on('a', '18:10', 33), on('b', '18:10', 2300, { ...TRAIL, durationSec: 1920 })],
+    { a: ['b'] },
+  ],
+  [
+    'so does the copy of a watch\'s record that was',
+    [on('a', '18:10', 2300, { durationSec: 1980 }), on('b', '18:12', 30, TRAIL)],
+    { a: ['b'] },
+  ],
+  [
+    'and such a copy typed "other", since longer goes by duration',
+    [on('a', '18:10', 33), on('b', '18:10', 2300, { ...TRAIL, ...OTHER, durationSec: 1920 })],
+    { a: ['b'] },
+  ],
+  [
     'a record of exactly 24 hours is no such timer',
-    [on('a', '06:00', 1440), on('b', '07:00', 30, TRAIL)],
+    [on('a', '06:00', 1440), workout('b', '2025-03-05T05:30', 30, TRAIL)],
     { a: ['b'] },
   ],
 ])('%s', async (_, workouts, kept) => {
@@ -109,6 +125,9 @@ it.each([
   ['RUNNING', 'Running', 'running'],
   ['traditionalstrengthtraining', 'STRENGTHTRAINING', 'strengthTraining'],
   ['INDOORCYCLING', 'cycling', 'cycling'],
+  [' running ', 'Indoor Running', 'running'],
+  [' Padel', 'padel\t', 'padel'],
+  [' ', 'other', 'other'],
   ['Padel', 'PADEL', 'padel'],
   ['constructor', 'constructor', 'constructor'],
 ])('%s and %s are one type', async (first, second, activityType) => {
@@ -181,7 +200,8 @@ describe('for any workouts', () => {
   it('no two kept are duplicates, and every record is kept or dropped into its duplicate', () => {
     fc.assert(
       fc.property(workouts, (list) => {
-        const kept = mergeDuplicates(list)
+        const asRecorded = best => ({ ...best, ...list.find(({ id }) => id === best.id) })
+        const kept = mergeDuplicates(list).map(asRecorded)
         expect(kept.filter(a => kept.some(b => a !== b && areDuplicates(a, b)))).toEqual([])
         expect(kept.every(best => best.duplicates.every(copy => areDuplicates(best, copy)))).toBe(true)
         expect(kept.flatMap(best => [best.id, ...best.mergedFrom]).sort()).toEqual(list.map(({ id }) => id).sort())

@@ -1,147 +1,94 @@
-import sumBy from 'lodash/sumBy'
-import uniq from 'lodash/uniq'
-
-import { coversGround } from './activity-types'
-import { DAY_MS } from './calendar'
+import { DAY_MS, MINUTE_MS } from './calendar'
 import { byStart, lengthOf, overlapMs } from './spans'
+import { isTimerLeftRunning } from './timers'
 
-import type { HealthWorkout, KeptWorkout, OptionalFigure } from './types'
+import type { HealthWorkout, Span } from './types'
 
-/** Of the shorter record's duration, and where the match is doubtful of the longer span too. */
-const LEAST_OVERLAP_SHARE = 0.5
-/** A record that spans more than this is a timer left running. */
-export const LONGEST_WORKOUT_MS = DAY_MS
+const MIN_OVERLAP_SHARE = 0.5
+/** A record that was left open has the workout at its start. What starts later than this is another workout. */
+const MAX_COPY_DELAY_MS = 30 * MINUTE_MS
+
+/** A kept record, and the records that were dropped into it. */
+export interface Group {
+  kept: HealthWorkout
+  copies: HealthWorkout[]
+}
+
+export interface Grouping {
+  groups: Group[]
+  /** The groups of a record's own and the neighbouring days, best-ranked first. No duplicate starts further off. */
+  groupsNear: (record: HealthWorkout) => Group[]
+}
+
+export function liesHalfInside(inner: Span, outer: Span): boolean {
+  return overlapMs(inner, outer) >= lengthOf(inner) * MIN_OVERLAP_SHARE
+}
+
+/** For how long two workouts went on together, or zero or less. A record that was left open hides no later one. */
+export function sharedMs(a: HealthWorkout, b: HealthWorkout): number {
+  const overlap = overlapMs(a, b)
+  if (overlap <= 0 || Math.abs(a.start - b.start) <= MAX_COPY_DELAY_MS)
+    return overlap
+  const earlier = a.start < b.start ? a : b
+  return lengthOf(earlier) > DAY_MS || isTimerLeftRunning(earlier) ? 0 : overlap
+}
 
 export function areDuplicates(a: HealthWorkout, b: HealthWorkout): boolean {
-  const overlap = overlapMs(a, b)
-  if (overlap <= 0 || overlap / 1000 < Math.min(a.durationSec, b.durationSec) * LEAST_OVERLAP_SHARE)
-    return false
-  const longerSpan = Math.max(lengthOf(a), lengthOf(b))
-  const fillsBoth = overlap >= longerSpan * LEAST_OVERLAP_SHARE
-  if (longerSpan > LONGEST_WORKOUT_MS && !fillsBoth)
+  const sharedSec = sharedMs(a, b) / 1000
+  if (sharedSec <= 0 || sharedSec < Math.min(a.durationSec, b.durationSec) * MIN_OVERLAP_SHARE)
     return false
   if (a.activityType === b.activityType)
     return true
+  if (a.sourceId === b.sourceId)
+    return false
   // These two types name no one sport, so another source's record of any sport can be the same workout.
   const types = [a.activityType, b.activityType]
-  return a.sourceId !== b.sourceId && (types.includes('other') ? fillsBoth : types.includes('multisport'))
+  if (!types.includes('other'))
+    return types.includes('multisport')
+  return (a.durationSec >= b.durationSec && liesHalfInside(a, b))
+    || (b.durationSec >= a.durationSec && liesHalfInside(b, a))
 }
 
-function byId(a: HealthWorkout, b: HealthWorkout): number {
+export function byId(a: { id: string }, b: { id: string }): number {
   return Number(a.id > b.id) - Number(a.id < b.id)
 }
 
-/** Ranks by watch, then a named type, then longer. `sorted` is by start and id, which settle the rest. */
-function rankingOf(sorted: HealthWorkout[]): (index: number, other: number) => boolean {
-  const tiers = sorted.map(workout => Number(workout.isFromWatch) * 2 + Number(workout.activityType !== 'other'))
-  const durations = sorted.map(workout => workout.durationSec)
-  return (index, other) => (tiers[index] - tiers[other] || durations[index] - durations[other] || other - index) > 0
+function byRank(a: HealthWorkout, b: HealthWorkout): number {
+  return Number(b.isFromWatch) - Number(a.isFromWatch)
+    || Number(a.activityType === 'other') - Number(b.activityType === 'other')
+    || b.durationSec - a.durationSec
+    || byStart(a, b)
+    || byId(a, b)
 }
 
-/** Copied field by field: a spread that adds fields costs more than all the rest of the merge. */
-function asKept(record: HealthWorkout): KeptWorkout {
-  return {
-    id: record.id,
-    activityType: record.activityType,
-    start: record.start,
-    end: record.end,
-    durationSec: record.durationSec,
-    distanceM: record.distanceM,
-    energyKcal: record.energyKcal,
-    sourceId: record.sourceId,
-    sourceName: record.sourceName,
-    isFromWatch: record.isFromWatch,
-    mergedFrom: [],
-    duplicates: [],
-    takenFrom: {},
-  }
+function dayNumber({ start }: Span): number {
+  return Math.floor(start / DAY_MS)
 }
 
-/** For each record, the nearest earlier one that ends later, or -1. A search backwards skips all between them. */
-function outlastedBy(sorted: HealthWorkout[]): Int32Array {
-  const links = new Int32Array(sorted.length)
-  for (let index = 0; index < sorted.length; index++) {
-    let earlier = index - 1
-    while (earlier >= 0 && sorted[earlier].end <= sorted[index].end)
-      earlier = links[earlier]
-    links[index] = earlier
-  }
-  return links
-}
+/** Goes down the ranking, and drops each record into the first kept one that it duplicates. */
+export function groupDuplicates(records: readonly HealthWorkout[]): Grouping {
+  const groups: Group[] = []
+  const groupsByDay = new Map<number, Group[]>()
+  const groupsNear = (record: HealthWorkout): Group[] => groupsByDay.get(dayNumber(record)) ?? []
 
-const UNDECIDED = -1
-
-/**
- * For each record, the index of the kept record that stands for it, which is its own when it is kept.
- * The result is that of going down the ranking, but only overlapping records are ever compared.
- */
-function findOriginals(sorted: HealthWorkout[]): Int32Array {
-  const links = outlastedBy(sorted)
-  const outranks = rankingOf(sorted)
-  const originals = new Int32Array(sorted.length).fill(UNDECIDED)
-
-  function betterOf(own: number, best: number, rival: number): number {
-    const dropped = originals[rival] !== UNDECIDED && originals[rival] !== rival
-    return !dropped && outranks(rival, best) && areDuplicates(sorted[own], sorted[rival]) ? rival : best
-  }
-
-  /** The best-ranked of a record and those of its duplicates that have not been dropped. */
-  function bestAround(own: number): number {
-    const { start, end } = sorted[own]
-    let best = own
-    for (let later = own + 1; later < sorted.length && sorted[later].start < end; later++)
-      best = betterOf(own, best, later)
-    for (let earlier = own - 1; earlier >= 0; earlier = sorted[earlier].end > start ? earlier - 1 : links[earlier])
-      best = betterOf(own, best, earlier)
-    return best
-  }
-
-  // A record waits here until the better duplicate above it is decided.
-  const waiting: number[] = []
-  for (let first = 0; first < sorted.length; first++) {
-    while (originals[first] === UNDECIDED) {
-      const own = waiting.pop() ?? first
-      const best = bestAround(own)
-      if (best === own || originals[best] === best)
-        originals[own] = best
+  function keep(record: HealthWorkout): void {
+    const group = { kept: record, copies: [] }
+    groups.push(group)
+    for (let day = dayNumber(record) - 1; day <= dayNumber(record) + 1; day++) {
+      const near = groupsByDay.get(day)
+      if (near)
+        near.push(group)
       else
-        waiting.push(own, best)
+        groupsByDay.set(day, [group])
     }
   }
-  return originals
-}
 
-function dropDuplicates(workouts: readonly HealthWorkout[]): KeptWorkout[] {
-  const sorted = [...workouts].sort((a, b) => byStart(a, b) || byId(a, b))
-  const originals = findOriginals(sorted)
-  const places = sorted.map((workout, index) => originals[index] === index ? asKept(workout) : null)
-  sorted.forEach((workout, index) => {
-    if (originals[index] !== index)
-      places[originals[index]]?.duplicates.push(workout)
-  })
-  return places.filter(workout => workout !== null)
-}
-
-/** Two copies of the whole workout give the figure once, and the legs of a triathlon add up. */
-function takeFromCopies(kept: KeptWorkout, figure: OptionalFigure): void {
-  const liesInside = (copy: HealthWorkout): boolean => overlapMs(copy, kept) >= lengthOf(copy) * LEAST_OVERLAP_SHARE
-  const copies = kept.duplicates.filter(copy => copy[figure] !== null && liesInside(copy))
-  if (copies.length === 0)
-    return
-  const counted = dropDuplicates(copies)
-  kept[figure] = sumBy(counted, copy => copy[figure] ?? 0)
-  kept.takenFrom[figure] = uniq(counted.map(copy => copy.sourceName))
-}
-
-/** One record per real workout, oldest first. The order of the input does not matter. */
-export function mergeDuplicates(workouts: readonly HealthWorkout[]): KeptWorkout[] {
-  const kept = dropDuplicates(workouts)
-  for (const workout of kept) {
-    workout.mergedFrom = workout.duplicates.sort(byId).map(duplicate => duplicate.id)
-    if (workout.distanceM === null && coversGround(workout.activityType))
-      takeFromCopies(workout, 'distanceM')
-    if (workout.energyKcal === null)
-      takeFromCopies(workout, 'energyKcal')
+  for (const record of [...records].sort(byRank)) {
+    const original = groupsNear(record).find(({ kept }) => areDuplicates(kept, record))
+    if (original)
+      original.copies.push(record)
+    else
+      keep(record)
   }
-  return kept
+  return { groups, groupsNear }
 }

@@ -1,4 +1,4 @@
-import { coversGround } from './activity-types'
+import { takesDistance } from './activity-types'
 
 import type { CountedWindow, DataKind, FigureStatus, HealthAccess, RecapSummary } from './types'
 
@@ -33,11 +33,12 @@ export function statusOfFigures(totals: Omit<RecapSummary, 'status'>, gaps: Gaps
   }
 
   // A week of lifting is a true 0 km, but rides that all lack a distance are not.
-  const hasDistance = totals.totalDistanceM > 0 || !totals.byType.some(type => coversGround(type.activityType))
+  const hasDistance = totals.totalDistanceM > 0 || !totals.byType.some(type => takesDistance(type.activityType))
+  const hasTime = isRecordedSum(totals.totalDurationSec, totals.workoutCount)
   const hasEnergy = isRecordedSum(totals.totalEnergyKcal, totals.workoutCount)
   return {
     workoutCount: statusOf(['workouts']),
-    totalDurationSec: statusOf(['workouts']),
+    totalDurationSec: statusOf(['workouts'], hasTime),
     totalDistanceM: statusOf(['workouts', 'distance'], hasDistance),
     totalEnergyKcal: statusOf(['workouts', 'activeEnergy'], hasEnergy),
     byType: statusOf(['workouts']),

@@ -13,6 +13,8 @@ it.each([
   ['runs of which only half have one', [far, indoors], 'duration', 'indoors'],
   ['two sports', [slow, as('cycling')(far)], 'duration', 'slow'],
   ['a sport that covers no ground', [slow, far].map(as('yoga')), 'duration', 'slow'],
+  ['a game', [slow, far].map(as('badminton')), 'duration', 'slow'],
+  ['no named sport', [slow, far].map(as('other')), 'duration', 'slow'],
   ['no workouts', [], 'duration', undefined],
 ])('%s', (_, workouts, measure, longest) => {
   expect([measureOf(workouts), longestOf(workouts)?.id]).toEqual([measure, longest])

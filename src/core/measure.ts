@@ -3,30 +3,29 @@ import sumBy from 'lodash/sumBy'
 
 import { coversGround } from './activity-types'
 
-import type { HealthWorkout } from './types'
+import type { KeptWorkout } from './types'
 
 /** What the training calendar, its month totals and the longest workout go by. */
 export type Measure = 'distance' | 'duration'
 
 /** The type that the workouts all have, or null. */
-export function onlyTypeOf(workouts: readonly HealthWorkout[]): string | null {
+export function onlyTypeOf(workouts: readonly KeptWorkout[]): string | null {
   const type = workouts.at(0)?.activityType ?? null
   return workouts.every(workout => workout.activityType === type) ? type : null
 }
 
-export function measureOf(workouts: readonly HealthWorkout[]): Measure {
+export function measureOf(workouts: readonly KeptWorkout[]): Measure {
   const type = onlyTypeOf(workouts)
   const mostHaveDistance = workouts.filter(workout => workout.distanceM !== null).length > workouts.length / 2
   return type !== null && coversGround(type) && mostHaveDistance ? 'distance' : 'duration'
 }
 
 /** In metres or seconds. */
-export function sumIn(workouts: readonly HealthWorkout[], measure: Measure): number {
-  return sumBy(workouts, workout => measure === 'distance' ? workout.distanceM ?? 0 : workout.durationSec)
+export function sumIn(workouts: readonly KeptWorkout[], measure: Measure): number {
+  return sumBy(workouts, workout => (measure === 'distance' ? workout.distanceM : workout.durationSec) ?? 0)
 }
 
-/** Of equals, the first in the list. */
-export function longestOf<Workout extends HealthWorkout>(workouts: readonly Workout[]): Workout | undefined {
-  const measure = measureOf(workouts)
-  return maxBy(workouts, workout => sumIn([workout], measure))
+/** Of equals, the first in the list. Where no workout has a time, none is the longest. */
+export function longestOf(workouts: readonly KeptWorkout[]): KeptWorkout | undefined {
+  return maxBy(workouts, measureOf(workouts) === 'distance' ? 'distanceM' : 'durationSec')
 }

@@ -107,6 +107,11 @@ export function endOfLastDay({ start, days }: CountedWindow): number {
   return shiftDays(start, days)
 }
 
+/** Whether the window ends before its last date does, as today and the day that it is compared with do. */
+export function isCut(window: CountedWindow): boolean {
+  return window.end < endOfLastDay(window)
+}
+
 /** From 0 for a week's first day to 6 for its last. */
 export function placeInWeek(instant: number, weekStart: WeekStart): number {
   return (new Date(instant).getDay() - FIRST_WEEKDAY[weekStart] + 7) % 7

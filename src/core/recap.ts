@@ -1,15 +1,19 @@
-import { averageOf, daysRecorded, readableDays } from './averages'
+import sortBy from 'lodash/sortBy'
+import sumBy from 'lodash/sumBy'
+
+import { averageOf, coverageOf, daysRecorded, readableDays } from './averages'
 import { dailyInstants, shiftDays } from './calendar'
-import { LONGEST_WORKOUT_MS, mergeDuplicates } from './duplicates'
 import { statusOfFigures } from './figure-status'
-import { currentWindow, endOfLastDay, previousWindow } from './periods'
-import { hasTimeInBed, nightsIn, sleepsOf, sleepSourcesIn } from './sleep'
+import { mergeDuplicates } from './kept-workouts'
+import { currentWindow, endOfLastDay, isCut, previousWindow } from './periods'
+import { asleepBySource, hasTimeInBed, nightsIn, sleepsOf } from './sleep'
 import { startingIn } from './spans'
 import { addTypeTotals, totalsByType } from './type-totals'
 
 import type { Gaps } from './figure-status'
-import type { Nights } from './sleep'
+import type { SourceSpans } from './sleep'
 import type {
+  CountedSleep,
   CountedWindow,
   DailyQuantity,
   DayFigures,
@@ -21,6 +25,7 @@ import type {
   RecapResult,
   RecapSummary,
   SleepSample,
+  SleepSource,
   Span,
 } from './types'
 
@@ -69,11 +74,24 @@ function valuesOn(dates: number[], totals: readonly DailyQuantity[]): (number | 
   })
 }
 
-function figuresPerDay(window: CountedWindow, quantities: DailyReplies, nights: Nights): DayFigures[] {
+function sleepSecOf(night: CountedSleep[]): number | null {
+  return sumBy(night, sleep => sleep.asleepSec) || null
+}
+
+function figuresPerDay(window: CountedWindow, quantities: DailyReplies, nights: CountedSleep[][]): DayFigures[] {
   const dates = dailyInstants(window.start, window.days)
   const steps = valuesOn(dates, quantities.steps)
   const energy = valuesOn(dates, quantities.activeEnergy)
-  return dates.map((date, day) => ({ date, steps: steps[day], energyKcal: energy[day], sleepSec: nights.seconds[day] }))
+  const sleep = nights.map(sleepSecOf)
+  return dates.map((date, day) => ({ date, steps: steps[day], energyKcal: energy[day], sleepSec: sleep[day] }))
+}
+
+function sleepAlone(source: SourceSpans, recap: Pick<RecapResult, 'window' | 'daily' | 'access'>): SleepSource {
+  const { window, daily, access } = recap
+  const sleep = nightsIn(window, sleepsOf([source])).map(sleepSecOf)
+  const days = readableDays(daily.map((figures, day) => ({ ...figures, sleepSec: sleep[day] })), access.readableFrom)
+  const { id, name } = source
+  return { id, name, avgSleepSec: averageOf(days, 'sleepSec'), nightsRecorded: daysRecorded(days, 'sleepSec') }
 }
 
 function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFigures[], gaps: Gaps): RecapSummary {
@@ -90,9 +108,12 @@ function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFig
     avgSleepSec: averageOf(days, 'sleepSec'),
     nightsRecorded: daysRecorded(days, 'sleepSec'),
     byType,
-    overlongCount: workouts.filter(workout => workout.durationSec * 1000 > LONGEST_WORKOUT_MS).length,
+    timerCount: workouts.filter(workout => workout.timerSec !== null).length,
     window,
-    coverage: { days: days.length, steps: daysRecorded(days, 'steps'), activeEnergy: daysRecorded(days, 'energyKcal') },
+    coverage: {
+      steps: coverageOf(days, 'steps', isCut(window)),
+      activeEnergy: coverageOf(days, 'energyKcal', isCut(window)),
+    },
   }
   return { ...totals, status: statusOfFigures(totals, gaps) }
 }
@@ -100,13 +121,15 @@ function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFig
 export function calculateRecap({ period, excluded }: RecapRequest, replies: StoreReplies): RecapResult {
   const { access, prorated } = replies
   const kept = mergeDuplicates(replies.workouts.filter(workout => !excluded.includes(workout.sourceId)))
-  const sleeps = sleepsOf(replies.sleep)
+  const asleep = asleepBySource(replies.sleep)
+  const sleeps = sleepsOf(asleep)
 
   const window = currentWindow(period)
   const workouts = startingIn(kept, window)
   const nights = nightsIn(window, sleeps)
   const daily = figuresPerDay(window, replies.currentDays, nights)
   const summary = summarise(window, workouts, daily, { access, prorated: [] })
+  const sleepSources = asleep.map(source => sleepAlone(source, { window, daily, access }))
   const before = previousWindow(period)
   const dailyBefore = figuresPerDay(before, replies.previousDays, nightsIn(before, sleeps))
 
@@ -116,7 +139,8 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
     workouts: workouts.reverse(),
     daily,
     onlyInBed: summary.nightsRecorded === 0 && hasTimeInBed(replies.sleep, window),
-    sleepSources: sleepSourcesIn(nights.counted, replies.sleep),
+    sleeps: nights.flat(),
+    sleepSources: sortBy(sleepSources.filter(source => source.nightsRecorded > 0), ['name', 'id']),
     excludedCount: excluded.length,
     someUnreadable: replies.someUnreadable,
     access,

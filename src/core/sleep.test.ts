@@ -129,3 +129,24 @@ it('changes nothing when every sample is copied, in any order', async () => {
     }),
   )
 })
+
+it('gives each source the figures that it has when the others are off', async () => {
+  await fc.assert(
+    fc.asyncProperty(arbitraryHistory('2025-02-28', 10), async ({ sleep }) => {
+      for (const { id, avgSleepSec, nightsRecorded } of (await recapOf({ sleep })).sleepSources) {
+        const excluded = ['watch', 'phone', 'ring'].filter(other => other !== id)
+        expect(await recapOf({ sleep }, { excluded })).toMatchObject({ avgSleepSec, nightsRecorded })
+      }
+    }),
+  )
+})
+
+it('lists a day\'s night and its nap, with the time asleep in each', async () => {
+  const night = [sleep('2025-03-03T23:00', '2025-03-04T03:00'), sleep('2025-03-04T03:30', '2025-03-04T07:00')]
+  const nap = sleep('2025-03-04T14:00', '2025-03-04T14:40')
+  const recap = await recapOf({ sleep: [...night, nap] }, { kind: 'day', date: '2025-03-04' })
+  expect(recap.sleeps).toEqual([
+    { start: night[0].start, end: night[1].end, asleepSec: 7.5 * 3600 },
+    { start: nap.start, end: nap.end, asleepSec: 2400 },
+  ])
+})

@@ -1,7 +1,9 @@
+import flatMap from 'lodash/flatMap'
+
 import { dailyInstants, DAY_MS, HOUR_MS, shiftDays } from './calendar'
 import { firstWhere, lengthOf, mergeSpans, overlapMs } from './spans'
 
-import type { CountedWindow, SleepSample, SleepStage, Span } from './types'
+import type { CountedSleep, CountedWindow, SleepSample, SleepStage, Source, Span } from './types'
 
 const NIGHT_ENDS_AT_HOUR = 18
 /** Time asleep on both sides of a shorter gap is one sleep. */
@@ -14,11 +16,9 @@ export interface Sleep extends Span {
   parts: Span[]
 }
 
-export interface Nights {
-  /** Seconds asleep on each of the window's dates, or null for none. */
-  seconds: (number | null)[]
-  /** From the first time asleep that was counted to the last. */
-  counted: Span
+/** The time asleep that one source recorded, with its overlaps merged. */
+export interface SourceSpans extends Source {
+  spans: Span[]
 }
 
 export function isAsleep({ stage }: { stage: SleepStage }): boolean {
@@ -29,13 +29,24 @@ function isSound({ start, end }: Span): boolean {
   return end > start && end - start <= LONGEST_SLEEP_MS
 }
 
-function counts(sample: SleepSample): boolean {
-  return isAsleep(sample) && isSound(sample)
+export function asleepBySource(samples: readonly SleepSample[]): SourceSpans[] {
+  const sources = new Map<string, SourceSpans>()
+  for (let index = 0; index < samples.length; index++) {
+    const sample = samples[index]
+    if (!isAsleep(sample) || !isSound(sample))
+      continue
+    const source = sources.get(sample.sourceId)
+    if (source)
+      source.spans.push(sample)
+    else
+      sources.set(sample.sourceId, { id: sample.sourceId, name: sample.sourceName ?? sample.sourceId, spans: [sample] })
+  }
+  return [...sources.values()].map(source => ({ ...source, spans: mergeSpans(source.spans) }))
 }
 
-/** Oldest first. Time that several samples cover is there once. */
-export function sleepsOf(samples: readonly SleepSample[]): Sleep[] {
-  const parts = mergeSpans(samples, counts)
+/** Oldest first. Time that several sources cover is there once. */
+export function sleepsOf(sources: readonly SourceSpans[]): Sleep[] {
+  const parts = sources.length === 1 ? sources[0].spans : mergeSpans(flatMap(sources, source => source.spans))
   const sleeps: Sleep[] = []
   let first = 0
   for (let next = 1; next <= parts.length; next++) {
@@ -60,53 +71,41 @@ function isOverBy(sleep: Sleep, edge: number): boolean {
   return staysWhole && sleep.end <= shiftDays(edge, 1)
 }
 
-/** Gives each sleep its date, and only then clips it at the window's cutoff. */
-export function nightsIn(window: CountedWindow, sleeps: readonly Sleep[]): Nights {
-  const edges = nightEdges(window)
-  const nights: Nights = { seconds: [], counted: { start: Infinity, end: -Infinity } }
-
-  function asleepMs({ parts }: Sleep, from: number, to: number): number {
-    let ms = 0
-    for (let index = 0; index < parts.length; index++) {
-      const start = Math.max(parts[index].start, from)
-      const end = Math.min(parts[index].end, to, window.end)
-      if (end > start) {
-        ms += end - start
-        nights.counted.start = Math.min(nights.counted.start, start)
-        nights.counted.end = end
-      }
+/** The part of a sleep between two instants, which has no time asleep where they miss it. */
+function cutSleep({ parts }: Sleep, from: number, to: number): CountedSleep {
+  let start = Infinity
+  let end = -Infinity
+  let ms = 0
+  for (let index = 0; index < parts.length; index++) {
+    const partStart = Math.max(parts[index].start, from)
+    const partEnd = Math.min(parts[index].end, to)
+    if (partEnd > partStart) {
+      start = Math.min(start, partStart)
+      end = partEnd
+      ms += partEnd - partStart
     }
-    return ms
   }
+  return { start, end, asleepSec: ms / 1000 }
+}
 
+/** The sleeps of each of the window's dates. A sleep gets its date first, and only then is clipped at the cutoff. */
+export function nightsIn(window: CountedWindow, sleeps: readonly Sleep[]): CountedSleep[][] {
+  const edges = nightEdges(window)
   let next = firstWhere(sleeps, sleep => !isOverBy(sleep, edges[0]))
-  for (let night = 0; night < window.days; night++) {
-    const end = edges[night + 1]
-    let ms = 0
+  return edges.slice(1).map((end, night) => {
+    const counted: CountedSleep[] = []
     for (; next < sleeps.length && sleeps[next].start < end; next++) {
       const sleep = sleeps[next]
       const over = isOverBy(sleep, end)
       if (lengthOf(sleep) > LONGEST_SLEEP_MS)
-        ms += asleepMs(sleep, edges[night], end)
+        counted.push(cutSleep(sleep, edges[night], Math.min(end, window.end)))
       else if (over)
-        ms += asleepMs(sleep, sleep.start, sleep.end)
+        counted.push(cutSleep(sleep, sleep.start, window.end))
       if (!over)
         break
     }
-    nights.seconds.push(ms > 0 ? ms / 1000 : null)
-  }
-  return nights
-}
-
-/** The names of the sources that recorded time asleep in `span`. */
-export function sleepSourcesIn({ start, end }: Span, samples: readonly SleepSample[]): string[] {
-  const names = new Map<string, string>()
-  for (let index = 0; index < samples.length; index++) {
-    const sample = samples[index]
-    if (sample.end > start && sample.start < end && !names.has(sample.sourceId) && counts(sample))
-      names.set(sample.sourceId, sample.sourceName ?? sample.sourceId)
-  }
-  return [...names.values()].sort()
+    return counted.filter(sleep => sleep.asleepSec > 0)
+  })
 }
 
 export function hasTimeInBed(samples: readonly SleepSample[], window: CountedWindow): boolean {

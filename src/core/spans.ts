@@ -16,16 +16,13 @@ function joinSorted(starts: Float64Array, ends: Float64Array): Span[] {
 }
 
 /** Sorted, disjoint spans that cover exactly the time that the given ones do. */
-export function mergeSpans<T extends Span>(spans: readonly T[], counts: (span: T) => boolean = () => true): Span[] {
+export function mergeSpans(spans: readonly Span[]): Span[] {
   // Stores reply in runs of touching samples, so joining neighbours first leaves little to sort.
   const runStarts: number[] = []
   const runEnds: number[] = []
   let last = -1
   for (let index = 0; index < spans.length; index++) {
-    const span = spans[index]
-    if (!counts(span))
-      continue
-    const { start, end } = span
+    const { start, end } = spans[index]
     if (last >= 0 && start <= runEnds[last] && end >= runStarts[last]) {
       runStarts[last] = Math.min(runStarts[last], start)
       runEnds[last] = Math.max(runEnds[last], end)

@@ -2,14 +2,14 @@ import groupBy from 'lodash/groupBy'
 import orderBy from 'lodash/orderBy'
 import sumBy from 'lodash/sumBy'
 
-import type { HealthWorkout, TypeTotals } from './types'
+import type { KeptWorkout, TypeTotals } from './types'
 
 /** Most time first. */
-export function totalsByType(workouts: readonly HealthWorkout[]): TypeTotals[] {
+export function totalsByType(workouts: readonly KeptWorkout[]): TypeTotals[] {
   const totals = Object.entries(groupBy(workouts, workout => workout.activityType)).map(([activityType, group]) => ({
     activityType,
     count: group.length,
-    durationSec: sumBy(group, workout => workout.durationSec),
+    durationSec: sumBy(group, workout => workout.durationSec ?? 0),
     distanceM: sumBy(group, workout => workout.distanceM ?? 0),
     energyKcal: sumBy(group, workout => workout.energyKcal ?? 0),
   }))

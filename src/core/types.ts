@@ -77,13 +77,21 @@ export interface CountedWindow extends Span {
   days: number
 }
 
-export type OptionalFigure = 'distanceM' | 'energyKcal'
+export const WORKOUT_FIGURES = ['durationSec', 'distanceM', 'energyKcal'] as const
+export type WorkoutFigure = typeof WORKOUT_FIGURES[number]
 
-export interface KeptWorkout extends HealthWorkout {
+/** The record that stands for a workout once its duplicates are merged, with the figures that count. */
+export interface KeptWorkout extends Omit<HealthWorkout, 'durationSec'> {
+  /** Null for a timer left running, unless a copy gave the time. */
+  durationSec: number | null
+  /** The duration that a timer left running recorded. Null for any other workout. */
+  timerSec: number | null
+  /** The type of another sport's workout at the same time, which counts too. */
+  overlapsType: string | null
   mergedFrom: string[]
   duplicates: HealthWorkout[]
-  /** For a figure that the record itself lacked, the names of the sources whose copies gave it. */
-  takenFrom: Partial<Record<OptionalFigure, string[]>>
+  /** For a figure that came from its copies, the names of their sources. */
+  takenFrom: Partial<Record<WorkoutFigure, string[]>>
 }
 
 export interface TypeTotals {
@@ -116,13 +124,29 @@ export type FigureKey = keyof Totals
 /** `estimated` holds a day that was cut out of a whole-day record, and `wholeDayOnly` is nothing but such a day. */
 export type FigureStatus = 'known' | 'estimated' | 'wholeDayOnly' | 'notRecorded' | 'refused' | 'beyondHistory'
 
+/** Steps or active energy over the days of a window that can be read. */
+export interface Coverage {
+  days: number
+  daysWithData: number
+  total: number
+  /** Some days have data, but so many lack it that the daily average mostly measures the gaps. */
+  patchy: boolean
+}
+
+/** As much of one sleep as a night counts. */
+export interface CountedSleep extends Span {
+  asleepSec: number
+}
+
+/** The figures that a source would give by itself. */
+export type SleepSource = Source & Pick<Totals, 'avgSleepSec' | 'nightsRecorded'>
+
 export interface RecapSummary extends Totals {
   window: CountedWindow
   byType: TypeTotals[]
-  /** How many workouts ran for over 24 hours, as a timer left running does. They count like any other. */
-  overlongCount: number
-  /** How many of the window's days can be read, and on how many of those steps and energy were recorded. */
-  coverage: Record<'days' | QuantityKind, number>
+  /** How many of the workouts are timers left running. */
+  timerCount: number
+  coverage: Record<QuantityKind, Coverage>
   status: Record<FigureKey | 'byType', FigureStatus>
 }
 
@@ -132,17 +156,22 @@ export interface RecapResult extends RecapSummary {
   workouts: KeptWorkout[]
   daily: DayFigures[]
   onlyInBed: boolean
-  sleepSources: string[]
+  /** Oldest first. */
+  sleeps: CountedSleep[]
+  sleepSources: SleepSource[]
   excludedCount: number
   someUnreadable: boolean
   access: HealthAccess
   previous: RecapSummary
 }
 
-/** How the user likes figures and dates written. */
 export interface Units {
   distanceUnit: 'km' | 'mi'
   energyUnit: 'kcal' | 'kJ'
+}
+
+/** How the user likes figures, times and weeks written. */
+export interface DisplaySettings extends Units {
   /** The phone's own setting for clock times. */
   hour12: boolean
   weekStart: WeekStart

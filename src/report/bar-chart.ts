@@ -12,7 +12,7 @@ import type { Amount } from './amounts'
 import type { ChartedKey } from './figures'
 import type { Readout, Slot } from './slots'
 import type { DayMetric } from '@/core/averages'
-import type { PeriodKind, RecapResult, Units } from '@/core/types'
+import type { DisplaySettings, PeriodKind, RecapResult, Units } from '@/core/types'
 
 interface Bar extends Slot {
   /** Null where nothing was recorded. */
@@ -35,11 +35,11 @@ export interface BarChart {
   axis: { top: number, labels: [string, string] }
 }
 
-function dayBars(recap: RecapResult, key: ChartedKey, units: Units): Bar[] {
-  const { raw } = figureOf(recap, key, units)
+function dayBars(recap: RecapResult, key: ChartedKey, display: DisplaySettings): Bar[] {
+  const { raw } = figureOf(recap, key, display)
   const { window } = recap.previous
   return [
-    { value: raw.previous, date: window.start, cutAt: cutoffClock(window, units) },
+    { value: raw.previous, date: window.start, cutAt: cutoffClock(window, display) },
     { value: raw.current, date: recap.period.start },
   ].map(bar => ({ ...bar, counted: true, tick: format(bar.date, 'EEE') }))
 }
@@ -81,10 +81,10 @@ function captionOf(kind: PeriodKind, key: ChartedKey, units: Units): string {
 }
 
 /** Null for a day with no day before to stand beside, since a lone bar says nothing. */
-export function barChartOf(recap: RecapResult, key: ChartedKey, units: Units): BarChart | null {
+export function barChartOf(recap: RecapResult, key: ChartedKey, display: DisplaySettings): BarChart | null {
   const { kind } = recap.period
   const { dimension, daily: { metric } } = FIGURE_KINDS[key]
-  const bars = kind === 'day' ? dayBars(recap, key, units) : (kind === 'year' ? monthBars : dateBars)(recap, metric)
+  const bars = kind === 'day' ? dayBars(recap, key, display) : (kind === 'year' ? monthBars : dateBars)(recap, metric)
   const values = bars.map(bar => bar.value ?? 0)
   const peak = Math.max(...values)
   const index = kind === 'day' ? 0 : values.indexOf(peak)
@@ -93,16 +93,16 @@ export function barChartOf(recap: RecapResult, key: ChartedKey, units: Units): B
     return null
 
   const days = readableDays(recap.daily, recap.access.readableFrom)
-  const top = roundTop(inUserUnit(peak, dimension, units))
+  const top = roundTop(inUserUnit(peak, dimension, display))
   const when = { day: '', week: '', month: ` on ${format(date, 'd MMM')}`, year: ` in ${format(date, 'MMMM')}` }[kind]
   return {
     kind,
     key,
-    caption: captionOf(kind, key, units),
+    caption: captionOf(kind, key, display),
     bars,
     total: kind === 'day' || metric === 'sleepSec' ? null : sumBy(days, day => day[metric] ?? 0),
-    callout: { index, value: formatAmount(value, dimension, units).value, when },
-    axis: { top: top / inUserUnit(1, dimension, units), labels: [axisLabel(top), axisLabel(top / 2)] },
+    callout: { index, value: formatAmount(value, dimension, display).value, when },
+    axis: { top: top / inUserUnit(1, dimension, display), labels: [axisLabel(top), axisLabel(top / 2)] },
   }
 }
 

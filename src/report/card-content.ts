@@ -14,7 +14,7 @@ import type { CardFigure, CardInput } from './card-figures'
 import type { CalendarSection, DaySection, MixSection } from './card-workouts'
 import type { ChartedKey } from './figures'
 import type { CardOptions, Section } from './sections'
-import type { RecapResult, Scheme, Units } from '@/core/types'
+import type { DisplaySettings, RecapResult, Scheme } from '@/core/types'
 
 export interface BarsSection {
   kind: 'bars'
@@ -45,19 +45,19 @@ function stepsInAll(steps: number): CardFigure {
 }
 
 function barsSection(input: CardInput, section: Section): BarsSection | null {
-  const { recap, options, units } = input
-  const key = chartedKeys(recap, section).find(own => isWorthShowing(figureOf(recap, own, units), units))
+  const { recap, options, display } = input
+  const key = chartedKeys(recap, section).find(own => isWorthShowing(figureOf(recap, own, display), display))
   if (!key)
     return null
   const day = recap.period.kind === 'day'
   // A day is one night, which goes without saying.
-  const all = (day ? section.figures.filter(isCharted) : section.figures).map(own => figureOf(recap, own, units))
+  const all = (day ? section.figures.filter(isCharted) : section.figures).map(own => figureOf(recap, own, display))
   // A day's workouts have their own energy, which is a part of this.
   const besideWorkouts = day && options.showWorkouts && recap.workoutCount > 0
   const named = all.map(one => besideWorkouts && one.dimension === 'energy' ? { ...one, suffix: ' all day' } : one)
   const figures = cardFigures(sortBy(named, figure => figure.key !== key), input)
   // A day's chart is its comparison with the day before.
-  const chart = day && !figures[0].change ? null : barChartOf(recap, key, units)
+  const chart = day && !figures[0].change ? null : barChartOf(recap, key, display)
   const total = key === 'avgStepsPerDay' && chart?.total ? stepsInAll(chart.total) : undefined
   return { kind: 'bars', key, figures, total, chart }
 }
@@ -66,17 +66,17 @@ function sectionOf(input: CardInput, section: Section): CardSection | null {
   const { recap, options } = input
   const day = recap.period.kind === 'day'
   switch (section.chart) {
-    case 'bars': return barsSection(input, section)
     case 'calendar': return day ? daySection(input) : calendarSection(input)
     // Workouts names a lone sport itself, and each of a day's.
     case 'mix': return options.showWorkouts && (day || recap.byType.length === 1) ? null : mixSection(input)
+    default: return barsSection(input, section)
   }
 }
 
 /** An empty section is left off, exactly as if it were hidden. With no section left there is no card. */
-export function cardContentOf(recap: RecapResult, options: CardOptions, units: Units): CardContent | null {
+export function cardContentOf(recap: RecapResult, options: CardOptions, display: DisplaySettings): CardContent | null {
   const shown = SECTIONS.filter(section => options[section.option] && section.hasData(recap))
-  const sections = compact(shown.map(section => sectionOf({ recap, options, units }, section)))
+  const sections = compact(shown.map(section => sectionOf({ recap, options, display }, section)))
   if (sections.length === 0)
     return null
   return {
@@ -85,6 +85,6 @@ export function cardContentOf(recap: RecapResult, options: CardOptions, units: U
     inProgress: recap.period.inProgress && recap.period.kind !== 'day',
     sections,
     historyNote: historyLine(recap, options.showComparison ? recap.previous.window : recap.window),
-    comparedWith: options.showComparison ? comparedLine(recap.period, null, units) : null,
+    comparedWith: options.showComparison ? comparedLine(recap.period, null, display) : null,
   }
 }

@@ -5,12 +5,12 @@ import { isWorthShowing } from './figures'
 import type { Amount } from './amounts'
 import type { Figure } from './figures'
 import type { CardOptions } from './sections'
-import type { FigureKey, QuantityKind, RecapResult, RecapSummary, Units } from '@/core/types'
+import type { DisplaySettings, FigureKey, QuantityKind, RecapResult, RecapSummary } from '@/core/types'
 
 export interface CardInput {
   recap: RecapResult
   options: CardOptions
-  units: Units
+  display: DisplaySettings
 }
 
 /** A delta as the card writes it. */
@@ -28,8 +28,6 @@ export interface CardFigure extends Amount {
 
 /** From here on a percentage says less than the previous value does. */
 const WAS_FROM_PERCENT = 300
-/** An average over fewer recorded days than this share of all says so. */
-const WELL_COVERED = 0.9
 const QUANTITY_OF: Partial<Record<FigureKey, QuantityKind>> = {
   avgStepsPerDay: 'steps',
   avgEnergyPerDay: 'activeEnergy',
@@ -38,19 +36,19 @@ const QUANTITY_OF: Partial<Record<FigureKey, QuantityKind>> = {
 /** "56 of 365 days", for steps or energy that many days lack. */
 function daysWithData({ coverage }: RecapSummary, key: FigureKey): string | undefined {
   const kind = QUANTITY_OF[key]
-  return kind && coverage[kind] > 0 && coverage[kind] < coverage.days * WELL_COVERED
-    ? `${formatCount(coverage[kind])} of ${countOf(coverage.days, 'day')}`
+  return kind && coverage[kind].patchy
+    ? `${formatCount(coverage[kind].daysWithData)} of ${countOf(coverage[kind].days, 'day')}`
     : undefined
 }
 
-function changeText({ delta, raw, dimension }: Figure, { recap, units }: CardInput): string | null {
+function changeText({ delta, raw, dimension }: Figure, { recap, display }: CardInput): string | null {
   const about = delta.estimated ? '≈ ' : ''
   if (delta.kind === 'same')
     return `${about}±0%`
   if (!('percent' in delta))
     return delta.kind === 'new' && recap.period.kind !== 'day' ? 'new' : null
   return delta.percent >= WAS_FROM_PERCENT
-    ? `was ${about}${briefAmount(raw.previous ?? 0, dimension, units).value}`
+    ? `was ${about}${briefAmount(raw.previous ?? 0, dimension, display).value}`
     : `${signOf(delta)} ${delta.percent || '<1'}%`
 }
 
@@ -63,10 +61,10 @@ export function changeOf(figure: Figure, input: CardInput): Change | undefined {
 
 /** The first always stays, as it leads. Where all are new, it alone says so. */
 export function cardFigures([first, ...others]: Figure[], input: CardInput): CardFigure[] {
-  const shown = [first, ...others.filter(figure => isWorthShowing(figure, input.units))]
+  const shown = [first, ...others.filter(figure => isWorthShowing(figure, input.display))]
   const allNew = shown.every(({ delta }) => delta.kind === 'new')
   return shown.map((figure, place) => {
-    const { value, unit } = withNoun(briefAmount(figure.raw.current ?? 0, figure.dimension, input.units), figure.noun)
+    const { value, unit } = withNoun(briefAmount(figure.raw.current ?? 0, figure.dimension, input.display), figure.noun)
     const change = allNew && place > 0 ? undefined : changeOf(figure, input)
     const plain = { value, unit: unit + (figure.suffix ?? ''), change }
     const days = daysWithData(input.recap, figure.key)

@@ -14,7 +14,7 @@ import type { Dimension } from './amounts'
 import type { CardFigure, CardInput, Change } from './card-figures'
 import type { Sport } from './sports'
 import type { TrainingCalendar } from './training-calendar'
-import type { HealthWorkout } from '@/core/types'
+import type { KeptWorkout } from '@/core/types'
 
 // What the card says of Workouts and Type breakdown. A sport is null wherever Type breakdown is off.
 
@@ -61,21 +61,21 @@ function toldType({ recap, options }: CardInput): string | null {
 
 /** One sport's figures compare with that sport's. */
 function totalsOf(input: CardInput): ReturnType<typeof typeFiguresOf> {
-  const { recap, units } = input
+  const { recap, display } = input
   const type = toldType(input)
   return type !== null
-    ? typeFiguresOf(recap, type, units)
+    ? typeFiguresOf(recap, type, display)
     : {
-        count: figureOf(recap, 'workoutCount', units),
-        durationSec: figureOf(recap, 'totalDurationSec', units),
-        distanceM: figureOf(recap, 'totalDistanceM', units),
-        energyKcal: figureOf(recap, 'totalEnergyKcal', units),
+        count: figureOf(recap, 'workoutCount', display),
+        durationSec: figureOf(recap, 'totalDurationSec', display),
+        distanceM: figureOf(recap, 'totalDistanceM', display),
+        energyKcal: figureOf(recap, 'totalEnergyKcal', display),
       }
 }
 
-function leadsByDistance(workouts: HealthWorkout[], { options, units }: CardInput): boolean {
+function leadsByDistance(workouts: KeptWorkout[], { options, display }: CardInput): boolean {
   const metres = longestOf(workouts)?.distanceM ?? 0
-  return options.showTypes && measureOf(workouts) === 'distance' && inShownUnits(metres, 'distance', units) > 0
+  return options.showTypes && measureOf(workouts) === 'distance' && inShownUnits(metres, 'distance', display) > 0
 }
 
 /** "134 km running", then the count. */
@@ -83,7 +83,7 @@ function byDistance({ word, noun }: Sport, input: CardInput): Pick<CalendarSecti
   const { workouts } = input.recap
   const { count, durationSec, distanceM, energyKcal } = totalsOf(input)
   const hero = { ...distanceM, suffix: word && ` ${word}` }
-  const longest = briefAmount(longestOf(workouts)?.distanceM ?? 0, 'distance', input.units)
+  const longest = briefAmount(longestOf(workouts)?.distanceM ?? 0, 'distance', input.display)
   return {
     figures: cardFigures([hero, { ...count, noun: noun ?? count.noun }, durationSec, energyKcal], input),
     longest: workouts.length > 1 ? longest : undefined,
@@ -100,21 +100,21 @@ function byCount(sport: Sport | null, days: number, input: CardInput): Pick<Cale
 }
 
 export function calendarSection(input: CardInput): CalendarSection {
-  const { recap, options, units } = input
+  const { recap, options, display } = input
   const type = toldType(input)
   const sport = type === null ? null : sportOf(type)
-  const calendar = trainingCalendarOf(recap, { workouts: recap.workouts, tellsSports: options.showTypes }, units)
+  const calendar = trainingCalendarOf(recap, { workouts: recap.workouts, tellsSports: options.showTypes }, display)
   const headline = sport && leadsByDistance(recap.workouts, input)
     ? byDistance(sport, input)
     : byCount(sport, trainedDays(calendar), input)
   return { kind: 'calendar', sport, calendar, ...headline }
 }
 
-function ownFigures(workout: HealthWorkout, input: CardInput): CardFigure[] {
+function ownFigures(workout: KeptWorkout, input: CardInput): CardFigure[] {
   const recorded = (raw: number | null, dimension: Dimension): CardFigure[] => (
-    raw !== null && inShownUnits(raw, dimension, input.units) > 0 ? [briefAmount(raw, dimension, input.units)] : []
+    raw !== null && inShownUnits(raw, dimension, input.display) > 0 ? [briefAmount(raw, dimension, input.display)] : []
   )
-  const time = briefAmount(workout.durationSec, 'duration', input.units)
+  const time = briefAmount(workout.durationSec ?? 0, 'duration', input.display)
   const distance = recorded(workout.distanceM, 'distance')
   const leading = leadsByDistance([workout], input) ? [...distance, time] : [time, ...distance]
   return [...leading, ...recorded(workout.energyKcal, 'energy')]
@@ -123,7 +123,7 @@ function ownFigures(workout: HealthWorkout, input: CardInput): CardFigure[] {
 export function daySection(input: CardInput): DaySection {
   const { recap: { workouts }, options: { showTypes } } = input
   const { count, durationSec, distanceM, energyKcal } = totalsOf(input)
-  const told = ({ activityType }: HealthWorkout): Sport | null => showTypes ? sportOf(activityType) : null
+  const told = ({ activityType }: KeptWorkout): Sport | null => showTypes ? sportOf(activityType) : null
   if (workouts.length === 1) {
     const leading = leadsByDistance(workouts, input) ? [distanceM, durationSec] : [durationSec, distanceM]
     const figures = cardFigures([...leading, energyKcal], input)
@@ -145,7 +145,7 @@ function shareText(share: number): string {
 }
 
 export function mixSection(input: CardInput): MixSection {
-  const { recap, options, units } = input
+  const { recap, options, display } = input
   const allTime = sumBy(recap.byType, type => type.durationSec) || 1
   const rows = recap.byType.map(({ activityType, durationSec }): SportRow => {
     const sport = sportOf(activityType)
@@ -153,8 +153,8 @@ export function mixSection(input: CardInput): MixSection {
     // Hours and counts would add up to the hidden totals, so without Workouts a type has its share and nothing else.
     if (!options.showWorkouts)
       return { sport, share, details: [], value: shareText(share) }
-    const { count, distanceM, durationSec: time } = typeFiguresOf(recap, activityType, units)
-    const distance = isWorthShowing(distanceM, units) && briefAmount(distanceM.raw.current ?? 0, 'distance', units)
+    const { count, distanceM, durationSec: time } = typeFiguresOf(recap, activityType, display)
+    const distance = isWorthShowing(distanceM, display) && briefAmount(distanceM.raw.current ?? 0, 'distance', display)
     const details = compact([`${count.current.value}×`, distance && amountText(distance)])
     // After a period without workouts, the headline has said "new" for them all.
     const change = recap.previous.byType.length > 0 ? changeOf(time, input) : undefined

@@ -3,13 +3,19 @@ import compact from 'lodash/compact'
 
 import { isoDate, shiftDays } from '@/core/calendar'
 import { isBlankNote } from '@/core/notes'
-import { QUANTITY_KINDS } from '@/core/types'
 
 import { amountText, countOf, formatWithUnit, withNoun } from './amounts'
 import { deltaInWords } from './deltas'
 import { FIGURE_KINDS, figureOf, hasAmount, lapsedTypes, typeFiguresOf } from './figures'
 import { cutoffClock, historyLine, periodTitle } from './period-text'
-import { coverageLine, estimateRemark, exclusionRemark, overlongRemarks, unreadableRemark } from './remarks'
+import {
+  activityRemarks,
+  exclusionRemark,
+  overlapRemark,
+  previousTimerRemark,
+  timerRemark,
+  unreadableRemark,
+} from './remarks'
 import { chartedKeys, emptyLineOf, isUnused, SECTIONS } from './sections'
 import { bySlot, dateSlots, monthSlots } from './slots'
 import { sportOf } from './sports'
@@ -104,11 +110,12 @@ function sectionLines(input: ExportInput, section: Section): string[] {
 }
 
 /** Of Recap's remarks, those that name no source. */
-function basisLines({ recap }: ExportInput): string[] {
+function basisLines({ recap, units }: ExportInput): string[] {
   const lines = compact([
-    ...QUANTITY_KINDS.filter(kind => recap.coverage[kind] > 0).map(kind => coverageLine(recap, kind)),
-    ...overlongRemarks(recap),
-    estimateRemark(recap),
+    timerRemark(recap),
+    previousTimerRemark(recap),
+    overlapRemark(recap),
+    ...activityRemarks(recap, units),
     exclusionRemark(recap),
     unreadableRemark(recap),
   ])

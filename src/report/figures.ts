@@ -15,7 +15,7 @@ interface FigureKind {
   dimension: Dimension
   /** What a count counts, which is its unit. */
   noun?: string
-  /** Follows the unit where the figure stands without its label, as in "7:12 h a night". */
+  /** Follows the unit where the figure stands without its label, as in "7:12 h asleep". */
   suffix?: string
   /** For an average: the field of each day that it is taken over, and its words when the period is that one day. */
   daily?: { metric: DayMetric, label: string, suffix?: string }
@@ -42,17 +42,17 @@ const KINDS = {
   avgSleepSec: {
     label: 'Average asleep',
     dimension: 'duration',
-    suffix: ' a night',
+    suffix: ' asleep',
     daily: { metric: 'sleepSec', label: 'Time asleep', suffix: ' asleep' },
   },
   nightsRecorded: { label: 'Nights recorded', dimension: 'count', noun: 'night' },
 } as const satisfies Record<FigureKey, FigureKind>
 
-type Charted = Required<Pick<FigureKind, 'daily'>>
+type WithDailyValues = Required<Pick<FigureKind, 'daily'>>
 
 /** The figures that have a value for each day, and so a chart. */
-export type ChartedKey = { [Key in FigureKey]: typeof KINDS[Key] extends Charted ? Key : never }[FigureKey]
-export const FIGURE_KINDS: Record<FigureKey, FigureKind> & Record<ChartedKey, Charted> = KINDS
+export type ChartedKey = { [Key in FigureKey]: typeof KINDS[Key] extends WithDailyValues ? Key : never }[FigureKey]
+export const FIGURE_KINDS: Record<FigureKey, FigureKind> & Record<ChartedKey, WithDailyValues> = KINDS
 
 export function isCharted(key: FigureKey): key is ChartedKey {
   return 'daily' in KINDS[key]
@@ -111,7 +111,7 @@ export function typeFiguresOf(recap: RecapResult, type: string, units: Units): R
     return compare(recap, ({ byType, status }) => {
       const totals = byType.find(({ activityType }) => activityType === type)
       const value = totals?.[field] ?? 0
-      const recorded = field === 'durationSec' || isRecordedSum(value, totals?.count ?? 0)
+      const recorded = isRecordedSum(value, totals?.count ?? 0)
       return { value, status: recorded || status.byType !== 'known' ? status.byType : 'notRecorded' }
     }, key, units)
   }

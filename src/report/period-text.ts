@@ -5,13 +5,13 @@ import range from 'lodash/range'
 
 import { shiftDays } from '@/core/calendar'
 import { startsBeforeHistory } from '@/core/figure-status'
-import { endOfLastDay, FIRST_WEEKDAY, previousWindow } from '@/core/periods'
+import { FIRST_WEEKDAY, isCut, previousWindow } from '@/core/periods'
 
-import type { CountedWindow, Period, PeriodKind, RecapResult, Units, WeekStart } from '@/core/types'
+import type { CountedWindow, DisplaySettings, Period, PeriodKind, RecapResult, WeekStart } from '@/core/types'
 
 /** The present instant, whose year goes without saying, or null to write every year. */
 type Today = number | null
-type Clock = Pick<Units, 'hour12'>
+type Clock = Pick<DisplaySettings, 'hour12'>
 
 /** From Sunday, as `Date.getDay` counts. */
 export const WEEKDAY_INITIALS = 'SMTWTFS'
@@ -62,7 +62,7 @@ function dateRange({ start, days }: CountedWindow, today: Today): string {
 
 /** The clock time at which a window's last date is cut, or null when that date is whole. */
 export function cutoffClock(window: CountedWindow, clock: Clock): string | null {
-  return window.end < endOfLastDay(window) ? formatClock(window.end, clock) : null
+  return isCut(window) ? formatClock(window.end, clock) : null
 }
 
 /** Names the window that the deltas compare with, such as "vs 24–26 Feb, up to 14:05". */

@@ -3,23 +3,46 @@ import sumBy from 'lodash/sumBy'
 
 import { QUANTITY_KINDS } from '@/core/types'
 
-import { countOf, formatCount } from './amounts'
+import { countOf, formatCount, formatWithUnit } from './amounts'
+import { distinctName } from './source-text'
 
-import type { QuantityKind, RecapResult, RecapSummary } from '@/core/types'
+import type { Coverage, KeptWorkout, QuantityKind, RecapResult, Units } from '@/core/types'
 
 // Quiet lines that say why a figure is what it is. Each is there only where it applies.
 
-/** Such a workout counts like any other, and can dwarf them all. */
-export function overlongRemarks({ overlongCount, previous, period }: RecapResult): string[] {
-  const line = (count: number, when: string): string | false => (
-    count > 0 && `${countOf(count, 'workout')}${when} ran for over 24 hours`
-  )
-  return compact([line(overlongCount, ''), line(previous.overlongCount, ` of the ${period.kind} before`)])
+interface WorkoutSubset {
+  includes: (workout: KeptWorkout) => boolean
+  /** What Recap says about those that it includes. */
+  line: (workouts: KeptWorkout[]) => string
 }
 
-export function workoutRemarks(recap: RecapResult): string[] {
-  const merged = sumBy(recap.workouts, workout => workout.duplicates.length)
-  return compact([merged > 0 && `${countOf(merged, 'duplicate')} merged`, ...overlongRemarks(recap)])
+function timersLine(count: number): string {
+  return `${countOf(count, 'timer')} left running`
+}
+
+/** The workouts that a doubter may want to check. The line about each subset opens its list. */
+export const WORKOUT_SUBSETS = {
+  merged: {
+    includes: workout => workout.duplicates.length > 0,
+    line: workouts => `${countOf(sumBy(workouts, workout => workout.duplicates.length), 'duplicate')} merged`,
+  },
+  timers: { includes: workout => workout.timerSec !== null, line: workouts => timersLine(workouts.length) },
+} satisfies Record<string, WorkoutSubset>
+
+export type SubsetId = keyof typeof WORKOUT_SUBSETS
+export const SUBSET_IDS = Object.keys(WORKOUT_SUBSETS) as SubsetId[]
+
+export function timerRemark({ timerCount }: RecapResult): string | null {
+  return timerCount > 0 ? `${timersLine(timerCount)}, whose recorded time is not counted` : null
+}
+
+export function previousTimerRemark({ previous: { timerCount }, period }: RecapResult): string | null {
+  return timerCount > 0 ? `The ${period.kind} before had ${timersLine(timerCount)}` : null
+}
+
+export function overlapRemark({ workouts }: RecapResult): string | null {
+  const count = workouts.filter(workout => workout.overlapsType !== null).length
+  return count > 0 ? `${countOf(count, 'workout')} overlapped one of another type, and each counts in full` : null
 }
 
 export function exclusionRemark({ excludedCount }: RecapResult): string | null {
@@ -30,33 +53,45 @@ export function unreadableRemark({ someUnreadable }: RecapResult): string | null
   return someUnreadable ? 'Some workouts or sleep could not be read' : null
 }
 
-const QUANTITY_NAMES: Record<QuantityKind, string> = { steps: 'Steps', activeEnergy: 'Active energy' }
+const QUANTITIES = {
+  steps: { name: 'Steps', dimension: 'count' },
+  activeEnergy: { name: 'Active energy', dimension: 'energy' },
+} as const
 
-/** "Steps on 68 of 366 days (previous: 12 of 365)". */
-export function coverageLine({ coverage, previous }: RecapResult, kind: QuantityKind): string {
-  const { days, [kind]: recorded } = previous.coverage
-  const before = days > 0 ? ` (previous: ${formatCount(recorded)} of ${formatCount(days)})` : ''
-  return `${QUANTITY_NAMES[kind]} on ${formatCount(coverage[kind])} of ${countOf(coverage.days, 'day')}${before}`
+/** "56 of 365 days, 6,260 a day on those". */
+function coverageText({ days, daysWithData, total }: Coverage, kind: QuantityKind, units: Units): string {
+  const average = daysWithData > 0 && formatWithUnit(total / daysWithData, QUANTITIES[kind].dimension, units)
+  return `${formatCount(daysWithData)} of ${countOf(days, 'day')}${average ? `, ${average} a day on those` : ''}`
 }
 
-function hasGaps({ coverage }: RecapSummary, kind: QuantityKind): boolean {
-  return coverage[kind] > 0 && coverage[kind] < coverage.days
+function patchyRemark({ coverage, previous }: RecapResult, kind: QuantityKind, units: Units): string | null {
+  const before = previous.coverage[kind]
+  if (!coverage[kind].patchy && !before.patchy)
+    return null
+  const compared = before.daysWithData > 0 ? ` (previous: ${coverageText(before, kind, units)})` : ''
+  return `${QUANTITIES[kind].name} on ${coverageText(coverage[kind], kind, units)}${compared}`
 }
 
 /** Some apps write one total for a whole day, which cannot be cut at the present time of day. */
-export function estimateRemark({ period, previous: { status } }: RecapResult): string | null {
+function estimateRemark({ period, previous: { status } }: RecapResult): string | null {
   const statuses = [status.avgStepsPerDay, status.avgEnergyPerDay]
   if (statuses.includes('wholeDayOnly'))
     return 'The day before has only a total for the whole day, so today is not compared yet'
   return statuses.includes('estimated') ? `≈ Last ${period.kind}’s figure is an estimate` : null
 }
 
-export function activityRemarks(recap: RecapResult): string[] {
-  const patchy = QUANTITY_KINDS.filter(kind => hasGaps(recap, kind) || hasGaps(recap.previous, kind))
-  return compact([...patchy.map(kind => coverageLine(recap, kind)), estimateRemark(recap)])
+export function activityRemarks(recap: RecapResult, units: Units): string[] {
+  return compact([...QUANTITY_KINDS.map(kind => patchyRemark(recap, kind, units)), estimateRemark(recap)])
 }
 
-export function sleepRemarks({ sleepSources }: RecapResult): string[] {
-  const overlap = sleepSources.length > 1 ? '. Overlapping time counts once.' : ''
-  return sleepSources.length > 0 ? [`From ${sleepSources.join(', ')}${overlap}`] : []
+/** Together, sources often give more sleep than any of them does alone. */
+export function sleepRemarks({ sleepSources, period }: RecapResult, units: Units): string[] {
+  if (sleepSources.length < 2)
+    return sleepSources.map(source => `From ${source.name}`)
+  const alone = sleepSources.map((source) => {
+    const time = formatWithUnit(source.avgSleepSec, 'duration', units)
+    const nights = period.kind === 'day' ? '' : `, ${countOf(source.nightsRecorded, 'night')}`
+    return `${distinctName(source, sleepSources)} alone: ${time}${nights}`
+  })
+  return [...alone, 'Overlapping time counts once']
 }

@@ -1,24 +1,23 @@
+import compact from 'lodash/compact'
+
 import { isCharted } from './figures'
-import { activityRemarks, sleepRemarks, workoutRemarks } from './remarks'
+import { activityRemarks, previousTimerRemark, sleepRemarks } from './remarks'
 
 import type { ChartedKey } from './figures'
-import type { FigureKey, FigureStatus, RecapResult, RecapSummary, Scheme } from '@/core/types'
+import type { FigureKey, FigureStatus, RecapResult, RecapSummary, Scheme, Units } from '@/core/types'
 
-/** The training calendar, the mix of types, or a bar for each day. Bars need a figure that each day has. */
-type Charted
-  = | { chart: 'calendar' | 'mix', figures: readonly FigureKey[] }
-    | { chart: 'bars', figures: readonly [ChartedKey, ...FigureKey[]] }
-
-type SectionEntry = Charted & {
+interface SectionEntry {
   title: string
   icon: string
   /** The stored option that shows it on the card. */
   option: `show${string}`
+  figures: readonly FigureKey[]
+  chart: 'calendar' | 'mix' | 'bars'
   /** It reads that section's own fields alone. */
   hasData: (summary: RecapSummary) => boolean
   /** Why it has no data. */
   emptyLine: (recap: RecapResult) => string
-  remarks?: (recap: RecapResult) => string[]
+  remarks?: (recap: RecapResult, units: Units) => string[]
 }
 
 function explain(statuses: FigureStatus[], subject: string, missing = subject): string {
@@ -27,7 +26,7 @@ function explain(statuses: FigureStatus[], subject: string, missing = subject): 
   return statuses.includes('beyondHistory') ? 'Older data is unavailable' : `No ${missing} in this period`
 }
 
-const TABLE = {
+export const SECTION_TABLE = {
   workouts: {
     title: 'Workouts',
     icon: 'lightning-bolt',
@@ -36,7 +35,7 @@ const TABLE = {
     chart: 'calendar',
     hasData: ({ workoutCount }) => workoutCount > 0,
     emptyLine: ({ status }) => explain([status.workoutCount], 'workouts'),
-    remarks: workoutRemarks,
+    remarks: recap => compact([previousTimerRemark(recap)]),
   },
   types: {
     title: 'Type breakdown',
@@ -71,16 +70,16 @@ const TABLE = {
   },
 } as const satisfies Record<string, SectionEntry>
 
-export type SectionId = keyof typeof TABLE
-export type Section = SectionEntry & Pick<typeof TABLE[SectionId], 'icon' | 'option'> & { id: SectionId }
+export type SectionId = keyof typeof SECTION_TABLE
+export type Section = SectionEntry & Pick<typeof SECTION_TABLE[SectionId], 'icon' | 'option'> & { id: SectionId }
 export type CardOptions = Record<Section['option'] | 'showComparison', boolean> & { theme: Scheme }
 
 /** In the order of Recap, the card and the export, which all derive from it. */
-export const SECTIONS = Object.entries(TABLE).map(([id, entry]) => ({ id, ...entry })) as Section[]
+export const SECTIONS = Object.entries(SECTION_TABLE).map(([id, entry]) => ({ id, ...entry })) as Section[]
 
 /** Why a section has nothing to show, or null when it has. */
 export function emptyLineOf(recap: RecapResult, id: SectionId): string | null {
-  return TABLE[id].hasData(recap) ? null : TABLE[id].emptyLine(recap)
+  return SECTION_TABLE[id].hasData(recap) ? null : SECTION_TABLE[id].emptyLine(recap)
 }
 
 export function isBlank(recap: RecapResult): boolean {

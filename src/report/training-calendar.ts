@@ -2,17 +2,15 @@ import groupBy from 'lodash/groupBy'
 import orderBy from 'lodash/orderBy'
 
 import { measureOf, onlyTypeOf, sumIn } from '@/core/measure'
-import { totalsByType } from '@/core/type-totals'
 
-import { briefAmount, formatWithUnit, inShownUnits } from './amounts'
-import { bySlot, dateSlots, monthSlots, readoutOf } from './slots'
+import { briefAmount, inShownUnits } from './amounts'
+import { bySlot, dateSlots, monthSlots } from './slots'
 import { sportOf } from './sports'
-import { timeAndDistance, totalsLine } from './workout-text'
 
-import type { Readout, Slot } from './slots'
+import type { Slot } from './slots'
 import type { Sport } from './sports'
 import type { Measure } from '@/core/measure'
-import type { HealthWorkout, PeriodKind, RecapResult, Units, WeekStart } from '@/core/types'
+import type { DisplaySettings, KeptWorkout, PeriodKind, RecapResult, WeekStart } from '@/core/types'
 
 /** The amount of one sport, or of all when the sport is not to be told. */
 export interface Training {
@@ -42,20 +40,20 @@ export interface TrainingCalendar {
 
 /** Workouts as a calendar shows them. Without `tellsSports`, nothing depends on their types. */
 interface Shown {
-  workouts: readonly HealthWorkout[]
+  workouts: readonly KeptWorkout[]
   tellsSports: boolean
 }
 
 /** Distances are whole numbers where room is short, unless even the largest is under this. */
 const FINE_DISTANCES_UNDER = 10
 
-export function trainingCalendarOf(recap: RecapResult, shown: Shown, units: Units): TrainingCalendar {
+export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: DisplaySettings): TrainingCalendar {
   const { workouts, tellsSports } = shown
   const { kind } = recap.period
   const measure = tellsSports ? measureOf(workouts) : 'duration'
-  const inTenths = (amount: number): number => inShownUnits(amount, measure, units)
+  const inTenths = (amount: number): number => inShownUnits(amount, measure, display)
 
-  function trainingsOf(own: HealthWorkout[]): Training[] {
+  function trainingsOf(own: KeptWorkout[]): Training[] {
     const trainings = Object.values(groupBy(own, workout => tellsSports && workout.activityType))
       .map(group => ({ sport: tellsSports ? sportOf(group[0].activityType) : null, amount: sumIn(group, measure) }))
     return trainings.length > 1 ? orderBy(trainings, ['amount', 'sport.name'], ['desc', 'asc']) : trainings
@@ -67,7 +65,7 @@ export function trainingCalendarOf(recap: RecapResult, shown: Shown, units: Unit
     const fine = kind === 'week' || inTenths(Math.max(...amounts)) < FINE_DISTANCES_UNDER * 10
     return slots.map(({ date, counted }, index) => {
       const amount = amounts[index]
-      const label = labelled && inTenths(amount) > 0 ? briefAmount(amount, measure, units, fine ? 100 : 1).value : ''
+      const label = labelled && inTenths(amount) > 0 ? briefAmount(amount, measure, display, fine ? 100 : 1).value : ''
       const trainings = groups[index].length > 0 ? trainingsOf(groups[index]) : []
       return { date, counted: counted || trainings.length > 0, amount, label, trainings }
     })
@@ -75,7 +73,7 @@ export function trainingCalendarOf(recap: RecapResult, shown: Shown, units: Unit
 
   return {
     kind,
-    weekStart: units.weekStart,
+    weekStart: display.weekStart,
     measure,
     severalSports: tellsSports && onlyTypeOf(workouts) === null,
     days: filled(dateSlots(recap), kind !== 'year'),
@@ -90,20 +88,4 @@ export function slotsOf({ kind, days, months }: TrainingCalendar): CalendarSlot[
 
 export function trainedDays({ days }: TrainingCalendar): number {
   return days.filter(day => day.trainings.length > 0).length
-}
-
-function dayLine(workouts: HealthWorkout[], units: Units): string {
-  const types = totalsByType(workouts)
-  if (types.length === 1)
-    return `${sportOf(types[0].activityType).name} ${timeAndDistance(workouts, units)}`
-  const time = (seconds: number): string => formatWithUnit(seconds, 'duration', units).replace(' ', '\u00A0')
-  const parts = types.map(type => `${sportOf(type.activityType).name} ${time(type.durationSec)}`)
-  return `${time(sumIn(workouts, 'duration'))} in all: ${parts.join(', ')}`
-}
-
-export function calendarReadout(calendar: TrainingCalendar, index: number, shown: Shown, units: Units): Readout {
-  const slots = slotsOf(calendar)
-  const own = bySlot(slots, shown.workouts, workout => workout.start)[index]
-  const line = calendar.kind === 'year' ? totalsLine : dayLine
-  return readoutOf(calendar.kind, slots[index].date, own.length > 0 ? line(own, units) : 'No workout')
 }

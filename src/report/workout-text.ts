@@ -1,48 +1,49 @@
 import compact from 'lodash/compact'
+import sumBy from 'lodash/sumBy'
 import uniqBy from 'lodash/uniqBy'
 
-import { MINUTE_MS } from '@/core/calendar'
+import { isRecordedSum } from '@/core/figure-status'
 import { sumIn } from '@/core/measure'
-import { overlapMs } from '@/core/spans'
+import { WORKOUT_FIGURES } from '@/core/types'
 
 import { countOf, formatWithUnit, inShownUnits } from './amounts'
 import { formatClock, formatDate } from './period-text'
 import { sportOf } from './sports'
 
-import type { HealthWorkout, KeptWorkout, Units } from '@/core/types'
+import type { DisplaySettings, KeptWorkout, Units, WorkoutFigure } from '@/core/types'
 
 /** A dropped record this many times as long suggests that the kept one stopped early. */
 const MUCH_LONGER = 2
-/** Less is only two apps' clocks, or one workout started as the last was stopped. */
-const LEAST_NOTED_OVERLAP_MS = MINUTE_MS
+const FIGURE_NAMES = { durationSec: 'Duration', distanceM: 'Distance', energyKcal: 'Active energy' }
 
-type FigureName = 'Duration' | 'Distance' | 'Active energy'
-
-/** One workout's distance is shown more finely than a total. */
-export function workoutFigures(workout: HealthWorkout, units: Units): Record<FigureName, string> {
+/** By their names. One workout's distance is shown more finely than a total. */
+export function workoutFigures(workout: Pick<KeptWorkout, WorkoutFigure>, units: Units): Record<string, string> {
   return {
-    'Duration': formatWithUnit(workout.durationSec, 'duration', units),
-    'Distance': formatWithUnit(workout.distanceM, 'distance', units, 2),
-    'Active energy': formatWithUnit(workout.energyKcal, 'energy', units),
+    [FIGURE_NAMES.durationSec]: formatWithUnit(workout.durationSec, 'duration', units),
+    [FIGURE_NAMES.distanceM]: formatWithUnit(workout.distanceM, 'distance', units, 2),
+    [FIGURE_NAMES.energyKcal]: formatWithUnit(workout.energyKcal, 'energy', units),
   }
 }
 
+export function timeText(timed: readonly Pick<KeptWorkout, 'durationSec'>[], units: Units): string {
+  const seconds = sumBy(timed, ({ durationSec }) => durationSec ?? 0)
+  return isRecordedSum(seconds, timed.length) ? formatWithUnit(seconds, 'duration', units) : 'time unknown'
+}
+
 /** "12:40 h, 118.2 km", without a distance that would read as zero. */
-export function timeAndDistance(workouts: readonly HealthWorkout[], units: Units): string {
+export function timeAndDistance(workouts: readonly KeptWorkout[], units: Units): string {
   const metres = sumIn(workouts, 'distance')
-  return compact([
-    formatWithUnit(sumIn(workouts, 'duration'), 'duration', units),
-    inShownUnits(metres, 'distance', units) > 0 && formatWithUnit(metres, 'distance', units),
-  ]).join(', ')
+  const distance = inShownUnits(metres, 'distance', units) > 0 && formatWithUnit(metres, 'distance', units)
+  return compact([timeText(workouts, units), distance]).join(', ')
 }
 
 /** "14 workouts, 12:40 h, 118.2 km". */
-export function totalsLine(workouts: readonly HealthWorkout[], units: Units): string {
+export function totalsLine(workouts: readonly KeptWorkout[], units: Units): string {
   return `${countOf(workouts.length, 'workout')}, ${timeAndDistance(workouts, units)}`
 }
 
-export function dateAndClock(instant: number, units: Units): string {
-  return `${formatDate(instant, 'EEE d MMM', null)}, ${formatClock(instant, units)}`
+export function dateAndClock(instant: number, display: DisplaySettings): string {
+  return `${formatDate(instant, 'EEE d MMM', null)}, ${formatClock(instant, display)}`
 }
 
 export function mergedLine({ duplicates }: KeptWorkout): string {
@@ -50,25 +51,24 @@ export function mergedLine({ duplicates }: KeptWorkout): string {
   return `Merged duplicate from: ${sources.map(source => source.sourceName).join(', ')}`
 }
 
-/** Where the figures came from that the kept record lacked. */
-export function takenFromLines({ takenFrom: { distanceM, energyKcal } }: KeptWorkout): string[] {
-  return compact([
-    distanceM && `The distance is from the copy by ${distanceM.join(' and ')}`,
-    energyKcal && `The active energy is from the copy by ${energyKcal.join(' and ')}`,
-  ])
+/** Why a workout's figures are not those of its own record. */
+export function detailRemarks({ timerSec, takenFrom }: KeptWorkout, units: Units): string[] {
+  const timer = `The timer was left running and recorded ${formatWithUnit(timerSec, 'duration', units)}`
+  const taken = WORKOUT_FIGURES.map((figure) => {
+    const sources = takenFrom[figure]?.join(' and ')
+    return sources && `The ${FIGURE_NAMES[figure].toLowerCase()} is from the copy by ${sources}`
+  })
+  return compact([timerSec !== null && `${timer}, which is not counted`, ...taken])
 }
 
-/** What a row says about the records behind a workout, and about the period's other `workouts` at the same time. */
-export function rowRemarks(workout: KeptWorkout, workouts: readonly KeptWorkout[], units: Units): string[] {
-  const { duplicates } = workout
-  const longest = duplicates.reduce((most, duplicate) => Math.max(most, duplicate.durationSec), 0)
-  const stoppedEarly = longest > MUCH_LONGER * workout.durationSec
-  const beside = workouts.find(other => (
-    other.activityType !== workout.activityType && overlapMs(other, workout) >= LEAST_NOTED_OVERLAP_MS
-  ))
+/** What a row says about the records behind a workout, and about another workout at the same time. */
+export function rowRemarks({ duplicates, durationSec, timerSec, overlapsType }: KeptWorkout, units: Units): string[] {
+  const longestCopy = duplicates.reduce((max, duplicate) => Math.max(max, duplicate.durationSec), 0)
+  const stoppedEarly = timerSec === null && longestCopy > MUCH_LONGER * (durationSec ?? 0)
   return compact([
+    timerSec !== null && `Timer left running, time ${durationSec === null ? 'not counted' : 'from a copy'}`,
     duplicates.length > 0 && `${countOf(duplicates.length + 1, 'record')} merged`,
-    stoppedEarly && `A dropped record lasted ${formatWithUnit(longest, 'duration', units)}`,
-    beside && `Overlaps ${sportOf(beside.activityType).name}, counted too`,
+    stoppedEarly && `A dropped record lasted ${formatWithUnit(longestCopy, 'duration', units)}`,
+    overlapsType !== null && `Overlaps ${sportOf(overlapsType).name}, counted too`,
   ])
 }

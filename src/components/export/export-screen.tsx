@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/ui/switch-row'
 import { refreshHint } from '@/hooks/queries/read-state'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { schemeStyles } from '@/hooks/use-colors'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { exportText } from '@/report/export-text'
 import { useExportOptions } from '@/stores/export-options'
 import { useMoment } from '@/stores/moment'
@@ -68,10 +68,10 @@ export function ExportScreen(): ReactElement {
   const styles = useStyles()
   const { period, state } = useRecap(useSelection(exportChoiceOf), useIsFocused())
   const options = useExportOptions()
-  const units = useUnits()
+  const display = useDisplaySettings()
   const timeZone = useMoment(moment => moment.timeZone)
   const note = useNote(useNoteKey(period))
-  const text = state.data ? exportText({ recap: state.data, note, options, units, timeZone }) : null
+  const text = state.data ? exportText({ recap: state.data, note, options, units: display, timeZone }) : null
   const chunks = chunk(text?.split('\n'), LINES_PER_CHUNK).map(lines => lines.join('\n'))
 
   const head = (

@@ -11,7 +11,7 @@ import { Tappable } from '@/components/ui/tappable'
 import { TextButton } from '@/components/ui/text-button'
 import { choiceAt, choiceEnding, shiftChoice, withKind } from '@/core/periods'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { comparedLine, periodTitle } from '@/report/period-text'
 import { useMoment } from '@/stores/moment'
 import { GAP, TOUCH_SIZE } from '@/theme/metrics'
@@ -87,7 +87,7 @@ function Stepper(props: PeriodPickerProps): ReactElement {
 export function PeriodPicker({ refreshing, ...props }: PeriodPickerProps & { refreshing: boolean }): ReactElement {
   const { period, onChange } = props
   const colors = useColors()
-  const compared = comparedLine(period, useMoment(moment => moment.now), useUnits())
+  const compared = comparedLine(period, useMoment(moment => moment.now), useDisplaySettings())
   return (
     <View>
       <KindBar {...props} />

@@ -40,6 +40,7 @@ const READOUT_MAX_SCALE = 1.5
 const useStyles = schemeStyles(colors => ({
   inspector: { paddingTop: GAP.m, borderTopWidth: 1, borderColor: colors.line },
   opener: { position: 'absolute', top: -GAP.xs, right: 0 },
+  besideOpener: { marginRight: 96 },
   chosen: {
     position: 'absolute',
     pointerEvents: 'none',
@@ -53,16 +54,20 @@ const useStyles = schemeStyles(colors => ({
   },
 }))
 
-/** Its height is fixed, so that the chart under it cannot move while it is read. */
-function ReadoutLines({ name, value }: Readout): ReactElement {
+/** Its height is fixed, so that the chart under it cannot move while it is read. The caption never goes. */
+function ReadoutLines({ summary, chosen }: { summary: Readout, chosen: Readout | null }): ReactElement {
+  const styles = useStyles()
   const height = READOUT_HEIGHT * Math.min(useTextScale(), READOUT_MAX_SCALE)
   const lines = { numberOfLines: 2, maxScale: READOUT_MAX_SCALE }
+  const text = chosen ? `${chosen.name} · ${chosen.value}` : summary.value
   return (
     <View testID="chart-readout" style={{ height }}>
-      <Label look="fine" tone="muted" {...lines}>{name}</Label>
-      {value === ''
+      <Label look="fine" tone="muted" numberOfLines={1} maxScale={1} style={chosen?.opens && styles.besideOpener}>
+        {summary.name}
+      </Label>
+      {text === ''
         ? <Label look="small" tone="muted" {...lines}>Touch a bar for its value</Label>
-        : <Label look="smallStrong" {...lines}>{value}</Label>}
+        : <Label look="smallStrong" {...lines}>{text}</Label>}
     </View>
   )
 }
@@ -79,8 +84,8 @@ export function ChartInspector(props: ChartInspectorProps): ReactElement {
   const { shapes, cells } = draw({ box: { x: 0, y: 0, ...size }, textSize: TEXT_LOOKS.fine.fontSize })
   const key = periodKey(period)
   const index = chosen?.key === key ? chosen.index : null
-  const readout = index === null ? summary : readoutAt(index)
-  const { opens } = readout
+  const readout = index === null ? null : readoutAt(index)
+  const opens = readout?.opens
 
   function choose(next: number | null): void {
     if (next !== index) {
@@ -99,7 +104,7 @@ export function ChartInspector(props: ChartInspectorProps): ReactElement {
   const outline = cell && { left: cell.x, top: cell.y, width: cell.width, height: cell.height }
   return (
     <View style={styles.inspector}>
-      <ReadoutLines {...readout} />
+      <ReadoutLines summary={summary} chosen={readout} />
       {opens && (
         <View style={styles.opener}><TextButton label={opens.label} icon="chevron-right" onPress={open} /></View>
       )}
@@ -108,7 +113,7 @@ export function ChartInspector(props: ChartInspectorProps): ReactElement {
           {...sliderProps}
           collapsable={false}
           aria-label={summary.name}
-          aria-valuetext={index === null ? summary.value : `${readout.name}: ${readout.value}`}
+          aria-valuetext={readout ? `${readout.name}: ${readout.value}` : summary.value}
           // A hidden screen is laid out at no width.
           onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(Math.round(nativeEvent.layout.width))}
         >

@@ -2,7 +2,7 @@ import { useState } from 'react'
 
 import { drawBars } from '@/components/charts/draw-bars'
 import { ChoiceBar } from '@/components/ui/choice-bar'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { barChartOf, barReadout, totalLine } from '@/report/bar-chart'
 import { FIGURE_KINDS } from '@/report/figures'
 import { chartedKeys } from '@/report/sections'
@@ -14,9 +14,9 @@ import type { ReactElement } from 'react'
 
 /** Bars for one of the section's figures, with a choice where several have any. */
 export function DailyChart({ recap, section, onOpen }: SectionProps): ReactElement | null {
-  const units = useUnits()
+  const display = useDisplaySettings()
   const [wanted, setWanted] = useState<string>()
-  const charts = chartedKeys(recap, section).flatMap(key => barChartOf(recap, key, units) ?? [])
+  const charts = chartedKeys(recap, section).flatMap(key => barChartOf(recap, key, display) ?? [])
   const chart = charts.find(({ key }) => key === wanted) ?? charts.at(0)
   if (!chart)
     return null
@@ -25,11 +25,11 @@ export function DailyChart({ recap, section, onOpen }: SectionProps): ReactEleme
     <>
       <ChartInspector
         period={recap.period}
-        summary={{ name: chart.caption, value: totalLine(chart, units) }}
+        summary={{ name: chart.caption, value: totalLine(chart, display) }}
         slots={chart.bars}
         height={() => chart.kind === 'day' ? 88 : 132}
         draw={frame => drawBars(chart, { ...frame, labels: 'axis' })}
-        readoutAt={index => barReadout(chart, index, units)}
+        readoutAt={index => barReadout(chart, index, display)}
         onOpen={onOpen}
       />
       {charts.length > 1 && (

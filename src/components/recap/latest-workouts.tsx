@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
 import { openWorkoutList } from '@/components/workouts/period-link'
-import { useListedWorkouts } from '@/components/workouts/use-listed-workouts'
+import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts'
 import { WorkoutRow } from '@/components/workouts/workout-row'
 import { formatCount } from '@/report/amounts'
 import { sportOf } from '@/report/sports'
@@ -16,7 +16,7 @@ import type { ReactElement } from 'react'
 const MOST_ROWS = 7
 
 export function LatestWorkouts({ recap }: { recap: RecapResult }): ReactElement {
-  const { type, workouts } = useListedWorkouts(recap)
+  const { type, workouts } = useFilteredWorkouts(recap)
   const title = type === null ? 'Workout list' : `${sportOf(type).name} only`
   return (
     <Panel testID="workout-list" title={title} icon="format-list-bulleted">

@@ -3,13 +3,14 @@ import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { Row } from '@/components/ui/row'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { figureOf } from '@/report/figures'
 import { emptyLineOf, isBlank, isUnused } from '@/report/sections'
 
 import { DailyChart } from './daily-chart'
 import { FigureGrid } from './figure-grid'
 import { LatestWorkouts } from './latest-workouts'
+import { SubsetLinks } from './subset-links'
 import { TrainingChart } from './training-chart'
 import { TypeChart } from './type-chart'
 
@@ -18,7 +19,7 @@ import type { ReactElement } from 'react'
 
 function FiguresPanel(props: SectionProps): ReactElement {
   const { recap, section } = props
-  const units = useUnits()
+  const display = useDisplaySettings()
   const emptyLine = emptyLineOf(recap, section.id)
   const empty = emptyLine && <Label look="small" tone="muted">{emptyLine}</Label>
   // Zeros and dashes would only stand between the user and the sections that have something.
@@ -32,9 +33,10 @@ function FiguresPanel(props: SectionProps): ReactElement {
   return (
     <Panel title={section.title} icon={section.icon}>
       {empty}
-      <FigureGrid figures={section.figures.map(key => figureOf(recap, key, units))} />
-      <Remarks lines={section.remarks?.(recap) ?? []} />
+      <FigureGrid figures={section.figures.map(key => figureOf(recap, key, display))} />
+      <Remarks lines={section.remarks?.(recap, display) ?? []} />
       {section.chart === 'calendar' ? <TrainingChart {...props} /> : <DailyChart {...props} />}
+      {section.chart === 'calendar' && <SubsetLinks recap={recap} />}
     </Panel>
   )
 }

@@ -1,13 +1,14 @@
 import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
 import { LinkRow } from '@/components/ui/link-row'
 import { openWorkout } from '@/components/workouts/period-link'
-import { useListedWorkouts } from '@/components/workouts/use-listed-workouts'
+import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts'
 import { longestOf } from '@/core/measure'
-import { useUnits } from '@/hooks/use-units'
-import { countOf, unitOf } from '@/report/amounts'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
+import { formatWithUnit } from '@/report/amounts'
+import { calendarReadout, calendarSummary } from '@/report/calendar-readout'
 import { dayName } from '@/report/period-text'
 import { sportOf } from '@/report/sports'
-import { calendarReadout, slotsOf, trainedDays, trainingCalendarOf } from '@/report/training-calendar'
+import { slotsOf, trainingCalendarOf } from '@/report/training-calendar'
 import { timeAndDistance } from '@/report/workout-text'
 import { TOUCH_SIZE } from '@/theme/metrics'
 
@@ -29,36 +30,35 @@ function heightOf(calendar: TrainingCalendar, width: number): number {
 
 /** The calendar and the longest workout, of the chosen type. A day has neither: its list says it all. */
 export function TrainingChart({ recap, onOpen }: SectionProps): ReactElement | null {
-  const units = useUnits()
-  const { type, workouts } = useListedWorkouts(recap)
-  const longest = longestOf(workouts)
-  if (recap.period.kind === 'day' || !longest)
+  const display = useDisplaySettings()
+  const filtered = useFilteredWorkouts(recap)
+  const { workouts } = filtered
+  if (recap.period.kind === 'day' || workouts.length === 0)
     return null
-  const shown = { workouts, tellsSports: true }
-  const calendar = trainingCalendarOf(recap, shown, units)
-  const measured = `${calendar.measure === 'distance' ? 'Distance' : 'Time'} (${unitOf(calendar.measure, units)})`
-  const summary = {
-    name: `${measured} by ${calendar.kind === 'year' ? 'month' : 'day'}`,
-    value: `${type === null ? 'Trained' : sportOf(type).name} on ${countOf(trainedDays(calendar), 'day')}`,
-  }
+  const calendar = trainingCalendarOf(recap, { workouts, tellsSports: true }, display)
+  const longest = longestOf(workouts)
   return (
     <>
       <ChartInspector
         period={recap.period}
-        summary={summary}
+        summary={calendarSummary(calendar, filtered, display)}
         slots={slotsOf(calendar)}
         height={width => heightOf(calendar, width)}
         draw={frame => drawCalendar(calendar, frame)}
-        readoutAt={index => calendarReadout(calendar, index, shown, units)}
+        readoutAt={index => calendarReadout(calendar, index, filtered, display)}
         onOpen={onOpen}
       />
-      <LinkRow
-        compact
-        icon={sportOf(longest.activityType).icon}
-        label={`Longest: ${timeAndDistance([longest], units)}`}
-        detail={`${sportOf(longest.activityType).name} · ${dayName(longest.start)}`}
-        onPress={() => openWorkout(longest, recap.period)}
-      />
+      {longest && (
+        <LinkRow
+          compact
+          icon={sportOf(longest.activityType).icon}
+          label={calendar.measure === 'distance'
+            ? `Farthest: ${formatWithUnit(longest.distanceM, 'distance', display)}`
+            : `Longest: ${timeAndDistance([longest], display)}`}
+          detail={`${sportOf(longest.activityType).name} · ${dayName(longest.start)}`}
+          onPress={() => openWorkout(longest, recap.period)}
+        />
+      )}
     </>
   )
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { amountText } from '@/report/amounts'
 import { lapsedTypes, typeFiguresOf } from '@/report/figures'
 import { sportOf } from '@/report/sports'
@@ -13,9 +13,9 @@ import type { SectionProps } from './section-props'
 import type { ReactElement } from 'react'
 
 export function TypeChart({ recap, section }: SectionProps): ReactElement {
-  const units = useUnits()
+  const display = useDisplaySettings()
   const lapsed = lapsedTypes(recap).map((type) => {
-    const { previous, raw } = typeFiguresOf(recap, type, units).durationSec
+    const { previous, raw } = typeFiguresOf(recap, type, display).durationSec
     return `${sportOf(type).name}: none${raw.previous === null ? '' : `, was ${amountText(previous)}`}`
   })
   return (

@@ -5,7 +5,7 @@ import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { amountText, withNoun } from '@/report/amounts'
 import { deltaInWords } from '@/report/deltas'
 import { hasAmount, isWorthShowing, typeFiguresOf } from '@/report/figures'
@@ -34,11 +34,11 @@ export function TypeRow({ recap, type }: { recap: RecapResult, type: string }): 
   const filter = useSelection(selection => filterIn(selection, recap.period))
   const chosen = filter?.type === type
   const { name, icon, family } = sportOf(type)
-  const units = useUnits()
-  const figures = typeFiguresOf(recap, type, units)
+  const display = useDisplaySettings()
+  const figures = typeFiguresOf(recap, type, display)
   const { count, durationSec: time, distanceM: distance } = figures
   const counted = amountText(withNoun(count.current, count.noun))
-  const amounts = isWorthShowing(distance, units) ? [counted, amountText(distance.current)] : [counted]
+  const amounts = isWorthShowing(distance, display) ? [counted, amountText(distance.current)] : [counted]
   const length = (time.raw.current ?? 0) / (recap.byType[0].durationSec || 1)
 
   return (

@@ -29,7 +29,7 @@ beforeEach(() => {
   // The stand-in's picture tells whether sleep was on the card when it was taken.
   captureRef
     .mockReset()
-    .mockImplementation(async () => btoa(card().queryByText(/a night/) ? 'with sleep' : 'without sleep'))
+    .mockImplementation(async () => btoa(card().queryByText(/asleep/) ? 'with sleep' : 'without sleep'))
 })
 
 it('writes nothing until Share, gives each capture of the preview a new name, and keeps only the last', async () => {
@@ -75,7 +75,7 @@ it('shares once on a double tap, and holds the switches and the card during the 
   expect(screen.getAllByRole('switch').map(control => control.props.disabled)).toEqual([true, true, true, true, true])
   reader.faults = () => ({ outcome: 'empty' })
   await leaveAndReturn()
-  expect(card().getByText(/7:00 h a night/)).toBeOnTheScreen()
+  expect(card().getByText(/7:00 h asleep/)).toBeOnTheScreen()
   await settle(2000)
   expect(recorder.shared).toEqual([[expect.stringMatching(/\.png$/), 'slow']])
 })
@@ -89,7 +89,7 @@ it.each([
   await tap('Share')
   await settle(600)
   expect(screen.getByText(message)).toBeOnTheScreen()
-  expect(card().getByText(/7:00 h a night/)).toBeOnTheScreen()
+  expect(card().getByText(/7:00 h asleep/)).toBeOnTheScreen()
   expect(shareButton()).toBeEnabled()
   expect(recorder.files.size).toBe(0)
 })

@@ -14,7 +14,7 @@ import { ScrollBody } from '@/components/ui/scroll-body'
 import { refreshHint } from '@/hooks/queries/read-state'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { schemeStyles } from '@/hooks/use-colors'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { cardContentOf } from '@/report/card-content'
 import { isBlank } from '@/report/sections'
 import { useCardOptions } from '@/stores/card-options'
@@ -40,9 +40,9 @@ export function ShareScreen(): ReactElement {
   const focused = useIsFocused()
   const { period, state } = useRecap(useSelection(selection => selection.choice), focused)
   const options = useCardOptions()
-  const units = useUnits()
+  const display = useDisplaySettings()
   const recap = focused ? state.data : undefined
-  const { cardRef, shown, sharing, share } = useCardSharing(recap ? cardContentOf(recap, options, units) : null)
+  const { cardRef, shown, sharing, share } = useCardSharing(recap ? cardContentOf(recap, options, display) : null)
   const hint = recap && isBlank(recap)
     ? `There is no data for this ${period.kind}, so there is no card to share.`
     : 'Turn on at least one section that has data to share a card.'

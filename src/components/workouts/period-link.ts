@@ -4,10 +4,12 @@ import * as z from 'zod/mini'
 import { isoDate } from '@/core/calendar'
 import { PERIOD_KINDS } from '@/core/types'
 import { useRecap } from '@/hooks/queries/use-recap'
+import { SUBSET_IDS } from '@/report/remarks'
 import { useSelection } from '@/stores/selection'
 
 import type { KeptWorkout, Period } from '@/core/types'
 import type { RecapRead } from '@/hooks/queries/use-recap'
+import type { SubsetId } from '@/report/remarks'
 
 const linkedPeriod = z.object({ kind: z.enum(PERIOD_KINDS), date: z.iso.date() })
 
@@ -20,8 +22,13 @@ export function openWorkout({ id }: KeptWorkout, period: Period): void {
   router.push({ pathname: '/workout/[id]', params: { id, ...periodParams(period) } })
 }
 
-export function openWorkoutList(period: Period): void {
-  router.push({ pathname: '/workouts', params: periodParams(period) })
+export function openWorkoutList(period: Period, subset?: SubsetId): void {
+  router.push({ pathname: '/workouts', params: { ...periodParams(period), subset } })
+}
+
+export function useLinkedSubset(): SubsetId | undefined {
+  const { subset } = useLocalSearchParams()
+  return SUBSET_IDS.find(id => id === subset)
 }
 
 /** A link that names no period gets Recap's. */

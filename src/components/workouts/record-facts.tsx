@@ -1,18 +1,18 @@
 import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { dateAndClock, workoutFigures } from '@/report/workout-text'
 
-import type { HealthWorkout } from '@/core/types'
+import type { HealthWorkout, KeptWorkout } from '@/core/types'
 import type { ReactElement } from 'react'
 
-export function RecordFacts({ record }: { record: HealthWorkout }): ReactElement {
-  const units = useUnits()
+export function RecordFacts({ record }: { record: HealthWorkout | KeptWorkout }): ReactElement {
+  const display = useDisplaySettings()
   const facts = {
     Source: record.sourceName,
-    Start: dateAndClock(record.start, units),
-    End: dateAndClock(record.end, units),
-    ...workoutFigures(record, units),
+    Start: dateAndClock(record.start, display),
+    End: dateAndClock(record.end, display),
+    ...workoutFigures(record, display),
   }
   return (
     <>

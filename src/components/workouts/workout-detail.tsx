@@ -5,8 +5,9 @@ import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { Row } from '@/components/ui/row'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { sportOf } from '@/report/sports'
-import { mergedLine, takenFromLines } from '@/report/workout-text'
+import { detailRemarks, mergedLine } from '@/report/workout-text'
 
 import { RecordFacts } from './record-facts'
 
@@ -23,7 +24,7 @@ export function WorkoutDetail({ workout }: { workout: KeptWorkout }): ReactEleme
           <Label role="heading" look="title" maxScale={1.2}>{name}</Label>
         </Row>
         <RecordFacts record={workout} />
-        <Remarks lines={takenFromLines(workout)} />
+        <Remarks lines={detailRemarks(workout, useDisplaySettings())} />
       </Panel>
       {workout.duplicates.length > 0 && (
         <View>

@@ -7,11 +7,13 @@ import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { schemeStyles } from '@/hooks/use-colors'
 import { countOf } from '@/report/amounts'
+import { WORKOUT_SUBSETS } from '@/report/remarks'
 import { emptyLineOf } from '@/report/sections'
 import { sportOf } from '@/report/sports'
 import { GAP } from '@/theme/metrics'
 
-import { useListedWorkouts } from './use-listed-workouts'
+import { useLinkedSubset } from './period-link'
+import { useFilteredWorkouts } from './use-filtered-workouts'
 import { WorkoutRow } from './workout-row'
 
 import type { KeptWorkout, RecapResult } from '@/core/types'
@@ -42,10 +44,20 @@ function MonthRow({ month, count }: MonthHeading): ReactElement {
   )
 }
 
+/** A subset takes no notice of the type filter, since the line that leads here counts every type. */
+function useListing(recap: RecapResult): { workouts: KeptWorkout[], narrowedBy: string | null } {
+  const subset = useLinkedSubset()
+  const { type, workouts } = useFilteredWorkouts(recap)
+  if (!subset)
+    return { workouts, narrowedBy: type && `${sportOf(type).name} only` }
+  const included = recap.workouts.filter(WORKOUT_SUBSETS[subset].includes)
+  return { workouts: included, narrowedBy: WORKOUT_SUBSETS[subset].line(included) }
+}
+
 export function WorkoutList({ recap }: { recap: RecapResult }): ReactElement {
-  const { type, workouts } = useListedWorkouts(recap)
-  const only = type === null ? '' : `, ${sportOf(type).name} only`
-  const caption = emptyLineOf(recap, 'workouts') ?? `${countOf(workouts.length, 'workout')}${only}, newest first`
+  const { workouts, narrowedBy } = useListing(recap)
+  const counted = `${countOf(workouts.length, 'workout')}, newest first`
+  const caption = emptyLineOf(recap, 'workouts') ?? (narrowedBy ? `${narrowedBy}: ${counted}` : counted)
   return (
     <FlashList
       testID="all-workouts"

@@ -5,7 +5,7 @@ import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Tappable } from '@/components/ui/tappable'
 import { schemeStyles } from '@/hooks/use-colors'
-import { useUnits } from '@/hooks/use-units'
+import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { DASH } from '@/report/amounts'
 import { dayName, formatClock } from '@/report/period-text'
 import { sportOf } from '@/report/sports'
@@ -33,11 +33,11 @@ const useStyles = schemeStyles(colors => ({
 
 export function WorkoutRow({ workout, recap }: { workout: KeptWorkout, recap: RecapResult }): ReactElement {
   const styles = useStyles()
-  const units = useUnits()
+  const display = useDisplaySettings()
   const { name, icon, family } = sportOf(workout.activityType)
-  const date = `${dayName(workout.start)}, ${formatClock(workout.start, units)}`
-  const figures = Object.values(workoutFigures(workout, units)).filter(figure => figure !== DASH)
-  const remarks = rowRemarks(workout, recap.workouts, units)
+  const date = `${dayName(workout.start)}, ${formatClock(workout.start, display)}`
+  const figures = Object.values(workoutFigures(workout, display)).filter(figure => figure !== DASH)
+  const remarks = rowRemarks(workout, display)
 
   return (
     <Tappable

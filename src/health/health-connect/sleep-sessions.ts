@@ -54,7 +54,7 @@ function isStaged(session: Session): boolean {
  */
 export function toSleepSamples(records: NativeRecord<'SleepSession'>[], excluded: readonly string[]): SleepSample[] {
   const sessions = records.filter(record => isKept(originOf(record), excluded)).map(toSession).filter(isValidSpan)
-  const staged = mergeSpans(sessions, isStaged)
+  const staged = mergeSpans(sessions.filter(isStaged))
   return sessions.flatMap((session) => {
     const { sourceId, sourceName, stages } = session
     if (isStaged(session) || lengthOf(session) > DAY_MS || uncoveredMs(session, staged) <= lengthOf(session) / 2)

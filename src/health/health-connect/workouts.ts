@@ -34,7 +34,7 @@ function toWorkout(session: ExerciseSession): HealthWorkout {
     id: session.metadata?.id ?? `${source.sourceId}:${session.startTime}`,
     activityType: TYPE_BY_EXERCISE_CODE.get(session.exerciseType) ?? 'other',
     ...span,
-    durationSec: uncoveredMs(span, mergeSpans(pauses, isValidSpan)) / 1000,
+    durationSec: uncoveredMs(span, mergeSpans(pauses.filter(isValidSpan))) / 1000,
     distanceM: null,
     energyKcal: null,
     ...source,

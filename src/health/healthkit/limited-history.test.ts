@@ -24,7 +24,7 @@ const deltaKind = (recap, key) => figureOf(recap, key, {}).delta.kind
 
 it('gives a Year of 10,000 steps a day over its readable days, the history line and no delta', async () => {
   const recap = await phoneLimitedTo(PAST_30_DAYS).recap(YEAR)
-  expect(recap).toMatchObject({ avgStepsPerDay: 10_000, coverage: { days: 30 } })
+  expect(recap).toMatchObject({ avgStepsPerDay: 10_000, coverage: { steps: { days: 30 } } })
   expect(historyLine(recap)).toContain('2 Dec 2025')
   expect(deltaKind(recap, 'avgStepsPerDay')).toBe('none')
 })

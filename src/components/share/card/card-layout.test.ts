@@ -34,7 +34,7 @@ describe('one sport', () => {
       {},
       `
       Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 2 runs ▲ 100% | 1:30 h ▼ 25% | 900 kcal ▲ 13% | 10.0 km longest
-      | [10.0 5.4] | 12,000 steps/day ▲ 41% | 700 kcal/day ±0% | 6:00 h a night ▼ 25% | 1 night ±0%
+      | [10.0 5.4] | 12,000 steps/day ▲ 41% | 700 kcal/day ±0% | 6:00 h asleep ▼ 25% | 1 night ±0%
       | vs 24 Feb – 2 Mar 2025`,
     )
   })
@@ -150,7 +150,7 @@ describe('no workouts', () => {
       {},
       `
       Week of 3 Mar 2025 | 12,000 | steps a day ▲ 41% | 84,000 in all | 700 kcal/day ±0% | [13,500]
-      | 6:00 h a night ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
+      | 6:00 h asleep ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
@@ -169,7 +169,7 @@ describe('no workouts', () => {
       DAYS,
       { shown: ['sleep'] },
       `
-      Week of 3 Mar 2025 | 6:00 | hours a night ▼ 25% | 1 night ±0% | [6:00] | vs 24 Feb – 2 Mar 2025`,
+      Week of 3 Mar 2025 | 6:00 | hours asleep ▼ 25% | 1 night ±0% | [6:00] | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
@@ -193,7 +193,7 @@ describe('several sports', () => {
       `
       Week of 3 Mar 2025 | 4 | workouts ▲ 100% | 3:20 h ▼ 9% | 15.4 km ▼ 23% | 1,486 kcal ▲ 7% | [1:48]
       | Strength training | 2× | 1:50 h | ▲ 10% | Running | 2× · 15.4 km | 1:30 h | ▼ 25% | 12,000 steps/day ▲ 41%
-      | 700 kcal/day ±0% | 6:00 h a night ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
+      | 700 kcal/day ±0% | 6:00 h asleep ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
@@ -205,7 +205,7 @@ describe('several sports', () => {
       2025 | 7 | workouts on 6 days | 7:30 h | 39.4 km | 3,120 kcal
       | [Jan Feb 2:10 Mar 5:20 Apr May Jun Jul Aug Sep Oct Nov Dec] | Running | 4× · 39.4 km | 4:00 h
       | Strength training | 3× | 3:30 h | 393 steps/day | data on 14 of 365 days
-      | 27 kcal/day, 14 of 365 days | 7:00 h a night
+      | 27 kcal/day, 14 of 365 days | 7:00 h asleep
       | 2 nights`,
     )
   })

@@ -58,6 +58,37 @@ it.each([
   expect([recap.totalDistanceM, recap.totalEnergyKcal]).toEqual([figures.distanceM ?? 0, figures.energyKcal ?? 0])
 })
 
+it.each([
+  [300, 30_000],
+  [2999, 30_000],
+  [3000, 3000],
+])('a ride of %d m, whose copy has 30 km, is %d m, and so for its energy', async (own, expected) => {
+  const copy = on('b', '07:01', 60, { ...TRAIL, ...RIDE, ...both(30_000, 30_000) })
+  const recap = await recapOf({ workouts: [on('a', '07:00', 60, { ...RIDE, ...both(own, own) }), copy] })
+  expect(recap.workouts).toMatchObject([both(expected, expected)])
+})
+
+it.each([
+  ['what the other part has not counted', both(10_000, 250), both(14_000, 350)],
+  ['all, where the other part has none', both(null, null), both(24_000, 600)],
+  ['nothing, where the other part has more', both(25_000, 600), both(null, null)],
+])('a whole ride gives the first of a watch\'s two parts %s', async (_, second, first) => {
+  const whole = on('c', '07:00', 60, { ...TRAIL, ...RIDE, ...both(24_000, 600) })
+  const parts = [on('a', '07:00', 35, RIDE), on('b', '07:35', 25, { ...RIDE, ...second })]
+  expect((await recapOf({ workouts: [...parts, whole] })).workouts).toMatchObject([second, first])
+})
+
+it.each([
+  ['other', 5000],
+  ['rowing', 5000],
+  ['badminton', null],
+  ['padel', null],
+])('%s takes a distance of %p from its copy', async (activityType, distanceM) => {
+  const copy = on('b', '07:00', 30, { ...TRAIL, activityType, distanceM: 5000 })
+  const recap = await recapOf({ workouts: [on('a', '07:00', 30, { activityType }), copy] })
+  expect(recap.workouts).toMatchObject([{ distanceM }])
+})
+
 it('takes nothing from an excluded source', async () => {
   const workouts = [on('a', '07:00', 30), on('b', '07:00', 30, { ...TRAIL, distanceM: 5000 })]
   expect((await recapOf({ workouts }, { excluded: ['trail'] })).totalDistanceM).toBe(0)

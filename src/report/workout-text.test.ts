@@ -1,0 +1,32 @@
+import { METRIC, recapOf, workout } from '@test/builders'
+import { on, TRAIL } from '@test/copies'
+
+import { detailRemarks, rowRemarks } from './workout-text'
+
+async function keptA(workouts) {
+  return (await recapOf({ workouts })).workouts.find(({ id }) => id === 'a')
+}
+
+it.each([
+  [[], []],
+  [[on('b', '07:00', 60, TRAIL)], ['2 records merged']],
+  [[on('b', '07:00', 61, TRAIL)], ['2 records merged', 'A dropped record lasted 1:01 h']],
+  [[on('b', '06:00', 120, { ...TRAIL, activityType: 'walking' })], ['Overlaps Walking, counted too']],
+  [[on('b', '07:29:50', 20, { activityType: 'yoga' })], []],
+  [[workout('b', '2025-03-03T18:00', 48 * 60, { activityType: 'yoga' })], []],
+])('a row explains the records around it (%#)', async (others, remarks) => {
+  expect(rowRemarks(await keptA([on('a', '07:00', 30), ...others]), METRIC)).toEqual(remarks)
+})
+
+it('says what became of the time of a timer left running', async () => {
+  const timer = on('a', '07:00', 30 * 60)
+  const recorded = 'The timer was left running and recorded 30:00 h, which is not counted'
+  const alone = await keptA([timer])
+  expect(rowRemarks(alone, METRIC)).toEqual(['Timer left running, time not counted'])
+  expect(detailRemarks(alone, METRIC)).toEqual([recorded])
+
+  const copied = await keptA([timer, on('b', '07:00', 40, { ...TRAIL, distanceM: 7000 })])
+  expect(rowRemarks(copied, METRIC)).toEqual(['Timer left running, time from a copy', '2 records merged'])
+  expect(detailRemarks(copied, METRIC))
+    .toEqual([recorded, 'The duration is from the copy by Trail', 'The distance is from the copy by Trail'])
+})
