@@ -65,10 +65,10 @@ function barsSection(input: CardInput, section: Section): BarsSection | null {
 function sectionOf(input: CardInput, section: Section): CardSection | null {
   const { recap, options } = input
   const day = recap.period.kind === 'day'
-  switch (section.chart) {
-    case 'calendar': return day ? daySection(input) : calendarSection(input)
+  switch (section.id) {
+    case 'workouts': return day ? daySection(input) : calendarSection(input)
     // Workouts names a lone sport itself, and each of a day's.
-    case 'mix': return options.showWorkouts && (day || recap.byType.length === 1) ? null : mixSection(input)
+    case 'types': return options.showWorkouts && (day || recap.byType.length === 1) ? null : mixSection(input)
     default: return barsSection(input, section)
   }
 }

@@ -103,7 +103,7 @@ function monthLines({ recap, units }: ExportInput): string[] {
 
 function sectionLines(input: ExportInput, section: Section): string[] {
   const { recap, units } = input
-  if (section.chart === 'mix')
+  if (section.id === 'types')
     return [...typeLines(input), ...monthLines(input)]
   const figures = isUnused(recap, section) ? [] : section.figures.map(key => figureLine(figureOf(recap, key, units)))
   return [compact([`${section.title}:`, emptyLineOf(recap, section.id)]).join(' '), ...figures]

@@ -12,7 +12,6 @@ interface SectionEntry {
   /** The stored option that shows it on the card. */
   option: `show${string}`
   figures: readonly FigureKey[]
-  chart: 'calendar' | 'mix' | 'bars'
   /** It reads that section's own fields alone. */
   hasData: (summary: RecapSummary) => boolean
   /** Why it has no data. */
@@ -32,7 +31,6 @@ export const SECTION_TABLE = {
     icon: 'lightning-bolt',
     option: 'showWorkouts',
     figures: ['workoutCount', 'totalDurationSec', 'totalDistanceM', 'totalEnergyKcal'],
-    chart: 'calendar',
     hasData: ({ workoutCount }) => workoutCount > 0,
     emptyLine: ({ status }) => explain([status.workoutCount], 'workouts'),
     remarks: recap => compact([previousTimerRemark(recap)]),
@@ -42,7 +40,6 @@ export const SECTION_TABLE = {
     icon: 'chart-donut',
     option: 'showTypes',
     figures: [],
-    chart: 'mix',
     hasData: ({ byType }) => byType.length > 0,
     emptyLine: ({ status }) => explain([status.byType], 'workouts'),
   },
@@ -51,7 +48,6 @@ export const SECTION_TABLE = {
     icon: 'shoe-print',
     option: 'showDaily',
     figures: ['avgStepsPerDay', 'avgEnergyPerDay'],
-    chart: 'bars',
     hasData: ({ avgStepsPerDay, avgEnergyPerDay }) => avgStepsPerDay + avgEnergyPerDay > 0,
     emptyLine: ({ status }) =>
       explain([status.avgStepsPerDay, status.avgEnergyPerDay], 'daily activity', 'activity recorded'),
@@ -62,7 +58,6 @@ export const SECTION_TABLE = {
     icon: 'weather-night',
     option: 'showSleep',
     figures: ['avgSleepSec', 'nightsRecorded'],
-    chart: 'bars',
     hasData: ({ nightsRecorded }) => nightsRecorded > 0,
     emptyLine: ({ onlyInBed, status }) =>
       onlyInBed ? 'Only time in bed was recorded' : explain([status.nightsRecorded], 'sleep', 'sleep recorded'),

@@ -35,15 +35,15 @@ function FiguresPanel(props: SectionProps): ReactElement {
       {empty}
       <FigureGrid figures={section.figures.map(key => figureOf(recap, key, display))} />
       <Remarks lines={section.remarks?.(recap, display) ?? []} />
-      {section.chart === 'calendar' ? <TrainingChart {...props} /> : <DailyChart {...props} />}
-      {section.chart === 'calendar' && <SubsetLinks recap={recap} />}
+      {section.id === 'workouts' ? <TrainingChart {...props} /> : <DailyChart {...props} />}
+      {section.id === 'workouts' && <SubsetLinks recap={recap} />}
     </Panel>
   )
 }
 
 export function SectionPanel(props: SectionProps): ReactElement | null {
   const { recap, section } = props
-  if (section.chart !== 'mix')
+  if (section.id !== 'types')
     return <FiguresPanel {...props} />
   return (
     <>
