@@ -1,4 +1,4 @@
-import { after, below, bold, centredIn, gridOf, labelIn, labelOver, muted, pill, widthFor } from './drawing'
+import { after, below, bold, centeredIn, gridOf, labelIn, labelOver, muted, pill, widthFor } from './drawing'
 
 import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
 import type { BarChart } from '@/report/bar-chart'
@@ -29,7 +29,7 @@ function drawPair(chart: BarChart, { box, textSize }: BarFrame): ChartDrawing {
   const cells = lengths.map((_, row) => gridOf(box, 1, lengths.length)(0, row))
   const bars = cells.map((cell, row): Mark => {
     const size = { width: Math.max(textSize / 4, lengths[row] * scale), height: cell.height * 0.62 }
-    const place = { ...centredIn(cell, size), x: box.x + gutter }
+    const place = { ...centeredIn(cell, size), x: box.x + gutter }
     return row === 0 ? { ...pill(place, 'faint'), form: 'dim' } : pill(place, barPaint(chart.key))
   })
   const labels = cells.map((cell, row) => labelIn({ ...cell, width: gutter }, names[row], 'left'))
@@ -64,7 +64,7 @@ function drawColumns(chart: BarChart, frame: BarFrame): ChartDrawing {
 
   const columns = bars.map(({ value }, column) => {
     const height = Math.max(textSize / 7, plot.height * (value ?? 0) / fullHeight)
-    const place = { ...centredIn(cells[column], { width, height }), y: plot.y + plot.height - height }
+    const place = { ...centeredIn(cells[column], { width, height }), y: plot.y + plot.height - height }
     const bar = pill(place, value === null ? 'grid' : barPaint(chart.key), Math.min(textSize * 0.4, plot.height / 7))
     return labels === 'callout' && column !== callout.index ? { ...bar, form: 'dim' as const } : bar
   })

@@ -7,7 +7,7 @@ import {
   after,
   below,
   bold,
-  centredIn,
+  centeredIn,
   disc,
   gridOf,
   iconIn,
@@ -107,7 +107,7 @@ function drawMonth(calendar: TrainingCalendar, { box, textSize }: ChartFrame): C
     const height = diameterAt(day.amount / peak, least, most)
     const amount = bold(day.label, textSize, 'onMark')
     const labelled = !severalSports && day.label !== '' && widthFor(amount) <= cell.width * 0.96
-    const place = centredIn(cell, { width: Math.max(height, labelled ? widthFor(amount) : 0), height })
+    const place = centeredIn(cell, { width: Math.max(height, labelled ? widthFor(amount) : 0), height })
     const icon = severalSports ? sportIcon(day.trainings[0], place, textSize) : []
     return [...splitMark(day.trainings, place), ...labelled ? [labelIn(cell, amount)] : icon]
   }
@@ -144,7 +144,7 @@ function drawYear({ days, months }: TrainingCalendar, { box, textSize }: ChartFr
       return [disc(cell, side * 0.22, day.counted ? 'faint' : 'grid')]
     // The rows are taller than the days are wide, so a long day's dot goes on growing upwards.
     const height = diameterAt(day.amount / peak, side * LEAST_DISC.year, cell.height * 0.8)
-    return splitMark(day.trainings, centredIn(cell, { width: Math.min(height, side * 0.86), height }))
+    return splitMark(day.trainings, centeredIn(cell, { width: Math.min(height, side * 0.86), height }))
   })
   return { shapes: [...labels, ...dots], cells: rows }
 }

@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp'
 
 import { widthOf } from './text-fit'
 
+import type { SizedText } from './text-fit'
 import type { IconName } from '@/components/ui/icon'
 import type { Sport } from '@/report/sports'
 import type { Paint } from '@/theme/palette'
@@ -26,13 +27,10 @@ export interface Mark extends Box {
   form?: 'outline' | 'rightHalf' | 'dim'
 }
 
-export interface Run {
-  text: string
-  size: number
+export interface Run extends SizedText {
   paint: Paint
   bold?: boolean
-  /** It tells of the previous period. */
-  compares?: boolean
+  isDelta?: boolean
 }
 
 /** One line of text. Its box is always wider than its text, since Android draws text wider than it is measured. */
@@ -47,7 +45,7 @@ export interface Line {
   decorative?: boolean
 }
 
-/** `x` and `y` are its centre. */
+/** `x` and `y` are its center. */
 interface Pictogram {
   kind: 'icon'
   name: IconName
@@ -84,12 +82,12 @@ export function pill(box: Box, paint: Paint, radius = Infinity): Mark {
   return { kind: 'mark', ...box, paint, radius: Math.min(radius, box.width / 2, box.height / 2) }
 }
 
-export function centredIn({ x, y, width, height }: Box, size: Size): Box {
+export function centeredIn({ x, y, width, height }: Box, size: Size): Box {
   return { x: x + (width - size.width) / 2, y: y + (height - size.height) / 2, ...size }
 }
 
 export function disc(cell: Box, diameter: number, paint: Paint): Mark {
-  return pill(centredIn(cell, { width: diameter, height: diameter }), paint)
+  return pill(centeredIn(cell, { width: diameter, height: diameter }), paint)
 }
 
 export function iconIn({ x, y, width, height }: Box, name: IconName, size: number, paint: Paint = 'onMark'): Pictogram {
@@ -100,7 +98,7 @@ export function widthFor(runs: readonly Run[]): number {
   return widthOf(runs) + runs[0].size * 0.4
 }
 
-/** A chart's own label, level with the middle of `box`. A centred one may be wider than that. */
+/** A chart's own label, level with the middle of `box`. A centered one may be wider than that. */
 export function labelIn(box: Box, runs: Run[], align: Line['align'] = 'center'): Line {
   const width = align === 'center' ? Math.max(box.width, widthFor(runs)) : box.width
   const baseline = box.y + (box.height + runs[0].size * CAP_HEIGHT) / 2

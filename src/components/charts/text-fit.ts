@@ -1,6 +1,9 @@
 import sumBy from 'lodash/sumBy'
 
-import type { Run } from './drawing'
+export interface SizedText {
+  text: string
+  size: number
+}
 
 /** Upper bounds for the widths of Inter's characters as they are drawn, medium or bold, in ems. */
 const WIDTHS: [characters: string, ems: number][] = [
@@ -21,13 +24,13 @@ const WIDEST = 1.04
 const SLACK = 1.03
 
 /** Estimated and not measured, so that every phone makes the same choices before the first frame. */
-export function widthOf(runs: readonly Pick<Run, 'text' | 'size'>[]): number {
+export function widthOf(runs: readonly SizedText[]): number {
   const emsOf = (text: string): number => sumBy(Array.from(text), character => EMS.get(character) ?? WIDEST)
   return sumBy(runs, ({ text, size }) => emsOf(text) * size * SLACK)
 }
 
 /** Ends a text that is too wide with an ellipsis. */
-export function shortened(run: Run, width: number): Run {
+export function shortened<Run extends SizedText>(run: Run, width: number): Run {
   const characters = Array.from(run.text).slice(0, Math.ceil(width / run.size * 4))
   let { text } = run
   while (characters.pop() !== undefined && widthOf([{ ...run, text }]) > width)

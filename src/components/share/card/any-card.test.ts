@@ -93,7 +93,7 @@ function faultsOf(content) {
   const soleSport = lead.kind === 'mix' ? lead.rows[0].sport : lead.sport
   const names = lines.filter(line => line.runs[0].text === soleSport?.name)
   const leaves = ink => !(ink.left >= 20 && ink.right <= CARD_SIZE.width - 20 && ink.bottom < CARD_SIZE.height - 20)
-  const compares = lines.some(line => line.runs.some(run => run.compares))
+  const compares = lines.some(line => line.runs.some(run => run.isDelta))
   return Object.entries({
     'repeats its headline': names.slice(lead.kind === 'mix' ? 1 : 0).map(textOf),
     'zero distance': texts.filter(text => /(?:^|\s)0(?:\.0)?(?: km| mi|$)/.test(text)),

@@ -31,11 +31,11 @@ function drawTitle({ title, inProgress }: CardContent): Line[] {
   return [lineOf(bold(title, size), { ...PAGE, width }, TITLE_BASELINE), ...badge]
 }
 
-const BRAND = rightLine(bold('Workout Recap', FINE, 'muted'), FOOT_BASELINE)
+const WORDMARK = rightLine(bold('Workout Recap', FINE, 'muted'), FOOT_BASELINE)
 
 /** A footnote too long to stand beside the app's name breaks at its comma, or moves up a line. */
 function drawFootnote(text: string): Line[] {
-  const beside = { ...PAGE, width: PAGE.width - BRAND.width }
+  const beside = { ...PAGE, width: PAGE.width - WORDMARK.width }
   if (widthOf(muted(text, FINE)) <= beside.width)
     return [lineOf(muted(text, FINE), beside, FOOT_BASELINE)]
   const [first, second = ''] = text.split(/(?<=,) /)
@@ -63,7 +63,7 @@ export function layOutCard(content: CardContent): Shape[] {
   const bottom = footnote[0].baseline - FINE * CAP_HEIGHT - 48
   const room = { ...PAGE, y: top, height: bottom - top }
   const body = drawStack(groupsOf(content.sections, room), room)
-  const compares = body.some(shape => shape.kind === 'line' && shape.runs.some(run => run.compares))
-  const shapes = [...drawTitle(content), ...body, ...compares || content.historyNote ? footnote : [], BRAND]
+  const compares = body.some(shape => shape.kind === 'line' && shape.runs.some(run => run.isDelta))
+  const shapes = [...drawTitle(content), ...body, ...compares || content.historyNote ? footnote : [], WORDMARK]
   return shapes.filter(shape => shape.kind !== 'line' || shape.runs.some(run => run.text !== ''))
 }

@@ -11,7 +11,7 @@ export const FINE = 34
 
 export function changeRuns(change: Change | undefined, before = '\u2002'): Run[] {
   const paint = change?.rise ? 'soft' : 'muted'
-  return change ? [{ text: before + change.text, size: FINE, paint, compares: true }] : []
+  return change ? [{ text: before + change.text, size: FINE, paint, isDelta: true }] : []
 }
 
 /** A number, its unit and its delta. The unit of a large number grows with it. */
@@ -38,7 +38,7 @@ export function sizeToFit(linesAt: (size: number) => Run[][], most: number, widt
 
 /** A line that is still too wide loses its delta, and then its end. */
 export function lineOf(runs: Run[], { x, width }: Box, baseline: number, align?: Line['align']): Line {
-  const kept = widthOf(runs) <= width ? runs : runs.filter(run => !run.compares)
+  const kept = widthOf(runs) <= width ? runs : runs.filter(run => !run.isDelta)
   const room = width - widthOf(kept.slice(0, -1))
   const fitted = kept.map((run, place) => place === kept.length - 1 ? shortened(run, room + 0.01) : run)
   return { kind: 'line', runs: fitted, x, width, baseline, align }

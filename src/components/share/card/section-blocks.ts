@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp'
 
 import { drawBars } from '@/components/charts/draw-bars'
 import { drawCalendar } from '@/components/charts/draw-calendar'
-import { after, below, bold, CAP_HEIGHT, centredIn, disc, iconIn } from '@/components/charts/drawing'
+import { after, below, bold, CAP_HEIGHT, centeredIn, disc, iconIn } from '@/components/charts/drawing'
 import { countOf } from '@/report/amounts'
 import { trainedDays } from '@/report/training-calendar'
 
@@ -42,7 +42,7 @@ function besideCalendar(section: CalendarSection): Block {
   const width = clamp(columnWidth({ hero, under }), COLUMN.least, COLUMN.most)
   const headline = headlineBlock({ hero, under }, width)
   const draw = (box: Box): Shape[] => [
-    ...headline.draw(centredIn({ ...box, width }, { width, height: Math.min(box.height, headline.most) })),
+    ...headline.draw(centeredIn({ ...box, width }, { width, height: Math.min(box.height, headline.most) })),
     ...calendarBlock(section).draw(after(box, width + GAP / 2)),
   ]
   return { least: 440, most: 560, draw }
