@@ -3,7 +3,7 @@ import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
 import { setStringAsync } from 'expo-clipboard'
 import { notificationAsync } from 'expo-haptics'
 import { screen } from 'expo-router/testing-library'
-import { Share } from 'react-native'
+import { AccessibilityInfo, Share } from 'react-native'
 
 const chunks = () => screen.getAllByTestId(/^export-text-/).map(chunk => chunk.props.children)
 
@@ -18,13 +18,14 @@ it('gives the previewed string to Copy and to the share sheet, and takes a cance
   expect([share.mock.calls, recorder.copied]).toEqual([[[{ message: previewed }]], [previewed]])
 })
 
-it('shows a year in short chunks, and copies it whole', async () => {
+it('shows a year in short chunks that cannot be selected, and copies it whole', async () => {
   await launchApp({ workouts: [workout('a', '2024-03-04T07:00', 30)] }, { url: '/export' })
   await tap('Year', 'radio')
   await tap('Previous year')
   await tap('Copy')
   const copied = recorder.copied.pop()
   expect([copied.startsWith(chunks().join('\n')), copied.match(/^2024-/gm).length]).toEqual([true, 366])
+  expect(screen.getByTestId('export-text-0').props.selectable).toBe(false)
   expect(Math.max(...chunks().map(chunk => chunk.split('\n').length))).toBe(40)
 })
 
@@ -60,4 +61,14 @@ it('turns Copy off during a refresh, and says why', async () => {
   await settle(1100)
   expect(screen.getByRole('button', { name: 'Copy' })).toBeEnabled()
   expect(screen.queryByText(/^Refreshing/)).toBeNull()
+})
+
+it('speaks a failed read once, though Recap fails behind it too', async () => {
+  const reader = await launchApp()
+  await tap('Export')
+  AccessibilityInfo.announceForAccessibility.mockClear()
+  reader.faults = () => ({ outcome: 'throw' })
+  await leaveAndReturn()
+  const spoken = AccessibilityInfo.announceForAccessibility.mock.calls.flat()
+  expect(spoken.filter(message => !message.startsWith('Refreshing'))).toEqual(['Couldn\'t read Health data'])
 })

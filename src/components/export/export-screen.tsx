@@ -29,6 +29,8 @@ import type { ReactElement } from 'react'
 
 /** iOS draws a text as one bitmap, and may leave one as tall as a year's blank. */
 const LINES_PER_CHUNK = 40
+/** On a phone, a long press would copy one chunk as if it were the whole text. */
+const IS_SELECTABLE = Platform.OS === 'web'
 
 const useStyles = schemeStyles(colors => ({
   list: { paddingHorizontal: GAP.l, paddingTop: GAP.s },
@@ -89,7 +91,9 @@ export function ExportScreen(): ReactElement {
         data={chunks}
         renderItem={({ item, index }) => (
           <View style={[styles.chunk, index === 0 && styles.first, index === chunks.length - 1 && styles.last]}>
-            <Label testID={`export-text-${index}`} selectable look="fine" style={styles.text}>{item}</Label>
+            <Label testID={`export-text-${index}`} selectable={IS_SELECTABLE} look="fine" style={styles.text}>
+              {item}
+            </Label>
           </View>
         )}
         maintainVisibleContentPosition={{ disabled: true }}

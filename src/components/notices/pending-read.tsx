@@ -1,8 +1,8 @@
 import { ActivityIndicator, View } from 'react-native'
 
-import { Announced } from '@/components/ui/announced'
 import { Label } from '@/components/ui/label'
 import { Notice } from '@/components/ui/notice'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 
@@ -10,6 +10,7 @@ import type { ReadState } from '@/hooks/queries/read-state'
 import type { ReactElement } from 'react'
 
 const BUSY_TEXT = 'Reading Health data'
+const FAILED_TITLE = 'Couldn\'t read Health data'
 const FAILED_TEXT = 'The health store failed or took too long. Nothing was changed.'
 const QUOTA_TEXT = 'Health Connect limits how much an app can read. Retry in a few minutes to go on from here.'
 
@@ -21,17 +22,13 @@ const useStyles = schemeStyles(() => ({
 export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElement {
   const colors = useColors()
   const styles = useStyles()
+  useAnnouncement(state.status === 'failed' ? FAILED_TITLE : null)
   if (state.status === 'failed') {
+    const text = state.overQuota ? QUOTA_TEXT : FAILED_TEXT
     return (
-      <Announced role="alert">
-        <Notice
-          title="Couldn't read Health data"
-          text={state.overQuota ? QUOTA_TEXT : FAILED_TEXT}
-          icon="alert-circle-outline"
-          action="Retry"
-          onAction={state.retry}
-        />
-      </Announced>
+      <View role="alert">
+        <Notice title={FAILED_TITLE} text={text} icon="alert-circle-outline" action="Retry" onAction={state.retry} />
+      </View>
     )
   }
   return (

@@ -1,6 +1,6 @@
 import { launchApp, setAppState, settle, tap } from '@test/phone-app'
-import { act, fireEvent, screen, within } from 'expo-router/testing-library'
-import { Keyboard, ScrollView, TextInput } from 'react-native'
+import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { AccessibilityInfo, Keyboard, ScrollView, TextInput } from 'react-native'
 
 const field = () => screen.getByLabelText('Note for this period')
 const storedText = key => JSON.parse(stored.get(`note:${key}`) ?? '{}').text
@@ -53,12 +53,12 @@ it('names its period, and stays in it when it is being written at midnight', asy
   expect([storedText('day:2025-03-05'), storedText('day:2025-03-06')]).toEqual(['Long day, good run', undefined])
 })
 
-it('tells TalkBack of a refused edit, and puts the caret back', async () => {
+it('speaks a refused edit, and puts the caret back', async () => {
   await launchApp()
   fireEvent.changeText(field(), 'a'.repeat(2000))
   fireEvent(field(), 'selectionChange', { nativeEvent: { selection: { start: 2, end: 2 } } })
   const setSelection = screen.UNSAFE_getByType(TextInput).instance.setSelection = jest.fn()
   fireEvent.changeText(field(), `aax${'a'.repeat(1998)}`)
   expect(setSelection.mock.calls).toEqual([[2, 2]])
-  expect(within(screen.UNSAFE_getByProps({ 'aria-live': 'assertive' })).getByText(/^Not added/)).toBeOnTheScreen()
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/^Not added/))
 })

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react'
 import { TextInput } from 'react-native'
 
-import { Announced } from '@/components/ui/announced'
+import { AnnouncedLabel } from '@/components/ui/announced-label'
 import { Label } from '@/components/ui/label'
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
@@ -43,7 +43,7 @@ function refusalText(excess: number): string {
 }
 
 function Alert({ text }: { text: string }): ReactElement {
-  return <Announced role="alert"><Label look="smallStrong">{text}</Label></Announced>
+  return <AnnouncedLabel role="alert" look="smallStrong">{text}</AnnouncedLabel>
 }
 
 /** Give each period's panel its own `key`, so that no late keystroke or Undo carries text into another period. */

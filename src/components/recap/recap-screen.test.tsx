@@ -27,6 +27,7 @@ it('leads from onboarding to Recap, even when the request fails', async () => {
 
 it('opens the privacy text before onboarding, and goes back to onboarding', async () => {
   await launchApp({}, { onboarded: false, url: '/privacy' })
+  expect(screen.getByRole('heading', { name: 'Privacy policy' })).toBeOnTheScreen()
   expect(screen.getByText(/never changes that data/)).toBeOnTheScreen()
   await tap('Back')
   expect(screen.getByText('Allow Health access')).toBeOnTheScreen()
@@ -129,6 +130,7 @@ it.each([
 ])('lets %s go through a chart and open a day', async (_, activation) => {
   await launchApp({ quantities: [steps('2025-03-03T09:00', 60, 4000), steps('2025-03-04T09:00', 60, 6000)] })
   const chart = () => screen.getByRole('adjustable', { name: 'Steps by day' })
+  expect(chart().props.accessibilityActions.map(action => action.label)).toEqual(['Next', 'Previous', 'Open'])
   const heard = []
   for (const actionName of ['increment', 'increment', 'increment', 'increment', 'decrement']) {
     fireEvent(chart(), 'accessibilityAction', { nativeEvent: { actionName } })
@@ -144,6 +146,13 @@ it.each([
   fireEvent(chart(), ...activation)
   await settle()
   expect(title()).toHaveTextContent('Tue 4 Mar')
+})
+
+it('closes a dialog on the screen reader\'s escape gesture', async () => {
+  await launchApp()
+  await tap('Week of 3 Mar. Choose a date')
+  fireEvent(screen.getByText('Cancel'), 'accessibilityEscape')
+  expect(screen.queryByText('Cancel')).toBeNull()
 })
 
 it('gives a screen reader a year in twelve stops', async () => {

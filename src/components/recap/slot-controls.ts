@@ -25,7 +25,11 @@ interface SlotControls {
 
 /** A finger that first moves this far sideways is reading the chart. One that moves so far up or down is scrolling. */
 const DRAG_POINTS = 8
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }]
+const ACTIONS = [
+  { name: 'increment', label: 'Next' },
+  { name: 'decrement', label: 'Previous' },
+  { name: 'activate', label: 'Open' },
+]
 const ACTION_OF_KEY: Partial<Record<string, string>> = {
   ArrowRight: 'increment',
   ArrowLeft: 'decrement',

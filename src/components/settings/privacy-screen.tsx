@@ -12,7 +12,7 @@ import type { ReactElement } from 'react'
 /** Where Settings and the privacy link in Health Connect lead, the link before onboarding too. */
 export function PrivacyScreen(): ReactElement {
   return (
-    <Page back title="About and privacy">
+    <Page back title="Privacy policy">
       <ScrollBody>
         <Panel title={`Workout Recap ${Constants.expoConfig?.version}`}>
           {PRIVACY_TEXT.map(paragraph => <Label key={paragraph} look="small" tone="muted">{paragraph}</Label>)}

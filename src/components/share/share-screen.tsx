@@ -4,9 +4,8 @@ import { View } from 'react-native'
 import { PendingRead } from '@/components/notices/pending-read'
 import { RecapNotices } from '@/components/notices/recap-notices'
 import { CompactPeriodPicker } from '@/components/period/period-picker'
-import { Announced } from '@/components/ui/announced'
+import { AnnouncedLabel } from '@/components/ui/announced-label'
 import { ChoiceBar } from '@/components/ui/choice-bar'
-import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
 import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
@@ -74,7 +73,7 @@ export function ShareScreen(): ReactElement {
         <CompactPeriodPicker period={period} onChange={changePeriod} />
         {recap && <RecapNotices brief recap={recap} />}
         <PreviewArea content={shown} cardRef={cardRef}>
-          {recap && <Announced role="status"><Label tone="muted" centered maxScale={1.5}>{hint}</Label></Announced>}
+          {recap && <AnnouncedLabel role="status" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>}
           {focused && !recap && <PendingRead state={state} />}
         </PreviewArea>
         <CardSwitches recap={state.data} locked={sharing} />

@@ -35,7 +35,13 @@ export function Dialog({ label, onClose, children }: DialogProps): ReactElement 
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View onStartShouldSetResponderCapture={noteTouch} style={styles.scrim}>
+      <View
+        // The escape gesture goes up through the native views, which a flattened one is not among.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        onStartShouldSetResponderCapture={noteTouch}
+        style={styles.scrim}
+      >
         <ScrollView contentContainerStyle={[styles.content, clear]}>
           <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={dismiss} style={styles.backdrop} />
           {children}

@@ -5,7 +5,7 @@ import { goBack } from '@/components/shell/navigation'
 import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 
-import { Announced } from './announced'
+import { AnnouncedLabel } from './announced-label'
 import { IconButton } from './icon-button'
 import { Label } from './label'
 import { Row } from './row'
@@ -47,9 +47,7 @@ export function Page({ title, back, outsideTabs = back, footer, hint, children }
         {footer && (
           <View style={styles.footer}>
             {hint && (
-              <Announced role="status">
-                <Label look="small" tone="muted" centered maxScale={1.5}>{hint}</Label>
-              </Announced>
+              <AnnouncedLabel role="status" look="small" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>
             )}
             {footer}
           </View>
