@@ -2,7 +2,7 @@ import * as z from 'zod/mini'
 
 import { SECTIONS } from '@/report/sections'
 
-import { createStoredChoices } from './stored-choices'
+import { createStoredChoices, storedSwitch } from './stored-choices'
 
 import type { CardOptions } from '@/report/sections'
 
@@ -14,9 +14,8 @@ function forEverySwitch<Value>(value: Value): Record<Switch, Value> {
   return Object.fromEntries(SWITCHES.map(name => [name, value])) as Record<Switch, Value>
 }
 
-/** A switch that is newer than the stored value is on. A damaged one is off, since the user may have hidden it. */
 const schema = z.object({
-  ...forEverySwitch(z.catch(z.prefault(z.boolean(), true), false)),
+  ...forEverySwitch(storedSwitch),
   theme: z.catch(z.enum(['light', 'dark']), 'light'),
 })
 

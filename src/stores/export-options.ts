@@ -1,11 +1,14 @@
 import * as z from 'zod/mini'
 
-import { createStoredChoices } from './stored-choices'
+import { createStoredChoices, storedSwitch } from './stored-choices'
 
 const schema = z.object({
-  includeNote: z.catch(z.boolean(), true),
-  includeDaily: z.catch(z.boolean(), true),
+  includeNote: storedSwitch,
+  includeDaily: storedSwitch,
   questionId: z.catch(z.nullable(z.string()), null),
 })
 
-export const useExportOptions = createStoredChoices('export-options', schema, { missing: schema.parse({}) })
+export const useExportOptions = createStoredChoices('export-options', schema, {
+  missing: schema.parse({}),
+  damaged: { includeNote: false, includeDaily: false, questionId: null },
+})

@@ -4,13 +4,14 @@ import { create } from 'zustand'
 import { isWorthStoring, noteKeyOf } from '@/core/notes'
 import { readJson, storedKeys, writeJson } from '@/lib/stored-json'
 
-import { showError, showToast } from './toast'
+import { hideToast, showError, showToast } from './toast'
 
 import type { Period } from '@/core/types'
 
 const PREFIX = 'note:'
 /** An edit is stored this soon, in case the app dies with the field in focus. */
 const SAVE_WITHIN_MS = 700
+const SAVE_FAILED = 'Couldn’t save your note. The text is still here.'
 const schema = z.object({ text: z.string() })
 
 function storedPeriodKeys(): string[] {
@@ -55,7 +56,9 @@ export function saveNotes(): void {
   }
   useFailedKeys.setState([...unsaved], true)
   if (unsaved.size > 0)
-    showError('Couldn’t save your note. The text is still here.')
+    showError(SAVE_FAILED)
+  else
+    hideToast(SAVE_FAILED)
 }
 
 export function editNote(periodKey: string, text: string): void {

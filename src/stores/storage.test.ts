@@ -97,7 +97,8 @@ it.each([
   ['card-options', 'null', { card: ALL_HIDDEN }],
   ['card-options', '{"showTypes":false,"showSleep":"true","theme":"dark"}', {}],
   ['card-options', '{"showTypes":false,"showSleep":false,"theme":"dark","showPulse":true}', {}],
-  ['export-options', '[]', { export: { includeNote: true, includeDaily: true, questionId: null } }],
+  ['export-options', '[]', { export: { includeNote: false, includeDaily: false, questionId: null } }],
+  ['export-options', '{"includeNote":"false","includeDaily":true,"questionId":"compare"}', {}],
   [
     'excluded-sources',
     '{"sources":[3,{"id":"a","name":5},{"id":"b","name":"B"}]}',
@@ -137,7 +138,7 @@ it('keeps a note whose write fails, says so, and saves it at the next chance', (
   ])
   expect(app.useNoteFailed('day:2025-03-05')).toBe(true)
   app.saveNotes()
-  expect(app.useNoteFailed('day:2025-03-05')).toBe(false)
+  expect([app.useNoteFailed('day:2025-03-05'), app.useToast().message]).toEqual([false, null])
   expect(restart().useNote('day:2025-03-05')).toBe('Keep me')
 })
 

@@ -8,10 +8,16 @@ export const useToast = create<{ message: string | null }>(() => ({ message: nul
 
 let timer: ReturnType<typeof setTimeout> | undefined
 
+/** Leaves any other message up. */
+export function hideToast(message: string): void {
+  if (useToast.getState().message === message)
+    useToast.setState({ message: null })
+}
+
 export function showToast(message: string): void {
   clearTimeout(timer)
   useToast.setState({ message })
-  timer = setTimeout(() => useToast.setState({ message: null }), SHOWN_MS)
+  timer = setTimeout(hideToast, SHOWN_MS, message)
 }
 
 export function showError(message: string): void {
