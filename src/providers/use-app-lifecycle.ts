@@ -4,7 +4,7 @@ import { AppState } from 'react-native'
 import { shiftDays } from '@/core/calendar'
 import { platformStore } from '@/health/platform-store'
 import { adoptSystemZone } from '@/lib/engine-zone'
-import { healthCache } from '@/lib/health-cache'
+import { cancelHealthQueries, refreshHealthQueries } from '@/lib/health-cache'
 import { renewMoment, useMoment } from '@/stores/moment'
 import { saveNotes } from '@/stores/notes'
 
@@ -16,9 +16,9 @@ function followAppState(): () => void {
       saveNotes()
     else if (away)
       renewMoment()
-    // No reply can be trusted there. The screens stay as they are, and the return reads again.
+    // No reply can be trusted there. The return reads again.
     if (state === 'background')
-      void healthCache.cancelQueries({}, { silent: true, revert: false })
+      cancelHealthQueries()
     away = state === 'background' || (away && state !== 'active')
   })
   return () => subscription.remove()
@@ -27,7 +27,7 @@ function followAppState(): () => void {
 function followMoments(): () => void {
   return useMoment.subscribe((moment, before) => {
     platformStore.reader.forget?.(moment.pulled ? 'everything' : 'recent')
-    healthCache.clear()
+    refreshHealthQueries()
     if (moment.timeZone !== before.timeZone) {
       saveNotes()
       void adoptSystemZone()

@@ -11,23 +11,20 @@ export interface Moment {
   hour12: boolean
   /** The user asked for it by pulling to refresh. */
   pulled: boolean
-  /** Tells apart two moments of the same minute. */
-  serial: number
 }
 
-function takeMoment(serial: number, pulled: boolean): Moment {
+function takeMoment(pulled: boolean): Moment {
   return {
     now: Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS,
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     hour12: getCalendars()[0].uses24hourClock === false,
     pulled,
-    serial,
   }
 }
 
-export const useMoment = create<Moment>(() => takeMoment(0, false))
+export const useMoment = create<Moment>(() => takeMoment(false))
 
 /** Called at launch, on return from the background, at midnight and on pull to refresh. Every recap is read again. */
 export function renewMoment({ pulled = false } = {}): void {
-  useMoment.setState(({ serial }) => takeMoment(serial + 1, pulled))
+  useMoment.setState(takeMoment(pulled))
 }

@@ -46,7 +46,7 @@ describe('a screen that is out of view while a read fails', () => {
     expect(await hiddenDuringFailure(THIS_WEEK)).toBe('loading')
   })
 
-  it('keeps those of another period', async () => {
-    expect(await hiddenDuringFailure({ kind: 'month', date: null })).toBe('refreshing')
+  it('nor those of another period, which the new moment dropped', async () => {
+    expect(await hiddenDuringFailure({ kind: 'month', date: null })).toBe('loading')
   })
 })
