@@ -3,7 +3,7 @@ import { expect } from '@playwright/test'
 import { choose, leaveAndReturn, openTab, press } from '../scripts/lib/preview-page'
 import {
   buttonNamed,
-  centreOf,
+  centerOf,
   doubleTap,
   exportStart,
   noteField,
@@ -108,20 +108,17 @@ test('a week\'s note is shown, edited and exported under either week start', asy
   expect(await storedNotes(page)).toEqual({ 'note:week:2025-03-03': 'Rewritten' })
 })
 
-test('Delete notes takes no tap in its first half second, and a double tap on Cancel reaches nothing else', async ({
-  page,
-}) => {
+test('a double tap on Reset notes deletes nothing, and one on Cancel reaches nothing else', async ({ page }) => {
+  // At this height, Delete notes appears right where Reset notes was.
+  await page.setViewportSize({ width: 320, height: 360 })
   await noteField(page).fill('Keep me')
   await openTab(page, 'Settings')
   const before = await storedEntries(page)
+  const [x, y] = await centerOf(buttonNamed(page, 'Reset notes'))
   await page.clock.pauseAt(WEDNESDAY)
-  await page.clock.runFor(100)
-  await buttonNamed(page, 'Reset notes').click()
-  for (const ms of [80, 170, 240]) {
-    await page.clock.runFor(ms)
-    await page.mouse.click(...(await centreOf(buttonNamed(page, 'Delete notes'))))
-  }
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Cancel')))
+  await doubleTap(page, [x, y])
+  expect(Math.abs((await centerOf(buttonNamed(page, 'Delete notes')))[1] - y)).toBeLessThan(22)
+  await doubleTap(page, await centerOf(buttonNamed(page, 'Cancel')))
   await expect(page.getByRole('dialog')).toBeHidden()
   expect(await storedEntries(page)).toEqual(before)
 })

@@ -58,7 +58,7 @@ export async function shortExport(page) {
   return (await page.getByTestId(/^export-text-/).allTextContents()).join('\n')
 }
 
-export async function centreOf(locator) {
+export async function centerOf(locator) {
   await locator.scrollIntoViewIfNeeded()
   const { x, y, width, height } = await locator.boundingBox()
   return [x + width / 2, y + height / 2]

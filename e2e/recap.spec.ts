@@ -5,7 +5,7 @@ import range from 'lodash/range'
 import { choose, openPreview, openTab, press } from '../scripts/lib/preview-page'
 import {
   buttonNamed,
-  centreOf,
+  centerOf,
   expectFigure,
   exportStart,
   inView,
@@ -89,11 +89,11 @@ test('600 workouts go on in a list that mounts only the rows in view and keeps i
   }).toPass()
   expect(await list.getByRole('button').count()).toBeLessThan(40)
   const row = list.getByRole('button', { name: /Wed 3 Jan/ }).first()
-  const place = await centreOf(row)
+  const place = await centerOf(row)
   await row.click()
   await press(page, 'Back')
   await expect(row).toBeInViewport()
-  expect(await centreOf(row)).toEqual(place)
+  expect(await centerOf(row)).toEqual(place)
 })
 
 test('a section with nothing in either period is one line, while another has data', async ({ page }) => {

@@ -3,7 +3,7 @@ import { at, energy, steps, workout } from '@test/builders'
 import range from 'lodash/range'
 
 import { choose, press } from '../scripts/lib/preview-page'
-import { buttonNamed, centreOf, doubleTap, inView, openWith, setTextSize, test, WEDNESDAY } from './preview'
+import { buttonNamed, centerOf, doubleTap, inView, openWith, setTextSize, test, WEDNESDAY } from './preview'
 
 test.use({ hasTouch: true })
 
@@ -49,7 +49,7 @@ async function chartOf(page) {
 async function tapBriskly(page, names) {
   await page.clock.pauseAt(WEDNESDAY)
   for (const name of names) {
-    await page.touchscreen.tap(...(await centreOf(buttonNamed(page, name))))
+    await page.touchscreen.tap(...(await centerOf(buttonNamed(page, name))))
     await page.clock.runFor(250)
   }
 }
@@ -120,10 +120,10 @@ test('choosing a second type leaves its row under the finger', async ({ page }) 
   // A phone's scroll view does not make up for a change above it.
   await page.addStyleTag({ content: '* { overflow-anchor: none }' })
   for (const row of await page.getByRole('checkbox').all()) {
-    const place = await centreOf(row)
+    const place = await centerOf(row)
     await page.touchscreen.tap(...place)
     await expect(row).toBeChecked()
-    expect(await centreOf(row)).toEqual(place)
+    expect(await centerOf(row)).toEqual(place)
   }
 })
 
@@ -144,7 +144,7 @@ test('the date dialog takes its first taps', async ({ page }) => {
 test('a swipe from the spot of Back, just after it, scrolls', async ({ page }) => {
   await openWith(page, BUSY)
   await press(page, 'Show all 40')
-  const [x, y] = await centreOf(buttonNamed(page, 'Back'))
+  const [x, y] = await centerOf(buttonNamed(page, 'Back'))
   await tapBriskly(page, ['Back'])
   const title = inView(page, 'period-title')
   const before = (await title.boundingBox()).y
@@ -161,13 +161,13 @@ test('a double tap opens one screen, closes one, and lands on nothing else', asy
   })
   await page.clock.pauseAt(WEDNESDAY)
   const path = () => new URL(page.url()).pathname
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Show all 20')))
+  await doubleTap(page, await centerOf(buttonNamed(page, 'Show all 20')))
   expect(path()).toBe('/workouts')
   await doubleTap(page, [200, 300])
   expect(path()).toMatch(/^\/workout\/w/)
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Back')))
+  await doubleTap(page, await centerOf(buttonNamed(page, 'Back')))
   expect(path()).toBe('/workouts')
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Back')))
+  await doubleTap(page, await centerOf(buttonNamed(page, 'Back')))
   expect(path()).toBe('/')
   await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked()
 })
@@ -175,6 +175,6 @@ test('a double tap opens one screen, closes one, and lands on nothing else', asy
 test('a double tap on Allow Health access does not reach the tab bar', async ({ page }) => {
   await openWith(page, RUN, { stored: {} })
   await page.clock.pauseAt(WEDNESDAY)
-  await doubleTap(page, await centreOf(buttonNamed(page, 'Allow Health access')))
+  await doubleTap(page, await centerOf(buttonNamed(page, 'Allow Health access')))
   await expect(page.getByRole('tab', { name: 'Recap' })).toHaveAttribute('aria-selected', 'true')
 })

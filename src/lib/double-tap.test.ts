@@ -12,12 +12,12 @@ it.each([
   ['takes one elsewhere at once', true, 50, 150, true],
   ['takes one on that spot a moment later', true, 450, 100, true],
   ['takes every quick tap on a control that stays', false, 100, 100, true],
-])('%s', (_, changesSpot, ms, pageX, taken) => {
-  expect([tapAfter(1000, 100, { changesSpot }), tapAfter(ms, pageX)]).toEqual([true, taken])
+])('%s', (_, preventDoubleTap, ms, pageX, taken) => {
+  expect([tapAfter(1000, 100, { preventDoubleTap }), tapAfter(ms, pageX)]).toEqual([true, taken])
 })
 
 it('never holds back a key or a screen reader', () => {
-  const options = { changesSpot: true }
+  const options = { preventDoubleTap: true }
   expect([tapAfter(1000, 100, options), tapAfter(100, 100), acceptTap(options), acceptTap()])
     .toEqual([true, false, true, true])
 })

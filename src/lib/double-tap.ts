@@ -1,7 +1,7 @@
 import type { GestureResponderEvent } from 'react-native'
 
 // A tap can bring another control under the finger, as when it opens a screen. The second half of a double tap must
-// not press that. Only the same spot is guarded, and no touch is held back, so other taps and scrolling go on.
+// not press that, nor start a task twice. Only the same spot is guarded, so other taps and scrolling go on.
 
 type Touch = Pick<GestureResponderEvent['nativeEvent'], 'pageX' | 'pageY' | 'timestamp'>
 
@@ -24,11 +24,11 @@ function repeats(touch: Touch, first: Touch): boolean {
 }
 
 /** Whether a control should act on the tap that it just got. A key or a screen reader makes no touch, so it passes. */
-export function acceptTap({ changesSpot = false } = {}): boolean {
+export function acceptTap({ preventDoubleTap = false } = {}): boolean {
   const touch = latest
   latest = null
   if (touch && guarded && repeats(touch, guarded))
     return false
-  guarded = changesSpot ? touch : null
+  guarded = preventDoubleTap ? touch : null
   return true
 }

@@ -45,7 +45,7 @@ export function QuestionPicker(): ReactElement {
           {CHOICES.map(choice => (
             <Tappable
               key={choice.text}
-              changesSpot
+              preventDoubleTap
               role="radio"
               label={choice.text}
               checked={choice === chosen}

@@ -53,7 +53,7 @@ function MonthGrid({ start, period, onPick }: GridProps): ReactElement[] {
   return eachMonthOfInterval({ start, end: endOfYear(start) }).map(Number).map(month => (
     <Tappable
       key={month}
-      changesSpot
+      preventDoubleTap
       label={format(month, 'MMMM yyyy')}
       disabled={month > now}
       onPress={() => onPick(month)}
@@ -78,7 +78,7 @@ function DayGrid({ start, period, onPick }: GridProps): ReactElement {
       {dailyInstants(start, getDaysInMonth(start)).map((date, index) => (
         <Tappable
           key={date}
-          changesSpot
+          preventDoubleTap
           label={format(date, 'EEEE d MMMM yyyy')}
           disabled={date > now}
           onPress={() => onPick(date)}

@@ -50,6 +50,7 @@ function Title({ period, onChange }: PeriodPickerProps): ReactElement {
   const [choosing, setChoosing] = useState(false)
   const title = periodTitle(period, useMoment(moment => moment.now))
   const text = <Label testID="period-title" role="heading" look="heading" centered maxScale={1.5}>{title}</Label>
+  const open = (): void => setChoosing(true)
 
   function close(date: number | null): void {
     setChoosing(false)
@@ -62,7 +63,7 @@ function Title({ period, onChange }: PeriodPickerProps): ReactElement {
     return text
   return (
     <>
-      <Tappable changesSpot label={`${title}. Choose a date`} onPress={() => setChoosing(true)} style={styles.title}>
+      <Tappable preventDoubleTap label={`${title}. Choose a date`} onPress={open} style={styles.title}>
         {text}
         <Icon name="menu-down" tone="muted" />
       </Tappable>

@@ -13,7 +13,7 @@ import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
 
 /** A longer list would bury the sections below, so it goes on in a screen of its own. */
-const MOST_ROWS = 7
+const MAX_ROWS = 7
 
 export function LatestWorkouts({ recap }: { recap: RecapResult }): ReactElement {
   const { type, workouts } = useFilteredWorkouts(recap)
@@ -21,12 +21,12 @@ export function LatestWorkouts({ recap }: { recap: RecapResult }): ReactElement 
   return (
     <Panel testID="workout-list" title={title} icon="format-list-bulleted">
       <View>
-        {workouts.slice(0, MOST_ROWS).map((workout, place) => (
+        {workouts.slice(0, MAX_ROWS).map((workout, place) => (
           // eslint-disable-next-line react/no-array-index-key -- Refilling the rows is quicker than rebuilding them.
           <WorkoutRow key={place} workout={workout} recap={recap} />
         ))}
       </View>
-      {workouts.length > MOST_ROWS && (
+      {workouts.length > MAX_ROWS && (
         <PillButton label={`Show all ${formatCount(workouts.length)}`} onPress={() => openWorkoutList(recap.period)} />
       )}
       {type !== null && <PillButton label="Clear filter" onPress={clearTypeFilter} />}

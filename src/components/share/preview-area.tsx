@@ -40,7 +40,7 @@ function EnlargeableCard(props: CardPreviewProps): ReactElement {
   return (
     <View style={styles.filling}>
       <CardPreview {...props} />
-      <Tappable changesSpot label="Enlarge the card" onPress={() => setEnlarged(true)} style={styles.enlarge}>
+      <Tappable preventDoubleTap label="Enlarge the card" onPress={() => setEnlarged(true)} style={styles.enlarge}>
         {hasRoomBeside && <Icon name="magnify-plus-outline" tone="muted" />}
       </Tappable>
       {enlarged && (

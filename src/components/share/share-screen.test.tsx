@@ -117,7 +117,7 @@ it('says which sections have no data, and why where the user can help it', async
   expect(screen.getByText('Some access is off')).toBeOnTheScreen()
 })
 
-it('names each switch for VoiceOver, and centres it in its row', async () => {
+it('names each switch for VoiceOver, and centers it in its row', async () => {
   await openShare()
   expect(screen.getAllByRole('switch').map(control => control.props.accessibilityLabel)).toEqual([
     'Workouts',

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react'
 
-import { useSingleFlight } from '@/hooks/use-single-flight'
 import { shareCardImage } from '@/lib/card-image'
 import { showError } from '@/stores/toast'
 
@@ -24,17 +23,13 @@ async function shareOrExplain(card: View): Promise<void> {
 
 export function useCardSharing(content: CardContent | null): CardSharing {
   const cardRef = useRef<View>(null)
-  const [sharing, run] = useSingleFlight()
-  const [held, setHeld] = useState(content)
+  const [captured, setCaptured] = useState<CardContent | null>(null)
 
   function share(): void {
-    const card = cardRef.current
-    if (card) {
-      run(() => {
-        setHeld(content)
-        return shareOrExplain(card)
-      })
+    if (cardRef.current) {
+      setCaptured(content)
+      void shareOrExplain(cardRef.current).then(() => setCaptured(null))
     }
   }
-  return { cardRef, shown: sharing ? held : content, sharing, share }
+  return { cardRef, shown: captured ?? content, sharing: captured !== null, share }
 }

@@ -25,7 +25,7 @@ export function Dialog({ label, onClose, children }: DialogProps): ReactElement 
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
   const clear = { paddingTop: top + GAP.s, paddingBottom: bottom + GAP.s }
-  const dismiss = (): unknown => acceptTap({ changesSpot: true }) && onClose()
+  const dismiss = (): unknown => acceptTap({ preventDoubleTap: true }) && onClose()
   return (
     <Modal
       transparent

@@ -13,7 +13,7 @@ interface IconButtonProps {
   icon: IconName
   onPress: () => void
   disabled?: boolean
-  changesSpot?: boolean
+  preventDoubleTap?: boolean
 }
 
 const useStyles = schemeStyles(colors => ({

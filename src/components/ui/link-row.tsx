@@ -28,7 +28,7 @@ const useStyles = schemeStyles(() => ({
 export function LinkRow({ label, detail, icon, compact, onPress }: LinkRowProps): ReactElement {
   const styles = useStyles()
   return (
-    <Tappable changesSpot label={detail ? `${label}, ${detail}` : label} onPress={onPress} style={styles.row}>
+    <Tappable preventDoubleTap label={detail ? `${label}, ${detail}` : label} onPress={onPress} style={styles.row}>
       {icon && <Icon name={icon} size={20} tone="accent" />}
       <View style={styles.text}>
         <Label look={compact ? 'smallStrong' : 'strong'} maxScale={compact ? 1.25 : 2}>{label}</Label>

@@ -39,7 +39,7 @@ export function Page({ title, back, outsideTabs = back, footer, hint, children }
       <View style={[styles.page, { paddingTop: insets.top, paddingBottom: outsideTabs ? insets.bottom : 0 }]}>
         {title && (
           <Row style={styles.head}>
-            {back && <IconButton changesSpot label="Back" icon="chevron-left" onPress={goBack} />}
+            {back && <IconButton preventDoubleTap label="Back" icon="chevron-left" onPress={goBack} />}
             <Label role="heading" look={back ? 'heading' : 'title'} maxScale={1.4}>{title}</Label>
           </Row>
         )}

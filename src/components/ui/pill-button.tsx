@@ -39,7 +39,7 @@ export function PillButton({ icon, primary, grow, ...props }: PillButtonProps): 
   const styles = useStyles()
   const tone = primary ? 'onSolid' : 'ink'
   return (
-    <Tappable changesSpot {...props} style={[styles.button, primary && styles.primary, grow && styles.grow]}>
+    <Tappable preventDoubleTap {...props} style={[styles.button, primary && styles.primary, grow && styles.grow]}>
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <Label look="strong" tone={tone} centered maxScale={1.5}>{props.label}</Label>
     </Tappable>

@@ -14,8 +14,8 @@ interface TappableProps {
   checked?: boolean
   expanded?: boolean
   disabled?: boolean
-  /** For a control that changes what is under the finger: a double tap counts as one. */
-  changesSpot?: boolean
+  /** For a control that starts a task, or changes what is under the finger: a double tap counts as one. */
+  preventDoubleTap?: boolean
   onPress: () => void
   style?: StyleProp<ViewStyle>
   children: ReactNode
@@ -29,11 +29,11 @@ const useStyles = schemeStyles(() => ({
 
 /** Every button is one of these, so each has a role, a label, a thumb-sized target and a pressed look. */
 export function Tappable(props: TappableProps): ReactElement {
-  const { label, role = 'button', checked, expanded, disabled, changesSpot, onPress, style, children } = props
+  const { label, role = 'button', checked, expanded, disabled, preventDoubleTap, onPress, style, children } = props
   const styles = useStyles()
 
   function press(): void {
-    if (acceptTap({ changesSpot })) {
+    if (acceptTap({ preventDoubleTap })) {
       tapHaptic()
       onPress()
     }

@@ -21,7 +21,7 @@ const useStyles = schemeStyles(() => ({
 /** A quiet way to another period. */
 export function TextButton({ label, icon, onPress }: TextButtonProps): ReactElement {
   return (
-    <Tappable changesSpot label={label} onPress={onPress} style={useStyles().button}>
+    <Tappable preventDoubleTap label={label} onPress={onPress} style={useStyles().button}>
       <Label look="smallStrong" tone="accent" maxScale={1.25}>{label}</Label>
       <Icon name={icon} size={18} tone="accent" />
     </Tappable>

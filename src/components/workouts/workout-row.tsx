@@ -41,7 +41,7 @@ export function WorkoutRow({ workout, recap }: { workout: KeptWorkout, recap: Re
 
   return (
     <Tappable
-      changesSpot
+      preventDoubleTap
       label={[name, date, ...figures, workout.sourceName, ...remarks].join(', ')}
       onPress={() => openWorkout(workout, recap.period)}
       style={styles.row}
