@@ -124,6 +124,27 @@ for (const [width, textPercent] of [
   })
 }
 
+for (const [width, textPercent, columns] of [[375, 100, 2], [375, 112.5, 1], [320, 100, 1], [430, 112.5, 2]]) {
+  test(`no word breaks beside iOS's wide switch at ${width} points and ${textPercent}% text`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 700 })
+    await setTextSize(page, textPercent)
+    await openPreview(page, { now: SAMPLE_NOW, path: '/share' })
+    await page.addStyleTag({ content: 'div:has(> [role="switch"]) { width: 65px !important }' })
+    const rows = page.getByTestId('switch-row')
+    const lefts = () => rows.evaluateAll(nodes => new Set(nodes.map(node => node.getBoundingClientRect().x)).size)
+    await expect.poll(lefts).toBe(columns)
+    const linesPerWord = await rows.locator('[dir]').evaluateAll(labels => labels.flatMap(({ firstChild: text }) => (
+      Array.from(text.data.matchAll(/\S+/g), (word) => {
+        const range = document.createRange()
+        range.setStart(text, word.index)
+        range.setEnd(text, word.index + word[0].length)
+        return range.getClientRects().length
+      })
+    )))
+    expect(linesPerWord).toEqual([1, 1, 1, 1, 1, 1, 1])
+  })
+}
+
 for (const kind of PERIOD_KINDS) {
   test(`corrupt nine-digit values stay inside Recap's tiles in a ${kind}`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 700 })

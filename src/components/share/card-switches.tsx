@@ -1,7 +1,9 @@
+import { useState } from 'react'
+
 import { Panel } from '@/components/ui/panel'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { schemeStyles } from '@/hooks/use-colors'
-import { useSingleColumn } from '@/hooks/use-text-scale'
+import { useTextScale } from '@/hooks/use-text-scale'
 import { SECTIONS } from '@/report/sections'
 import { useCardOptions } from '@/stores/card-options'
 import { GAP } from '@/theme/metrics'
@@ -11,10 +13,13 @@ import type { ReactElement } from 'react'
 
 const SWITCHES = [...SECTIONS, { title: 'Comparison', option: 'showComparison', hasData: () => true } as const]
 
+const PADDING = 6
+/** Of the labels' longest word, at the default text size. */
+const LONGEST_WORD_WIDTH = 81
+
 const useStyles = schemeStyles(() => ({
-  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 0, paddingHorizontal: GAP.xs },
-  half: { width: '50%', flexGrow: 1, paddingHorizontal: GAP.s },
-  whole: { width: '100%', paddingHorizontal: GAP.s },
+  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 0, paddingHorizontal: PADDING },
+  half: { width: '50%', flexGrow: 1, paddingHorizontal: PADDING },
 }))
 
 interface CardSwitchesProps {
@@ -24,6 +29,9 @@ interface CardSwitchesProps {
 
 function CardSwitch({ entry, recap, locked }: CardSwitchesProps & { entry: typeof SWITCHES[number] }): ReactElement {
   const styles = useStyles()
+  // A switch is from 40 to 65 points wide, by platform. Where a word would break beside it, each takes a whole row.
+  const [switchWidth, setSwitchWidth] = useState(0)
+  const minWidth = LONGEST_WORD_WIDTH * Math.min(useTextScale(), 2) + GAP.xs + switchWidth + 2 * PADDING
   return (
     <SwitchRow
       compact
@@ -32,7 +40,8 @@ function CardSwitch({ entry, recap, locked }: CardSwitchesProps & { entry: typeo
       on={useCardOptions(options => options[entry.option])}
       disabled={locked}
       onChange={on => useCardOptions.setState({ [entry.option]: on })}
-      style={useSingleColumn() ? styles.whole : styles.half}
+      onSwitchLayout={event => setSwitchWidth(event.nativeEvent.layout.width)}
+      style={[styles.half, { minWidth }]}
     />
   )
 }

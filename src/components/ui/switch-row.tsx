@@ -8,7 +8,7 @@ import { GAP, TOUCH_SIZE } from '@/theme/metrics'
 import { Label } from './label'
 
 import type { ReactElement } from 'react'
-import type { StyleProp, ViewStyle } from 'react-native'
+import type { StyleProp, ViewProps, ViewStyle } from 'react-native'
 
 interface SwitchRowProps {
   label: string
@@ -18,6 +18,7 @@ interface SwitchRowProps {
   onChange: (on: boolean) => void
   disabled?: boolean
   compact?: boolean
+  onSwitchLayout?: ViewProps['onLayout']
   style?: StyleProp<ViewStyle>
 }
 
@@ -30,7 +31,8 @@ const useStyles = schemeStyles(() => ({
 }))
 
 /** A tap anywhere on the row flips the switch. */
-export function SwitchRow({ label, detail, on, onChange, disabled, compact, style }: SwitchRowProps): ReactElement {
+export function SwitchRow(props: SwitchRowProps): ReactElement {
+  const { label, detail, on, onChange, disabled, compact, onSwitchLayout, style } = props
   const colors = useColors()
   const styles = useStyles()
   // react-native-web has a prop of its own for the knob of a switch that is on.
@@ -57,6 +59,7 @@ export function SwitchRow({ label, detail, on, onChange, disabled, compact, styl
         value={on}
         disabled={disabled}
         onValueChange={flip}
+        onLayout={onSwitchLayout}
         trackColor={{ true: colors.bar, false: colors.faint }}
         style={styles.switch}
         {...knob}
