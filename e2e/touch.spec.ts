@@ -2,8 +2,8 @@ import { expect } from '@playwright/test'
 import { at, energy, steps, workout } from '@test/builders'
 import range from 'lodash/range'
 
-import { choose, press } from '../scripts/lib/preview-page'
-import { buttonNamed, centerOf, doubleTap, inView, openWith, setTextSize, test, WEDNESDAY } from './preview'
+import { choose, openTab, press } from '../scripts/lib/preview-page'
+import { buttonNamed, centerOf, doubleTap, inView, openWith, setFault, setTextSize, test, WEDNESDAY } from './preview'
 
 test.use({ hasTouch: true })
 
@@ -45,12 +45,12 @@ async function chartOf(page) {
   return { chart, box, pointAt, readout: page.getByTestId('chart-readout').first() }
 }
 
-/** Four taps a second, on a paused clock. */
-async function tapBriskly(page, names) {
+/** On a paused clock, so that the taps are `ms` apart on any machine. */
+async function tapBriskly(page, names, ms = 250) {
   await page.clock.pauseAt(WEDNESDAY)
   for (const name of names) {
     await page.touchscreen.tap(...(await centerOf(buttonNamed(page, name))))
-    await page.clock.runFor(250)
+    await page.clock.runFor(ms)
   }
 }
 
@@ -133,6 +133,24 @@ test('Today, back and back at four taps a second goes back two weeks', async ({ 
   await buttonNamed(page, 'Today').waitFor()
   await tapBriskly(page, ['Today', 'Previous week', 'Previous week'])
   await expect(page.getByTestId('period-title')).toHaveText('Week of 17 Feb')
+})
+
+test('the arrows go by the selection while the week before it is still on screen', async ({ page }) => {
+  await openWith(page, RUN)
+  await page.getByTestId('workoutCount').waitFor()
+  await setFault(page, { delayMs: 150 })
+  const [back, next] = ['Previous week', 'Next week']
+  await tapBriskly(page, [back, next, back, next, back, back, next], 20)
+  await page.clock.runFor(500)
+  await expect(page.getByTestId('period-title')).toHaveText('Week of 24 Feb')
+})
+
+test('a tap on the Recap tab, while on it, goes to the top of the page', async ({ page }) => {
+  await openWith(page, BUSY)
+  await page.getByRole('textbox').scrollIntoViewIfNeeded()
+  await expect(page.getByTestId('period-title')).not.toBeInViewport()
+  await openTab(page, 'Recap')
+  await expect(page.getByRole('radio', { name: 'Week' })).toBeInViewport({ ratio: 1 })
 })
 
 test('the date dialog takes its first taps', async ({ page }) => {

@@ -10,6 +10,7 @@ import { renewMoment } from '@/stores/moment'
 import { changePeriod, THIS_WEEK } from '@/stores/selection'
 import { useSettings } from '@/stores/settings'
 import { useToast } from '@/stores/toast'
+import { clearTypeFilter } from '@/stores/type-filter'
 
 import { at, historyOf } from './builders'
 
@@ -28,6 +29,7 @@ export async function launchApp(records = {}, { url = '/', onboarded = true, acc
   useExclusions.setState({ sources: [] })
   useToast.setState({ message: null })
   changePeriod(() => THIS_WEEK)
+  clearTypeFilter()
   renewMoment()
   healthCache.clear()
   renderRouter('src/app', { initialUrl: url })

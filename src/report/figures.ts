@@ -66,6 +66,8 @@ export interface Figure extends Omit<FigureKind, 'daily'> {
   delta: Delta
   /** False where the store withholds either period's value, or has it only for a whole day. */
   comparable: boolean
+  /** The user has refused access to it. */
+  refused: boolean
   /** The raw values, or null where a dash is shown. */
   raw: { current: number | null, previous: number | null }
 }
@@ -95,6 +97,7 @@ function compare(recap: RecapResult, valueIn: ValueIn, key: FigureKey, units: Un
     previous: estimated ? { ...before, value: `≈${before.value}` } : before,
     delta: deltaOf(current, previous, dimension, units),
     comparable: canCompare(current, previous),
+    refused: current.status === 'refused',
     raw,
   }
 }

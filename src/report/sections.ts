@@ -77,8 +77,8 @@ export function emptyLineOf(recap: RecapResult, id: SectionId): string | null {
   return SECTION_TABLE[id].hasData(recap) ? null : SECTION_TABLE[id].emptyLine(recap)
 }
 
-export function isBlank(recap: RecapResult): boolean {
-  return !SECTIONS.some(section => section.hasData(recap))
+export function isBlank(summary: RecapSummary): boolean {
+  return !SECTIONS.some(section => section.hasData(summary))
 }
 
 /** Whether a section has nothing in either period. */

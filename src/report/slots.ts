@@ -15,12 +15,19 @@ export interface Slot {
   counted: boolean
 }
 
+/** A way to the period of that kind that holds `date`. */
+export interface PeriodLink {
+  kind: PeriodKind
+  date: number
+  label: string
+}
+
 /** What a chart says while one of its slots is chosen. */
 export interface Readout {
   name: string
   value: string
   /** The period that the chart offers to open, if that is not the one it shows. */
-  opens?: { kind: PeriodKind, date: number, label: string }
+  opens?: PeriodLink
 }
 
 export function dateSlots({ period, window, access }: RecapResult): Slot[] {

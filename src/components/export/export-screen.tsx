@@ -68,7 +68,8 @@ function ExportChoices(): ReactElement {
 
 export function ExportScreen(): ReactElement {
   const styles = useStyles()
-  const { period, state } = useRecap(useSelection(exportChoiceOf), useIsFocused())
+  const choice = useSelection(exportChoiceOf)
+  const { period, state } = useRecap(choice, useIsFocused())
   const options = useExportOptions()
   const display = useDisplaySettings()
   const timeZone = useMoment(moment => moment.timeZone)
@@ -78,7 +79,7 @@ export function ExportScreen(): ReactElement {
 
   const head = (
     <View style={styles.head}>
-      <CompactPeriodPicker period={period} onChange={changeExportPeriod} />
+      <CompactPeriodPicker choice={choice} period={period} onChange={changeExportPeriod} />
       {state.data && <RecapNotices brief recap={state.data} />}
       <ExportChoices />
       {!state.data && <PendingRead state={state} />}

@@ -9,15 +9,17 @@ import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { TextButton } from '@/components/ui/text-button'
-import { choiceAt, choiceEnding, shiftChoice, withKind } from '@/core/periods'
+import { choiceAt, choiceEnding, periodOf, shiftChoice, withKind } from '@/core/periods'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
+import { usePeriodContext } from '@/hooks/use-period-context'
 import { comparedLine, periodTitle } from '@/report/period-text'
 import { useMoment } from '@/stores/moment'
 import { GAP, TOUCH_SIZE } from '@/theme/metrics'
 
 import { DateDialog } from './date-dialog'
 
+import type { PeriodChoice } from '@/core/periods'
 import type { Period } from '@/core/types'
 import type { ChoiceChange } from '@/stores/selection'
 import type { ReactElement } from 'react'
@@ -25,6 +27,9 @@ import type { ReactElement } from 'react'
 const KIND_NAMES = { day: 'Day', week: 'Week', month: 'Month', year: 'Year' }
 
 interface PeriodPickerProps {
+  /** What the controls go by. */
+  choice: PeriodChoice
+  /** The period on screen, which can lag behind the choice while that is read. */
   period: Period
   /** Takes a change and not a choice, so that the controls need not be redrawn with each period. */
   onChange: (change: ChoiceChange) => void
@@ -39,7 +44,11 @@ const useStyles = schemeStyles(() => ({
   foot: { minHeight: TOUCH_SIZE, marginBottom: -GAP.s, paddingHorizontal: GAP.xs },
 }))
 
-function KindBar({ period: { kind }, onChange }: PeriodPickerProps): ReactElement {
+function useIsCurrent(choice: PeriodChoice): boolean {
+  return periodOf(choice, usePeriodContext()).inProgress
+}
+
+function KindBar({ choice: { kind }, onChange }: PeriodPickerProps): ReactElement {
   const choose = (chosen: Period['kind']): void => onChange((choice, context) => withKind(choice, chosen, context))
   return <ChoiceBar label="Period kind" names={KIND_NAMES} value={kind} onChange={choose} />
 }
@@ -73,14 +82,15 @@ function Title({ period, onChange }: PeriodPickerProps): ReactElement {
 }
 
 function Stepper(props: PeriodPickerProps): ReactElement {
-  const { period: { kind, inProgress }, onChange } = props
+  const { choice: { kind }, onChange } = props
+  const isCurrent = useIsCurrent(props.choice)
   const styles = useStyles()
   const shift = (by: 1 | -1): void => onChange((choice, context) => shiftChoice(choice, by, context))
   return (
     <Row style={styles.stepper}>
       <IconButton label={`Previous ${kind}`} icon="chevron-left" onPress={() => shift(-1)} />
       <View style={styles.middle}><Title {...props} /></View>
-      <IconButton label={`Next ${kind}`} icon="chevron-right" disabled={inProgress} onPress={() => shift(1)} />
+      <IconButton label={`Next ${kind}`} icon="chevron-right" disabled={isCurrent} onPress={() => shift(1)} />
     </Row>
   )
 }
@@ -108,13 +118,13 @@ export function PeriodPicker({ refreshing, ...props }: PeriodPickerProps & { ref
 
 /** For above a card or an export, which say themselves what they compare with. */
 export function CompactPeriodPicker(props: PeriodPickerProps): ReactElement {
-  const { period, onChange } = props
+  const { choice, onChange } = props
   const goToToday = (): void => onChange(TO_TODAY)
   return (
     <View>
       <Row>
         <View style={useStyles().middle}><KindBar {...props} /></View>
-        <IconButton label="Today" icon="calendar-today" disabled={period.inProgress} onPress={goToToday} />
+        <IconButton label="Today" icon="calendar-today" disabled={useIsCurrent(choice)} onPress={goToToday} />
       </Row>
       <Stepper {...props} />
     </View>

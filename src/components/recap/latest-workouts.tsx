@@ -7,7 +7,7 @@ import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts
 import { WorkoutRow } from '@/components/workouts/workout-row'
 import { formatCount } from '@/report/amounts'
 import { sportOf } from '@/report/sports'
-import { clearTypeFilter } from '@/stores/selection'
+import { clearTypeFilter } from '@/stores/type-filter'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'

@@ -1,4 +1,5 @@
-import { useRef } from 'react'
+import { useScrollToTop } from 'expo-router'
+import { useEffect, useRef } from 'react'
 import { RefreshControl } from 'react-native'
 
 import { PendingRead } from '@/components/notices/pending-read'
@@ -12,7 +13,9 @@ import { useColors } from '@/hooks/use-colors'
 import { SECTIONS } from '@/report/sections'
 import { renewMoment, useMoment } from '@/stores/moment'
 import { changePeriod, useSelection } from '@/stores/selection'
+import { lapseTypeFilter } from '@/stores/type-filter'
 
+import { EndedPeriodLink } from './ended-period-link'
 import { NotePanel } from './note-panel'
 import { SectionPanel } from './section-panel'
 import { useEndAboveKeyboard } from './use-end-above-keyboard'
@@ -25,11 +28,14 @@ import type { ScrollView } from 'react-native'
 export function RecapScreen(): ReactElement {
   const { muted } = useColors()
   const pulled = useMoment(moment => moment.pulled)
-  const { period, state } = useWithoutFlash(useRecap(useSelection(selection => selection.choice)))
+  const choice = useSelection(selection => selection.choice)
+  const { period, state } = useWithoutFlash(useRecap(choice))
   const scrollRef = useRef<ScrollView>(null)
   const scrolling = useEndAboveKeyboard(scrollRef)
   const recap = state.data
   const refreshing = state.status === 'refreshing'
+  useScrollToTop(scrollRef)
+  useEffect(() => recap && lapseTypeFilter(recap), [recap])
 
   function open(kind: PeriodKind, date: number): void {
     changePeriod((_, context) => choiceEnding(kind, date, context))
@@ -41,8 +47,9 @@ export function RecapScreen(): ReactElement {
   return (
     <Page>
       <ScrollBody ref={scrollRef} {...scrolling} refreshControl={refreshControl}>
-        <PeriodPicker period={period} onChange={changePeriod} refreshing={refreshing && !pulled} />
+        <PeriodPicker choice={choice} period={period} onChange={changePeriod} refreshing={refreshing && !pulled} />
         {recap ? <RecapNotices recap={recap} /> : <PendingRead state={state} />}
+        {recap && <EndedPeriodLink recap={recap} onOpen={open} />}
         {recap && SECTIONS.map(one => <SectionPanel key={one.id} recap={recap} section={one} onOpen={open} />)}
         <NotePanel key={periodKey(period)} period={period} />
       </ScrollBody>

@@ -4,10 +4,11 @@ import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { Row } from '@/components/ui/row'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { figureOf } from '@/report/figures'
+import { figureOf, hasAmount } from '@/report/figures'
 import { emptyLineOf, isBlank, isUnused } from '@/report/sections'
 
 import { DailyChart } from './daily-chart'
+import { DaySleeps } from './day-sleeps'
 import { FigureGrid } from './figure-grid'
 import { LatestWorkouts } from './latest-workouts'
 import { SubsetLinks } from './subset-links'
@@ -22,18 +23,21 @@ function FiguresPanel(props: SectionProps): ReactElement {
   const display = useDisplaySettings()
   const emptyLine = emptyLineOf(recap, section.id)
   const empty = emptyLine && <Label look="small" tone="muted">{emptyLine}</Label>
+  const unused = isUnused(recap, section)
   // Zeros and dashes would only stand between the user and the sections that have something.
-  if (isUnused(recap, section) && !isBlank(recap)) {
+  if (unused && !isBlank(recap)) {
     return (
       <Panel role="region" aria-label={section.title}>
         <Row><Icon name={section.icon} size={20} tone="muted" />{empty}</Row>
       </Panel>
     )
   }
+  const figures = section.figures.map(key => figureOf(recap, key, display))
   return (
     <Panel title={section.title} icon={section.icon}>
       {empty}
-      <FigureGrid figures={section.figures.map(key => figureOf(recap, key, display))} />
+      <FigureGrid figures={figures.filter(figure => unused || hasAmount(figure) || figure.refused)} />
+      {section.id === 'sleep' && recap.period.kind === 'day' && <DaySleeps recap={recap} />}
       <Remarks lines={section.remarks?.(recap, display) ?? []} />
       {section.id === 'workouts' ? <TrainingChart {...props} /> : <DailyChart {...props} />}
       {section.id === 'workouts' && <SubsetLinks recap={recap} />}

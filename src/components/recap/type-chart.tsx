@@ -3,21 +3,25 @@ import { View } from 'react-native'
 import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { amountText } from '@/report/amounts'
+import { amountText, inShownUnits, withNoun } from '@/report/amounts'
 import { lapsedTypes, typeFiguresOf } from '@/report/figures'
 import { sportOf } from '@/report/sports'
 
 import { TypeRow } from './type-row'
 
 import type { SectionProps } from './section-props'
+import type { RecapResult, Units } from '@/core/types'
 import type { ReactElement } from 'react'
+
+/** A time that would read as zero gives way to the count. */
+function lapsedLine(recap: RecapResult, type: string, units: Units): string {
+  const { count, durationSec: time } = typeFiguresOf(recap, type, units)
+  const { previous, raw, noun } = inShownUnits(time.raw.previous ?? 0, 'duration', units) > 0 ? time : count
+  return `${sportOf(type).name}: none${raw.previous === null ? '' : `, was ${amountText(withNoun(previous, noun))}`}`
+}
 
 export function TypeChart({ recap, section }: SectionProps): ReactElement {
   const display = useDisplaySettings()
-  const lapsed = lapsedTypes(recap).map((type) => {
-    const { previous, raw } = typeFiguresOf(recap, type, display).durationSec
-    return `${sportOf(type).name}: none${raw.previous === null ? '' : `, was ${amountText(previous)}`}`
-  })
   return (
     <Panel testID="type-breakdown" title={section.title} icon={section.icon}>
       {recap.byType.length > 0 && (
@@ -28,7 +32,7 @@ export function TypeChart({ recap, section }: SectionProps): ReactElement {
           ))}
         </View>
       )}
-      <Remarks lines={lapsed} />
+      <Remarks lines={lapsedTypes(recap).map(type => lapsedLine(recap, type, display))} />
     </Panel>
   )
 }

@@ -10,7 +10,7 @@ import { amountText, withNoun } from '@/report/amounts'
 import { deltaInWords } from '@/report/deltas'
 import { hasAmount, isWorthShowing, typeFiguresOf } from '@/report/figures'
 import { sportOf } from '@/report/sports'
-import { filterIn, toggleType, useSelection } from '@/stores/selection'
+import { toggleType, useTypeFilter } from '@/stores/type-filter'
 import { CORNER, GAP } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
 
@@ -31,8 +31,8 @@ const useStyles = schemeStyles(colors => ({
 export function TypeRow({ recap, type }: { recap: RecapResult, type: string }): ReactElement {
   const colors = useColors()
   const styles = useStyles()
-  const filter = useSelection(selection => filterIn(selection, recap.period))
-  const chosen = filter?.type === type
+  const chosen = useTypeFilter(filter => filter.type === type)
+  const opened = useTypeFilter(filter => filter.opened.includes(type))
   const { name, icon, family } = sportOf(type)
   const display = useDisplaySettings()
   const figures = typeFiguresOf(recap, type, display)
@@ -47,7 +47,7 @@ export function TypeRow({ recap, type }: { recap: RecapResult, type: string }): 
         role="checkbox"
         checked={chosen}
         label={[name, amountText(time.current), deltaInWords(time.delta), ...amounts].join(', ')}
-        onPress={() => toggleType(type, recap.period)}
+        onPress={() => toggleType(type)}
         style={styles.row}
       >
         <IconBadge name={chosen ? 'check' : icon} paint={family} />
@@ -63,7 +63,7 @@ export function TypeRow({ recap, type }: { recap: RecapResult, type: string }): 
           </Row>
         </View>
       </Tappable>
-      {filter?.opened.includes(type) && (
+      {opened && (
         <View style={styles.figures}>
           <FigureGrid look="heading" idPrefix={`${type}-`} figures={Object.values(figures).filter(hasAmount)} />
         </View>

@@ -23,7 +23,7 @@ export function useSourceRows(): { rows: ListedSource[], state: ReadState<SeenSo
   const context = usePeriodContext()
   const reachOf = (choice: PeriodChoice): number => spansToRead(periodOf(choice, context)).workouts.start
   const reach = useSelection(selection => Math.min(reachOf(selection.choice), reachOf(exportChoiceOf(selection))))
-  const state = useSources(reach)
+  const state = useSources({ reach })
   const excluded = useExclusions(exclusions => exclusions.sources)
 
   // A row never moves or leaves, since a finger may be on its way to it. Sources that are found later go underneath.

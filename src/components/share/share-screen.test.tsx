@@ -1,10 +1,13 @@
 import { sleep, workout } from '@test/builders'
 import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
-import { fireEvent, screen, within } from 'expo-router/testing-library'
+import { act, fireEvent, screen, within } from 'expo-router/testing-library'
 import { isAvailableAsync, shareAsync } from 'expo-sharing'
 import { PixelRatio, Platform, StyleSheet } from 'react-native'
 import Svg from 'react-native-svg'
 import { captureRef } from 'react-native-view-shot'
+
+import { DATA_KINDS } from '@/core/types'
+import { setExcluded } from '@/stores/exclusions'
 
 const card = () => within(screen.getByTestId('card'))
 const shareButton = () => screen.getAllByRole('button', { name: 'Share' })[0]
@@ -135,6 +138,21 @@ it('has no card while only Comparison and empty sections are on', async () => {
   expect(shareButton()).toBeDisabled()
   expect(screen.getByText(/^Turn on at least one section/)).toBeOnTheScreen()
   expect(screen.queryByTestId('card')).toBeNull()
+})
+
+it.each([
+  ['There is no data for this week', () => tap('Previous week')],
+  ['Every source is excluded', () => act(() => setExcluded({ id: 'watch', name: 'Watch' }, true))],
+  ['No Health data was found', reader => reader.faults = () => ({ outcome: 'empty' })],
+  ['Health data cannot be read', (reader) => {
+    reader.getAccess = async () => ({ ...reader.access, refused: [...DATA_KINDS] })
+    reader.faults = () => ({ outcome: 'empty' })
+  }],
+])('gives the real cause of having no card: %s', async (cause, arrange) => {
+  await arrange(await openShare())
+  await leaveAndReturn()
+  await settle()
+  expect(screen.getByText(/no card/)).toHaveTextContent(`${cause}, so there is no card to share.`)
 })
 
 it('does not enlarge the card again after a failed refresh and Retry', async () => {

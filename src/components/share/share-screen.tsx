@@ -11,16 +11,17 @@ import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { refreshHint } from '@/hooks/queries/read-state'
+import { useBlankCause } from '@/hooks/queries/use-blank-cause'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { schemeStyles } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { cardContentOf } from '@/report/card-content'
-import { isBlank } from '@/report/sections'
 import { useCardOptions } from '@/stores/card-options'
 import { changePeriod, useSelection } from '@/stores/selection'
 import { GAP } from '@/theme/metrics'
 
 import { CardSwitches } from './card-switches'
+import { noCardHint } from './no-card-hint'
 import { PreviewArea } from './preview-area'
 import { useCardSharing } from './use-card-sharing'
 
@@ -37,14 +38,14 @@ const useStyles = schemeStyles(() => ({
 export function ShareScreen(): ReactElement {
   const styles = useStyles()
   const focused = useIsFocused()
-  const { period, state } = useRecap(useSelection(selection => selection.choice), focused)
+  const choice = useSelection(selection => selection.choice)
+  const { period, state } = useRecap(choice, focused)
   const options = useCardOptions()
   const display = useDisplaySettings()
   const recap = focused ? state.data : undefined
   const { cardRef, shown, sharing, share } = useCardSharing(recap ? cardContentOf(recap, options, display) : null)
-  const hint = recap && isBlank(recap)
-    ? `There is no data for this ${period.kind}, so there is no card to share.`
-    : 'Turn on at least one section that has data to share a card.'
+  const cause = useBlankCause(recap)
+  const hint = recap && noCardHint(recap, cause)
 
   const footer = (
     <Row wrap style={styles.footer}>
@@ -70,10 +71,10 @@ export function ShareScreen(): ReactElement {
   return (
     <Page footer={footer} hint={refreshHint(state)}>
       <ScrollBody persistentScrollbar contentContainerStyle={styles.body}>
-        <CompactPeriodPicker period={period} onChange={changePeriod} />
+        <CompactPeriodPicker choice={choice} period={period} onChange={changePeriod} />
         {recap && <RecapNotices brief recap={recap} />}
         <PreviewArea content={shown} cardRef={cardRef}>
-          {recap && <AnnouncedLabel role="status" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>}
+          {hint && <AnnouncedLabel role="status" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>}
           {focused && !recap && <PendingRead state={state} />}
         </PreviewArea>
         <CardSwitches recap={state.data} locked={sharing} />

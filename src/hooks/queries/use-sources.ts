@@ -16,13 +16,13 @@ const SOURCE_DAYS = 365
  * The sources of the last year, or from `reach` on if that is earlier, excluded or not.
  * It reads all that time, so use it only where it is shown.
  */
-export function useSources(reach = Infinity): ReadState<SeenSource[]> {
+export function useSources({ reach = Infinity, enabled = true } = {}): ReadState<SeenSource[]> {
   const now = useMoment(moment => moment.now)
   const since = Math.min(reach, shiftDays(now, -SOURCE_DAYS))
   return useHealthQuery({
     topic: 'sources',
     request: `since ${since}`,
     load: signal => loadSources(platformStore.reader, since, signal),
-    inView: useIsFocused(),
+    inView: useIsFocused() && enabled,
   })
 }

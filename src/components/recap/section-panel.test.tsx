@@ -1,0 +1,85 @@
+import { app, sleep, steps, workout } from '@test/builders'
+import { launchApp, settle, tap } from '@test/phone-app'
+import { fireEvent, screen, within } from 'expo-router/testing-library'
+
+const WALK = { activityType: 'walking' }
+const rowsOf = list => within(screen.getByTestId(list)).getAllByRole('button', { name: /, / })
+const readout = () => screen.getAllByTestId('chart-readout')[0]
+
+function stepThroughChart(steps) {
+  for (let step = 0; step < steps; step++)
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
+}
+
+describe('the type filter', () => {
+  beforeEach(() => launchApp({
+    workouts: [
+      workout('a', '2025-03-03T07:00', 60, WALK),
+      workout('b', '2025-03-04T07:00', 30, { distanceM: 5000 }),
+      workout('c', '2025-02-04T07:00', 30, { distanceM: 6000 }),
+      workout('d', '2025-02-05T07:00', 60, WALK),
+      workout('e', '2025-01-05T07:00', 60, WALK),
+    ],
+  }))
+
+  it('stays named, with its unit, on a day that has only walks', async () => {
+    await tap(/^Running/, 'checkbox')
+    stepThroughChart(1)
+    expect(readout()).toHaveTextContent('Running (km) by dayMon 3 Mar · No running')
+  })
+
+  it('follows into a month and through the arrows, and lapses in a month without that type', async () => {
+    await tap('Year', 'radio')
+    await tap(/^Running/, 'checkbox')
+    stepThroughChart(2)
+    const captions = []
+    for (const name of ['Open Feb', 'Next month', 'Previous month', 'Previous month', 'Next month']) {
+      await tap(name)
+      captions.push([screen.getByRole('adjustable').props['aria-label'], rowsOf('workout-list').length])
+    }
+    const running = ['Running (km) by day', 1]
+    expect(captions).toEqual([running, running, running, ['Time (h) by day', 1], ['Time (h) by day', 2]])
+  })
+})
+
+it.each([
+  ['2 duplicates merged', /^Running, Mon 3 Mar.*3 records merged$/],
+  ['1 timer left running', /^Running, Tue 4 Mar, 19:00, 5\.00 km, Watch, Timer left running, time not counted$/],
+])('"%s" opens those workouts, whatever type is chosen', async (line, row) => {
+  await launchApp({
+    workouts: [
+      ...['a', 'b', 'c'].map(id => workout(id, '2025-03-03T07:00', 30, app(id))),
+      workout('walk', '2025-03-04T07:00', 30, WALK),
+      workout('timer', '2025-03-04T19:00', 900, { distanceM: 5000 }),
+    ],
+  })
+  await tap(/^Walking/, 'checkbox')
+  await tap(line)
+  await settle()
+  expect(rowsOf('all-workouts').map(one => one.props.accessibilityLabel)).toEqual([expect.stringMatching(row)])
+})
+
+it('lists a day\'s night and its nap', async () => {
+  const sleeps = [sleep('2025-03-04T23:10', '2025-03-05T07:20'), sleep('2025-03-05T13:00', '2025-03-05T13:25')]
+  await launchApp({ sleep: sleeps })
+  expect(screen.queryByText('0:25 h asleep')).toBeNull()
+  await tap('Day', 'radio')
+  expect(screen.getByLabelText('Sleep')).toHaveTextContent(/Tue 23:10 – 07:208:10 h asleep13:00 – 13:250:25 h asleep/)
+})
+
+it('names the farthest workout where the measure is distance', async () => {
+  const ride = (day, minutes, distanceM) => workout(day, `2025-03-0${day}T07:00`, minutes, { distanceM })
+  await launchApp({ workouts: [ride('3', 180, null), ride('4', 25, 6000), ride('5', 20, 5000)] })
+  expect(screen.getByText('Farthest: 6.0 km')).toBeOnTheScreen()
+})
+
+it.each([[[], false], [['activeEnergy'], true]])('with %p refused, energy has a tile: %p', async (refused, hasTile) => {
+  await launchApp({ quantities: [steps('2025-03-03T09:00', 60, 4000)] }, { access: { refused } })
+  expect(screen.getByTestId('avgStepsPerDay')).toBeOnTheScreen()
+  expect(screen.queryByTestId('avgEnergyPerDay') !== null).toBe(hasTile)
+})
+
+it('gives the count of a type whose only workout last week lasted seconds', async () => {
+  await launchApp({ workouts: [workout('a', '2025-02-25T07:00', 0.1, { activityType: 'other' })] })
+  expect(screen.getByText('Other: none, was 1 workout')).toBeOnTheScreen()
+})
