@@ -47,14 +47,11 @@ export function isFuture(choice: PeriodChoice, { now, weekStart }: PeriodContext
   return startOfPeriod(choice.kind, instantOf(choice, now), weekStart) > now
 }
 
-export function periodAsOf({ kind, start, end }: Pick<Period, 'kind' | 'start' | 'end'>, now: number): Period {
-  return { kind, start, end, inProgress: now < end, elapsedEnd: Math.min(now, end) }
-}
-
 /** A date that lies ahead, as after flying west, gives the current period. */
 export function periodOf(choice: PeriodChoice, { now, weekStart }: PeriodContext): Period {
   const start = startOfPeriod(choice.kind, Math.min(instantOf(choice, now), now), weekStart)
-  return periodAsOf({ kind: choice.kind, start, end: shiftPeriods(choice.kind, start, 1) }, now)
+  const end = shiftPeriods(choice.kind, start, 1)
+  return { kind: choice.kind, start, end, inProgress: now < end, elapsedEnd: Math.min(now, end) }
 }
 
 /** The choice of the period that holds `instant`. The current one follows today. */

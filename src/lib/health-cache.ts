@@ -28,9 +28,14 @@ export function cancelHealthQueries(): void {
   void healthCache.cancelQueries({}, { silent: true, revert: false })
 }
 
-/** Reads again what is on screen, and drops the rest. */
-export function refreshHealthQueries(): void {
+/** From here on, whatever is on screen counts as refreshing. */
+export function invalidateHealthQueries(): void {
   cancelHealthQueries()
+  void healthCache.invalidateQueries({ refetchType: 'none' })
+}
+
+/** Reads again what is on screen, and drops the rest. */
+export function refetchHealthQueries(): void {
   healthCache.removeQueries({ predicate: query => query.getObserversCount() === 0 })
-  void healthCache.invalidateQueries()
+  void healthCache.refetchQueries({ stale: true }, { cancelRefetch: false })
 }

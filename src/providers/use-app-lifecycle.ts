@@ -4,7 +4,7 @@ import { AppState } from 'react-native'
 import { shiftDays } from '@/core/calendar'
 import { platformStore } from '@/health/platform-store'
 import { adoptSystemZone } from '@/lib/engine-zone'
-import { cancelHealthQueries, refreshHealthQueries } from '@/lib/health-cache'
+import { cancelHealthQueries, invalidateHealthQueries, refetchHealthQueries } from '@/lib/health-cache'
 import { renewMoment, useMoment } from '@/stores/moment'
 import { saveNotes } from '@/stores/notes'
 
@@ -27,7 +27,7 @@ function followAppState(): () => void {
 function followMoments(): () => void {
   return useMoment.subscribe((moment, before) => {
     platformStore.reader.forget?.(moment.pulled ? 'everything' : 'recent')
-    refreshHealthQueries()
+    invalidateHealthQueries()
     if (moment.timeZone !== before.timeZone) {
       saveNotes()
       void adoptSystemZone()
@@ -42,6 +42,8 @@ export function useAppLifecycle(): void {
   useEffect(followMoments, [])
   // Android can mount the app again in an engine that is hours old, as after a change of font size.
   useEffect(() => renewMoment(), [])
+  // By now the screens have drawn with the new moment, so a day that has ended is not read again.
+  useEffect(refetchHealthQueries, [moment])
   useEffect(() => {
     const untilMidnight = shiftDays(moment.now, 1) - Date.now()
     // In the background, the return takes the new moment.

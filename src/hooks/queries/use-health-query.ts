@@ -8,14 +8,13 @@ interface HealthQuery<Data> {
   topic: string
   /** Everything but the moment that the answer depends on. */
   request: string
-  /** It is called again at each new moment. */
   load: (signal: AbortSignal) => Promise<Data>
   /** While a screen is not in view, it reads nothing and waits for nothing. */
   inView: boolean
 }
 
 export function useHealthQuery<Data>({ topic, request, load, inView }: HealthQuery<Data>): ReadState<Data> {
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, isFetching, isStale, refetch } = useQuery({
     queryKey: [topic, request],
     queryFn: ({ signal }) => load(signal),
     subscribed: inView,
@@ -25,5 +24,5 @@ export function useHealthQuery<Data>({ topic, request, load, inView }: HealthQue
   // During a Retry, the earlier data would look as if it had worked.
   if (error || data === undefined)
     return { status: 'loading' }
-  return { status: isFetching ? 'refreshing' : 'ready', data }
+  return { status: isStale ? 'refreshing' : 'ready', data }
 }

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query'
-import { workout } from '@test/builders'
+import { at, workout } from '@test/builders'
 import { launchApp, leaveAndReturn, settle } from '@test/phone-app'
 import { act, renderHook, screen } from 'expo-router/testing-library'
 
@@ -23,6 +23,14 @@ it.each([['Recap', '/'], ['the list', '/workouts']])('keeps %s up through two re
   expect(isStillMounted).toBe(true)
   await settle(5000)
   expect(before).toBeOnTheScreen()
+})
+
+it('reads only the new week on a return after the old one has ended', async () => {
+  const reader = await launchApp(RUN)
+  reader.faults = jest.fn()
+  jest.setSystemTime(at('2025-03-11T08:00'))
+  await leaveAndReturn()
+  expect(reader.faults.mock.calls.filter(([call]) => call === 'getWorkouts')).toHaveLength(1)
 })
 
 describe('a screen that is out of view while a read fails', () => {

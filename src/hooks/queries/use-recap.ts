@@ -1,9 +1,8 @@
-import { periodAsOf, periodOf } from '@/core/periods'
+import { periodOf } from '@/core/periods'
 import { loadRecap } from '@/health/load-recap'
 import { platformStore } from '@/health/platform-store'
 import { usePeriodContext } from '@/hooks/use-period-context'
 import { useExclusions } from '@/stores/exclusions'
-import { useMoment } from '@/stores/moment'
 
 import { useHealthQuery } from './use-health-query'
 
@@ -28,11 +27,7 @@ export function useRecap(choice: PeriodChoice, inView = true): RecapRead {
   const state = useHealthQuery({
     topic: 'recap',
     request: `${period.kind} ${period.start} ${basis}`,
-    load(signal) {
-      // At a new moment this runs before the screen has drawn again.
-      const { now } = useMoment.getState()
-      return loadRecap(platformStore.reader, { period: periodAsOf(period, now), excluded }, signal)
-    },
+    load: signal => loadRecap(platformStore.reader, { period, excluded }, signal),
     inView,
   })
   return { period: state.data?.period ?? period, basis, state }
