@@ -1,4 +1,6 @@
-import { at, energy, METRIC, recapOf, sleep, steps, workout } from '@test/builders'
+import { app, at, energy, METRIC, recapOf, sleep, steps, workout } from '@test/builders'
+
+import { DATA_KINDS } from '@/core/types'
 
 import { exportText } from './export-text'
 
@@ -39,6 +41,7 @@ Notes
 
 Retrospective results
 Times are hours:minutes. Duplicate workouts count once. Workout energy is not additional to daily energy.
+Steps and energy divide by all days, and sleep by the nights recorded. Differences come from unrounded values.
 Workouts:
 - Workouts: 1 workout (previous: 2 workouts; down 1 workout, 50%)
 - Workout time: 0:45 h (previous: 1:00 h; down 0:15 h, 25%)
@@ -105,9 +108,10 @@ it('says that older data is unavailable, and compares nothing', async () => {
   expect(text).not.toMatch(/; (?:new|up|down|no change)|previous: no data/)
 })
 
-async function plainTextOf(records, ask) {
+async function plainTextOf(records, ask, everySourceOff = false) {
   const options = { ...EVERYTHING, questionId: null }
-  return exportText({ recap: await recapOf(records, ask), note: '', options, units: METRIC, timeZone: 'UTC' })
+  const recap = await recapOf(records, ask)
+  return exportText({ recap, note: '', options, units: METRIC, timeZone: 'UTC', everySourceOff })
 }
 
 describe('for a runner with no steps or sleep', () => {
@@ -120,6 +124,7 @@ describe('for a runner with no steps or sleep', () => {
   it('says once what is missing, and gives each workout its distance', async () => {
     const text = await plainTextOf({ workouts }, { kind: 'year', now: '2026-01-05T12:00' })
     expect(text.match(/.*(?:no data|steps|sleep|activity).*/gi)).toEqual([
+      expect.stringMatching(/^Steps and energy divide/),
       '- Active energy: no data',
       'Daily activity: No activity recorded in this period',
       'Sleep: No sleep recorded in this period',
@@ -149,4 +154,47 @@ it('calls a day before readable history unavailable, and gives no part of its st
   const quantities = [steps('2025-03-04T21:00', 60, 500), steps('2025-03-05T09:00', 60, 9000)]
   const text = await plainTextOf({ quantities }, { access: { readableFrom: at('2025-03-05') } })
   expect(text).toContain('2025-03-03 Mon: unavailable\n2025-03-04 Tue: unavailable\n2025-03-05 Wed: steps 9,000\n')
+})
+
+describe('what could not be read is never "nothing recorded"', () => {
+  const walked = { quantities: [steps('2025-03-03T09:00', 60, 9000)] }
+
+  it.each([
+    [walked, ['workouts'], 'steps 9,000; workouts could not be read', '- Workouts: could not be read'],
+    [walked, ['activeEnergy'], 'steps 9,000', '- Active energy per day: could not be read'],
+    [{}, ['steps', 'sleep'], 'steps, sleep could not be read', '- Steps per day: could not be read'],
+    [{}, [...DATA_KINDS], 'could not be read', 'Health data could not be read, because access is off.'],
+  ])('with access refused (%#)', async (records, refused, monday, result) => {
+    const text = await plainTextOf(records, { access: { refused } })
+    expect(text.split('\n')).toEqual(expect.arrayContaining([`2025-03-03 Mon: ${monday}`, result]))
+    expect(text).not.toContain('nothing recorded')
+  })
+
+  it('with every source off', async () => {
+    expect(await plainTextOf(walked, { kind: 'day', excluded: ['phone'] }, true)).toContain(`
+Retrospective results
+Health data could not be read, because every source is off.
+
+Daily data
+2025-03-03 Mon: could not be read`)
+  })
+})
+
+it('remarks on a run and another app\'s walk at the same time, and on a timer left running', async () => {
+  const text = await plainTextOf({
+    workouts: [
+      workout('a', '2025-03-03T07:00', 40),
+      workout('b', '2025-03-03T07:01', 40, { ...app('Trail'), activityType: 'walking' }),
+      workout('timer', '2025-03-04T19:00', 900, { distanceM: 5000 }),
+    ],
+  })
+  expect(text).toContain(`
+About the data:
+- 1 timer left running, whose recorded time is not counted
+- 2 workouts overlapped one of another type, and each counts in full
+
+Daily data
+2025-03-03 Mon: workouts Running 0:40 h (overlaps Walking) + Walking 0:40 h (overlaps Running)
+2025-03-04 Tue: workouts Running time unknown, 5.0 km
+`)
 })

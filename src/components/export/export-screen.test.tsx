@@ -2,8 +2,10 @@ import { workout } from '@test/builders'
 import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
 import { setStringAsync } from 'expo-clipboard'
 import { notificationAsync } from 'expo-haptics'
-import { screen } from 'expo-router/testing-library'
+import { act, screen } from 'expo-router/testing-library'
 import { AccessibilityInfo, Share } from 'react-native'
+
+import { setExcluded } from '@/stores/exclusions'
 
 const chunks = () => screen.getAllByTestId(/^export-text-/).map(chunk => chunk.props.children)
 
@@ -42,6 +44,16 @@ it('says that access may be off, and opens the way to mend it', async () => {
   await settle()
   await tap('Check Health access')
   expect(screen.getByRole('button', { name: 'Open Health settings' })).toBeOnTheScreen()
+})
+
+it('has no text until it knows that every source is off, and then says that nothing could be read', async () => {
+  const reader = await launchApp({ workouts: [workout('a', '2025-03-04T07:00', 30)] }, { url: '/export' })
+  reader.faults = call => call === 'listSources' ? { delayMs: 1000 } : undefined
+  act(() => setExcluded({ id: 'watch', name: 'Watch' }, true))
+  await settle()
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeDisabled()
+  await settle(1100)
+  expect(chunks()[0]).toContain('2025-03-04 Tue: could not be read')
 })
 
 it('does not say "Copied" when the clipboard refuses the text', async () => {

@@ -1,0 +1,20 @@
+import { DATA_KINDS } from '@/core/types'
+
+import type { ExportOptions, RecapResult, Units } from '@/core/types'
+
+export interface ExportInput {
+  recap: RecapResult
+  note: string
+  options: ExportOptions
+  units: Units
+  timeZone: string
+  everySourceOff: boolean
+}
+
+export const NO_DATA = 'no data'
+/** An assistant would take "nothing recorded" for rest. */
+export const NOT_READ = 'could not be read'
+
+export function nothingWasRead({ recap, everySourceOff }: ExportInput): boolean {
+  return everySourceOff || recap.access.refused.length === DATA_KINDS.length
+}
