@@ -14,9 +14,9 @@ export const textOf = line => line.runs.map(run => run.text).join('').replace(/\
 export const linesOf = shapes => shapes.filter(shape => shape.kind === 'line')
 export const iconsOf = shapes => shapes.filter(shape => shape.kind === 'icon').map(icon => icon.name)
 
-/** All of a card's text, with what a chart writes in brackets. The initials of weekdays are left out. */
+/** All of a card's text, with what a chart writes in brackets. The initials of weekdays and months are left out. */
 export async function wordsOf(records, ask) {
-  const lines = linesOf(await cardOf(records, ask)).filter(line => !/^[MTWFS]$/.test(textOf(line)))
+  const lines = linesOf(await cardOf(records, ask)).filter(line => !/^[A-Z]$/.test(textOf(line)))
   return lines
     .map(line => (line.decorative ? `[${textOf(line)}]` : textOf(line)))
     .join(' | ')

@@ -10,6 +10,7 @@ import type { HealthHistory } from '@/health/fake/health-history'
 export const SCENES = [
   'sample',
   'runner',
+  'main-sport',
   'swimmer',
   'lifter',
   'phone-only',
@@ -49,7 +50,7 @@ const TWELVE_TYPES = [
 const CORRUPT = 999_999_999
 const CORRUPT_FIGURES = { durationSec: CORRUPT, distanceM: CORRUPT, energyKcal: CORRUPT }
 
-/** 1,234:05 hours and six-digit kJ in twelve types when `scale` is 1. */
+/** 244:00 hours and six-digit kJ in twelve types when `scale` is 1. */
 function extremeRecords(window: Span, scale: number): Omit<HealthHistory, 'sources'> {
   const sourceId = SOURCE.id
   const start = window.start + 6 * HOUR_MS
@@ -60,7 +61,7 @@ function extremeRecords(window: Span, scale: number): Omit<HealthHistory, 'sourc
       activityType,
       start,
       end: start + HOUR_MS,
-      durationSec: scale * (index === 0 ? 1124 * 3600 + 300 : 10 * 3600),
+      durationSec: scale * (index === 0 ? 24 : 20) * 3600,
       distanceM: scale * 1_890_000,
       energyKcal: scale * 17_700,
       sourceId,
@@ -94,6 +95,8 @@ function training(
 const PEOPLE: Partial<Record<Scene, (sample: HealthHistory) => HealthHistory>> = {
   'sample': sample => sample,
   'runner': sample => training(sample, ({ activityType }) => activityType === 'running' && {}),
+  'main-sport': sample =>
+    training(sample, ({ activityType }) => ['running', 'walking', 'swimming'].includes(activityType) && {}),
   'swimmer': sample =>
     training(
       sample,

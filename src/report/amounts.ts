@@ -13,6 +13,8 @@ export interface Amount {
 }
 
 const DECIMALS: Record<Dimension, number> = { count: 0, duration: 0, distance: 1, energy: 0 }
+/** One workout's distance is shown more finely than a total. */
+export const WORKOUT_DECIMALS = 2
 const NUMBER_FORMATS = [0, 1, 2].map(digits => (
   new Intl.NumberFormat('en-US', { minimumFractionDigits: digits, maximumFractionDigits: digits })
 ))
@@ -56,10 +58,26 @@ export function formatAmount(raw: number | null, dimension: Dimension, units: Un
   return { value, unit: unitOf(dimension, units) }
 }
 
-/** For the card and the charts, where a distance of `wholeFrom` or more drops its decimal. */
-export function briefAmount(raw: number, dimension: Dimension, units: Units, wholeFrom = 100): Amount {
-  const whole = dimension === 'distance' && inShownUnits(raw, dimension, units) >= wholeFrom * 10
-  return formatAmount(raw, dimension, units, whole ? 0 : undefined)
+/** Shortens a distance `from` one number of decimals `to` another. It never rounds up, and never cuts down to zero. */
+export function cutDistance(metres: number, units: Units, from: number, to: number): Amount {
+  const shown = Math.floor(inShownUnits(metres, 'distance', units, from) / 10 ** (from - to))
+  if (shown === 0 && to < from)
+    return cutDistance(metres, units, from, to + 1)
+  return { value: NUMBER_FORMATS[to].format(shown / 10 ** to), unit: units.distanceUnit }
+}
+
+/** A distance has a decimal while it is under `wholeFrom` km or miles. */
+export function decimalsFor(metres: number, units: Units, wholeFrom = 100): number {
+  return inShownUnits(metres, 'distance', units) < wholeFrom * 10 ? 1 : 0
+}
+
+/** For the card, where a large total drops its decimal and one workout's distance keeps those of its row. */
+export function briefAmount(raw: number, dimension: Dimension, units: Units, ofOneWorkout = false): Amount {
+  if (dimension !== 'distance')
+    return formatAmount(raw, dimension, units)
+  return ofOneWorkout
+    ? formatAmount(raw, dimension, units, WORKOUT_DECIMALS)
+    : cutDistance(raw, units, DECIMALS.distance, decimalsFor(raw, units))
 }
 
 /** Gives a count its noun as a unit: "1 night", "7 nights". */

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format'
 import sumBy from 'lodash/sumBy'
 
-import { averageOf, readableDays } from '@/core/averages'
+import { averageOf, coverageOf, readableDays } from '@/core/averages'
 
 import { amountText, formatAmount, formatCount, inUserUnit, unitOf, withNoun } from './amounts'
 import { FIGURE_KINDS, figureOf } from './figures'
@@ -12,14 +12,25 @@ import type { Amount } from './amounts'
 import type { ChartedKey } from './figures'
 import type { Readout, Slot } from './slots'
 import type { DayMetric } from '@/core/averages'
-import type { DisplaySettings, PeriodKind, RecapResult, Units } from '@/core/types'
+import type { Coverage, DisplaySettings, PeriodKind, RecapResult, Units } from '@/core/types'
 
-interface Bar extends Slot {
+export interface Bar extends Slot {
   /** Null where nothing was recorded. */
   value: number | null
   tick: string | null
   /** The clock time at which its day is cut. */
   cutAt?: string | null
+  /** The value written out, for the day before. */
+  label?: string
+  /** Of a month's days. */
+  coverage?: Coverage
+}
+
+/** The bar that is singled out, and what is written over it. */
+export interface Callout {
+  index: number
+  value: string
+  caption: string
 }
 
 export interface BarChart {
@@ -29,17 +40,16 @@ export interface BarChart {
   bars: Bar[]
   /** The sum of the days that its average covers. Nobody adds up sleep. */
   total: number | null
-  /** The bar whose value is written out: the tallest, or for a day the day before. */
-  callout: { index: number, value: string, when: string }
+  callout?: Callout
   /** The value axis: its top as a raw value, and the labels of its top and its middle. */
   axis: { top: number, labels: [string, string] }
 }
 
 function dayBars(recap: RecapResult, key: ChartedKey, display: DisplaySettings): Bar[] {
-  const { raw } = figureOf(recap, key, display)
+  const { raw, previous } = figureOf(recap, key, display)
   const { window } = recap.previous
   return [
-    { value: raw.previous, date: window.start, cutAt: cutoffClock(window, display) },
+    { value: raw.previous, label: previous.value, date: window.start, cutAt: cutoffClock(window, display) },
     { value: raw.current, date: recap.period.start },
   ].map(bar => ({ ...bar, counted: true, tick: format(bar.date, 'EEE') }))
 }
@@ -56,12 +66,18 @@ function dateBars(recap: RecapResult, metric: DayMetric): Bar[] {
 function monthBars(recap: RecapResult, metric: DayMetric): Bar[] {
   const slots = monthSlots(recap)
   const days = bySlot(slots, readableDays(recap.daily, recap.access.readableFrom), day => day.date)
-  return slots.map((slot, month) => (
-    { ...slot, value: averageOf(days[month], metric) || null, tick: month % 3 === 0 ? MONTH_NAMES[month] : null }
-  ))
+  return slots.map((slot, month) => {
+    const holdsToday = recap.period.inProgress && days[month].at(-1) === recap.daily.at(-1)
+    return {
+      ...slot,
+      value: averageOf(days[month], metric) || null,
+      tick: month % 3 === 0 ? MONTH_NAMES[month] : null,
+      coverage: coverageOf(days[month], metric, holdsToday),
+    }
+  })
 }
 
-/** The least round number from `peak` up whose half is a whole number too. */
+/** The lowest round number from `peak` up whose half is a whole number too. */
 function roundTop(peak: number): number {
   const power = 10 ** Math.floor(Math.log10(Math.max(peak, 1)))
   const factors = power === 1 ? [2, 4, 6, 8, 10] : [1, 1.2, 1.6, 2, 2.4, 3, 4, 5, 6, 8, 10]
@@ -85,23 +101,18 @@ export function barChartOf(recap: RecapResult, key: ChartedKey, display: Display
   const { kind } = recap.period
   const { dimension, daily: { metric } } = FIGURE_KINDS[key]
   const bars = kind === 'day' ? dayBars(recap, key, display) : (kind === 'year' ? monthBars : dateBars)(recap, metric)
-  const values = bars.map(bar => bar.value ?? 0)
-  const peak = Math.max(...values)
-  const index = kind === 'day' ? 0 : values.indexOf(peak)
-  const { date, value } = bars[index]
-  if (value === null)
+  const peak = Math.max(...bars.map(bar => bar.value ?? 0))
+  if (kind === 'day' ? bars[0].value === null : peak === 0)
     return null
 
   const days = readableDays(recap.daily, recap.access.readableFrom)
   const top = roundTop(inUserUnit(peak, dimension, display))
-  const when = { day: '', week: '', month: ` on ${format(date, 'd MMM')}`, year: ` in ${format(date, 'MMMM')}` }[kind]
   return {
     kind,
     key,
     caption: captionOf(kind, key, display),
     bars,
     total: kind === 'day' || metric === 'sleepSec' ? null : sumBy(days, day => day[metric] ?? 0),
-    callout: { index, value: formatAmount(value, dimension, display).value, when },
     axis: { top: top / inUserUnit(1, dimension, display), labels: [axisLabel(top), axisLabel(top / 2)] },
   }
 }

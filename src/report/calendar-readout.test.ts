@@ -13,7 +13,7 @@ const RECORDS = [
 async function readoutsOf(kind, type = null) {
   const recap = await recapOf({ workouts: RECORDS }, { kind })
   const workouts = recap.workouts.filter(one => one.activityType === (type ?? one.activityType))
-  const calendar = trainingCalendarOf(recap, { workouts, tellsSports: true }, METRIC)
+  const calendar = trainingCalendarOf(recap, { workouts, showsSports: true }, METRIC)
   return {
     summary: calendarSummary(calendar, { type, workouts }, METRIC),
     at: index => calendarReadout(calendar, index, { type, workouts }, METRIC),

@@ -27,8 +27,8 @@ function withHiddenFrom(other, recap, hidden) {
   return {
     ...swap(recap, other),
     previous: swap(recap.previous, other.previous),
-    workouts: (hidden.includes('workouts') ? other : recap).workouts.map(kept => ({
-      ...kept,
+    workouts: (hidden.includes('workouts') ? other : recap).workouts.map(own => ({
+      ...own,
       sourceName: 'Robin’s Watch',
     })),
     daily: recap.daily.map((day, index) => ({
@@ -103,32 +103,33 @@ it('with Workouts off, is the same when every duration is tripled', async () => 
 it('with Workouts off, is the same when every workout moves to the first day', async () => {
   await holdsFor(without('workouts'), recap => ({
     ...recap,
-    workouts: recap.workouts.map(kept => ({ ...kept, start: recap.period.start })),
+    workouts: recap.workouts.map(own => ({ ...own, start: recap.period.start })),
   }))
 })
 
 it('with Type breakdown off, is the same when every workout becomes a swim', async () => {
   await holdsFor(without('types'), recap => ({
     ...recap,
-    workouts: recap.workouts.map(kept => ({ ...kept, activityType: 'swimming' })),
+    workouts: recap.workouts.map(own => ({ ...own, activityType: 'swimming' })),
   }))
 })
 
-it('with Type breakdown off, is the same for a runner, a lifter and someone who does both', async () => {
+it('with Type breakdown off, is the same for one sport, a main sport and neither', async () => {
   for (const kind of PERIOD_KINDS) {
     const cards = await Promise.all(
       [
         ['running', 'running'],
         ['yoga', 'yoga'],
         ['yoga', 'running'],
+        ['running', 'yoga'],
       ].map(async (types) => {
         const workouts = types.map((activityType, place) =>
-          workout(`w${place}`, `2025-03-03T1${place}:00`, 30 + place, { activityType, distanceM: 5000 }),
+          workout(`w${place}`, `2025-03-03T1${place}:00`, 10 + place * 40, { activityType, distanceM: 5000 }),
         )
         return contentOf(await recapOf({ workouts }, { kind }), ['workouts'])
       }),
     )
-    expect(cards).toEqual([cards[0], cards[0], cards[0]])
+    expect(cards).toEqual(cards.map(() => cards[0]))
   }
 })
 

@@ -9,9 +9,9 @@ const RUNS = [
 ]
 const YOGA = workout('d', '2025-03-03T18:00', 30, { activityType: 'yoga' })
 
-async function calendarOf(records, kind, tellsSports = true) {
+async function calendarOf(records, kind, showsSports = true) {
   const recap = await recapOf({ workouts: records }, { kind, now: '2025-05-10T12:00' })
-  const shown = { workouts: recap.workouts, tellsSports }
+  const shown = { workouts: recap.workouts, showsSports }
   const calendar = trainingCalendarOf(recap, shown, METRIC)
   return {
     labels: slotsOf(calendar).map(slot => slot.label).filter(Boolean),
@@ -22,11 +22,11 @@ async function calendarOf(records, kind, tellsSports = true) {
 it.each([
   ['week', RUNS, true, ['10.4', '0.4']],
   ['month', RUNS, true, ['10', '0.4']],
-  ['year', RUNS, true, ['11', '42']],
+  ['year', RUNS, true, ['10', '42']],
   ['year', RUNS, false, ['1:02', '3:20']],
   ['year', [...RUNS, YOGA], true, ['1:32', '3:20']],
-])('labels a %s in its measure (%#)', async (kind, workouts, tellsSports, labels) => {
-  expect((await calendarOf(workouts, kind, tellsSports)).labels).toEqual(labels)
+])('labels a %s in its measure (%#)', async (kind, workouts, showsSports, labels) => {
+  expect((await calendarOf(workouts, kind, showsSports)).labels).toEqual(labels)
 })
 
 it('counts a year by the month, as far as it has come', async () => {

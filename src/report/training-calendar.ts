@@ -1,9 +1,10 @@
 import groupBy from 'lodash/groupBy'
+import maxBy from 'lodash/maxBy'
 import orderBy from 'lodash/orderBy'
 
 import { measureOf, onlyTypeOf, sumIn } from '@/core/measure'
 
-import { briefAmount, inShownUnits } from './amounts'
+import { cutDistance, decimalsFor, formatAmount, inShownUnits } from './amounts'
 import { bySlot, dateSlots, monthSlots } from './slots'
 import { sportOf } from './sports'
 
@@ -12,7 +13,7 @@ import type { Sport } from './sports'
 import type { Measure } from '@/core/measure'
 import type { DisplaySettings, KeptWorkout, PeriodKind, RecapResult, WeekStart } from '@/core/types'
 
-/** The amount of one sport, or of all when the sport is not to be told. */
+/** The amount of one sport, or of all when the sport is hidden. */
 export interface Training {
   sport: Sport | null
   amount: number
@@ -38,34 +39,44 @@ export interface TrainingCalendar {
   months: CalendarSlot[]
 }
 
-/** Workouts as a calendar shows them. Without `tellsSports`, nothing depends on their types. */
+/** Workouts as a calendar shows them. Without `showsSports`, nothing depends on their types. */
 interface Shown {
   workouts: readonly KeptWorkout[]
-  tellsSports: boolean
+  showsSports: boolean
+  /** Of one workout's distance as it is written near the calendar. Its label is cut from that, so the two agree. */
+  workoutDecimals?: number
 }
 
 /** Distances are whole numbers where room is short, unless even the largest is under this. */
 const FINE_DISTANCES_UNDER = 10
 
 export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: DisplaySettings): TrainingCalendar {
-  const { workouts, tellsSports } = shown
+  const { workouts, showsSports, workoutDecimals = 1 } = shown
   const { kind } = recap.period
-  const measure = tellsSports ? measureOf(workouts) : 'duration'
-  const inTenths = (amount: number): number => inShownUnits(amount, measure, display)
+  const measure = showsSports ? measureOf(workouts) : 'duration'
 
   function trainingsOf(own: KeptWorkout[]): Training[] {
-    const trainings = Object.values(groupBy(own, workout => tellsSports && workout.activityType))
-      .map(group => ({ sport: tellsSports ? sportOf(group[0].activityType) : null, amount: sumIn(group, measure) }))
+    const trainings = Object.values(groupBy(own, workout => showsSports && workout.activityType))
+      .map(group => ({ sport: showsSports ? sportOf(group[0].activityType) : null, amount: sumIn(group, measure) }))
     return trainings.length > 1 ? orderBy(trainings, ['amount', 'sport.name'], ['desc', 'asc']) : trainings
+  }
+
+  function labelOf(amount: number, count: number, fine: boolean): string {
+    if (inShownUnits(amount, measure, display) === 0)
+      return ''
+    if (measure === 'duration')
+      return formatAmount(amount, measure, display).value
+    const decimals = fine ? decimalsFor(amount, display) : 0
+    return cutDistance(amount, display, count === 1 ? workoutDecimals : 1, decimals).value
   }
 
   function filled(slots: Slot[], labelled = true): CalendarSlot[] {
     const groups = bySlot(slots, workouts, workout => workout.start)
     const amounts = groups.map(own => sumIn(own, measure))
-    const fine = kind === 'week' || inTenths(Math.max(...amounts)) < FINE_DISTANCES_UNDER * 10
+    const fine = kind === 'week' || decimalsFor(Math.max(...amounts), display, FINE_DISTANCES_UNDER) > 0
     return slots.map(({ date, counted }, index) => {
       const amount = amounts[index]
-      const label = labelled && inTenths(amount) > 0 ? briefAmount(amount, measure, display, fine ? 100 : 1).value : ''
+      const label = labelled ? labelOf(amount, groups[index].length, fine) : ''
       const trainings = groups[index].length > 0 ? trainingsOf(groups[index]) : []
       return { date, counted: counted || trainings.length > 0, amount, label, trainings }
     })
@@ -75,7 +86,7 @@ export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: Di
     kind,
     weekStart: display.weekStart,
     measure,
-    severalSports: tellsSports && onlyTypeOf(workouts) === null,
+    severalSports: showsSports && onlyTypeOf(workouts) === null,
     days: filled(dateSlots(recap), kind !== 'year'),
     months: kind === 'year' ? filled(monthSlots(recap)) : [],
   }
@@ -84,6 +95,11 @@ export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: Di
 /** What a touch chooses from. A day's dot in a year is too small to aim at, so a year is read by the month. */
 export function slotsOf({ kind, days, months }: TrainingCalendar): CalendarSlot[] {
   return kind === 'year' ? months : days
+}
+
+/** Of equals, the first. */
+export function peakSlot(slots: CalendarSlot[]): CalendarSlot {
+  return maxBy(slots, slot => slot.amount) ?? slots[0]
 }
 
 export function trainedDays({ days }: TrainingCalendar): number {

@@ -7,15 +7,16 @@ import { drawBars } from './draw-bars'
 const quantities = Object.entries({ '03': 4500, '04': 9000, '06': 3000 })
   .map(([day, value]) => steps(`2025-03-${day}T09:00`, 60, value))
 
-async function drawn(labels, ask) {
+async function drawn(labels, ask, callout) {
   const chart = barChartOf(await recapOf({ quantities }, ask), 'avgStepsPerDay', METRIC)
-  const { shapes, cells } = drawBars(chart, { box: { x: 0, y: 0, width: 700, height: 400 }, textSize: 20, labels })
+  const box = { x: 0, y: 0, width: 700, height: 400 }
+  const { shapes, cells } = drawBars({ ...chart, callout }, { box, textSize: 20, labels })
   const lines = shapes.filter(shape => shape.kind === 'line')
   return {
     cells,
     marksOf: paint => shapes.filter(shape => shape.kind === 'mark' && shape.paint === paint),
     lines,
-    texts: lines.map(line => line.runs.map(run => run.text).join('')),
+    texts: lines.map(line => line.runs.map(run => run.text).join('').trim()),
   }
 }
 
@@ -30,12 +31,17 @@ it('makes each bar reach its value on the axis, in its own date\'s column', asyn
 })
 
 it('writes the tallest bar\'s value over it, and dims the others', async () => {
-  const { marksOf, texts, lines } = await drawn('callout')
+  const { marksOf, texts, lines } = await drawn('dates', {}, { index: 1, value: '9,000', caption: '' })
   const [half, tallest] = marksOf('bar')
   const label = lines.at(-1)
   expect([texts.at(-1), label.baseline < tallest.y, half.form, tallest.form]).toEqual(['9,000', true, 'dim', undefined])
   expect(label.x + label.width / 2).toBeCloseTo(tallest.x + tallest.width / 2)
   expect(half.height / tallest.height).toBeCloseTo(0.5)
+})
+
+it('lifts a callout over a taller bar beside its own', async () => {
+  const { marksOf, lines } = await drawn('dates', {}, { index: 0, value: '4,500', caption: 'a day in September' })
+  expect(lines.at(-1).baseline).toBeLessThan(marksOf('bar')[1].y)
 })
 
 it('lays a day under the day before, to scale', async () => {

@@ -1,13 +1,26 @@
-import { after, below, bold, centeredIn, gridOf, labelIn, labelOver, muted, pill, widthFor } from './drawing'
+import {
+  after,
+  below,
+  bold,
+  calloutRuns,
+  centeredIn,
+  gridOf,
+  labelIn,
+  labelOver,
+  labelUnder,
+  muted,
+  pill,
+  widthFor,
+} from './drawing'
 
-import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
-import type { BarChart } from '@/report/bar-chart'
+import type { Box, ChartDrawing, ChartFrame, Line, Mark, Shape } from './drawing'
+import type { BarChart, Callout } from '@/report/bar-chart'
 import type { ChartedKey } from '@/report/figures'
 import type { Paint } from '@/theme/palette'
 
 interface BarFrame extends ChartFrame {
-  /** What is written beside the bars. Both the callout and the axis come with the dates. */
-  labels: 'none' | 'dates' | 'callout' | 'axis'
+  /** What is written beside the bars. The axis comes with the dates. */
+  labels: 'none' | 'dates' | 'axis'
 }
 
 export function barPaint(key: ChartedKey): Paint {
@@ -21,7 +34,7 @@ function peakOf({ bars }: BarChart): number {
 /** The day before with its value, and the day, lying down. */
 function drawPair(chart: BarChart, { box, textSize }: BarFrame): ChartDrawing {
   const names = chart.bars.map(({ tick, cutAt }) => muted(`${tick}${cutAt ? `, to ${cutAt}` : ''}`, textSize))
-  const value = muted(chart.callout.value, textSize)
+  const value = muted(chart.bars[0].label ?? '', textSize)
   const gutter = Math.max(...names.map(widthFor))
   const room = box.width - gutter
   const lengths = chart.bars.map(bar => bar.value ?? 0)
@@ -45,13 +58,20 @@ function drawAxis({ axis }: BarChart, plot: Box, { box, textSize }: BarFrame): S
   })
 }
 
-/** The room above the tallest bar, in lines of text. */
-const HEADROOM = { none: 0, dates: 0, callout: 1.6, axis: 0.5 }
+function plotOf({ axis, callout }: BarChart, { box, textSize, labels }: BarFrame): Box {
+  const room = { ...box, height: box.height - (labels === 'none' ? 0 : textSize * 1.6) }
+  if (labels !== 'axis')
+    return below(room, callout ? textSize * 1.6 : 0)
+  const gutter = Math.max(...axis.labels.map(text => widthFor(muted(text, textSize))))
+  return below(after(room, gutter), textSize / 2)
+}
 
-function plotOf({ axis }: BarChart, { box, textSize, labels }: BarFrame): Box {
-  const gutter = labels === 'axis' ? Math.max(...axis.labels.map(text => widthFor(muted(text, textSize)))) : 0
-  const plot = below(after(box, gutter), HEADROOM[labels] * textSize)
-  return { ...plot, height: plot.height - (labels === 'none' ? 0 : textSize * 1.6) }
+/** It stands clear of every bar that it spans, since a taller one may have too few days to be singled out. */
+function drawCallout({ index, value, caption }: Callout, columns: Mark[], { box, textSize }: BarFrame): Line {
+  const runs = calloutRuns(value, caption, textSize)
+  const { x, width } = labelOver(columns[index], runs, box)
+  const spanned = columns.filter(column => column.x < x + width && column.x + column.width > x)
+  return labelOver({ ...columns[index], y: Math.min(...spanned.map(column => column.y)) }, runs, box)
 }
 
 function drawColumns(chart: BarChart, frame: BarFrame): ChartDrawing {
@@ -62,24 +82,21 @@ function drawColumns(chart: BarChart, frame: BarFrame): ChartDrawing {
   const cells = bars.map((_, column) => ({ ...gridOf(plot, bars.length)(column), y: box.y, height: box.height }))
   const width = Math.min(cells[0].width * 0.7, textSize * 2.7)
 
-  const columns = bars.map(({ value }, column) => {
+  const columns = bars.map(({ value }, column): Mark => {
     const height = Math.max(textSize / 7, plot.height * (value ?? 0) / fullHeight)
     const place = { ...centeredIn(cells[column], { width, height }), y: plot.y + plot.height - height }
     const bar = pill(place, value === null ? 'grid' : barPaint(chart.key), Math.min(textSize * 0.4, plot.height / 7))
-    return labels === 'callout' && column !== callout.index ? { ...bar, form: 'dim' as const } : bar
+    return callout && column !== callout.index ? { ...bar, form: 'dim' } : bar
   })
-  const ticks = bars.flatMap(({ tick }, column) => (
-    tick === null ? [] : [labelIn(below(cells[column], box.height - textSize), muted(tick, textSize))]
-  ))
-  const value = [...bold(callout.value, textSize * 1.15), ...muted(callout.when, textSize)].filter(run => run.text)
-  const shapes = {
-    // Without an axis, a stub keeps the place of a date that has no value.
-    none: () => columns,
-    dates: () => [...columns, ...ticks],
-    callout: () => [...columns, ...ticks, labelOver(columns[callout.index], value, box)],
-    axis: () => [...drawAxis(chart, plot, frame), ...columns.filter((_, at) => bars[at].value !== null), ...ticks],
-  }[labels]()
-  return { shapes, cells }
+  const ticks = bars.flatMap(({ tick }, column) => {
+    const write = column === callout?.index ? bold : muted
+    return tick === null || labels === 'none' ? [] : [labelUnder(cells[column], write(tick, textSize))]
+  })
+  // Without an axis, a stub keeps the place of a date that has no value.
+  const marks = labels === 'axis'
+    ? [...drawAxis(chart, plot, frame), ...columns.filter((_, at) => bars[at].value !== null)]
+    : columns
+  return { shapes: [...marks, ...ticks, ...callout ? [drawCallout(callout, columns, frame)] : []], cells }
 }
 
 export function drawBars(chart: BarChart, frame: BarFrame): ChartDrawing {

@@ -113,12 +113,23 @@ export function labelOver(bar: Box, runs: Run[], chart: Box): Line {
   return { ...line, x: clamp(line.x, chart.x - overhang, chart.x + chart.width - line.width + overhang) }
 }
 
+/** A label at the foot of a bar's cell. */
+export function labelUnder(cell: Box, runs: Run[]): Line {
+  const { size } = runs[0]
+  return labelIn({ ...cell, y: cell.y + cell.height - size, height: size }, runs)
+}
+
 export function muted(text: string, size: number): Run[] {
   return [{ text, size, paint: 'muted' }]
 }
 
 export function bold(text: string, size: number, paint: Paint = 'ink'): Run[] {
   return [{ text, size, paint, bold: true }]
+}
+
+/** What is written over the bar that a chart singles out. */
+export function calloutRuns(value: string, caption: string, size: number): Run[] {
+  return caption ? [...bold(value, size), ...muted(` ${caption}`, size)] : bold(value, size)
 }
 
 /** What is left of a box under its first `height`. */

@@ -16,6 +16,8 @@ const WIDTHS: [characters: string, ems: number][] = [
   ['235689bdghnopquE', 0.63],
   ['04×<>≈±+BPRSTZ', 0.67],
   ['ACDGHKNOQUVXY', 0.77],
+  ['w', 0.84],
+  ['m', 0.9],
 ]
 const EMS = new Map(WIDTHS.flatMap(([characters, ems]) => Array.from(characters, one => [one, ems] as const)))
 const WIDEST = 1.04

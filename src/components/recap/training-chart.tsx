@@ -35,7 +35,7 @@ export function TrainingChart({ recap, onOpen }: SectionProps): ReactElement | n
   const { workouts } = filtered
   if (recap.period.kind === 'day' || workouts.length === 0)
     return null
-  const calendar = trainingCalendarOf(recap, { workouts, tellsSports: true }, display)
+  const calendar = trainingCalendarOf(recap, { workouts, showsSports: true }, display)
   const longest = longestOf(workouts)
   return (
     <>

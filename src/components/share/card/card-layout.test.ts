@@ -1,6 +1,6 @@
 import { steps } from '@test/builders'
 import { daily, DAYS, did, EVERYTHING, LIFTS, RUNS } from '@test/card-histories'
-import { cardOf, contentOf, expectWords, iconsOf, linesOf, textOf, wordsOf } from '@test/card-shapes'
+import { cardOf, contentOf, expectWords, iconsOf, wordsOf } from '@test/card-shapes'
 import range from 'lodash/range'
 
 import { PERIOD_KINDS } from '@/core/types'
@@ -8,12 +8,12 @@ import { PERIOD_KINDS } from '@/core/types'
 import { glowOf, layOutCard } from './card-layout'
 
 describe('one sport', () => {
-  it('with distance leads with it, in a year with its month totals', async () => {
+  it('with distance leads with it, in a year with its biggest month', async () => {
     await expectWords(
       { workouts: RUNS },
       { kind: 'year' },
       `
-      2025 | 39.4 | km running ▲ <1% | 20.0 km | longest | [Jan Feb 4 Mar 35 Apr May Jun Jul Aug Sep Oct Nov Dec]
+      2025 | 39.4 | km running ▲ <1% | 20.00 km | longest run | [35 km in March]
       | 4 runs | was 1 | 4:00 h | ±0% | 1,949 kcal | ±0% | vs 2024`,
     )
   })
@@ -23,8 +23,8 @@ describe('one sport', () => {
       { workouts: RUNS },
       { kind: 'month' },
       `
-      March 2025 | 35.4 | km running was 4.0 | 20.0 km | longest | [20 10 5] | 3 runs | ▲ 200% | 3:30 h | was 0:30
-      | 1,699 kcal | was 250 | vs February 2025`,
+      March 2025 | 35.4 | km running was 4.0 | 20.00 km | longest run | [20 10 5 km by day] | 3 runs | ▲ 200%
+      | 3:30 h | was 0:30 | 1,699 kcal | was 250 | vs February 2025`,
     )
   })
 
@@ -33,9 +33,9 @@ describe('one sport', () => {
       { workouts: RUNS, ...DAYS },
       {},
       `
-      Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 2 runs ▲ 100% | 1:30 h ▼ 25% | 900 kcal ▲ 13% | 10.0 km longest
-      | [10.0 5.4] | 12,000 steps/day ▲ 41% | 700 kcal/day ±0% | 6:00 h asleep ▼ 25% | 1 night ±0%
-      | vs 24 Feb – 2 Mar 2025`,
+      Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 2 runs ▲ 100% | 1:30 h ▼ 25% | 900 kcal ▲ 13%
+      | 10.00 km longest run | [10.0 km 5.4] | 12,000 steps/day ▲ 41% | 700 kcal/day ±0% | 6:00 h asleep ▼ 25%
+      | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
@@ -44,7 +44,7 @@ describe('one sport', () => {
       { workouts: LIFTS },
       {},
       `
-      Week of 3 Mar 2025 | 2 | strength workouts ▲ 100% | [0:48 1:02] | 1:50 h | ▲ 10% | 586 kcal | ▲ <1%
+      Week of 3 Mar 2025 | 2 | strength workouts ▲ 100% | [0:48 1:02 h] | 1:50 h | ▲ 10% | 586 kcal | ▲ <1%
       | vs 24 Feb – 2 Mar 2025`,
     )
   })
@@ -63,15 +63,15 @@ describe('one sport', () => {
       { workouts: RUNS },
       { shown: ['workouts'] },
       `
-      Week of 3 Mar 2025 | 2 | workouts ▲ 100% | [1:00 0:30] | 1:30 h | ▼ 25% | 15.4 km | ▼ 23% | 900 kcal | ▲ 13%
+      Week of 3 Mar 2025 | 2 | workouts ▲ 100% | [1:00 h 0:30] | 1:30 h | ▼ 25% | 15.4 km | ▼ 23% | 900 kcal | ▲ 13%
       | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
   it('compares with that sport alone', async () => {
     const workouts = [did('cycling', '2025-03-02T07:00', 120, 42_000), did('running', '2025-03-03T07:00', 50, 10_000)]
-    await expectWords({ workouts }, { kind: 'day' }, 'Mon 3 Mar 2025 | Running | 10.0 km | 0:50 h')
-    expect(await wordsOf({ workouts })).toContain('10.0 | km running new')
+    await expectWords({ workouts }, { kind: 'day' }, 'Mon 3 Mar 2025 | Running | 10.00 km | 0:50 h')
+    expect(await wordsOf({ workouts })).toContain('10.00 | km running ▲ new')
   })
 })
 
@@ -83,7 +83,7 @@ describe('a day', () => {
       { workouts: RUNS, ...DAYS },
       DAY,
       `
-      Mon 3 Mar 2025 | Running | 10.0 km ▼ 50% | 1:00 h | ▼ 50% | 600 kcal | ▼ 25% | 10,500 steps ▲ 5%
+      Mon 3 Mar 2025 | Running | 10.00 km ▼ 50% | 1:00 h | ▼ 50% | 600 kcal | ▼ 25% | 10,500 steps ▲ 5%
       | 700 kcal all day ±0% | 6:00 h asleep ▼ 25% | vs Sun 2 Mar 2025`,
     )
   })
@@ -93,7 +93,7 @@ describe('a day', () => {
       { workouts: [...RUNS, ...LIFTS] },
       DAY,
       `
-      Mon 3 Mar 2025 | Running | 10.0 km | 1:00 h | 600 kcal | Strength training | 0:48 h | 286 kcal | 2 workouts
+      Mon 3 Mar 2025 | Running | 10.00 km | 1:00 h | 600 kcal | Strength training | 0:48 h | 286 kcal | 2 workouts
       | ▲ 100% | 1:48 h | ▼ 10% | 886 kcal | ▲ 11% | vs Sun 2 Mar 2025`,
     )
   })
@@ -103,7 +103,7 @@ describe('a day', () => {
       EVERYTHING,
       { ...DAY, shown: ['workouts'], comparison: false },
       `
-      Mon 3 Mar 2025 | Workout | 1:00 h | 10.0 km | 600 kcal | Workout | 0:48 h | 286 kcal | 2 workouts | 1:48 h
+      Mon 3 Mar 2025 | Workout | 1:00 h | 10.00 km | 600 kcal | Workout | 0:48 h | 286 kcal | 2 workouts | 1:48 h
       | 886 kcal`,
     )
   })
@@ -139,7 +139,7 @@ describe('a day', () => {
 
   it('is never in progress or new', async () => {
     const today = { ...DAY, date: '2025-03-05', now: '2025-03-05T14:05' }
-    await expectWords({ workouts: RUNS }, today, 'Wed 5 Mar 2025 | Running | 5.4 km | 0:30 h | 300 kcal')
+    await expectWords({ workouts: RUNS }, today, 'Wed 5 Mar 2025 | Running | 5.40 km | 0:30 h | 300 kcal')
   })
 })
 
@@ -154,13 +154,12 @@ describe('no workouts', () => {
     )
   })
 
-  it('says on how few days there was data', async () => {
+  it('gives patchy steps and energy as totals with their days, and no delta', async () => {
     await expectWords(
       DAYS,
       { kind: 'year', shown: ['daily'] },
       `
-      2025 | 393 | steps a day new | data on 14 of 365 days | 143,500 in all | 27 kcal/day, 14 of 365 days
-      | [Jan Apr Jul Oct 3,339 in March] | vs 2024`,
+      2025 | 143,500 | steps on 14 days | 9,800 kcal on 14 days`,
     )
   })
 
@@ -169,7 +168,7 @@ describe('no workouts', () => {
       DAYS,
       { shown: ['sleep'] },
       `
-      Week of 3 Mar 2025 | 6:00 | hours asleep ▼ 25% | 1 night ±0% | [6:00] | vs 24 Feb – 2 Mar 2025`,
+      Week of 3 Mar 2025 | 6:00 | hours asleep a night ▼ 25% | 1 night ±0% | [6:00 h] | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
@@ -180,7 +179,7 @@ describe('no workouts', () => {
       range(396).map(() => 10_604),
     )
     expect(await wordsOf({ quantities }, { kind: 'year' })).toMatch(
-      /^2025 \| 10,604 \| steps a day \| 3.9 million in all/,
+      /^2025 \| 10,604 \| steps a day \| 3.8 million in all/,
     )
   })
 })
@@ -191,7 +190,7 @@ describe('several sports', () => {
       EVERYTHING,
       {},
       `
-      Week of 3 Mar 2025 | 4 | workouts ▲ 100% | 3:20 h ▼ 9% | 15.4 km ▼ 23% | 1,486 kcal ▲ 7% | [1:48]
+      Week of 3 Mar 2025 | 4 | workouts ▲ 100% | 3:20 h ▼ 9% | 15.4 km ▼ 23% | 1,486 kcal ▲ 7% | [1:48 h 0:30 1:02]
       | Strength training | 2× | 1:50 h | ▲ 10% | Running | 2× · 15.4 km | 1:30 h | ▼ 25% | 12,000 steps/day ▲ 41%
       | 700 kcal/day ±0% | 6:00 h asleep ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
     )
@@ -203,9 +202,8 @@ describe('several sports', () => {
       { kind: 'year', comparison: false },
       `
       2025 | 7 | workouts on 6 days | 7:30 h | 39.4 km | 3,120 kcal
-      | [Jan Feb 2:10 Mar 5:20 Apr May Jun Jul Aug Sep Oct Nov Dec] | Running | 4× · 39.4 km | 4:00 h
-      | Strength training | 3× | 3:30 h | 393 steps/day | data on 14 of 365 days
-      | 27 kcal/day, 14 of 365 days | 7:00 h asleep
+      | [5:20 h in March] | Running | 4× · 39.4 km | 4:00 h
+      | Strength training | 3× | 3:30 h | 143,500 steps on 14 days | 9,800 kcal on 14 days | 7:00 h asleep
       | 2 nights`,
     )
   })
@@ -225,17 +223,28 @@ describe('several sports', () => {
 
   it('draw the mix to scale', async () => {
     const workouts = [30, 20, 10].map((minutes, place) => did(TYPES[place], '2025-03-04T07:00', minutes))
-    const widths = (await cardOf({ workouts })).filter(shape => shape.height === 26).map(part => part.width)
+    const widths = (await cardOf({ workouts })).filter(shape => shape.height === 24).map(part => part.width)
     expect(widths.map(width => Math.round((width / widths[0]) * 50))).toEqual([50, 33, 17])
   })
 
-  it('count as "more" only those that have neither a row nor an icon', async () => {
-    const shapes = await cardOf({ workouts: many(25) }, { shown: ['types'] })
-    const [, more] = linesOf(shapes)
-      .map(textOf)
-      .join()
-      .match(/\+(\d+) more/)
-    expect(iconsOf(shapes).length + Number(more)).toBe(25)
+  it.each([
+    [4, /Yoga \| 1× \| 0:48 h \| Golf \| 1× \| 0:47 h \|/],
+    [5, /Yoga \| 1× \| 0:48 h \| Golf and Swimming \|/],
+    [25, /Yoga \| 1× \| 0:48 h \| Golf, Swimming, Rowing, Tennis and 18 more \|/],
+  ])('give the top three of %d their rows on the fullest card, and the others one line', async (count, ending) => {
+    for (const kind of ['week', 'month', 'year']) {
+      const words = await wordsOf({ workouts: many(count), ...DAYS }, { kind })
+      expect(words).toContain('Running | 1× | 0:50 h | Cycling | 1× | 0:49 h | Yoga')
+      expect(words).toMatch(ending)
+    }
+  })
+
+  it('stack a year\'s months in the order of the rows, with the others in grey and no bar of the mix', async () => {
+    const shapes = await cardOf({ workouts: [...many(6), did('yoga', '2025-05-04T07:00', 100)] }, { kind: 'year' })
+    const parts = shapes.filter(({ kind, paint, width }) => kind === 'mark' && paint !== 'line' && width > 60)
+    expect(parts.map(part => part.paint)).toEqual(['mindAndBody', 'running', 'cycling', 'other', 'mindAndBody'])
+    const [march, may] = [parts[3], parts[4]].map(top => parts[0].y + parts[0].height - top.y)
+    expect(march / may).toBeCloseTo(2.85)
   })
 })
 
@@ -247,7 +256,7 @@ it('says that a period is in progress, and what it is compared with', async () =
 
 it.each([
   [39_940, '▲ 299%'],
-  [39_950, 'was 10.0'],
+  [39_950, 'was 10.00'],
   [10_000, '±0%'],
   [9990, '±0%'],
   [100, '▼ 99%'],
@@ -262,11 +271,11 @@ it('highlights rises, and leaves drops quiet', async () => {
   expect([paintsOf('▲'), paintsOf('▼')]).toEqual([['soft'], ['muted']])
 })
 
-it.each(PERIOD_KINDS)('tells the sports of a %s only with Type breakdown on', async (kind) => {
-  const told = await contentOf(EVERYTHING, { kind, shown: ['workouts', 'types'] })
-  const untold = await contentOf(EVERYTHING, { kind, shown: ['workouts'] })
+it.each(PERIOD_KINDS)('shows the sports of a %s only with Type breakdown on', async (kind) => {
+  const shown = await contentOf(EVERYTHING, { kind, shown: ['workouts', 'types'] })
+  const hidden = await contentOf(EVERYTHING, { kind, shown: ['workouts'] })
   const paintsOf = content => [glowOf(content), ...layOutCard(content).map(shape => shape.paint)]
-  expect(paintsOf(told)).toEqual(expect.arrayContaining(['running', 'strength']))
-  expect(paintsOf(untold).filter(paint => ['running', 'strength'].includes(paint))).toEqual([])
-  expect(iconsOf(layOutCard(untold)).filter(name => name !== 'lightning-bolt')).toEqual([])
+  expect(paintsOf(shown)).toEqual(expect.arrayContaining(['running', 'strength']))
+  expect(paintsOf(hidden).filter(paint => ['running', 'strength'].includes(paint))).toEqual([])
+  expect(iconsOf(layOutCard(hidden)).filter(name => name !== 'lightning-bolt')).toEqual([])
 })

@@ -51,7 +51,7 @@ function paintOfLead(section: CardSection): Paint {
   }
 }
 
-/** The colour of the light in the card's corner: the top sport's where sports are told, or the first section's. */
+/** The colour of the light in the card's corner: the top sport's where sports are shown, or the first section's. */
 export function glowOf({ sections }: CardContent): Paint {
   return paintOfLead(sections.find(section => section.kind === 'mix') ?? sections[0])
 }
@@ -63,7 +63,8 @@ export function layOutCard(content: CardContent): Shape[] {
   const bottom = footnote[0].baseline - FINE * CAP_HEIGHT - 48
   const room = { ...PAGE, y: top, height: bottom - top }
   const body = drawStack(groupsOf(content.sections, room), room)
-  const compares = body.some(shape => shape.kind === 'line' && shape.runs.some(run => run.isDelta))
-  const shapes = [...drawTitle(content), ...body, ...compares || content.historyNote ? footnote : [], WORDMARK]
+  const hasDelta = body.some(shape => shape.kind === 'line' && shape.runs.some(run => run.isDelta))
+  const footer = hasDelta || content.historyNote ? [...footnote, WORDMARK] : [WORDMARK]
+  const shapes = [...drawTitle(content), ...body, ...footer]
   return shapes.filter(shape => shape.kind !== 'line' || shape.runs.some(run => run.text !== ''))
 }

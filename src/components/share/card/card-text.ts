@@ -28,9 +28,9 @@ export function widest(lines: Run[][]): number {
   return Math.max(0, ...lines.map(widthOf))
 }
 
-/** The largest size up to `most` at which every line fits `width`. It is never under the smallest text. */
-export function sizeToFit(linesAt: (size: number) => Run[][], most: number, width: number): number {
-  let size = Math.max(FINE, Math.floor(most))
+/** The largest size up to `maxSize` at which every line fits `width`. It is never under the smallest text. */
+export function sizeToFit(linesAt: (size: number) => Run[][], maxSize: number, width: number): number {
+  let size = Math.max(FINE, Math.floor(maxSize))
   while (size > FINE && widest(linesAt(size)) > width)
     size = Math.max(FINE, Math.floor(size * 0.97))
   return size
@@ -38,8 +38,8 @@ export function sizeToFit(linesAt: (size: number) => Run[][], most: number, widt
 
 /** A line that is still too wide loses its delta, and then its end. */
 export function lineOf(runs: Run[], { x, width }: Box, baseline: number, align?: Line['align']): Line {
-  const kept = widthOf(runs) <= width ? runs : runs.filter(run => !run.isDelta)
-  const room = width - widthOf(kept.slice(0, -1))
-  const fitted = kept.map((run, place) => place === kept.length - 1 ? shortened(run, room + 0.01) : run)
+  const shown = widthOf(runs) <= width ? runs : runs.filter(run => !run.isDelta)
+  const room = width - widthOf(shown.slice(0, -1))
+  const fitted = shown.map((run, place) => place === shown.length - 1 ? shortened(run, room + 0.01) : run)
   return { kind: 'line', runs: fitted, x, width, baseline, align }
 }

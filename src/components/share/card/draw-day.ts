@@ -7,10 +7,10 @@ import { drawColumn, heroEms, stripBlock } from './draw-headline'
 
 import type { Block } from './stack'
 import type { Box, Run, Shape } from '@/components/charts/drawing'
-import type { DaySection, DayWorkout } from '@/report/card-workouts'
+import type { DaySection, DayWorkout } from '@/report/card-day'
 import type { Sport } from '@/report/sports'
 
-const WORKOUT_HEIGHT = { least: 164, most: 310, alone: 440 }
+const WORKOUT_HEIGHT = { min: 164, max: 310, alone: 440 }
 const WORKOUT_GAP = 72
 const MORE_ROOM = 76
 
@@ -39,14 +39,14 @@ function drawWorkout({ sport, figures: [hero, ...others] }: DayWorkout, box: Box
   return [
     ...drawSportName(sport, { ...box, height: nameHeight }),
     lineOf(figureRuns(hero, size), left, baseline),
-    ...drawColumn(trial => figureLines(others, trial), column, 'right'),
+    ...drawColumn(others, column, 'right'),
   ]
 }
 
 /** As many workouts as fit, and the count of the rest. */
-function drawWorkouts(workouts: DayWorkout[], box: Box): Shape[] {
-  const fitIn = (height: number): number => Math.floor((height + WORKOUT_GAP) / (WORKOUT_HEIGHT.least + WORKOUT_GAP))
-  const allFit = fitIn(box.height) >= workouts.length
+function drawWorkouts({ workouts, count }: DaySection, box: Box): Shape[] {
+  const fitIn = (height: number): number => Math.floor((height + WORKOUT_GAP) / (WORKOUT_HEIGHT.min + WORKOUT_GAP))
+  const allFit = Math.min(fitIn(box.height), workouts.length) === count
   const room = box.height - (allFit ? 0 : MORE_ROOM)
   const shown = workouts.slice(0, fitIn(room))
   const pitch = (room + WORKOUT_GAP) / shown.length
@@ -55,19 +55,29 @@ function drawWorkouts(workouts: DayWorkout[], box: Box): Shape[] {
     const rule = pill({ ...box, y: y - WORKOUT_GAP / 2 - 1, height: 2 }, 'line')
     return [...row > 0 ? [rule] : [], ...drawWorkout(workout, { ...box, y, height: pitch - WORKOUT_GAP })]
   })
-  const more = bold(`+${workouts.length - shown.length} more`, 44, 'muted')
+  const more = bold(`+${count - shown.length} more`, 44, 'muted')
   return allFit ? shapes : [...shapes, lineOf(more, box, box.y + box.height)]
 }
 
-export function dayGroups({ workouts, totals }: DaySection): Block[][] {
-  if (workouts.length === 1) {
-    const [{ sport, figures: [hero, ...others] }] = workouts
-    const draw = (box: Box): Shape[] => drawWorkout({ sport, figures: [hero] }, box)
-    const strip = stripBlock(others, 116)
-    const spaced = { least: strip.least + 40, most: strip.most + 40, draw: (box: Box) => strip.draw(below(box, 40)) }
-    return [[{ least: WORKOUT_HEIGHT.most, most: WORKOUT_HEIGHT.alone, draw }, ...others.length > 0 ? [spaced] : []]]
+/** A day's only workout has its other figures under its first, and larger. */
+function loneWorkoutGroup({ sport, figures: [hero, ...others] }: DayWorkout): Block[] {
+  const draw = (box: Box): Shape[] => drawWorkout({ sport, figures: [hero] }, box)
+  const lead = { minHeight: WORKOUT_HEIGHT.max, maxHeight: WORKOUT_HEIGHT.alone, draw }
+  const spacer = { minHeight: 0, maxHeight: 0, draw: () => [] }
+  return others.length > 0 ? [lead, spacer, stripBlock(others, 116)] : [lead]
+}
+
+export function dayGroups(section: DaySection): Block[][] {
+  const { workouts, count, totals } = section
+  if (totals.length === 0)
+    return [loneWorkoutGroup(workouts[0])]
+  const moreRoom = count > workouts.length ? MORE_ROOM : 0
+  const heightAt = (each: number): number => workouts.length * (each + WORKOUT_GAP) - WORKOUT_GAP + moreRoom
+  const list: Block = {
+    minHeight: heightAt(WORKOUT_HEIGHT.min + 1),
+    maxHeight: heightAt(WORKOUT_HEIGHT.max),
+    shrinks: true,
+    draw: box => drawWorkouts(section, box),
   }
-  const heightAt = (each: number): number => workouts.length * (each + WORKOUT_GAP) - WORKOUT_GAP
-  const [least, most] = [heightAt(WORKOUT_HEIGHT.least + 1), heightAt(WORKOUT_HEIGHT.most)]
-  return [[{ least, most, yields: true, draw: box => drawWorkouts(workouts, box) }], [stripBlock(totals)]]
+  return [[list], [stripBlock(totals)]]
 }

@@ -1,64 +1,78 @@
 import clamp from 'lodash/clamp'
 
 import { drawBars } from '@/components/charts/draw-bars'
-import { drawCalendar } from '@/components/charts/draw-calendar'
-import { after, below, bold, CAP_HEIGHT, centeredIn, disc, iconIn } from '@/components/charts/drawing'
+import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
+import { drawTrainingBars } from '@/components/charts/draw-training-bars'
+import { after, below, bold, CAP_HEIGHT, disc, iconIn, labelIn, muted } from '@/components/charts/drawing'
 import { countOf } from '@/report/amounts'
 import { trainedDays } from '@/report/training-calendar'
 
 import { figureLines, FINE, lineOf, sizeToFit, widest } from './card-text'
 import { dayGroups, drawSportName } from './draw-day'
-import { columnWidth, headlineBlock, stripBlock } from './draw-headline'
+import { headlineBlock, stripBlock, unitWidth } from './draw-headline'
 import { mixBlock } from './draw-mix'
-import { columnsOf, leastHeight } from './stack'
+import { columnsOf, minHeightOf } from './stack'
 
 import type { Block } from './stack'
 import type { Box, Run, Shape, Size } from '@/components/charts/drawing'
 import type { BarChart } from '@/report/bar-chart'
-import type { BarsSection, CardSection } from '@/report/card-content'
-import type { CalendarSection, MixSection } from '@/report/card-workouts'
+import type { CardCalendar } from '@/report/card-calendar'
+import type { CardSection } from '@/report/card-content'
+import type { BarsSection } from '@/report/card-daily'
+import type { CardFigure } from '@/report/card-figures'
+import type { MixSection } from '@/report/card-sports'
+import type { CalendarSection } from '@/report/card-workouts'
 import type { Sport } from '@/report/sports'
 
-const CALENDAR_HEIGHTS = { day: [0, 0], week: [300, 660], month: [410, 700], year: [440, 620] }
-/** Of the headline, where it stands to the left of the calendar. */
-const COLUMN = { least: 350, most: 440 }
+const PICTURE_HEIGHT = { bars: 300, dots: 560, weekOfDiscs: 84, max: 720 }
+/** Of the headline, where it stands to the left of a month's discs. */
+const COLUMN_WIDTH = { min: 420, max: 500 }
 const GAP = 48
 const LINE_PITCH = 48
-const SMALL_FIGURE_SIZE = 60
-const SMALL_BARS = { least: 72, most: 190 }
+const SMALL_FIGURE_SIZE = 56
+const SMALL_BARS = { min: 72, max: 160 }
 
-function calendarBlock({ calendar }: CalendarSection): Block {
-  const [least, most] = CALENDAR_HEIGHTS[calendar.kind]
+function drawCardCalendar(calendar: CardCalendar, box: Box): Shape[] {
+  const { form, caption } = calendar
+  if (form === 'bars')
+    return drawTrainingBars(calendar, { box, textSize: FINE }, caption).shapes
+  const height = box.height - (caption ? FINE : 0)
+  const { shapes } = drawCalendar(calendar, { box: { ...box, height }, textSize: FINE })
+  return [...shapes, labelIn(below(box, height + 8), muted(caption, FINE), 'right')]
+}
+
+function calendarBlock(calendar: CardCalendar): Block {
   const text = `Training calendar: workouts on ${countOf(trainedDays(calendar), 'day')}`
-  const draw = (box: Box): Shape[] => [
-    { kind: 'alt', ...box, text },
-    ...drawCalendar(calendar, { box, textSize: FINE }).shapes,
-  ]
-  return { least, most, yields: true, draw }
+  const draw = (box: Box): Shape[] => [{ kind: 'alt', ...box, text }, ...drawCardCalendar(calendar, box)]
+  const { form } = calendar
+  const minHeight = form === 'discs' ? weeksIn(calendar) * PICTURE_HEIGHT.weekOfDiscs : PICTURE_HEIGHT[form]
+  return { minHeight, maxHeight: PICTURE_HEIGHT.max, shrinks: true, draw }
 }
 
-function besideCalendar(section: CalendarSection): Block {
-  const [hero, ...under] = section.figures
-  const width = clamp(columnWidth({ hero, under }), COLUMN.least, COLUMN.most)
-  const headline = headlineBlock({ hero, under }, width)
-  const draw = (box: Box): Shape[] => [
-    ...headline.draw(centeredIn({ ...box, width }, { width, height: Math.min(box.height, headline.most) })),
-    ...calendarBlock(section).draw(after(box, width + GAP / 2)),
-  ]
-  return { least: 440, most: 560, draw }
+/** The figures after the hero, each on one line. */
+function supportOf({ figures: [, ...others], longest }: CalendarSection): CardFigure[] {
+  return longest ? [...others, { value: longest.value, unit: `${longest.unit} ${longest.note}` }] : others
 }
 
-/** The fewer groups there are under the calendar, the more room its figures get. */
-function calendarGroups(section: CalendarSection, groupsUnder: number, width: number): Block[][] {
+/** For a month whose discs would be too small under the headline. */
+function sideBySideBlock(section: CalendarSection): Block {
+  const { sport, calendar, figures: [hero] } = section
+  const width = clamp(unitWidth({ hero, sport }), COLUMN_WIDTH.min, COLUMN_WIDTH.max)
+  const headline = headlineBlock({ hero, sport, under: supportOf(section) }, width)
+  const draw = (box: Box): Shape[] => [
+    ...headline.draw({ ...box, width, height: Math.min(box.height, headline.maxHeight) }),
+    ...calendarBlock(calendar).draw(after(box, width + GAP / 4)),
+  ]
+  return { minHeight: headline.minHeight, maxHeight: PICTURE_HEIGHT.dots, draw }
+}
+
+/** The figures stand beside the hero. With nothing else on the card, they get a strip under the calendar. */
+function calendarGroups(section: CalendarSection, alone: boolean, width: number): Block[][] {
   const { sport, longest, calendar, figures: [hero, ...others] } = section
-  if (groupsUnder > 1 && calendar.kind !== 'year')
-    return [[besideCalendar(section)]]
-  if (groupsUnder > 0) {
-    const beside = longest ? [...others, { ...longest, unit: `${longest.unit} longest` }] : others
-    return [[headlineBlock({ hero, sport, beside }, width), calendarBlock(section)]]
-  }
-  const headline = headlineBlock({ hero, sport, beside: longest && [{ ...longest, note: 'longest' }] }, width)
-  return [[headline, calendarBlock(section)], ...others.length > 0 ? [[stripBlock(others)]] : []]
+  if (!alone)
+    return [[headlineBlock({ hero, sport, beside: supportOf(section) }, width), calendarBlock(calendar)]]
+  const top = [headlineBlock({ hero, sport, beside: longest && [longest] }, width), calendarBlock(calendar)]
+  return others.length > 0 ? [top, [stripBlock(others)]] : [top]
 }
 
 /** All that Type breakdown alone can say of one sport is its name. */
@@ -72,22 +86,25 @@ function sportBlock({ name, icon, family }: Sport): Block {
       lineOf(bold(name, size), box, box.y + box.height - size * 0.2, 'center'),
     ]
   }
-  return { least: 420, most: 740, draw }
+  return { minHeight: 420, maxHeight: 740, draw }
 }
 
 /** The top sport is the headline, so the rows begin with the second. */
-function mixGroup({ rows }: MixSection, width: number): Block[] {
-  const [{ sport, value }, ...others] = rows
-  if (others.length === 0)
+function mixGroup(section: MixSection, width: number): Block[] {
+  const [{ sport, value }, ...later] = section.rows
+  if (later.length === 0)
     return [sportBlock(sport)]
+  // Timers left running have no time to share out.
+  if (value === '')
+    return [mixBlock(section)]
   return [
-    { least: 80, most: 120, draw: box => drawSportName(sport, box) },
+    { minHeight: 80, maxHeight: 120, draw: box => drawSportName(sport, box) },
     headlineBlock({ hero: { value, unit: 'of workout time' } }, width),
-    mixBlock(rows, others),
+    mixBlock(section, later),
   ]
 }
 
-function drawChart(chart: BarChart, box: Box, labels: 'none' | 'dates' | 'callout'): Shape[] {
+function drawChart(chart: BarChart, box: Box, labels: 'none' | 'dates'): Shape[] {
   return [{ kind: 'alt', ...box, text: chart.caption }, ...drawBars(chart, { box, textSize: FINE, labels }).shapes]
 }
 
@@ -95,8 +112,8 @@ function barsGroup({ figures: [hero, ...others], total, chart }: BarsSection, wi
   const headline = headlineBlock({ hero, under: total ? [total, ...others] : others }, width)
   if (!chart)
     return [headline]
-  const [least, most] = chart.kind === 'day' ? [160, 220] : [280, 640]
-  return [headline, { least, most, yields: true, draw: box => drawChart(chart, box, 'callout') }]
+  const [minHeight, maxHeight] = chart.kind === 'day' ? [160, 220] : [PICTURE_HEIGHT.bars, PICTURE_HEIGHT.max]
+  return [headline, { minHeight, maxHeight, shrinks: true, draw: box => drawChart(chart, box, 'dates') }]
 }
 
 function linesAt({ figures: [first, ...others] }: BarsSection, size: number): Run[][] {
@@ -108,41 +125,52 @@ function linesAt({ figures: [first, ...others] }: BarsSection, size: number): Ru
  * row is as tall for one section as for two, so that hiding one moves nothing above it.
  */
 function smallSectionsBlock(sections: BarsSection[], withBars: boolean): Block {
-  const most = SMALL_FIGURE_SIZE
-  const charts = sections.map(({ chart }) => withBars && chart?.kind !== 'day' ? chart : null)
-  const lineCount = Math.max(...sections.map(section => linesAt(section, FINE).length))
-  const textHeight = most * CAP_HEIGHT + (lineCount - 1) * LINE_PITCH
+  const lineCount = Math.max(...sections.map(section => section.figures.length))
+  const firstBaseline = SMALL_FIGURE_SIZE * CAP_HEIGHT
+  const textHeight = firstBaseline + (lineCount - 1) * LINE_PITCH
+
+  function drawSection(section: BarsSection, column: Box, size: number): Shape[] {
+    const baseline = column.y + firstBaseline
+    const lines = linesAt(section, size).map((runs, row) => lineOf(runs, column, baseline + row * LINE_PITCH))
+    if (!withBars || !section.chart)
+      return lines
+    const chart = { ...section.chart, callout: undefined }
+    return [...lines, ...drawChart(chart, below(column, textHeight + GAP / 2), 'none')]
+  }
 
   function draw(box: Box): Shape[] {
     const columns = columnsOf(sections.map(section => widest(linesAt(section, FINE * 1.3))), box, GAP)
-    const sizes = sections.map((own, at) => sizeToFit(size => linesAt(own, size).slice(0, 1), most, columns[at].width))
-    return columns.flatMap((column, at) => {
-      const lines = linesAt(sections[at], Math.min(...sizes))
-        .map((runs, row) => lineOf(runs, column, box.y + most * CAP_HEIGHT + row * LINE_PITCH))
-      const [chart, plot] = [charts[at], below(column, textHeight + GAP / 2)]
-      return chart ? [...lines, ...drawChart(chart, plot, plot.height > 150 ? 'dates' : 'none')] : lines
-    })
+    const sizes = sections.map((section, at) => (
+      sizeToFit(size => linesAt(section, size).slice(0, 1), SMALL_FIGURE_SIZE, columns[at].width)
+    ))
+    return sections.flatMap((section, at) => drawSection(section, columns[at], Math.min(...sizes)))
   }
-  const bars = charts.some(Boolean) ? SMALL_BARS : { least: 0, most: 0 }
-  return { least: textHeight + bars.least, most: textHeight + bars.most, draw }
+  const bars = withBars ? SMALL_BARS : { min: 0, max: 0 }
+  return { minHeight: textHeight + bars.min, maxHeight: textHeight + bars.max, draw }
 }
 
-function leadGroups(lead: CardSection, groupsUnder: number, width: number): Block[][] {
+function leadGroups(lead: CardSection, alone: boolean, width: number): Block[][] {
   switch (lead.kind) {
-    case 'calendar': return calendarGroups(lead, groupsUnder, width)
+    case 'calendar': return calendarGroups(lead, alone, width)
     case 'day': return dayGroups(lead)
     case 'mix': return [mixGroup(lead, width)]
     case 'bars': return [barsGroup(lead, width)]
   }
 }
 
-/** The first section has the hero and the large picture. The mix gets a row of its own, and the others share one. */
+/** The first section has the hero and the large picture, which the sports' rows explain. The others share a row. */
 export function groupsOf([lead, ...later]: CardSection[], { width, height }: Size): Block[][] {
-  const mixes = later.filter(section => section.kind === 'mix').map(mix => [mixBlock(mix.rows)])
+  const [first, ...rest] = leadGroups(lead, later.length === 0, width)
+  const mix = later.find(section => section.kind === 'mix')
+  const above = [mix ? [...first, mixBlock(mix)] : first, ...rest]
   const small = later.filter(section => section.kind === 'bars')
   if (small.length === 0)
-    return [...leadGroups(lead, mixes.length, width), ...mixes]
-  const above = [...leadGroups(lead, mixes.length + 1, width), ...mixes]
-  const withBars = [...above, [smallSectionsBlock(small, true)]]
-  return leastHeight(withBars) <= height ? withBars : [...above, [smallSectionsBlock(small, false)]]
+    return above
+  const plain = [smallSectionsBlock(small, false)]
+  const fitsAbove = (last: Block[]): boolean => minHeightOf([...above, last]) <= height
+  if (mix && lead.kind === 'calendar' && lead.calendar.form === 'discs' && !fitsAbove(plain))
+    return [[sideBySideBlock(lead), mixBlock(mix)], plain]
+  const withBars = [smallSectionsBlock(small, true)]
+  const hasBars = !mix && small.some(({ chart }) => chart && chart.kind !== 'day')
+  return [...above, hasBars && fitsAbove(withBars) ? withBars : plain]
 }

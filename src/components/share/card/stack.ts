@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp'
 import sum from 'lodash/sum'
 import sumBy from 'lodash/sumBy'
 
@@ -6,30 +5,33 @@ import { after, pill } from '@/components/charts/drawing'
 
 import type { Box, Shape } from '@/components/charts/drawing'
 
-/** A part of the card that takes its full width, and any height from `least` to `most`. */
+/** A part of the card that takes its full width. */
 export interface Block {
-  least: number
-  most: number
-  /** It gives up height when the card is too short for every block's least. */
-  yields?: boolean
+  minHeight: number
+  maxHeight: number
+  /** It goes under its `minHeight` when the card is too short for every block's. */
+  shrinks?: boolean
   draw: (box: Box) => Shape[]
 }
 
-const BLOCK_GAP = 40
+const BLOCK_GAP = 36
 const GROUP_GAP = 60
 
 function gapsOf(groups: Block[][]): number {
   return (groups.length - 1) * GROUP_GAP + (groups.flat().length - groups.length) * BLOCK_GAP
 }
 
-export function leastHeight(groups: Block[][]): number {
-  return sumBy(groups.flat(), block => block.least) + gapsOf(groups)
+export function minHeightOf(groups: Block[][]): number {
+  return sumBy(groups.flat(), block => block.minHeight) + gapsOf(groups)
 }
 
 function heightsOf(blocks: Block[], room: number): number[] {
-  const spare = room - sumBy(blocks, block => block.least)
-  const growth = clamp(spare / (sumBy(blocks, block => block.most - block.least) || 1), 0, 1)
-  return blocks.map(({ least, most, yields }) => least + (most - least) * growth + (yields ? Math.min(0, spare) : 0))
+  const spare = room - sumBy(blocks, block => block.minHeight)
+  if (spare < 0)
+    return blocks.map(({ minHeight, shrinks }) => minHeight + (shrinks ? spare : 0))
+  const range = sumBy(blocks, block => block.maxHeight - block.minHeight)
+  const growth = spare < range ? spare / range : 1
+  return blocks.map(({ minHeight, maxHeight }) => minHeight + (maxHeight - minHeight) * growth)
 }
 
 /**

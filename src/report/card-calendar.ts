@@ -1,0 +1,58 @@
+import { format } from 'date-fns/format'
+import difference from 'lodash/difference'
+import sumBy from 'lodash/sumBy'
+
+import { unitOf, WORKOUT_DECIMALS } from './amounts'
+import { sportOf } from './sports'
+import { peakSlot, slotsOf, trainingCalendarOf } from './training-calendar'
+
+import type { CardInput } from './card-figures'
+import type { Sport } from './sports'
+import type { CalendarSlot, TrainingCalendar } from './training-calendar'
+
+export interface CardCalendar extends TrainingCalendar {
+  form: 'bars' | 'discs' | 'dots'
+  /** Gives the unit of the picture's numbers. On bars it follows the tallest one's amount. */
+  caption: string
+}
+
+/** With workouts in fewer months, a year's dots would be mostly rest days. */
+const MIN_MONTHS_FOR_DOTS = 6
+
+/** How many sports get a row. A line that named one other sport would take the room of its row. */
+export function rowCountOf({ recap: { byType }, options }: CardInput): number {
+  const maxRows = options.showWorkouts ? 3 : 5
+  return byType.length > maxRows + 1 ? maxRows : byType.length
+}
+
+/** Every month has its parts in the order of the rows, and the other sports as one part on top. */
+function stacked(month: CalendarSlot, sports: Sport[]): CalendarSlot {
+  const listed = sports.flatMap(sport => month.trainings.filter(training => training.sport === sport))
+  const others = difference(month.trainings, listed)
+  const rest = others.length > 0 ? [{ sport: sportOf('other'), amount: sumBy(others, 'amount') }] : []
+  return { ...month, trainings: [...listed, ...rest] }
+}
+
+export function cardCalendarOf(input: CardInput): CardCalendar {
+  const { recap, options, display } = input
+  const shown = { workouts: recap.workouts, showsSports: options.showTypes, workoutDecimals: WORKOUT_DECIMALS }
+  const calendar = trainingCalendarOf(recap, shown, display)
+  const { kind, measure, months, severalSports } = calendar
+  const peak = peakSlot(slotsOf(calendar))
+  const unit = unitOf(measure, display)
+  const captionBy = (slot: string): string => peak.label && `${measure === 'duration' ? 'hours' : unit} by ${slot}`
+
+  if (kind === 'week')
+    return { ...calendar, form: 'bars', caption: unit }
+  if (kind === 'month')
+    return { ...calendar, form: 'discs', caption: severalSports ? '' : captionBy('day') }
+  if (!severalSports && months.filter(month => month.trainings.length > 0).length >= MIN_MONTHS_FOR_DOTS)
+    return { ...calendar, form: 'dots', caption: captionBy('month') }
+  const sports = recap.byType.slice(0, rowCountOf(input)).map(type => sportOf(type.activityType))
+  return {
+    ...calendar,
+    form: 'bars',
+    caption: `${unit} in ${format(peak.date, 'MMMM')}`,
+    months: severalSports ? months.map(month => stacked(month, sports)) : months,
+  }
+}

@@ -1,0 +1,73 @@
+import { countOf, formatCount } from './amounts'
+import { cardChartOf } from './card-chart'
+import { cardFigures, uncompared } from './card-figures'
+import { figureOf, isCharted, isWorthShowing } from './figures'
+
+import type { BarChart } from './bar-chart'
+import type { CardFigure, CardInput, FigureDraft } from './card-figures'
+import type { ChartedKey } from './figures'
+import type { Section } from './sections'
+import type { FigureKey, QuantityKind } from '@/core/types'
+
+/** Daily activity or Sleep. */
+export interface BarsSection {
+  kind: 'bars'
+  key: ChartedKey
+  figures: CardFigure[]
+  /** Of the steps, where their average leads. */
+  total?: CardFigure
+  chart: BarChart | null
+}
+
+const QUANTITY_OF: Partial<Record<FigureKey, QuantityKind>> = {
+  avgStepsPerDay: 'steps',
+  avgEnergyPerDay: 'activeEnergy',
+}
+
+/** A day's workouts have their own energy. The day's holds theirs, so it is left off where it is less. */
+function dayDrafts(figure: FigureDraft, { recap, options }: CardInput): FigureDraft[] {
+  // A day is one night, which goes without saying.
+  if (!isCharted(figure.key))
+    return []
+  if (figure.key !== 'avgEnergyPerDay' || !options.showWorkouts || recap.workoutCount === 0)
+    return [figure]
+  return recap.avgEnergyPerDay < recap.totalEnergyKcal ? [] : [{ ...figure, suffix: ' all day' }]
+}
+
+/** An average over many gaps, and a change from one, would mostly measure the gaps. */
+function periodDrafts(figure: FigureDraft, { recap }: CardInput): FigureDraft[] {
+  const kind = QUANTITY_OF[figure.key]
+  if (!kind)
+    return [figure.key === 'avgSleepSec' ? { ...figure, longSuffix: ' asleep a night' } : figure]
+  const { patchy, total, daysWithData } = recap.coverage[kind]
+  if (patchy)
+    return [{ ...uncompared(figure, total), suffix: ` on ${countOf(daysWithData, 'day')}` }]
+  const average = { ...figure, longSuffix: ' a day' }
+  return [recap.previous.coverage[kind].patchy ? uncompared(average) : average]
+}
+
+function stepsInAll(steps: number): CardFigure {
+  const millions = Math.floor(steps / 1e5) / 10
+  return { value: millions < 1 ? formatCount(steps) : `${millions.toFixed(1)} million`, unit: 'in all' }
+}
+
+export function barsSection(input: CardInput, section: Section): BarsSection | null {
+  const { recap, display } = input
+  const isDay = recap.period.kind === 'day'
+  const drafts = section.figures
+    .flatMap(key => (isDay ? dayDrafts : periodDrafts)(figureOf(recap, key, display), input))
+    .filter(draft => isWorthShowing(draft, display))
+  const key = drafts.at(0)?.key
+  if (!key || !isCharted(key))
+    return null
+  const figures = cardFigures(drafts, input)
+  const { patchy, total, days } = recap.coverage.steps
+  return {
+    kind: 'bars',
+    key,
+    figures,
+    total: key === 'avgStepsPerDay' && days > 1 && !patchy ? stepsInAll(total) : undefined,
+    // A day's chart is its comparison with the day before.
+    chart: isDay && !figures[0].change ? null : cardChartOf(key, input),
+  }
+}
