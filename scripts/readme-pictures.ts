@@ -1,7 +1,7 @@
 // Draws the README's pictures from the sample history.
 import { cardScene } from './lib/card-scenes'
 import { saveSheet } from './lib/picture-sheet'
-import { choose, downloadCard, openPreview, openTab, press, showSections, withPreview } from './lib/preview-page'
+import { choose, downloadCard, openPreview, openTab, press, withPreview } from './lib/preview-page'
 
 const NOW = '2026-10-25T20:30:00+01:00'
 
@@ -27,11 +27,10 @@ void withPreview(async (newPage) => {
   const day = await downloadCard(light)
 
   const runner = await newPage()
-  await openPreview(runner, cardScene('runner', 'year'))
+  await openPreview(runner, cardScene('main-sport', 'year'))
   await choose(runner, 'Year')
   await press(runner, 'Previous year')
   await openTab(runner, 'Share')
-  await showSections(runner, ['workouts', 'types'])
   cards.push(await downloadCard(runner), day)
 
   const sheet = await newPage()
