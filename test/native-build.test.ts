@@ -49,7 +49,7 @@ describe('android', () => {
     expect(release).toMatch(/android\.permission\.INTERNET" tools:node="remove"/)
   })
 
-  it('has no backup, and the least SDK that Health Connect needs', () => {
+  it('has no backup, and the minimum SDK that Health Connect needs', () => {
     expect(manifest()).toContain('android:allowBackup="false"')
     expect(read('android/gradle.properties')).toContain('android.minSdkVersion=26')
   })

@@ -30,13 +30,13 @@ export interface HealthReader {
   getWorkouts: (start: number, end: number, ...filter: Filter) => Promise<HealthWorkout[]>
   /** The store's merged total for each day that has one, oldest first. `start` is the start of a day. */
   getDailyQuantity: (kind: QuantityKind, start: number, end: number, ...filter: Filter) => Promise<DailyQuantity[]>
-  /** Whether `cutoff` falls inside a kept source's whole-day record. */
+  /** Whether `cutoff` falls inside an included source's whole-day record. */
   cutsWholeDayRecord: (kind: QuantityKind, cutoff: number, ...filter: Filter) => Promise<boolean>
-  /** The samples of kept sources that start in the range, in any order. */
+  /** The samples of included sources that start in the range, in any order. */
   getSleepSamples: (start: number, end: number, ...filter: Filter) => Promise<SleepSample[]>
   /** Every source that has written something from `since` on. */
   listSources: (since: number, context: ReadContext) => Promise<SeenSource[]>
-  /** For a reader that keeps answers in memory. */
+  /** For a reader that caches answers. */
   forget?: (scope: ForgetScope) => void
 }
 

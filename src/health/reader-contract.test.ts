@@ -110,7 +110,7 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
   it.each([
     ['steps', steps, 'avgStepsPerDay'],
     ['energy', energy, 'avgEnergyPerDay'],
-  ])('merges the %s of two kept sources in one hour while a third is excluded', async (_, sample, figure) => {
+  ])('merges the %s of two included sources in one hour while a third is excluded', async (_, sample, figure) => {
     const quantities = [
       sample('2025-03-03T10:00', 10, 2000, 'watch'),
       sample('2025-03-03T10:30', 10, 1500, 'phone'),

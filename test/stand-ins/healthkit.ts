@@ -135,8 +135,8 @@ export class HealthKitStandIn implements Module, Native.AuthorizationModule {
       throw new Error('The interval is read as a whole number of minutes')
     const length = minutes * MINUTE_MS
     const buckets = range(start - length, end + length, length).map(from => ({ start: from, end: from + length }))
-    const kept = this.history.sources.map(({ id }) => id).filter(id => !excluded.includes(id))
-    const totals = mergeQuantities(this.touching(kind, { start, end }), kept, buckets)
+    const included = this.history.sources.map(({ id }) => id).filter(id => !excluded.includes(id))
+    const totals = mergeQuantities(this.touching(kind, { start, end }), included, buckets)
     return totals.map((value, index) => ({ start: buckets[index].start, value })).filter(({ value }) => value !== 0)
   })
 

@@ -5,8 +5,8 @@ import { MINUTE_MS, shiftDays } from '@/core/calendar'
 import { checkedDays } from '../record-checks'
 import { dayBefore, isProratedAt } from '../whole-day'
 import { between, originOf, readAllPages, readOrigins, totalOf, unlessMalformed } from './native-api'
-import { isKept } from './origins'
-import { toTallies } from './tallies'
+import { isIncluded } from './origins'
+import { toQuantityRecords } from './quantity-records'
 
 import type { HealthConnectApi, TotalType } from './native-api'
 import type { DailyQuantity, Span } from '@/core/types'
@@ -27,8 +27,8 @@ function midnightAligned({ start, end }: Span): Span[] {
 /** The origins to include, or undefined for all. The store would take an empty list to mean all, too. */
 async function originsToRead({ api, recordType, excluded }: DailyQuery, span: Span): Promise<string[] | undefined> {
   const origins = excluded.length > 0 ? await readOrigins(api, recordType, span) : []
-  const kept = origins.filter(origin => isKept(origin, excluded))
-  return kept.length < origins.length ? kept : undefined
+  const included = origins.filter(origin => isIncluded(origin, excluded))
+  return included.length < origins.length ? included : undefined
 }
 
 export async function cutsWholeDayRecord(query: DailyQuery, cutoff: number): Promise<boolean> {
@@ -40,8 +40,8 @@ export async function cutsWholeDayRecord(query: DailyQuery, cutoff: number): Pro
   // Where a malformed record hides the day, its first minute is the likeliest place.
   const records = await unlessMalformed(readAllPages(api, recordType, dayBefore(cutoff), origins))
     ?? await unlessMalformed(readAllPages(api, recordType, { start: midnight, end: midnight + MINUTE_MS }, origins))
-  const kept = (records ?? []).filter(record => isKept(originOf(record), excluded))
-  return toTallies(kept).some(amount => isProratedAt(cutoff, amount))
+  const included = (records ?? []).filter(record => isIncluded(originOf(record), excluded))
+  return toQuantityRecords(included).some(record => isProratedAt(cutoff, record))
 }
 
 export async function readDailyTotals(query: DailyQuery, span: Span): Promise<DailyQuantity[]> {

@@ -180,7 +180,7 @@ describe('sleep', () => {
     expect(await minutesAsleep([session('2025-03-02T12:00', '2025-03-03T16:00', 'ring'), staged])).toEqual([60, 1])
   })
 
-  it('lets only a kept staged session replace an unstaged one', async () => {
+  it('lets only an included staged session replace an unstaged one', async () => {
     const stages = [['01:00', '04:00', 4], ['04:00', '05:00', 1], ['05:00', '07:00', 6]]
     const staged = session('2025-03-03T01:00', '2025-03-03T07:00', 'watch', stages)
     const sessions = [session('2025-03-03T00:00', '2025-03-03T08:00', 'ring'), staged]

@@ -11,7 +11,7 @@ import { guardedApi, originOf, readOrigins, RECORD_TYPES } from './native-api'
 import { sourceOf } from './origins'
 import { readSessions } from './sessions'
 import { toSleepSamples } from './sleep-sessions'
-import { createTotalsMemory } from './totals-memory'
+import { createTotalsCache } from './totals-cache'
 import { toWorkouts } from './workouts'
 
 import type { HealthReader, ReadContext } from '../health-reader'
@@ -21,7 +21,7 @@ import type { Searches } from './sessions'
 import type { DataKind, HealthAccess, Span } from '@/core/types'
 
 export function createHealthConnectReader(host: HealthConnectHost): HealthReader {
-  const memory = createTotalsMemory(host.now)
+  const cache = createTotalsCache(host.now)
   const searches: Searches = new Map()
   const accessChecks = new WeakMap<ReadContext, Promise<HealthAccess>>()
   let stoppedByQuota = false
@@ -72,13 +72,19 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
 
   return {
     getAccess,
-    // The library handles one request at a time.
-    requestRead: () => request ??= requestAccess(host.api).finally(() => request = undefined),
+
+    requestRead() {
+      // The library handles one request at a time.
+      request ??= requestAccess(host.api).finally(() => {
+        request = undefined
+      })
+      return request
+    },
 
     forget(scope) {
       // Starting from nothing would run into the quota again.
       const dropsAll = scope === 'everything' && !stoppedByQuota
-      memory.forget(dropsAll ? 'everything' : 'recent')
+      cache.forget(dropsAll ? 'everything' : 'recent')
       if (dropsAll)
         searches.clear()
     },
@@ -86,7 +92,7 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
     async getWorkouts(start, end, excluded, context) {
       const records = await sessionsOf('workouts', { start, end }, excluded, context)
       const { refused } = await getAccess(context)
-      const workouts = await toWorkouts(records, { api: apiFor(context), memory, refused, excluded })
+      const workouts = await toWorkouts(records, { api: apiFor(context), cache, refused, excluded })
       stoppedByQuota = false
       return workouts
     },

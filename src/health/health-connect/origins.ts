@@ -28,6 +28,6 @@ export function sourceOf(origin: string): Required<SourceRow> {
   return { sourceId: origin, sourceName: APP_NAMES.get(origin) ?? origin }
 }
 
-export function isKept(origin: string, excluded: readonly string[]): boolean {
+export function isIncluded(origin: string, excluded: readonly string[]): boolean {
   return !excluded.includes(sourceOf(origin).sourceId)
 }

@@ -6,7 +6,7 @@ import { shiftDays } from '@/core/calendar'
 import { periodOf } from '@/core/periods'
 
 import { loadSources, readReplies } from '../load-recap'
-import { NARROWING_CALLS } from './sessions'
+import { MAX_SEARCH_CALLS } from './sessions'
 
 const YEAR = { kind: 'year', date: '2024-01-01' }
 const HOUR = 3_600_000
@@ -58,7 +58,7 @@ it('keeps every night of a watch beside an app whose every night is malformed, i
   const nights = DAYS.map(day => night(day, 'ring'))
   const phone = spoil(phoneWith({ nights }), 'SleepSession', record => record.sourceId === 'ring')
   expect(await phone.recap(YEAR)).toMatchObject({ nightsRecorded: 366, someUnreadable: true })
-  expect(phone.takeCost().calls).toBeLessThanOrEqual(NARROWING_CALLS + 40)
+  expect(phone.takeCost().calls).toBeLessThanOrEqual(MAX_SEARCH_CALLS + 40)
   const withoutRing = await phone.recap({ ...YEAR, excluded: ['ring'] })
   expect(withoutRing).toMatchObject({ nightsRecorded: 366, someUnreadable: false })
 })

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/core/calendar'
 import { lengthOf, mergeSpans, subtractSpans } from '@/core/spans'
 
 import { between, originOf, readAllPages, readOrigins, spanOf, unlessMalformed } from './native-api'
-import { isKept } from './origins'
+import { isIncluded } from './origins'
 
 import type { HealthConnectApi, NativeRecord } from './native-api'
 import type { Span } from '@/core/types'
@@ -30,8 +30,8 @@ interface Sessions<Type extends SessionType> {
 }
 
 /** Halving two years down to a minute takes 40 calls for one malformed record. With many, the lost spans stay wider. */
-export const NARROWING_CALLS = 300
-const NARROWEST_MS = MINUTE_MS
+export const MAX_SEARCH_CALLS = 300
+const MIN_SEARCH_SPAN_MS = MINUTE_MS
 
 /** Reads around the spans that an earlier search found, and halves each rejected span, widest first. */
 async function narrowByTime<Type extends SessionType>(query: SessionQuery<Type>): Promise<Sessions<Type>> {
@@ -54,7 +54,7 @@ async function narrowByTime<Type extends SessionType>(query: SessionQuery<Type>)
     rejected = [...rejected, ...newlyRejected]
     calls = 0
   }
-  while (calls < NARROWING_CALLS && rejected.some(part => lengthOf(part) > NARROWEST_MS)) {
+  while (calls < MAX_SEARCH_CALLS && rejected.some(part => lengthOf(part) > MIN_SEARCH_SPAN_MS)) {
     const [{ start, end }, ...narrower] = sortBy(rejected, part => -lengthOf(part))
     const middle = Math.floor((start + end) / 2)
     rejected = [...narrower, ...await read([{ start, end: middle }, { start: middle, end }])]
@@ -81,6 +81,6 @@ export async function readSessions<Type extends SessionType>(query: SessionQuery
   })
   // What only excluded apps lose is no loss.
   const culprits = origins.filter((_, index) => !replies[index])
-  const harmless = culprits.length > 0 && !culprits.some(origin => isKept(origin, excluded))
+  const harmless = culprits.length > 0 && !culprits.some(origin => isIncluded(origin, excluded))
   return { records: [...records, ...recovered], lost: harmless ? [] : lost }
 }

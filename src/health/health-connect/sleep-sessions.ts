@@ -4,7 +4,7 @@ import { lengthOf, mergeSpans, subtractSpans, uncoveredMs } from '@/core/spans'
 
 import { isValidSpan } from '../record-checks'
 import { originOf, spanOf } from './native-api'
-import { isKept, sourceOf } from './origins'
+import { isIncluded, sourceOf } from './origins'
 
 import type { NativeRecord } from './native-api'
 import type { SleepSample, SleepStage, Span } from '@/core/types'
@@ -20,13 +20,13 @@ const STAGES: Partial<Record<number, SleepStage>> = {
   7: 'inBed',
 }
 
-interface Session extends Span {
+interface SleepSession extends Span {
   sourceId: string
   sourceName: string
   stages: SleepSample[]
 }
 
-function toSession(record: NativeRecord<'SleepSession'>): Session {
+function toSleepSession(record: NativeRecord<'SleepSession'>): SleepSession {
   const { sourceId, sourceName } = sourceOf(originOf(record))
   const stages: SleepSample[] = []
   let endTime = ''
@@ -43,7 +43,7 @@ function toSession(record: NativeRecord<'SleepSession'>): Session {
   return { ...spanOf(record), sourceId, sourceName, stages: stages.filter(isValidSpan) }
 }
 
-function isStaged(session: Session): boolean {
+function isStaged(session: SleepSession): boolean {
   return session.stages.some(isAsleep)
 }
 
@@ -53,7 +53,8 @@ function isStaged(session: Session): boolean {
  * Nor does a session of over a day.
  */
 export function toSleepSamples(records: NativeRecord<'SleepSession'>[], excluded: readonly string[]): SleepSample[] {
-  const sessions = records.filter(record => isKept(originOf(record), excluded)).map(toSession).filter(isValidSpan)
+  const included = records.filter(record => isIncluded(originOf(record), excluded))
+  const sessions = included.map(toSleepSession).filter(isValidSpan)
   const staged = mergeSpans(sessions.filter(isStaged))
   return sessions.flatMap((session) => {
     const { sourceId, sourceName, stages } = session

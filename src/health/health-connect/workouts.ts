@@ -6,16 +6,16 @@ import { lengthOf, mergeSpans, uncoveredMs } from '@/core/spans'
 import { checkedWorkouts, isValidSpan } from '../record-checks'
 import { TYPE_BY_EXERCISE_CODE } from './exercise-types'
 import { originOf, RECORD_TYPES, spanOf, writtenAt } from './native-api'
-import { isKept, sourceOf } from './origins'
-import { readSessionTotals } from './session-totals'
+import { isIncluded, sourceOf } from './origins'
+import { readWorkoutTotals } from './workout-totals'
 
 import type { HealthConnectApi, NativeRecord } from './native-api'
-import type { Session, TotalsMemory } from './totals-memory'
+import type { TotalsCache, WorkoutSpan } from './totals-cache'
 import type { DataKind, HealthWorkout } from '@/core/types'
 
 interface TotalsSource {
   api: HealthConnectApi
-  memory: TotalsMemory
+  cache: TotalsCache
   refused: readonly DataKind[]
   excluded: readonly string[]
 }
@@ -45,19 +45,19 @@ function toWorkout(session: ExerciseSession): HealthWorkout {
 async function workoutsOfApp(
   origin: string,
   records: ExerciseSession[],
-  { api, memory, refused, excluded }: TotalsSource,
+  { api, cache, refused, excluded }: TotalsSource,
 ): Promise<HealthWorkout[]> {
   const workouts = records.map(toWorkout)
 
   async function totalsOf(kind: 'distance' | 'activeEnergy'): Promise<Map<string, number | undefined>> {
-    if (refused.includes(kind) || !isKept(origin, excluded))
+    if (refused.includes(kind) || !isIncluded(origin, excluded))
       return new Map()
-    const sessions = workouts.map(({ id, start, end, activityType }, index): Session => {
+    const sessions = workouts.map(({ id, start, end, activityType }, index): WorkoutSpan => {
       const ownRecordOnly = kind === 'distance' && !coversGround(activityType)
       return { id, start, end, written: writtenAt(records[index]), ownRecordOnly }
     })
-    const feed = { api, recordType: RECORD_TYPES[kind], origin }
-    return readSessionTotals(feed, sessions.filter(session => lengthOf(session) > 0), memory)
+    const query = { api, recordType: RECORD_TYPES[kind], origin }
+    return readWorkoutTotals(query, sessions.filter(session => lengthOf(session) > 0), cache)
   }
 
   const [distances, energies] = await Promise.all([totalsOf('distance'), totalsOf('activeEnergy')])

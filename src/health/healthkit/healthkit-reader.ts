@@ -86,13 +86,16 @@ export function createHealthKitReader(
 
   /** The sheet shows only while the user has not answered it. */
   function requestRead(): Promise<void> {
-    return request ??= ask(native.initHealthKit, { permissions: { read: READ_TYPES, write: [] } }).then(
-      () => void (answered = true),
+    request ??= ask(native.initHealthKit, { permissions: { read: READ_TYPES, write: [] } }).then(
+      () => {
+        answered = true
+      },
       (error: Error) => {
         request = undefined
         throw error
       },
     )
+    return request
   }
 
   /**

@@ -3,7 +3,7 @@ import { android } from '@test/phone-readers'
 import { amountRecord } from '@test/stand-ins/health-connect-records'
 import range from 'lodash/range'
 
-import { createTotalsMemory, TOTALS_KEPT } from './totals-memory'
+import { createTotalsCache, MAX_CACHED_TOTALS } from './totals-cache'
 
 const NOW = '2025-03-09T12:00'
 
@@ -34,7 +34,7 @@ it('reads a settled workout again once its app has edited it, and shows no dista
 })
 
 it('drops the oldest totals beyond its limit', () => {
-  const memory = createTotalsMemory(() => at(NOW))
-  range(TOTALS_KEPT + 1).forEach(id => memory.set('Distance', { id }, id))
-  expect([0, 1, TOTALS_KEPT].map(id => memory.get('Distance', { id }))).toEqual([undefined, 1, TOTALS_KEPT])
+  const cache = createTotalsCache(() => at(NOW))
+  range(MAX_CACHED_TOTALS + 1).forEach(id => cache.set('Distance', { id }, id))
+  expect([0, 1, MAX_CACHED_TOTALS].map(id => cache.get('Distance', { id }))).toEqual([undefined, 1, MAX_CACHED_TOTALS])
 })

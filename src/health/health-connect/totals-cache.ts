@@ -1,0 +1,51 @@
+import { DAY_MS, HOUR_MS } from '@/core/calendar'
+
+import type { ForgetScope } from '../health-reader'
+import type { Span } from '@/core/types'
+
+/** What a workout's total depends on. */
+export interface WorkoutSpan extends Span {
+  id: string
+  /** When the store last received it. */
+  written: number
+  /** It takes nothing from records that only overlap it. */
+  ownRecordOnly: boolean
+}
+
+/** Workouts' distances and energies, which can each cost a call to read. In memory only. */
+export interface TotalsCache {
+  get: (recordType: string, workout: WorkoutSpan) => number | undefined
+  set: (recordType: string, workout: WorkoutSpan, total: number) => void
+  forget: (scope: ForgetScope) => void
+}
+
+/** Two for each workout: about eight years of the busiest histories. */
+export const MAX_CACHED_TOTALS = 10_000
+/** A watch can send a workout's records days late, and an app writes them some time after the workout. */
+const SETTLED_AFTER_END_MS = 3 * DAY_MS
+const SETTLED_AFTER_WRITE_MS = HOUR_MS
+
+function keyOf(recordType: string, workout: WorkoutSpan): string {
+  return recordType + JSON.stringify(workout)
+}
+
+export function createTotalsCache(now: () => number): TotalsCache {
+  const totals = new Map<string, { total: number, settled: boolean }>()
+  return {
+    get: (recordType, workout) => totals.get(keyOf(recordType, workout))?.total,
+    set(recordType, workout, total) {
+      const settlesAt = Math.max(workout.end + SETTLED_AFTER_END_MS, workout.written + SETTLED_AFTER_WRITE_MS)
+      totals.set(keyOf(recordType, workout), { total, settled: now() >= settlesAt })
+      if (totals.size > MAX_CACHED_TOTALS) {
+        const [oldest] = totals.keys()
+        totals.delete(oldest)
+      }
+    },
+    forget(scope) {
+      for (const [key, { settled }] of totals) {
+        if (scope === 'everything' || !settled)
+          totals.delete(key)
+      }
+    },
+  }
+}
