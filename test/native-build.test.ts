@@ -44,6 +44,11 @@ describe('android', () => {
     ])
   })
 
+  it('has the patch to react-native-health-connect applied', () => {
+    const library = 'node_modules/react-native-health-connect/android/src/main/java/dev/matinzd/healthconnect'
+    expect(read(library, 'permissions/PermissionUtils.kt')).toContain('AccessType.READ, "ReadHealthDataHistory"')
+  })
+
   it('removes INTERNET from a release', () => {
     const release = read('android/app/src/release/AndroidManifest.xml')
     expect(release).toMatch(/android\.permission\.INTERNET" tools:node="remove"/)

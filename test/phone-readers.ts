@@ -43,7 +43,7 @@ export function android(records, now = LATER, settings = {}) {
 
 /** Takes what `denseHistory` gives, which is slow to build and can be shared. */
 export function denseAndroid({ history, stream, now }) {
-  const phone = android(history, now, { reportsHistoryGrant: false })
+  const phone = android(history, now)
   phone.native.records.Distance = stream
   return phone
 }

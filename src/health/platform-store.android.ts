@@ -1,4 +1,4 @@
-import { Linking, PermissionsAndroid } from 'react-native'
+import { Linking } from 'react-native'
 import * as healthConnect from 'react-native-health-connect'
 
 import { firstGrant } from '@/lib/first-grant'
@@ -6,16 +6,9 @@ import { firstGrant } from '@/lib/first-grant'
 import { createHealthConnectReader } from './health-connect/health-connect-reader'
 
 import type { PlatformStore } from './health-reader'
-import type { Permission } from 'react-native'
-
-const HISTORY_PERMISSION = 'android.permission.health.READ_HEALTH_DATA_HISTORY' as Permission
 
 export const platformStore: PlatformStore = {
-  reader: createHealthConnectReader({
-    api: { ...healthConnect, hasHistoryPermission: () => PermissionsAndroid.check(HISTORY_PERMISSION) },
-    firstGrant,
-    now: Date.now,
-  }),
+  reader: createHealthConnectReader({ api: healthConnect, firstGrant, now: Date.now }),
   canAskAgain: true,
   accessDirections: 'In Health Connect, tap App permissions, then Workout Recap. Past data is under Additional access.',
   // Opening the settings of a Health Connect that is not there would end the app.

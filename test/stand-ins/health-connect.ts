@@ -52,7 +52,7 @@ function replyOf(recordType: string, record: StoredRecord): object {
   return { ...nativeTimes(record), ...fields, ...amount, metadata }
 }
 
-/** Replies as react-native-health-connect does, going by its Kotlin and Health Connect's documented behaviour. */
+/** Replies as the patched react-native-health-connect does, going by its Kotlin and Health Connect's documentation. */
 export class HealthConnectStandIn {
   calls: Call[] = []
   /** Runs before each reply with data or permissions. It can wait, or throw. */
@@ -62,8 +62,6 @@ export class HealthConnectStandIn {
   sdkStatus = 3
   granted = [...TYPES]
   historyGranted = true
-  /** Android 14 and later tell whether history is granted. */
-  reportsHistoryGrant = true
   lastPageToken: '' | null = null
   /** Types of which every raw read rejects, as if it held a malformed record. */
   unreadable: ReadableType[] = []
@@ -95,7 +93,6 @@ export class HealthConnectStandIn {
       initialize: async () => this.count('initialize', this.initialize()),
       requestPermission: async () => this.count('requestPermission', this.dialog()),
       getGrantedPermissions: () => this.grantedPermissions(),
-      hasHistoryPermission: async () => this.count('checkHistory', this.historyGranted && this.reportsHistoryGrant),
       readRecords: (recordType: ReadableType, options: Request) => this.readPage({ ...options, recordType }),
       aggregateRecord: (request: Request) => this.aggregate(request),
       aggregateGroupByPeriod: (request: Request) => this.aggregateByDay(request),
@@ -130,7 +127,8 @@ export class HealthConnectStandIn {
 
   private async grantedPermissions(): Promise<object[]> {
     await this.admit({ name: 'getGrantedPermissions' })
-    return this.inBackground ? [] : this.granted.map(recordType => ({ accessType: 'read', recordType }))
+    const granted = this.historyGranted ? [...this.granted, 'ReadHealthDataHistory'] : this.granted
+    return this.inBackground ? [] : granted.map(recordType => ({ accessType: 'read', recordType }))
   }
 
   private async open(name: string, request: Request): Promise<{ call: Call, span: Span, records: StoredRecord[] }> {

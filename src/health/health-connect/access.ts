@@ -1,13 +1,10 @@
-import partition from 'lodash/partition'
-
 import { shiftDays } from '@/core/calendar'
 import { DATA_KINDS } from '@/core/types'
 
-import { QuotaError } from '../health-reader'
-import { between, RECORD_TYPES } from './native-api'
+import { RECORD_TYPES } from './native-api'
 
 import type { HealthConnectApi } from './native-api'
-import type { DataKind, HealthAccess } from '@/core/types'
+import type { HealthAccess } from '@/core/types'
 
 export interface HealthConnectHost {
   api: HealthConnectApi
@@ -19,8 +16,8 @@ const SDK_AVAILABLE = 3
 const SDK_NEEDS_UPDATE = 2
 /** Without the history permission, data from further before the first grant is left out without an error. */
 const HISTORY_LIMIT_DAYS = 30
-/** Access given in Settings can be older than the app's record of it, so proof must be clearly older than the limit. */
-const PROOF_MARGIN_DAYS = 7
+/** The library reports this grant only with our patch. */
+const HISTORY_PERMISSION = 'ReadHealthDataHistory'
 
 async function connect(api: HealthConnectApi): Promise<HealthAccess['store']> {
   const status = await api.getSdkStatus()
@@ -30,38 +27,30 @@ async function connect(api: HealthConnectApi): Promise<HealthAccess['store']> {
   return 'available'
 }
 
-async function findsRecordBefore(api: HealthConnectApi, granted: DataKind[], end: number): Promise<boolean> {
-  const options = { timeRangeFilter: between({ start: 0, end }), pageSize: 1 }
-  // A look that fails proves nothing. If the store is really failing, the recap's own queries say so.
-  const looks = await Promise.all(granted.map(kind => api.readRecords(RECORD_TYPES[kind], options).then(
-    page => page.records.length > 0,
-    error => error instanceof QuotaError && Promise.reject(error),
-  )))
-  return looks.includes(true)
+async function readableTypes(api: HealthConnectApi): Promise<string[]> {
+  const permissions = await api.getGrantedPermissions()
+  return permissions.filter(({ accessType }) => accessType === 'read').map(({ recordType }) => recordType)
 }
 
-async function readableFrom(host: HealthConnectHost, granted: DataKind[]): Promise<number | null> {
-  const stored = host.firstGrant.read()
-  // Health Connect starts its count again once every permission has been taken away.
-  const firstGrant = granted.length > 0 ? stored ?? host.now() : null
-  if (firstGrant !== stored)
-    host.firstGrant.write(firstGrant)
-  if (firstGrant === null || await host.api.hasHistoryPermission())
-    return null
-  const limit = shiftDays(firstGrant, -HISTORY_LIMIT_DAYS)
-  const proven = await findsRecordBefore(host.api, granted, shiftDays(limit, -PROOF_MARGIN_DAYS))
-  // The limit falls inside a day, so the first whole day is the next one.
-  return proven ? null : shiftDays(limit, 1)
+/** Health Connect starts its count again once every permission has been taken away. */
+function updateFirstGrant({ firstGrant, now }: HealthConnectHost, hasGrant: boolean): number | null {
+  const stored = firstGrant.read()
+  const instant = hasGrant ? stored ?? now() : null
+  if (instant !== stored)
+    firstGrant.write(instant)
+  return instant
 }
 
 export async function checkAccess(host: HealthConnectHost): Promise<HealthAccess> {
   const store = await connect(host.api)
   if (store !== 'available')
     return { store, refused: [...DATA_KINDS], readableFrom: null }
-  const permissions = await host.api.getGrantedPermissions()
-  const readable = permissions.filter(({ accessType }) => accessType === 'read').map(({ recordType }) => recordType)
-  const [granted, refused] = partition(DATA_KINDS, kind => readable.includes(RECORD_TYPES[kind]))
-  return { store, refused, readableFrom: await readableFrom(host, granted) }
+  const readable = await readableTypes(host.api)
+  const refused = DATA_KINDS.filter(kind => !readable.includes(RECORD_TYPES[kind]))
+  const firstGrant = updateFirstGrant(host, refused.length < DATA_KINDS.length)
+  const isLimited = firstGrant !== null && !readable.includes(HISTORY_PERMISSION)
+  // The limit falls inside a day, so the first whole day is the next one.
+  return { store, refused, readableFrom: isLimited ? shiftDays(firstGrant, 1 - HISTORY_LIMIT_DAYS) : null }
 }
 
 export async function requestAccess(api: HealthConnectApi): Promise<void> {
@@ -69,6 +58,6 @@ export async function requestAccess(api: HealthConnectApi): Promise<void> {
     return
   await api.requestPermission([
     ...DATA_KINDS.map(kind => ({ accessType: 'read' as const, recordType: RECORD_TYPES[kind] })),
-    { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+    { accessType: 'read', recordType: HISTORY_PERMISSION },
   ])
 }

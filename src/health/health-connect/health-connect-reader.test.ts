@@ -55,9 +55,10 @@ describe('the 30-day limit', () => {
     expect((await phone.reader.getAccess(newRead())).readableFrom).toBe(at('2025-02-19'))
   })
 
-  it('is lifted by finding an older record, where Android does not report the grant', async () => {
-    const recap = await android(records(), NOW, { reportsHistoryGrant: false }).recap({ kind: 'month' })
-    expect([recap.access.readableFrom, recap.previous.workoutCount]).toEqual([null, 1])
+  it('does not apply once past data is granted, though the store holds nothing older', async () => {
+    const phone = android({ workouts: [workout('new', '2025-03-04T07:00', 30)] }, NOW)
+    const recap = await phone.recap({ kind: 'month' })
+    expect([recap.access.readableFrom, figureOf(recap, 'workoutCount', {}).delta.kind]).toEqual([null, 'new'])
   })
 
   it('starts again after every permission was taken away', async () => {

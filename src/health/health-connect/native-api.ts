@@ -8,10 +8,7 @@ type SetupCalls = 'getSdkStatus' | 'initialize' | 'requestPermission' | 'getGran
 type DataCalls = 'readRecords' | 'aggregateRecord' | 'aggregateGroupByPeriod'
 
 /** The calls that the reader makes. None of them writes. */
-export interface HealthConnectApi extends Pick<typeof Library, SetupCalls | DataCalls> {
-  /** The library never reports this grant, and Android does only from version 14. */
-  hasHistoryPermission: () => Promise<boolean>
-}
+export type HealthConnectApi = Pick<typeof Library, SetupCalls | DataCalls>
 
 /** A wrong name here would end the app: the library does not catch that exception. */
 export const RECORD_TYPES = {

@@ -1,4 +1,4 @@
-import { at, sleep, workout } from '@test/builders'
+import { at, sleep } from '@test/builders'
 import { android, denseAndroid } from '@test/phone-readers'
 import { denseHistory } from '@test/stand-ins/dense-history'
 import range from 'lodash/range'
@@ -16,13 +16,6 @@ it.each([
   { code: 'UNDERLYING_ERROR', message: 'Request rejected. Rate limited request quota has been exceeded.' },
 ])('knows the quota by its message, under the code $code', async (quotaError) => {
   await expect(android({}, undefined, { quota: 0, quotaError }).recap()).rejects.toBeInstanceOf(QuotaError)
-})
-
-it('does not take the quota for a limit on history', async () => {
-  const settings = { reportsHistoryGrant: false }
-  const phone = android({ workouts: [workout('old', '2024-02-03T07:00', 30)] }, undefined, settings)
-  phone.native.beforeReply = ({ request }) => void (phone.native.quota = request?.pageSize === 1 ? 0 : 1)
-  await expect(phone.recap()).rejects.toBeInstanceOf(QuotaError)
 })
 
 describe('a dense Year that reaches the quota', () => {
