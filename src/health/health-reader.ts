@@ -11,7 +11,7 @@ import type {
 
 /** What the reader's methods share during one read. */
 export interface ReadContext extends ReadGuard {
-  /** Records that start in `span` had to be left out. */
+  /** A malformed record hides something in `span`: a workout, its distance or energy, or sleep. */
   noteUnreadable?: (span: Span) => void
 }
 

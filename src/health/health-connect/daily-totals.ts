@@ -4,8 +4,9 @@ import { MINUTE_MS, shiftDays } from '@/core/calendar'
 
 import { checkedDays } from '../record-checks'
 import { dayBefore, isProratedAt } from '../whole-day'
-import { between, originOf, readAllPages, readOrigins, totalOf, unlessMalformed } from './native-api'
+import { between, originOf, readOrigins, totalOf } from './native-api'
 import { isIncluded } from './origins'
+import { readAllPages } from './pages'
 import { toQuantityRecords } from './quantity-records'
 
 import type { HealthConnectApi, TotalType } from './native-api'
@@ -38,9 +39,9 @@ export async function cutsWholeDayRecord(query: DailyQuery, cutoff: number): Pro
     return false
   const midnight = shiftDays(cutoff, 0)
   // Where a malformed record hides the day, its first minute is the likeliest place.
-  const records = await unlessMalformed(readAllPages(api, recordType, dayBefore(cutoff), origins))
-    ?? await unlessMalformed(readAllPages(api, recordType, { start: midnight, end: midnight + MINUTE_MS }, origins))
-  const included = (records ?? []).filter(record => isIncluded(originOf(record), excluded))
+  const page = await readAllPages({ api, recordType, origins }, dayBefore(cutoff))
+    ?? await readAllPages({ api, recordType, origins }, { start: midnight, end: midnight + MINUTE_MS })
+  const included = (page?.records ?? []).filter(record => isIncluded(originOf(record), excluded))
   return toQuantityRecords(included).some(record => isProratedAt(cutoff, record))
 }
 

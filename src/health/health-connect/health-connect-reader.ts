@@ -57,7 +57,7 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
   ): Promise<NativeRecord<typeof RECORD_TYPES[Kind]>[]> {
     if (!await isGranted(kind, context))
       return []
-    const query = { api: apiFor(context), type: RECORD_TYPES[kind], span, excluded, searches }
+    const query = { api: apiFor(context), recordType: RECORD_TYPES[kind], span, excluded, searches }
     const { records, lost } = await readSessions(query)
     lost.forEach(span => context.noteUnreadable?.(span))
     return records
@@ -92,7 +92,7 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
     async getWorkouts(start, end, excluded, context) {
       const records = await sessionsOf('workouts', { start, end }, excluded, context)
       const { refused } = await getAccess(context)
-      const workouts = await toWorkouts(records, { api: apiFor(context), cache, refused, excluded })
+      const workouts = await toWorkouts(records, { ...context, api: apiFor(context), cache, refused, excluded })
       stoppedByQuota = false
       return workouts
     },

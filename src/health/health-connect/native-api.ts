@@ -29,13 +29,6 @@ export function guardedApi(api: HealthConnectApi, call: ReadGuard['call']): Heal
   return mapValues(api, (method: Method): Method => (...args) => call(() => method(...args))) as HealthConnectApi
 }
 
-/** Null when the reply was lost to a malformed record: its constructor throws, and takes the whole page with it. */
-export function unlessMalformed<Reply>(reply: Promise<Reply>): Promise<Reply | null> {
-  return reply.catch((error: { code?: string }) => {
-    return error.code === 'ARGUMENT_VALIDATION_ERROR' ? null : Promise.reject(error)
-  })
-}
-
 export function between({ start, end }: Span): { operator: 'between', startTime: string, endTime: string } {
   return { operator: 'between', startTime: new Date(start).toISOString(), endTime: new Date(end).toISOString() }
 }
@@ -63,24 +56,6 @@ interface Aggregate {
 export function totalOf(result: Library.AggregateResult<TotalType>): number {
   const { COUNT_TOTAL, DISTANCE, ACTIVE_CALORIES_TOTAL } = result as Aggregate
   return COUNT_TOTAL ?? DISTANCE?.inMeters ?? ACTIVE_CALORIES_TOTAL?.inKilocalories ?? 0
-}
-
-/** Every record that starts in `span`. The last page's token is null on some versions and empty on others. */
-export async function readAllPages<Type extends ReadableType>(
-  api: HealthConnectApi,
-  type: Type,
-  span: Span,
-  origins?: string[],
-): Promise<NativeRecord<Type>[]> {
-  const filters = { timeRangeFilter: between(span), ...origins && { dataOriginFilter: origins } }
-  const records: NativeRecord<Type>[] = []
-  let pageToken: string | undefined
-  do {
-    const page = await api.readRecords(type, { ...filters, ...pageToken && { pageToken } })
-    records.push(...page.records)
-    pageToken = page.pageToken
-  } while (pageToken)
-  return records
 }
 
 /** The packages that wrote a type in `span`. Only an ungrouped aggregate lists them reliably. */

@@ -1,11 +1,12 @@
 import sortBy from 'lodash/sortBy'
-import uniq from 'lodash/uniq'
+import union from 'lodash/union'
 
 import { MINUTE_MS } from '@/core/calendar'
 import { lengthOf, mergeSpans, subtractSpans } from '@/core/spans'
 
-import { between, originOf, readAllPages, readOrigins, spanOf, unlessMalformed } from './native-api'
+import { between, originOf, readOrigins, spanOf } from './native-api'
 import { isIncluded } from './origins'
+import { readAllPages, unlessMalformed } from './pages'
 
 import type { HealthConnectApi, NativeRecord } from './native-api'
 import type { Span } from '@/core/types'
@@ -17,7 +18,7 @@ export type Searches = Map<string, { rejected: Span[], calls: number }>
 
 interface SessionQuery<Type> {
   api: HealthConnectApi
-  type: Type
+  recordType: Type
   span: Span
   excluded: readonly string[]
   searches: Searches
@@ -35,22 +36,22 @@ const MIN_SEARCH_SPAN_MS = MINUTE_MS
 
 /** Reads around the spans that an earlier search found, and halves each rejected span, widest first. */
 async function narrowByTime<Type extends SessionType>(query: SessionQuery<Type>): Promise<Sessions<Type>> {
-  const { api, type, span, searches } = query
-  const key = `${type} ${span.start} ${span.end}`
+  const { api, recordType, span, searches } = query
+  const key = `${recordType} ${span.start} ${span.end}`
   const records: NativeRecord<Type>[] = []
   let { rejected, calls } = searches.get(key) ?? { rejected: [], calls: 0 }
 
   /** Gives the parts that the store rejects. */
   async function read(parts: Span[]): Promise<Span[]> {
-    const replies = await Promise.all(parts.map(part => unlessMalformed(readAllPages(api, type, part))))
-    records.push(...replies.flatMap(reply => reply ?? []))
+    const replies = await Promise.all(parts.map(part => readAllPages(query, part)))
+    records.push(...replies.flatMap(reply => reply?.records ?? []))
     return parts.filter((_, index) => !replies[index])
   }
 
   const newlyRejected = await read(subtractSpans(span, mergeSpans(rejected)))
   if (newlyRejected.length > 0) {
     // A store that rejects even a range without records is failing, and no record is to blame.
-    await api.readRecords(type, { timeRangeFilter: between({ start: 0, end: 1 }), pageSize: 1 })
+    await api.readRecords(recordType, { timeRangeFilter: between({ start: 0, end: 1 }), pageSize: 1 })
     rejected = [...rejected, ...newlyRejected]
     calls = 0
   }
@@ -66,16 +67,17 @@ async function narrowByTime<Type extends SessionType>(query: SessionQuery<Type>)
 
 /** Every session that starts in the span and can be read. One malformed record rejects its whole page. */
 export async function readSessions<Type extends SessionType>(query: SessionQuery<Type>): Promise<Sessions<Type>> {
-  const { api, type, excluded } = query
+  const { api, recordType, excluded } = query
   const { records, lost } = await narrowByTime(query)
   if (lost.length === 0)
     return { records, lost }
 
   // Other apps' records in the lost spans can still be read app by app.
   const reach = { start: lost[0].start, end: lost[lost.length - 1].end }
-  const origins = uniq([...records.map(originOf), ...await unlessMalformed(readOrigins(api, type, reach)) ?? []])
-  const replies = await Promise.all(origins.map(origin => unlessMalformed(readAllPages(api, type, reach, [origin]))))
-  const recovered = replies.flatMap(reply => reply ?? []).filter((record) => {
+  const originsInReach = await unlessMalformed(readOrigins(api, recordType, reach))
+  const origins = union(records.map(originOf), originsInReach)
+  const replies = await Promise.all(origins.map(origin => readAllPages({ api, recordType, origins: [origin] }, reach)))
+  const recovered = replies.flatMap(reply => reply?.records ?? []).filter((record) => {
     const { start } = spanOf(record)
     return lost.some(span => start >= span.start && start < span.end)
   })

@@ -12,10 +12,13 @@ export interface WorkoutSpan extends Span {
   ownRecordOnly: boolean
 }
 
+/** Metres or kcal. It is 0 where the app recorded none, and null where a malformed record hides it. */
+export type Total = number | null
+
 /** Workouts' distances and energies, which can each cost a call to read. In memory only. */
 export interface TotalsCache {
-  get: (recordType: string, workout: WorkoutSpan) => number | undefined
-  set: (recordType: string, workout: WorkoutSpan, total: number) => void
+  get: (recordType: string, workout: WorkoutSpan) => Total | undefined
+  set: (recordType: string, workout: WorkoutSpan, total: Total) => void
   forget: (scope: ForgetScope) => void
 }
 
@@ -30,7 +33,7 @@ function keyOf(recordType: string, workout: WorkoutSpan): string {
 }
 
 export function createTotalsCache(now: () => number): TotalsCache {
-  const totals = new Map<string, { total: number, settled: boolean }>()
+  const totals = new Map<string, { total: Total, settled: boolean }>()
   return {
     get: (recordType, workout) => totals.get(keyOf(recordType, workout))?.total,
     set(recordType, workout, total) {

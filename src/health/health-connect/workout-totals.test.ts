@@ -1,6 +1,7 @@
 import { app, at, workout } from '@test/builders'
 import { android, newRead } from '@test/phone-readers'
 import { amountRecord } from '@test/stand-ins/health-connect-records'
+import { totalOfOneApp } from '@test/stand-ins/health-connect-table'
 import fc from 'fast-check'
 import range from 'lodash/range'
 
@@ -92,16 +93,55 @@ describe.each(Object.keys(WAYS))('read %s, a session', (way) => {
     const anyRecord = fc.tuple(between(-40, 40), between(1, 25), between(1, 900), between(100, 102))
       .map(([from, minutes, value, written]) => record(from, minutes, value, { written: START + written * MINUTE }))
     await fc.assert(fc.asyncProperty(fc.array(anyRecord, { maxLength: 12 }), async (records) => {
-      const byAggregate = phoneWith(records, TOGETHER, { unreadable: ['Distance', 'ActiveCaloriesBurned'] })
-      expect(await totalsOf(phoneWith(records, way))).toEqual(await totalsOf(byAggregate))
-      expect(byAggregate.calls('aggregateRecord')).toHaveLength(4)
+      const total = Number(totalOfOneApp(records, OWN).toFixed(6)) || null
+      expect(await totalsOf(phoneWith(records, way))).toEqual([total, total])
     }), { numRuns: 40 })
   })
 })
 
-it('keeps a session\'s own record when a malformed one lies inside it', async () => {
-  const records = [record(0, 30.5, 5000), record(10, 1, 5, { malformed: true })]
-  expect(await totalsOf(phoneWith(records, TOGETHER))).toEqual([5000, 5000])
+describe('with a malformed record', () => {
+  const bad = (from, minutes) => record(from, minutes, 6000, { malformed: true })
+  const QUARTERS = stream(-430, 200, 15, 2500)
+
+  it.each([
+    ['that is the run\'s own, beside a whole-day total', [WHOLE_DAY, bad(0, 30)], 'running'],
+    ['that is the run\'s own', [bad(0, 30)], 'running'],
+    ['in the run\'s stream', [WHOLE_DAY, ...stream(0, 30, 1, 200), bad(10, 1)], 'running'],
+    ['in a finer stream', [...stream(0, 30, 0.25, 50), bad(2, 1)], 'running'],
+    ['that reaches into the run from hours before', [bad(-200, 300)], 'running'],
+    ['that is a strength workout\'s own', [bad(0, 30)], 'strengthTraining'],
+  ])('%s, the figure is missing and the recap says so each time', async (_, records, activityType) => {
+    for (const [spared, figure] of [['ActiveCaloriesBurned', 'distanceM'], ['Distance', 'energyKcal']]) {
+      const phone = phoneWith(records, TOGETHER, { activityType })
+      phone.native.records[spared] = [OWN]
+      const workouts = [{ distanceM: 5000, energyKcal: 5000, [figure]: null }]
+      expect(await phone.recap()).toMatchObject({ workouts, someUnreadable: true })
+      phone.reader.forget('recent')
+      expect(await phone.recap()).toMatchObject({ workouts, someUnreadable: true })
+    }
+  })
+
+  it.each([
+    ['inside a run that has its own', [record(0, 30.5, 5000), bad(10, 1)]],
+    ['just before a run that has its own', [OWN, bad(-5, 1)]],
+    ['hours before the run, in a stream', [...QUARTERS, bad(-200, 1)]],
+    ['after the run, in a stream', [...QUARTERS, bad(40, 1)]],
+  ])('%s, nothing is lost', async (_, records) => {
+    const recap = await phoneWith([WHOLE_DAY, ...records], TOGETHER).recap()
+    expect([Math.round(recap.totalDistanceM), recap.someUnreadable]).toEqual([5000, false])
+  })
+
+  it('in a stream from which a strength workout takes no distance, nothing is lost', async () => {
+    const phone = phoneWith([...QUARTERS, bad(-5, 1)], TOGETHER, { activityType: 'strengthTraining' })
+    phone.native.records.ActiveCaloriesBurned = []
+    expect(await phone.recap()).toMatchObject({ workouts: [{ distanceM: null }], someUnreadable: false })
+  })
+
+  it('nothing is said of a workout in neither period, or of an excluded app', async () => {
+    const phone = phoneWith([bad(0, 30)], TOGETHER)
+    expect((await phone.recap({ kind: 'day', date: '2025-03-08' })).someUnreadable).toBe(false)
+    expect((await phone.recap({ excluded: ['watch'] })).someUnreadable).toBe(false)
+  })
 })
 
 it('reads 600 workouts beside one malformed distance record in at most 60 calls', async () => {
@@ -112,9 +152,8 @@ it('reads 600 workouts beside one malformed distance record in at most 60 calls'
   expect(phone.takeCost().calls).toBeLessThanOrEqual(60)
 })
 
-it('fails on a page that the store refuses, and tries no aggregate for it', async () => {
+it('fails on a page that the store refuses', async () => {
   const phone = android({ workouts: [workout('a', START, 30, { ...app('Trail'), distanceM: 5000 })] })
   phone.native.beforeReply = ({ request }) => request?.recordType === 'Distance' && Promise.reject(new Error('Refused'))
   await expect(phone.recap()).rejects.toThrow('Refused')
-  expect(phone.calls('aggregateRecord')).toEqual([])
 })

@@ -9,11 +9,12 @@ import { originOf, RECORD_TYPES, spanOf, writtenAt } from './native-api'
 import { isIncluded, sourceOf } from './origins'
 import { readWorkoutTotals } from './workout-totals'
 
+import type { ReadContext } from '../health-reader'
 import type { HealthConnectApi, NativeRecord } from './native-api'
-import type { TotalsCache, WorkoutSpan } from './totals-cache'
+import type { Total, TotalsCache, WorkoutSpan } from './totals-cache'
 import type { DataKind, HealthWorkout } from '@/core/types'
 
-interface TotalsSource {
+interface TotalsQuery extends Pick<ReadContext, 'noteUnreadable'> {
   api: HealthConnectApi
   cache: TotalsCache
   refused: readonly DataKind[]
@@ -45,30 +46,34 @@ function toWorkout(session: ExerciseSession): HealthWorkout {
 async function workoutsOfApp(
   origin: string,
   records: ExerciseSession[],
-  { api, cache, refused, excluded }: TotalsSource,
+  { api, cache, refused, excluded, noteUnreadable }: TotalsQuery,
 ): Promise<HealthWorkout[]> {
   const workouts = records.map(toWorkout)
 
-  async function totalsOf(kind: 'distance' | 'activeEnergy'): Promise<Map<string, number | undefined>> {
+  async function totalsOf(kind: 'distance' | 'activeEnergy'): Promise<Map<string, Total | undefined>> {
     if (refused.includes(kind) || !isIncluded(origin, excluded))
       return new Map()
     const sessions = workouts.map(({ id, start, end, activityType }, index): WorkoutSpan => {
       const ownRecordOnly = kind === 'distance' && !coversGround(activityType)
       return { id, start, end, written: writtenAt(records[index]), ownRecordOnly }
     })
-    const query = { api, recordType: RECORD_TYPES[kind], origin }
+    const query = { api, recordType: RECORD_TYPES[kind], origins: [origin] }
     return readWorkoutTotals(query, sessions.filter(session => lengthOf(session) > 0), cache)
   }
 
   const [distances, energies] = await Promise.all([totalsOf('distance'), totalsOf('activeEnergy')])
-  return workouts.map(workout => (
-    { ...workout, distanceM: distances.get(workout.id) ?? null, energyKcal: energies.get(workout.id) ?? null }
-  ))
+  return workouts.map((workout) => {
+    const distance = distances.get(workout.id)
+    const energy = energies.get(workout.id)
+    if (distance === null || energy === null)
+      noteUnreadable?.(workout)
+    return { ...workout, distanceM: distance ?? null, energyKcal: energy ?? null }
+  })
 }
 
 /** Sessions as workouts, with the distance and energy that their own app recorded. */
-export async function toWorkouts(records: ExerciseSession[], source: TotalsSource): Promise<HealthWorkout[]> {
+export async function toWorkouts(records: ExerciseSession[], query: TotalsQuery): Promise<HealthWorkout[]> {
   const byApp = Object.entries(groupBy(records, originOf))
-  const workouts = await Promise.all(byApp.map(([origin, own]) => workoutsOfApp(origin, own, source)))
+  const workouts = await Promise.all(byApp.map(([origin, own]) => workoutsOfApp(origin, own, query)))
   return checkedWorkouts(workouts.flat())
 }

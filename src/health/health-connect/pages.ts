@@ -1,0 +1,47 @@
+import { between } from './native-api'
+
+import type { HealthConnectApi, NativeRecord, ReadableType } from './native-api'
+import type { Span } from '@/core/types'
+
+export interface RecordQuery<Type extends ReadableType> {
+  api: HealthConnectApi
+  recordType: Type
+  /** The packages to read, or undefined for all. */
+  origins?: string[]
+}
+
+export interface Page<Type extends ReadableType> {
+  records: NativeRecord<Type>[]
+  /** On the last page it is null on some versions and empty on others. */
+  pageToken?: string
+}
+
+/** Null when the reply was lost to a malformed record: its constructor throws, and takes the whole page with it. */
+export function unlessMalformed<Reply>(reply: Promise<Reply>): Promise<Reply | null> {
+  return reply.catch((error: { code?: string }) => {
+    return error.code === 'ARGUMENT_VALIDATION_ERROR' ? null : Promise.reject(error)
+  })
+}
+
+/** One page of the records that start in `span`, or null if one of them is malformed. */
+export function readPage<Type extends ReadableType>(
+  { api, recordType, origins }: RecordQuery<Type>,
+  span: Span,
+  options: { pageSize?: number, ascendingOrder?: boolean, pageToken?: string } = {},
+): Promise<Page<Type> | null> {
+  const filters = { timeRangeFilter: between(span), ...origins && { dataOriginFilter: origins } }
+  return unlessMalformed(api.readRecords(recordType, { ...filters, ...options }))
+}
+
+/** All the pages as one. */
+export async function readAllPages<Type extends ReadableType>(
+  query: RecordQuery<Type>,
+  span: Span,
+): Promise<Page<Type> | null> {
+  let all = await readPage(query, span)
+  while (all?.pageToken) {
+    const next = await readPage(query, span, { pageToken: all.pageToken })
+    all = next && { ...next, records: all.records.concat(next.records) }
+  }
+  return all
+}
