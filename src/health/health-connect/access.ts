@@ -18,6 +18,7 @@ const SDK_NEEDS_UPDATE = 2
 const HISTORY_LIMIT_DAYS = 30
 /** The library reports this grant only with our patch. */
 const HISTORY_PERMISSION = 'ReadHealthDataHistory'
+const RECHECK_DELAY_MS = 1000
 
 async function connect(api: HealthConnectApi): Promise<HealthAccess['store']> {
   const status = await api.getSdkStatus()
@@ -45,7 +46,12 @@ export async function checkAccess(host: HealthConnectHost): Promise<HealthAccess
   const store = await connect(host.api)
   if (store !== 'available')
     return { store, refused: [...DATA_KINDS], readableFrom: null }
-  const readable = await readableTypes(host.api)
+  let readable = await readableTypes(host.api)
+  // The first grant's date cannot be found again once it is dropped, so make sure that the app is not just leaving.
+  if (readable.length === 0 && host.firstGrant.read() !== null) {
+    await new Promise(resolve => setTimeout(resolve, RECHECK_DELAY_MS))
+    readable = await readableTypes(host.api)
+  }
   const refused = DATA_KINDS.filter(kind => !readable.includes(RECORD_TYPES[kind]))
   const firstGrant = updateFirstGrant(host, refused.length < DATA_KINDS.length)
   const isLimited = firstGrant !== null && !readable.includes(HISTORY_PERMISSION)

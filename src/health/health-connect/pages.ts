@@ -14,6 +14,8 @@ export interface Page<Type extends ReadableType> {
   records: NativeRecord<Type>[]
   /** On the last page it is null on some versions and empty on others. */
   pageToken?: string
+  /** The last reply held no records, which is also how the store answers as the app goes to the background. */
+  endsEmpty: boolean
 }
 
 /** Null when the reply was lost to a malformed record: its constructor throws, and takes the whole page with it. */
@@ -24,13 +26,14 @@ export function unlessMalformed<Reply>(reply: Promise<Reply>): Promise<Reply | n
 }
 
 /** One page of the records that start in `span`, or null if one of them is malformed. */
-export function readPage<Type extends ReadableType>(
+export async function readPage<Type extends ReadableType>(
   { api, recordType, origins }: RecordQuery<Type>,
   span: Span,
   options: { pageSize?: number, ascendingOrder?: boolean, pageToken?: string } = {},
 ): Promise<Page<Type> | null> {
   const filters = { timeRangeFilter: between(span), ...origins && { dataOriginFilter: origins } }
-  return unlessMalformed(api.readRecords(recordType, { ...filters, ...options }))
+  const reply = await unlessMalformed(api.readRecords(recordType, { ...filters, ...options }))
+  return reply && { ...reply, endsEmpty: reply.records.length === 0 }
 }
 
 /** All the pages as one. */

@@ -35,6 +35,7 @@ it('reads a settled workout again once its app has edited it, and shows no dista
 
 it('drops the oldest totals beyond its limit', () => {
   const cache = createTotalsCache(() => at(NOW))
-  range(MAX_CACHED_TOTALS + 1).forEach(id => cache.set('Distance', { id }, id))
-  expect([0, 1, MAX_CACHED_TOTALS].map(id => cache.get('Distance', { id }))).toEqual([undefined, 1, MAX_CACHED_TOTALS])
+  range(MAX_CACHED_TOTALS + 1).forEach(id => cache.set('Distance', { id }, { value: id }))
+  const values = [0, 1, MAX_CACHED_TOTALS].map(id => cache.get('Distance', { id })?.value)
+  expect(values).toEqual([undefined, 1, MAX_CACHED_TOTALS])
 })

@@ -12,8 +12,12 @@ export interface WorkoutSpan extends Span {
   ownRecordOnly: boolean
 }
 
-/** Metres or kcal. It is 0 where the app recorded none, and null where a malformed record hides it. */
-export type Total = number | null
+export interface Total {
+  /** Metres or kcal. It is 0 where the app recorded none, and null where a malformed record hides it. */
+  value: number | null
+  /** It rests on an empty reply, so it never settles. */
+  unproven?: boolean
+}
 
 /** Workouts' distances and energies, which can each cost a call to read. In memory only. */
 export interface TotalsCache {
@@ -38,7 +42,7 @@ export function createTotalsCache(now: () => number): TotalsCache {
     get: (recordType, workout) => totals.get(keyOf(recordType, workout))?.total,
     set(recordType, workout, total) {
       const settlesAt = Math.max(workout.end + SETTLED_AFTER_END_MS, workout.written + SETTLED_AFTER_WRITE_MS)
-      totals.set(keyOf(recordType, workout), { total, settled: now() >= settlesAt })
+      totals.set(keyOf(recordType, workout), { total, settled: !total.unproven && now() >= settlesAt })
       if (totals.size > MAX_CACHED_TOTALS) {
         const [oldest] = totals.keys()
         totals.delete(oldest)

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk'
 import partition from 'lodash/partition'
 
-import { HOUR_MS, MINUTE_MS } from '@/core/calendar'
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/calendar'
 import { byStart } from '@/core/spans'
 
 import { WHOLE_DAY_MS } from '../whole-day'
@@ -21,10 +21,13 @@ const PAGE_SIZE = 1000
 const WORKOUTS_PER_PAGE = 20
 /** Of the records before a workout, only the last few can reach into it. */
 const RECORDS_BEFORE = 10
+/** Long enough for a reply to hold records even where the workout has none, which proves that zero. */
+const LOOKBACK_MS = 30 * DAY_MS
 const PARALLEL_WORKOUTS = 4
 
-function totalFrom(workout: WorkoutSpan, records: QuantityRecord[]): number {
-  return ownTotal(workout, records) ?? (workout.ownRecordOnly ? 0 : streamTotal(workout, records))
+function totalFrom(workout: WorkoutSpan, records: QuantityRecord[], { endsEmpty }: Page<TotalType>): Total {
+  const value = ownTotal(workout, records) ?? (workout.ownRecordOnly ? 0 : streamTotal(workout, records))
+  return { value, unproven: endsEmpty }
 }
 
 function reachesBack({ records }: Page<TotalType>, instant: number): boolean {
@@ -36,7 +39,7 @@ async function readStream(query: AppQuery, workout: WorkoutSpan): Promise<Page<T
   const { start } = workout
   const end = workout.ownRecordOnly ? start + OWN_BOUNDS_MS + 1 : workout.end
   const pageSize = Math.min(PAGE_SIZE, Math.ceil((end - start) / MINUTE_MS) + RECORDS_BEFORE)
-  const page = await readPage(query, { start: start - WHOLE_DAY_MS, end }, { pageSize, ascendingOrder: false })
+  const page = await readPage(query, { start: start - LOOKBACK_MS, end }, { pageSize, ascendingOrder: false })
   if (page && (!page.pageToken || reachesBack(page, start - OWN_BOUNDS_MS)))
     return page
   const fromHourBefore = await readAllPages(query, { start: start - HOUR_MS, end })
@@ -49,13 +52,13 @@ async function readStream(query: AppQuery, workout: WorkoutSpan): Promise<Page<T
 async function readAlone(query: AppQuery, workout: WorkoutSpan): Promise<Total> {
   const stream = await readStream(query, workout)
   if (stream)
-    return totalFrom(workout, toQuantityRecords(stream.records))
+    return totalFrom(workout, toQuantityRecords(stream.records), stream)
   // Beside a malformed record, only the workout's own is sure to be its whole total.
   const nearStart = { start: workout.start - OWN_BOUNDS_MS, end: workout.start + OWN_BOUNDS_MS + 1 }
   const page = await readAllPages(query, nearStart)
-  if (!page)
-    return null
-  return ownTotal(workout, toQuantityRecords(page.records)) ?? (workout.ownRecordOnly ? 0 : null)
+  const records = toQuantityRecords(page?.records ?? [])
+  const isKnown = page && (workout.ownRecordOnly || ownTotal(workout, records) !== undefined)
+  return isKnown ? totalFrom(workout, records, page) : { value: null, unproven: page?.endsEmpty }
 }
 
 /** Each workout's total, by its id. Totals go into `cache` as they are found, so a stopped read loses none. */
@@ -79,12 +82,12 @@ export async function readWorkoutTotals(
     const page = await readPage(query, span, { pageSize: PAGE_SIZE })
     if (!page) {
       const half = Math.ceil(group.length / 2)
-      return half < WORKOUTS_PER_PAGE ? group : (await Promise.all(chunk(group, half).map(readTogether))).flat()
+      return group.length < WORKOUTS_PER_PAGE ? group : (await Promise.all(chunk(group, half).map(readTogether))).flat()
     }
     const records = toQuantityRecords(page.records)
     const completeUntil = page.pageToken ? records.at(-1)?.start ?? -Infinity : Infinity
     const [served, rest] = partition(group, workout => workout.end <= completeUntil)
-    served.forEach(workout => save(workout, totalFrom(workout, records)))
+    served.forEach(workout => save(workout, totalFrom(workout, records, page)))
     return served.length < WORKOUTS_PER_PAGE ? rest : readTogether(rest)
   }
 

@@ -63,8 +63,8 @@ async function workoutsOfApp(
 
   const [distances, energies] = await Promise.all([totalsOf('distance'), totalsOf('activeEnergy')])
   return workouts.map((workout) => {
-    const distance = distances.get(workout.id)
-    const energy = energies.get(workout.id)
+    const distance = distances.get(workout.id)?.value
+    const energy = energies.get(workout.id)?.value
     if (distance === null || energy === null)
       noteUnreadable?.(workout)
     return { ...workout, distanceM: distance ?? null, energyKcal: energy ?? null }
