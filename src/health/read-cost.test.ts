@@ -1,7 +1,8 @@
 import { app, at, sleep, workout } from '@test/builders'
 import { android, denseAndroid, iphone } from '@test/phone-readers'
-import { DENSE_APP, denseHistory, METRES_A_MINUTE } from '@test/stand-ins/dense-history'
+import { dailyTrainerHistory, DENSE_APP, denseHistory, METRES_A_MINUTE } from '@test/stand-ins/dense-history'
 import range from 'lodash/range'
+import remove from 'lodash/remove'
 import sumBy from 'lodash/sumBy'
 
 import { dailyInstants, HOUR_MS } from '@/core/calendar'
@@ -23,6 +24,33 @@ describe.each([['Android', android], ['iPhone', iphone]])('a year and its compar
     const { workoutCount, totalDistanceM, totalEnergyKcal } = await phone.recap({ ...YEAR, excluded: ['phone'] })
     expect([workoutCount, Math.round(totalDistanceM / 1609.344), totalEnergyKcal]).toEqual([600, 600, 180_000])
     expect(phone.takeCost().calls).toBeLessThanOrEqual(40)
+  })
+})
+
+describe('a year of daily training on Android, with distance and energy in 15-minute records', () => {
+  const isAway = ({ start }) => new Date(start).getMonth() % 6 === 0 && new Date(start).getDate() > 2
+
+  it.each([
+    ['with no break', () => {}],
+    ['with a month off twice a year', ({ history }) => remove(history.workouts, isAway)],
+    ['with a record for each second of its first morning', ({ stream }) => {
+      const seconds = range(at('2023-01-01T06:00'), at('2023-01-01T07:00'), 1000)
+      stream.push(...seconds.map(start => ({ ...stream[0], start, end: start + 1000 })))
+    }],
+    ['with a malformed record', ({ stream }) => stream[16].malformed = true],
+  ])('takes at most 450 calls %s, and 60 after a return', async (_, change) => {
+    const trainer = dailyTrainerHistory()
+    change(trainer)
+    const phone = denseAndroid(trainer)
+    phone.native.records.ActiveCaloriesBurned = trainer.stream
+    const { workoutCount, totalDistanceM, totalEnergyKcal } = await phone.recap(YEAR)
+    expect(workoutCount).toBeGreaterThan(300)
+    expect(totalDistanceM).toBeCloseTo(workoutCount * 60 * METRES_A_MINUTE)
+    expect(totalEnergyKcal).toBeCloseTo(totalDistanceM)
+    expect(phone.takeCost().calls).toBeLessThanOrEqual(450)
+    phone.reader.forget('recent')
+    await phone.recap(YEAR)
+    expect(phone.takeCost().calls).toBeLessThanOrEqual(60)
   })
 })
 

@@ -21,14 +21,14 @@ const ROUTINE: Partial<Record<number, { activityType: string, minutes: number }>
 
 export interface DenseHistory {
   history: HealthHistory
-  /** 600 records a day, one for each minute from 08:00. */
+  /** The app's records of distance, or of energy. */
   stream: StoredRecord[]
   /** The last evening. */
   now: number
 }
 
-function workoutsOn(morning: number): HealthWorkout[] {
-  const routine = ROUTINE[new Date(morning).getDay()]
+function workoutsOn(morning: number, weekday: number): HealthWorkout[] {
+  const routine = ROUTINE[weekday]
   if (!routine)
     return []
   const { activityType, minutes } = routine
@@ -38,22 +38,39 @@ function workoutsOn(morning: number): HealthWorkout[] {
   return [{ id: `w${morning}`, activityType, ...times, distanceM: null, energyKcal: minutes * 8, ...source }]
 }
 
-/** 2023 and 2024 from an app that writes by the minute, with four workouts a week. A phone counts steps too. */
-export function denseHistory(): DenseHistory {
-  const mornings = dailyInstants(new Date(2023, 0, 1).getTime(), 731, 8)
+function streamRecords(starts: number[], minutes: number): StoredRecord[] {
+  const record = amountRecord({ start: 0, end: 0, sourceId: DENSE_APP.id }, minutes * METRES_A_MINUTE)
+  return starts.map(start => ({ ...record, start, end: start + minutes * MINUTE_MS }))
+}
+
+/** 08:00 on each day of 2023 and 2024. */
+function mornings(): number[] {
+  return dailyInstants(new Date(2023, 0, 1).getTime(), 731, 8)
+}
+
+/** Adds the app's sleep and steps. A phone counts steps too. */
+function twoYearsWith(workouts: HealthWorkout[], stream: StoredRecord[]): DenseHistory {
   const sourceId = DENSE_APP.id
-  const quantities = mornings.flatMap(start => [sourceId, 'phone'].map((id): QuantitySample => (
+  const quantities = mornings().flatMap(start => [sourceId, 'phone'].map((id): QuantitySample => (
     { kind: 'steps', start, end: start + 10 * HOUR_MS, value: 9000, sourceId: id }
   )))
-  const sleep = mornings.map((morning): SleepSample => (
+  const sleep = mornings().map((morning): SleepSample => (
     { start: morning - 9 * HOUR_MS, end: morning - 2 * HOUR_MS, stage: 'asleepCore', sourceId }
   ))
   const sources = [DENSE_APP, { id: 'phone', name: 'Phone' }]
-  const { fields } = amountRecord({ start: 0, end: 0, sourceId }, METRES_A_MINUTE)
-  const minutes = mornings.flatMap(morning => range(morning, morning + 10 * HOUR_MS, MINUTE_MS))
-  return {
-    history: { sources, workouts: mornings.flatMap(workoutsOn), quantities, sleep },
-    stream: minutes.map(start => ({ start, end: start + MINUTE_MS, sourceId, value: METRES_A_MINUTE, fields })),
-    now: new Date(2024, 11, 31, 22).getTime(),
-  }
+  return { history: { sources, workouts, quantities, sleep }, stream, now: new Date(2024, 11, 31, 22).getTime() }
+}
+
+/** Four workouts a week, and a record for each minute from 08:00 to 18:00. */
+export function denseHistory(): DenseHistory {
+  const workouts = mornings().flatMap(morning => workoutsOn(morning, new Date(morning).getDay()))
+  const minutes = mornings().flatMap(morning => range(morning, morning + 10 * HOUR_MS, MINUTE_MS))
+  return twoYearsWith(workouts, streamRecords(minutes, 1))
+}
+
+/** Thursday's run on every day, and a record for each quarter of an hour, day and night. */
+export function dailyTrainerHistory(): DenseHistory {
+  const workouts = mornings().flatMap(morning => workoutsOn(morning, 4))
+  const quarters = range(new Date(2023, 0, 1).getTime(), new Date(2025, 0, 1).getTime(), 15 * MINUTE_MS)
+  return twoYearsWith(workouts, streamRecords(quarters, 15))
 }

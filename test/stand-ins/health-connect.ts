@@ -30,6 +30,13 @@ export interface Call {
   records?: number
 }
 
+interface OpenCall {
+  call: Call
+  span: Span
+  near: StoredRecord[]
+  isVisible: (record: StoredRecord) => boolean
+}
+
 const TYPES: ReadableType[] = ['ExerciseSession', 'Distance', 'Steps', 'ActiveCaloriesBurned', 'SleepSession']
 
 function fail(code: string, message: string): never {
@@ -131,7 +138,7 @@ export class HealthConnectStandIn {
     return this.inBackground ? [] : granted.map(recordType => ({ accessType: 'read', recordType }))
   }
 
-  private async open(name: string, request: Request): Promise<{ call: Call, span: Span, records: StoredRecord[] }> {
+  private async open(name: string, request: Request): Promise<OpenCall> {
     const call = { name, request }
     await this.admit(call)
     const { recordType, timeRangeFilter, pageSize = 0, dataOriginFilter: origins = [] } = request
@@ -142,19 +149,22 @@ export class HealthConnectStandIn {
       fail('ARGUMENT_VALIDATION_ERROR', 'The range is empty or the page size is bad')
     const oldest = this.historyGranted ? -Infinity : this.grantedAt - 30 * DAY_MS
     const hidden = name === 'readRecords' ? [] : this.offPriorityList
-    const records = recordsNear(this.records[recordType], span)
-      .filter(({ start }) => start >= oldest && start < this.now)
-      .filter(({ sourceId }) => (origins.length === 0 || origins.includes(sourceId)) && !hidden.includes(sourceId))
-    return { call, span, records: this.inBackground ? [] : records }
+    const isVisible = ({ start, sourceId }: StoredRecord): boolean => start >= oldest && start < this.now
+      && (origins.length === 0 || origins.includes(sourceId)) && !hidden.includes(sourceId)
+    return { call, span, near: this.inBackground ? [] : recordsNear(this.records[recordType], span), isVisible }
   }
 
   private async readPage(request: Request): Promise<object> {
-    const { call, span, records } = await this.open('readRecords', request)
-    const matches = records.filter(({ start }) => start >= span.start)
-    if (request.ascendingOrder === false)
-      matches.reverse()
+    const { call, span, near, isVisible } = await this.open('readRecords', request)
     const from = Number(request.pageToken ?? 0)
     const to = from + (request.pageSize ?? 1000)
+    const matches: StoredRecord[] = []
+    for (const record of request.ascendingOrder === false ? near.reverse() : near) {
+      if (record.start >= span.start && isVisible(record))
+        matches.push(record)
+      if (matches.length > to)
+        break
+    }
     const page = matches.slice(from, to)
     if (this.unreadable.includes(request.recordType) || page.some(record => record.malformed))
       fail('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime')
@@ -171,21 +181,21 @@ export class HealthConnectStandIn {
   }
 
   private async aggregate(request: Request): Promise<object> {
-    const { span, records } = await this.open('aggregateRecord', request)
-    const inside = records.filter(record => overlapMs(record, span) > 0)
+    const { span, near, isVisible } = await this.open('aggregateRecord', request)
+    const inside = near.filter(record => isVisible(record) && overlapMs(record, span) > 0)
     const total = request.dataOriginFilter?.length === 1 ? totalOfOneApp(inside, span) : this.totals(inside, [span])[0]
     return resultOf(request.recordType, total, uniq(inside.map(record => record.sourceId)))
   }
 
   /** Buckets repeat the start's local clock time. Their times carry no zone, and their origins are empty. */
   private async aggregateByDay(request: Request): Promise<object[]> {
-    const { span, records } = await this.open('aggregateGroupByPeriod', request)
+    const { span, near, isVisible } = await this.open('aggregateGroupByPeriod', request)
     const edge = (day: number): number => Math.min(shiftDays(span.start, day, span.start), span.end)
     const buckets: Span[] = []
     for (let day = 0; edge(day) < span.end; day++)
       buckets.push({ start: edge(day), end: edge(day + 1) })
     const local = (instant: number): string => format(instant, 'yyyy-MM-dd\'T\'HH:mm')
-    return this.totals(records, buckets).map((total, index) => ({
+    return this.totals(near.filter(isVisible), buckets).map((total, index) => ({
       startTime: local(buckets[index].start),
       endTime: local(buckets[index].end),
       result: resultOf(request.recordType, total, []),

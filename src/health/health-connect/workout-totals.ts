@@ -17,8 +17,11 @@ import type { Total, TotalsCache, WorkoutSpan } from './totals-cache'
 type AppQuery = RecordQuery<TotalType>
 
 const PAGE_SIZE = 1000
-/** Where a page would serve fewer workouts than this, they are read one by one. */
-const WORKOUTS_PER_PAGE = 20
+/** After a page that serves fewer workouts than this, the next ones are read one by one. */
+const MIN_WORKOUTS_PER_PAGE = 5
+/** That many, and four times as many after each further such page. So one holiday does not end the paging. */
+const FIRST_BACKOFF = 8
+const BACKOFF_FACTOR = 4
 /** Of the records before a workout, only the last few can reach into it. */
 const RECORDS_BEFORE = 10
 /** Long enough for a reply to hold records even where the workout has none, which proves that zero. */
@@ -74,25 +77,34 @@ export async function readWorkoutTotals(
     cache.set(query.recordType, workout, total)
   }
 
-  /** Most apps write one record for a workout, so one page serves hundreds. Gives the workouts that are left. */
-  async function readTogether(group: WorkoutSpan[]): Promise<WorkoutSpan[]> {
+  async function readOneByOne(group: WorkoutSpan[]): Promise<void> {
+    for (const batch of chunk(group, PARALLEL_WORKOUTS))
+      await Promise.all(batch.map(async workout => save(workout, await readAlone(query, workout))))
+  }
+
+  /** Most apps write one record for a workout, so one page serves hundreds. */
+  async function readTogether(group: WorkoutSpan[], backoff = FIRST_BACKOFF): Promise<void> {
     if (group.length === 0)
-      return []
+      return
     const span = { start: group[0].start - WHOLE_DAY_MS, end: Math.max(...group.map(workout => workout.end)) }
     const page = await readPage(query, span, { pageSize: PAGE_SIZE })
     if (!page) {
-      const half = Math.ceil(group.length / 2)
-      return group.length < WORKOUTS_PER_PAGE ? group : (await Promise.all(chunk(group, half).map(readTogether))).flat()
+      if (group.length <= 2 * backoff)
+        return readOneByOne(group)
+      for (const half of chunk(group, Math.ceil(group.length / 2)))
+        await readTogether(half, backoff)
+      return
     }
     const records = toQuantityRecords(page.records)
     const completeUntil = page.pageToken ? records.at(-1)?.start ?? -Infinity : Infinity
     const [served, rest] = partition(group, workout => workout.end <= completeUntil)
     served.forEach(workout => save(workout, totalFrom(workout, records, page)))
-    return served.length < WORKOUTS_PER_PAGE ? rest : readTogether(rest)
+    if (served.length >= MIN_WORKOUTS_PER_PAGE)
+      return readTogether(rest)
+    await readOneByOne(rest.slice(0, backoff))
+    return readTogether(rest.slice(backoff), backoff * BACKOFF_FACTOR)
   }
 
-  const unread = workouts.filter(workout => totals.get(workout.id) === undefined).sort(byStart)
-  for (const batch of chunk(await readTogether(unread), PARALLEL_WORKOUTS))
-    await Promise.all(batch.map(async workout => save(workout, await readAlone(query, workout))))
+  await readTogether(workouts.filter(workout => !totals.get(workout.id)).sort(byStart))
   return totals
 }
