@@ -15,9 +15,6 @@ export interface ReadContext extends ReadGuard {
   noteUnreadable?: (span: Span) => void
 }
 
-/** `recent` spares what a store is no longer likely to change. */
-export type ForgetScope = 'recent' | 'everything'
-
 /** The last arguments of a query: the ids of the excluded sources, and its read. */
 type Filter = [excluded: readonly string[], context: ReadContext]
 
@@ -36,8 +33,10 @@ export interface HealthReader {
   getSleepSamples: (start: number, end: number, ...filter: Filter) => Promise<SleepSample[]>
   /** Every source that has written something from `since` on. */
   listSources: (since: number, context: ReadContext) => Promise<SeenSource[]>
-  /** For a reader that caches answers. */
-  forget?: (scope: ForgetScope) => void
+  /** For a reader that caches answers. `recent` spares what a store is no longer likely to change. */
+  forget?: (scope: 'recent' | 'everything') => void
+  /** Tells such a reader how a recap's read has ended. `span` is the range of its workouts and sleep. */
+  onReadEnd?: (span: Span, error?: Error) => void
 }
 
 /** What a query rejects with when the store has had too many calls, and will answer again in a few minutes. */

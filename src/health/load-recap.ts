@@ -53,7 +53,10 @@ export async function readReplies(
 
 /** The one way to a RecapResult. If any query fails or hangs, so does the recap. */
 export function loadRecap(reader: HealthReader, request: RecapRequest, signal?: AbortSignal): Promise<RecapResult> {
-  return guardRead(async guard => calculateRecap(request, await readReplies(reader, request, guard)), signal)
+  const span = spansToRead(request.period).workouts
+  const recap = guardRead(async guard => calculateRecap(request, await readReplies(reader, request, guard)), signal)
+  recap.then(() => reader.onReadEnd?.(span), (error: Error) => reader.onReadEnd?.(span, error))
+  return recap
 }
 
 /** The sources that have written from `since` on, before exclusions. */

@@ -9,31 +9,25 @@ import { checkAccess, requestAccess } from './access'
 import { cutsWholeDayRecord, readDailyTotals } from './daily-totals'
 import { guardedApi, originOf, readOrigins, RECORD_TYPES } from './native-api'
 import { sourceOf } from './origins'
+import { createReadCaches } from './read-caches'
 import { readSessions } from './sessions'
 import { toSleepSamples } from './sleep-sessions'
-import { createTotalsCache } from './totals-cache'
 import { toWorkouts } from './workouts'
 
 import type { HealthReader, ReadContext } from '../health-reader'
 import type { HealthConnectHost } from './access'
 import type { HealthConnectApi, NativeRecord } from './native-api'
-import type { Searches } from './sessions'
 import type { DataKind, HealthAccess, Span } from '@/core/types'
 
 export function createHealthConnectReader(host: HealthConnectHost): HealthReader {
-  const cache = createTotalsCache(host.now)
-  const searches: Searches = new Map()
+  const { cacheFor, forget, onReadEnd } = createReadCaches(host.now)
   const accessChecks = new WeakMap<ReadContext, Promise<HealthAccess>>()
-  let stoppedByQuota = false
   let request: Promise<void> | undefined
 
   function apiFor({ call }: ReadContext): HealthConnectApi {
     return guardedApi(host.api, send => call(send).catch((error: Error) => {
       // Its code differs between versions of Android, and only the message tells.
-      if (!/quota/i.test(error.message))
-        throw error
-      stoppedByQuota = true
-      throw new QuotaError(error.message)
+      throw /quota/i.test(error.message) ? new QuotaError(error.message) : error
     }))
   }
 
@@ -57,6 +51,7 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
   ): Promise<NativeRecord<typeof RECORD_TYPES[Kind]>[]> {
     if (!await isGranted(kind, context))
       return []
+    const { searches } = cacheFor(span)
     const query = { api: apiFor(context), recordType: RECORD_TYPES[kind], span, excluded, searches }
     const { records, lost } = await readSessions(query)
     lost.forEach(span => context.noteUnreadable?.(span))
@@ -72,6 +67,8 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
 
   return {
     getAccess,
+    forget,
+    onReadEnd,
 
     requestRead() {
       // The library handles one request at a time.
@@ -81,20 +78,11 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
       return request
     },
 
-    forget(scope) {
-      // Starting from nothing would run into the quota again.
-      const dropsAll = scope === 'everything' && !stoppedByQuota
-      cache.forget(dropsAll ? 'everything' : 'recent')
-      if (dropsAll)
-        searches.clear()
-    },
-
     async getWorkouts(start, end, excluded, context) {
       const records = await sessionsOf('workouts', { start, end }, excluded, context)
       const { refused } = await getAccess(context)
-      const workouts = await toWorkouts(records, { ...context, api: apiFor(context), cache, refused, excluded })
-      stoppedByQuota = false
-      return workouts
+      const cache = cacheFor({ start, end }).totals
+      return toWorkouts(records, { ...context, api: apiFor(context), cache, refused, excluded })
     },
 
     getSleepSamples: async (start, end, excluded, context) =>

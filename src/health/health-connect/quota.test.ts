@@ -1,6 +1,7 @@
 import { at, sleep } from '@test/builders'
 import { android, denseAndroid } from '@test/phone-readers'
 import { denseHistory } from '@test/stand-ins/dense-history'
+import { amountRecord } from '@test/stand-ins/health-connect-records'
 import range from 'lodash/range'
 
 import { dailyInstants, HOUR_MS, MINUTE_MS } from '@/core/calendar'
@@ -48,6 +49,40 @@ describe('a dense Year that reaches the quota', () => {
     forgotten.forEach(phone.reader.forget)
     expect(await phone.recap(YEAR)).toEqual(recap)
     expect(phone.takeCost().calls).toBeLessThanOrEqual(wholeCost.calls - 300 + 40)
+  })
+
+  it('still reads only the rest after other periods were read and pulled', async () => {
+    const phone = await stoppedPhone()
+    for (const kind of ['week', 'day']) {
+      await phone.recap({ kind, date: '2024-12-23' })
+      phone.reader.forget('everything')
+    }
+    phone.takeCost()
+    expect(await phone.recap(YEAR)).toEqual(recap)
+    expect(phone.takeCost().calls).toBeLessThanOrEqual(wholeCost.calls - 300 + 40)
+    phone.reader.forget('recent')
+    await phone.recap(YEAR)
+    expect(phone.takeCost().calls).toBeLessThan(60)
+  })
+
+  it('keeps its progress when the quota stops its steps, after its workouts were read', async () => {
+    const phone = denseAndroid(dense)
+    const overQuota = () => lateCallsEnd().then(() => Promise.reject(new Error('API call quota exceeded')))
+    phone.native.beforeReply = ({ request }) => request?.recordType === 'Steps' && overQuota()
+    await expect(phone.recap(YEAR)).rejects.toThrow('quota')
+    await expect(phone.recap({ kind: 'week' })).rejects.toThrow('quota')
+    phone.native.beforeReply = () => {}
+    phone.reader.forget('everything')
+    phone.takeCost()
+    expect(await phone.recap(YEAR)).toEqual(recap)
+    expect(phone.takeCost().calls).toBeLessThan(60)
+  })
+
+  it('does not hold back a pull to refresh on one of its days', async () => {
+    const phone = await stoppedPhone()
+    phone.native.records.Distance = [amountRecord(dense.history.workouts[0], 1234)]
+    phone.reader.forget('everything')
+    expect((await phone.recap({ kind: 'day', date: '2023-01-02' })).totalDistanceM).toBe(1234)
   })
 
   it('is read afresh by a pull to refresh after it has been finished', async () => {

@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@/core/calendar'
 
-import type { ForgetScope } from '../health-reader'
 import type { Span } from '@/core/types'
 
 /** What a workout's total depends on. */
@@ -23,7 +22,8 @@ export interface Total {
 export interface TotalsCache {
   get: (recordType: string, workout: WorkoutSpan) => Total | undefined
   set: (recordType: string, workout: WorkoutSpan, total: Total) => void
-  forget: (scope: ForgetScope) => void
+  /** Drops the totals that may still change. */
+  dropUnsettled: () => void
 }
 
 /** Two for each workout: about eight years of the busiest histories. */
@@ -48,9 +48,9 @@ export function createTotalsCache(now: () => number): TotalsCache {
         totals.delete(oldest)
       }
     },
-    forget(scope) {
+    dropUnsettled() {
       for (const [key, { settled }] of totals) {
-        if (scope === 'everything' || !settled)
+        if (!settled)
           totals.delete(key)
       }
     },
