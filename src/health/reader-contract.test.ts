@@ -137,6 +137,38 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
     expect((await store.recap()).workouts).toMatchObject([{ ...sound, ...mended }])
   })
 
+  describe('a long or partial record', () => {
+    const APP = app('Trail')
+    const run = (id, from, minutes, distanceM, fields) =>
+      workout(id, `2025-03-${from}`, minutes, { distanceM, ...fields })
+    const ride = (...args) => ({ ...run(...args), activityType: 'cycling' })
+
+    it.each([
+      ['a timer left overnight', [run('a', '04T19:00', 900, 5000), run('b', '05T07:00', 35, 6000, APP)], 2, 35, 11],
+      ['a timer of 23 hours', [run('a', '04T19:00', 1380, 5000)], 1, 0, 5],
+      ['a timer of four days', [run('a', '04T19:00', 5760, 5000), run('b', '06T07:00', 35, 6000)], 2, 35, 11],
+      ['a timer with a copy', [run('a', '04T19:00', 1800, 7000), run('b', '04T19:02', 40, 7100, APP)], 1, 40, 7],
+      ['an ultra run', [run('a', '04T06:00', 1680, 160_000)], 1, 1680, 160],
+      ['a copy that was paused and ended two days later', [
+        run('a', '04T07:00', 33, 6000),
+        run('b', '04T07:00', 2880, 6100, { ...APP, durationSec: 2000 }),
+      ], 1, 33, 6],
+      ['a ride that a watch split, with a distance for one part', [
+        ride('a', '04T07:00', 35, null),
+        ride('b', '04T07:35', 25, 10_000),
+        ride('c', '04T07:00', 60, 24_000, APP),
+      ], 2, 60, 24],
+      ['a ride of steps', [ride('a', '04T07:00', 60, 300), ride('b', '04T07:00', 60, 30_000, APP)], 1, 60, 30],
+      ['a workout of no named sport', [
+        run('a', '04T07:00', 30, null, { activityType: 'other' }),
+        run('b', '04T07:00', 30, 5000, APP),
+      ], 1, 30, 5],
+    ])('is right for %s', async (_, workouts, count, minutes, km) => {
+      const { workoutCount, totalDurationSec, totalDistanceM } = await storeWith({ workouts }).recap()
+      expect([workoutCount, totalDurationSec / 60, Math.round(totalDistanceM) / 1000]).toEqual([count, minutes, km])
+    })
+  })
+
   describe('the day that is cut for the comparison', () => {
     const byTheMinute = range(1440).map(minute => steps(at('2025-03-02') + minute * 60_000, 1, 5, 'watch'))
 

@@ -82,7 +82,11 @@ describe.each(Object.keys(WAYS))('read %s, a session', (way) => {
     expect(await totalsOf(phoneWith(stream(-10, 6000, 1, 1), way, { minutes: 5760 }))).toEqual([5760, 5760])
   })
 
-  it.each(['strengthTraining', 'yoga'])('of %s takes distance only from its own record', async (activityType) => {
+  it('of no named sport takes its share of a stream', async () => {
+    expect(await totalsOf(phoneWith(stream(-300, 300, 1, 18), way, { activityType: 'other' }))).toEqual([540, 540])
+  })
+
+  it.each(['strengthTraining', 'yoga', 'badminton'])('of %s takes only its own distance', async (activityType) => {
     const allDay = stream(-300, 300, 1, 18)
     expect(await totalsOf(phoneWith(allDay, way, { activityType }))).toEqual([null, 540])
     expect(await totalsOf(phoneWith([...allDay, record(0, 30, 200)], way, { activityType }))).toEqual([200, 200])

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy'
 
-import { coversGround } from '@/core/activity-types'
+import { takesDistance } from '@/core/activity-types'
 import { lengthOf, mergeSpans, uncoveredMs } from '@/core/spans'
 
 import { checkedWorkouts, isValidSpan } from '../record-checks'
@@ -54,7 +54,7 @@ async function workoutsOfApp(
     if (refused.includes(kind) || !isIncluded(origin, excluded))
       return new Map()
     const sessions = workouts.map(({ id, start, end, activityType }, index): WorkoutSpan => {
-      const ownRecordOnly = kind === 'distance' && !coversGround(activityType)
+      const ownRecordOnly = kind === 'distance' && !takesDistance(activityType)
       return { id, start, end, written: writtenAt(records[index]), ownRecordOnly }
     })
     const query = { api, recordType: RECORD_TYPES[kind], origins: [origin] }
