@@ -169,6 +169,29 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
     })
   })
 
+  it('has no night from time in bed that was written in pieces', async () => {
+    const pieces = [['00:00', '03:00'], ['03:05', '07:00']]
+    const inBed = pieces.map(([from, to]) => sleep(`2025-03-04T${from}`, `2025-03-04T${to}`, 'inBed', 'phone'))
+    expect(await storeWith({ sleep: inBed }).recap()).toMatchObject({ nightsRecorded: 0, onlyInBed: true })
+  })
+
+  describe('a watch\'s one record over another app\'s legs', () => {
+    const whole = activityType => workout('whole', '2025-03-08T08:00', 150, { activityType })
+    const leg = (activityType, from, minutes) =>
+      workout(from, `2025-03-08T${from}`, minutes, { ...app('Trail'), activityType })
+    const [swim, ride, run] = [leg('swimming', '07:59', 28), leg('cycling', '08:31', 70), leg('running', '09:43', 47)]
+
+    it.each([
+      ['a triathlon', [whole('multisport'), swim, ride, run], 1],
+      ['a duathlon', [whole('multisport'), leg('running', '08:00', 28), ride, run], 1],
+      ['legs that leave much of it open', [whole('other'), swim, ride], 3],
+      ['legs of one sport', [whole('other'), leg('cycling', '08:00', 70), leg('cycling', '09:15', 70)], 3],
+      ['gym work', [whole('other'), leg('yoga', '08:00', 70), leg('strengthTraining', '09:15', 70)], 3],
+    ])('is counted right for %s', async (_, workouts, count) => {
+      expect((await storeWith({ workouts }).recap()).workoutCount).toBe(count)
+    })
+  })
+
   describe('the day that is cut for the comparison', () => {
     const byTheMinute = range(1440).map(minute => steps(at('2025-03-02') + minute * 60_000, 1, 5, 'watch'))
 
@@ -217,6 +240,16 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
 })
 
 describe('where a platform must differ', () => {
+  it('on Android a triathlon has no type of its own, and an excluded app\'s legs do not give it one', async () => {
+    const phone = android({ workouts: [
+      workout('whole', '2025-03-08T08:00', 60, { activityType: 'multisport' }),
+      workout('ride', '2025-03-08T08:00', 29, { ...app('Trail'), activityType: 'cycling' }),
+      workout('run', '2025-03-08T08:31', 29, app('Trail')),
+    ] })
+    expect((await phone.recap()).workouts).toMatchObject([{ activityType: 'multisport' }])
+    expect((await phone.recap({ excluded: ['trail'] })).workouts).toMatchObject([{ activityType: 'other' }])
+  })
+
   it('on Android a workout\'s energy is a record of active energy, so the store counts it in the day', async () => {
     const history = historyOf({ workouts: [workout('a', '2025-03-03T07:00', 30, { energyKcal: 300 })] })
     const recaps = await Promise.all([iphone(history).recap({ kind: 'day' }), android(history).recap({ kind: 'day' })])

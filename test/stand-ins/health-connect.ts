@@ -2,11 +2,10 @@ import { format } from 'date-fns/format'
 import uniq from 'lodash/uniq'
 
 import { DAY_MS, shiftDays } from '@/core/calendar'
-import { overlapMs } from '@/core/spans'
 import { mergeQuantities } from '@/health/fake/merge-quantities'
 
 import { nativeTimes, toStoredRecords } from './health-connect-records'
-import { recordsNear, totalOfOneApp } from './health-connect-table'
+import { recordsNear } from './health-connect-table'
 
 import type { StoredRecord } from './health-connect-records'
 import type { Span } from '@/core/types'
@@ -182,8 +181,8 @@ export class HealthConnectStandIn {
 
   private async aggregate(request: Request): Promise<object> {
     const { span, near, isVisible } = await this.open('aggregateRecord', request)
-    const inside = near.filter(record => isVisible(record) && overlapMs(record, span) > 0)
-    const total = request.dataOriginFilter?.length === 1 ? totalOfOneApp(inside, span) : this.totals(inside, [span])[0]
+    const inside = near.filter(record => isVisible(record) && (record.start >= span.start || record.end > span.start))
+    const [total] = this.totals(inside, [span])
     return resultOf(request.recordType, total, uniq(inside.map(record => record.sourceId)))
   }
 

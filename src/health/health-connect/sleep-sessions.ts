@@ -47,10 +47,14 @@ function isStaged(session: SleepSession): boolean {
   return session.stages.some(isAsleep)
 }
 
+function isHalfCovered(session: Span, spans: Span[]): boolean {
+  return uncoveredMs(session, spans) <= lengthOf(session) / 2
+}
+
 /**
  * A session with no asleep stage counts as asleep, less its waking stages and the time that staged sessions cover.
  * Where they cover half of it or more, they saw the same night better, and it does not count.
- * Nor does a session of over a day.
+ * Nor does a session of over a day, or one that is mostly time in bed, whose gaps are no sleep either.
  */
 export function toSleepSamples(records: NativeRecord<'SleepSession'>[], excluded: readonly string[]): SleepSample[] {
   const included = records.filter(record => isIncluded(originOf(record), excluded))
@@ -58,7 +62,9 @@ export function toSleepSamples(records: NativeRecord<'SleepSession'>[], excluded
   const staged = mergeSpans(sessions.filter(isStaged))
   return sessions.flatMap((session) => {
     const { sourceId, sourceName, stages } = session
-    if (isStaged(session) || lengthOf(session) > DAY_MS || uncoveredMs(session, staged) <= lengthOf(session) / 2)
+    if (isStaged(session) || lengthOf(session) > DAY_MS || isHalfCovered(session, staged))
+      return stages
+    if (isHalfCovered(session, mergeSpans(stages.filter(({ stage }) => stage === 'inBed'))))
       return stages
     const waking = mergeSpans(stages)
     const asleep = subtractSpans(session, staged).flatMap(part => subtractSpans(part, waking))

@@ -5,6 +5,7 @@ import { lengthOf, mergeSpans, uncoveredMs } from '@/core/spans'
 
 import { checkedWorkouts, isValidSpan } from '../record-checks'
 import { TYPE_BY_EXERCISE_CODE } from './exercise-types'
+import { withMultisport } from './multisport'
 import { originOf, RECORD_TYPES, spanOf, writtenAt } from './native-api'
 import { isIncluded, sourceOf } from './origins'
 import { readWorkoutTotals } from './workout-totals'
@@ -75,5 +76,5 @@ async function workoutsOfApp(
 export async function toWorkouts(records: ExerciseSession[], query: TotalsQuery): Promise<HealthWorkout[]> {
   const byApp = Object.entries(groupBy(records, originOf))
   const workouts = await Promise.all(byApp.map(([origin, own]) => workoutsOfApp(origin, own, query)))
-  return checkedWorkouts(workouts.flat())
+  return withMultisport(checkedWorkouts(workouts.flat()), query.excluded)
 }
