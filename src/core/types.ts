@@ -49,9 +49,12 @@ export interface SleepSample extends Span {
 export const DATA_KINDS = ['workouts', 'distance', 'steps', 'activeEnergy', 'sleep'] as const
 export type DataKind = typeof DATA_KINDS[number]
 
+/** A source supplies `timeInBed` in place of `sleep` where none of its samples is asleep. */
+export type SuppliedKind = DataKind | 'timeInBed'
+
 export interface SeenSource extends Source {
   /** What it has written, in the order of `DATA_KINDS`. */
-  supplies: DataKind[]
+  supplies: SuppliedKind[]
 }
 
 export interface HealthAccess {

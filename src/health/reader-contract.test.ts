@@ -89,13 +89,14 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
         energy('2025-03-04T07:00', 30, 100, 'band'),
         steps('2025-03-04T07:00', 30, 100, 'band'),
       ],
-      sleep: [sleep('2025-03-04T00:00', '2025-03-04T06:00', 'inBed', 'phone')],
+      sleep: [['inBed', 'phone'], ['inBed', 'band'], ['asleepCore', 'band']]
+        .map(([stage, sourceId]) => sleep('2025-03-04T00:00', '2025-03-04T06:00', stage, sourceId)),
     })
     const sources = sortBy(await loadSources(reader, at('2021-12-01')), 'id')
     expect(sources.map(({ id, supplies }) => [id, supplies])).toEqual([
-      ['band', ['steps', 'activeEnergy']],
+      ['band', ['steps', 'activeEnergy', 'sleep']],
       ['gym', ['workouts']],
-      ['phone', ['steps', 'sleep']],
+      ['phone', ['steps', 'timeInBed']],
       ['trail', ['workouts', 'distance']],
     ])
   })

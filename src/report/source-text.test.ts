@@ -1,8 +1,8 @@
 import { distinctName, suppliesText } from './source-text'
 
 it('says what a source supplies', () => {
-  expect([['workouts', 'sleep'], ['activeEnergy'], [], null].map(suppliesText))
-    .toEqual(['Workouts, sleep', 'Active energy', 'No recent data found', 'Not read yet'])
+  expect([['workouts', 'sleep'], ['activeEnergy'], ['steps', 'timeInBed'], [], null].map(suppliesText))
+    .toEqual(['Workouts, sleep', 'Active energy', 'Steps, time in bed', 'No recent data found', 'Not read yet'])
 })
 
 it.each([

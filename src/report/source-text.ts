@@ -1,13 +1,14 @@
+import lowerCase from 'lodash/lowerCase'
 import upperFirst from 'lodash/upperFirst'
 
-import type { DataKind, Source } from '@/core/types'
+import type { Source, SuppliedKind } from '@/core/types'
 
-export function kindsText(kinds: readonly DataKind[]): string {
-  return kinds.map(kind => kind === 'activeEnergy' ? 'active energy' : kind).join(', ')
+export function kindsText(kinds: readonly SuppliedKind[]): string {
+  return kinds.map(kind => lowerCase(kind)).join(', ')
 }
 
 /** `supplies` is null until the store has answered. */
-export function suppliesText(supplies: readonly DataKind[] | null): string {
+export function suppliesText(supplies: readonly SuppliedKind[] | null): string {
   return supplies === null ? 'Not read yet' : upperFirst(kindsText(supplies)) || 'No recent data found'
 }
 

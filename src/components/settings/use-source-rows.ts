@@ -10,12 +10,12 @@ import { useExclusions } from '@/stores/exclusions'
 import { exportChoiceOf, useSelection } from '@/stores/selection'
 
 import type { PeriodChoice } from '@/core/periods'
-import type { DataKind, SeenSource, Source } from '@/core/types'
+import type { SeenSource, Source, SuppliedKind } from '@/core/types'
 import type { ReadState } from '@/hooks/queries/read-state'
 
 export interface ListedSource extends Source {
   /** Null until the store has answered. */
-  supplies: DataKind[] | null
+  supplies: SuppliedKind[] | null
 }
 
 /** The sources that count in the last year or in a period on show, and the excluded ones, however old. */

@@ -182,4 +182,12 @@ describe('sleep', () => {
     expect(await minutesAsleep(sessions)).toEqual([300, 1])
     expect(await minutesAsleep(sessions, ['watch'])).toEqual([480, 1])
   })
+
+  it('lists the source of an unstaged night as supplying sleep, though a staged one replaces it', async () => {
+    const phone = android({})
+    const staged = session('2025-03-03T00:00', '2025-03-03T08:00', 'watch', [['00:00', '08:00', 4]])
+    phone.native.records.SleepSession = [session('2025-03-03T00:00', '2025-03-03T08:00', 'ring'), staged]
+    const sources = await phone.reader.listSources(at('2025-01-01'), newRead())
+    expect(sources).toMatchObject([{ id: 'ring', supplies: ['sleep'] }, { id: 'watch', supplies: ['sleep'] }])
+  })
 })

@@ -1,7 +1,6 @@
 import intersectionBy from 'lodash/intersectionBy'
 
 import { shiftDays } from '@/core/calendar'
-import { DATA_KINDS } from '@/core/types'
 
 import { QuotaError } from '../health-reader'
 import { seenSources } from '../seen-sources'
@@ -15,6 +14,7 @@ import { toSleepSamples } from './sleep-sessions'
 import { toWorkouts } from './workouts'
 
 import type { HealthReader, ReadContext } from '../health-reader'
+import type { SourceRow } from '../seen-sources'
 import type { HealthConnectHost } from './access'
 import type { HealthConnectApi, NativeRecord } from './native-api'
 import type { DataKind, HealthAccess, Span } from '@/core/types'
@@ -58,11 +58,9 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
     return records
   }
 
-  async function originsOf(kind: DataKind, span: Span, context: ReadContext): Promise<string[]> {
-    // Sessions are read whole, because an aggregate skips apps that the user took off the store's priority list.
-    if (kind === 'workouts' || kind === 'sleep')
-      return (await sessionsOf(kind, span, [], context)).map(originOf)
-    return await isGranted(kind, context) ? readOrigins(apiFor(context), RECORD_TYPES[kind], span) : []
+  async function writersOf(kind: DataKind, span: Span, context: ReadContext): Promise<SourceRow[]> {
+    const origins = await isGranted(kind, context) ? await readOrigins(apiFor(context), RECORD_TYPES[kind], span) : []
+    return origins.map(sourceOf)
   }
 
   return {
@@ -102,8 +100,17 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
     async listSources(since, context) {
       // Up to midnight, the range stays the same all day, and so does its search for malformed records.
       const span = { start: since, end: shiftDays(host.now(), 1) }
-      const origins = await Promise.all(DATA_KINDS.map(kind => originsOf(kind, span, context)))
-      const [workouts, anyDistance, steps, activeEnergy, sleep] = origins.map(ofKind => ofKind.map(sourceOf))
+      const [exerciseSessions, sleepSessions, anyDistance, steps, activeEnergy] = await Promise.all([
+        // Sessions are read whole, because an aggregate skips apps that the user took off the store's priority list.
+        sessionsOf('workouts', span, [], context),
+        sessionsOf('sleep', span, [], context),
+        writersOf('distance', span, context),
+        writersOf('steps', span, context),
+        writersOf('activeEnergy', span, context),
+      ])
+      const workouts = exerciseSessions.map(originOf).map(sourceOf)
+      // Each by itself, so that a source supplies sleep even where another's stages replace its nights.
+      const sleep = sleepSessions.flatMap(session => toSleepSamples([session], []))
       // Distance counts only through the same app's workouts.
       const distance = intersectionBy(anyDistance, workouts, source => source.sourceId)
       return seenSources({ workouts, distance, steps, activeEnergy, sleep })
