@@ -49,8 +49,8 @@ export interface PlatformStore {
   canAskAgain: boolean
   /** Where the user finds this app's read access. */
   accessDirections: string
-  /** What to choose, on a store that offers to share recent data only. */
-  historyAdvice?: string
+  /** What it means for a Year, on a store that offers to share recent data only. App Review rejects advice. */
+  historyHint?: string
   openAccessSettings: (access: HealthAccess) => Promise<void>
 }
 

@@ -6,12 +6,11 @@ import { screen } from 'expo-router/testing-library'
 
 import { platformStore } from '@/health/platform-store'
 
-const ADVICE_AND_PLACE = /allow all recorded data.*In the Health app, tap your picture/
-
-it('says on an iPhone\'s Onboarding to allow all recorded data, and where', async () => {
+it('says on an iPhone\'s Onboarding what 30 days mean for a Year, and not what to choose', async () => {
   behaveAs('ios')
   await launchApp({}, { onboarded: false })
-  expect(screen.getByText(ADVICE_AND_PLACE)).toBeOnTheScreen()
+  expect(screen.getByText(/only the past 30 days, a Year leaves out earlier days/)).toBeOnTheScreen()
+  expect(screen.getByText(/allow/i)).toHaveTextContent('Allow Health access')
 })
 
 it('says so on an iPhone\'s history notice, and leads to the Health app since HealthKit never asks twice', async () => {
@@ -21,7 +20,7 @@ it('says so on an iPhone\'s history notice, and leads to the Health app since He
   phone.native.limits = { Workout: at('2025-02-28T14:00') }
   await readFrom(phone)
   expect(screen.getByText(/before 1 Mar 2025/)).toBeOnTheScreen()
-  expect(screen.getByText(ADVICE_AND_PLACE)).toBeOnTheScreen()
+  expect(screen.getByText(/^Without access to older data.*In the Health app, tap your picture/)).toBeOnTheScreen()
   await tap('Open Health settings')
   expect(platformStore.openAccessSettings).toHaveBeenCalledTimes(1)
 })
@@ -30,5 +29,5 @@ it('does not speak of the Health app on Android', async () => {
   behaveAs('android')
   await launchApp({}, { onboarded: false })
   expect(screen.getByText('Allow Health access')).toBeOnTheScreen()
-  expect(screen.queryByText(/all recorded data|Health app/)).toBeNull()
+  expect(screen.queryByText(/30 days|Health app/)).toBeNull()
 })

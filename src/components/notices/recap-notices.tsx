@@ -2,7 +2,6 @@ import compact from 'lodash/compact'
 
 import { Remarks } from '@/components/ui/remarks'
 import { DATA_KINDS } from '@/core/types'
-import { platformStore } from '@/health/platform-store'
 import { historyLine } from '@/report/period-text'
 import { exclusionRemark, unreadableRemark } from '@/report/remarks'
 import { isBlank } from '@/report/sections'
@@ -16,8 +15,8 @@ import type { ReactElement } from 'react'
 
 const STORE_TITLES = { missing: 'Health Connect is missing', outdated: 'Health Connect needs an update' }
 const STORE_TEXT = 'Workout Recap reads your data from it. Install its latest version, then come back.'
-const NO_ACCESS_TEXT = 'Workout Recap can show nothing until you let it read.'
-const HISTORY_TEXT = 'The figures leave out those days, and nothing is compared, until you allow access to older data.'
+const NO_ACCESS_TEXT = 'Without access, Workout Recap has nothing to show.'
+const HISTORY_TEXT = 'Without access to older data, the figures leave out those days and nothing is compared.'
 
 /** Why figures may be absent or lower than expected. */
 export function RecapNotices({ recap, brief }: { recap: RecapResult, brief?: boolean }): ReactElement {
@@ -30,11 +29,10 @@ export function RecapNotices({ recap, brief }: { recap: RecapResult, brief?: boo
 
   const refusedText = `Workout Recap is not allowed to read this data: ${kindsText(access.refused)}.`
   const history = historyLine(recap)
-  const historyText = compact([HISTORY_TEXT, platformStore.historyAdvice]).join(' ')
   return (
     <>
       {access.refused.length > 0 && <AccessNotice {...shared} title="Some access is off" text={refusedText} />}
-      {history && <AccessNotice {...shared} title={history} text={historyText} />}
+      {history && <AccessNotice {...shared} title={history} text={HISTORY_TEXT} />}
       {access.refused.length === 0 && isBlank(recap) && <BlankYearHint {...shared} />}
       <Remarks centered lines={compact([exclusionRemark(recap), unreadableRemark(recap)])} />
     </>

@@ -53,11 +53,8 @@ const useStyles = schemeStyles(() => ({
 }))
 
 function historyPoints(): Point[] {
-  const { historyAdvice, accessDirections } = platformStore
-  if (!historyAdvice)
-    return []
-  const text = `${historyAdvice} You can change that later. ${accessDirections}`
-  return [{ icon: 'history', title: 'A year needs older data', text }]
+  const text = platformStore.historyHint
+  return text ? [{ icon: 'history', title: 'How far back it looks', text }] : []
 }
 
 function goOn(): void {
