@@ -15,7 +15,7 @@ globalThis.expo.modules.HealthAuthorization = {}
 export function behaveAs(platform: 'ios' | 'android') {
   const actual = jest.requireActual(`@/health/platform-store.${platform}`)
   const { reader, openAccessSettings, ...rest } = actual.platformStore
-  Object.assign(platformStore, { historyHint: undefined }, rest)
+  Object.assign(platformStore, { historyHint: undefined, syncHint: undefined }, rest)
 }
 
 /** Takes a phone from `phone-readers.ts`. */

@@ -51,6 +51,8 @@ export interface PlatformStore {
   accessDirections: string
   /** What it means for a Year, on a store that offers to share recent data only. App Review rejects advice. */
   historyHint?: string
+  /** Why a year can hold no workouts, on a store that tells the app that access is on. */
+  syncHint?: string
   openAccessSettings: (access: HealthAccess) => Promise<void>
 }
 

@@ -81,6 +81,7 @@ it('leads to Health Connect, and asks once that is installed', async () => {
 })
 
 it('goes straight to the settings where the store reveals no refusal', async () => {
+  behaveAs('ios')
   const prompts = answerWith(await launchApp(), OPEN_ACCESS)
   await settle()
   await tap('Open Health settings')

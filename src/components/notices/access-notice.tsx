@@ -38,8 +38,7 @@ export function AccessNotice({ title, text, brief, access }: AccessNoticeProps):
   const notice = { title, text, brief, icon: 'lock-outline', onAction: () => run(openSettings) } as const
   if (access.store !== 'available')
     return <Notice {...notice} action="Get Health Connect" />
-  const lacksAccess = access.refused.length > 0 || access.readableFrom !== null
-  if (platformStore.canAskAgain && lacksAccess && !hasAsked)
+  if (platformStore.canAskAgain && !hasAsked)
     return <Notice {...notice} action="Allow access" onAction={() => run(ask)} />
   return <Notice {...notice} text={`${text} ${platformStore.accessDirections}`} action="Open Health settings" />
 }

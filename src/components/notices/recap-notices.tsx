@@ -2,13 +2,14 @@ import compact from 'lodash/compact'
 
 import { Remarks } from '@/components/ui/remarks'
 import { DATA_KINDS } from '@/core/types'
+import { platformStore } from '@/health/platform-store'
 import { historyLine } from '@/report/period-text'
 import { exclusionRemark, unreadableRemark } from '@/report/remarks'
 import { isBlank } from '@/report/sections'
 import { kindsText } from '@/report/source-text'
 
 import { AccessNotice } from './access-notice'
-import { BlankYearHint } from './blank-year-hint'
+import { BlankYearHint, SyncHint } from './blank-year-hint'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -29,11 +30,14 @@ export function RecapNotices({ recap, brief }: { recap: RecapResult, brief?: boo
 
   const refusedText = `Workout Recap is not allowed to read this data: ${kindsText(access.refused)}.`
   const history = historyLine(recap)
+  const { syncHint } = platformStore
+  const foundNoWorkouts = !access.refused.includes('workouts') && recap.workoutCount + recap.previous.workoutCount === 0
   return (
     <>
       {access.refused.length > 0 && <AccessNotice {...shared} title="Some access is off" text={refusedText} />}
       {history && <AccessNotice {...shared} title={history} text={HISTORY_TEXT} />}
       {access.refused.length === 0 && isBlank(recap) && <BlankYearHint {...shared} />}
+      {syncHint && foundNoWorkouts && <SyncHint text={syncHint} />}
       <Remarks centered lines={compact([exclusionRemark(recap), unreadableRemark(recap)])} />
     </>
   )
