@@ -69,8 +69,6 @@ export class HealthConnectStandIn {
   granted = [...TYPES]
   historyGranted = true
   lastPageToken: '' | null = null
-  /** Types of which every raw read rejects, as if it held a malformed record. */
-  unreadable: ReadableType[] = []
   /** Apps that aggregates leave out. */
   offPriorityList: string[] = []
   inBackground = false
@@ -165,7 +163,7 @@ export class HealthConnectStandIn {
         break
     }
     const page = matches.slice(from, to)
-    if (this.unreadable.includes(request.recordType) || page.some(record => record.malformed))
+    if (page.some(record => record.malformed))
       fail('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime')
     call.records = page.length
     return {

@@ -4,18 +4,25 @@ import { MINUTE_MS, shiftDays } from '@/core/calendar'
 
 import { checkedDays } from '../record-checks'
 import { dayBefore, isProratedAt } from '../whole-day'
-import { between, originOf, readOrigins, totalOf } from './native-api'
+import { between, originOf } from './native-api'
 import { isIncluded } from './origins'
-import { readAllPages } from './pages'
 import { toQuantityRecords } from './quantity-records'
+import { readAllPages, readOrigins } from './queries'
 
-import type { HealthConnectApi, TotalType } from './native-api'
+import type { RecordQuery } from './queries'
 import type { DailyQuantity, Span } from '@/core/types'
 
-interface DailyQuery {
-  api: HealthConnectApi
-  recordType: TotalType
+interface DailyQuery extends RecordQuery<'Steps' | 'ActiveCaloriesBurned'> {
   excluded: readonly string[]
+}
+
+interface Aggregate {
+  COUNT_TOTAL?: number
+  ACTIVE_CALORIES_TOTAL?: { inKilocalories: number }
+}
+
+function totalOf({ COUNT_TOTAL, ACTIVE_CALORIES_TOTAL }: Aggregate): number {
+  return COUNT_TOTAL ?? ACTIVE_CALORIES_TOTAL?.inKilocalories ?? 0
 }
 
 /** Buckets repeat the clock time of the range's start, so a first day that has no midnight is read by itself. */
@@ -26,22 +33,21 @@ function midnightAligned({ start, end }: Span): Span[] {
 }
 
 /** The origins to include, or undefined for all. The store would take an empty list to mean all, too. */
-async function originsToRead({ api, recordType, excluded }: DailyQuery, span: Span): Promise<string[] | undefined> {
-  const origins = excluded.length > 0 ? await readOrigins(api, recordType, span) : []
-  const included = origins.filter(origin => isIncluded(origin, excluded))
+async function originsToRead(query: DailyQuery, span: Span): Promise<string[] | undefined> {
+  const origins = query.excluded.length > 0 ? await readOrigins(query, span) : []
+  const included = origins.filter(origin => isIncluded(origin, query.excluded))
   return included.length < origins.length ? included : undefined
 }
 
 export async function cutsWholeDayRecord(query: DailyQuery, cutoff: number): Promise<boolean> {
-  const { api, recordType, excluded } = query
   const origins = await originsToRead(query, dayBefore(cutoff))
   if (origins?.length === 0)
     return false
   const midnight = shiftDays(cutoff, 0)
   // Where a malformed record hides the day, its first minute is the likeliest place.
-  const page = await readAllPages({ api, recordType, origins }, dayBefore(cutoff))
-    ?? await readAllPages({ api, recordType, origins }, { start: midnight, end: midnight + MINUTE_MS })
-  const included = (page?.records ?? []).filter(record => isIncluded(originOf(record), excluded))
+  const page = await readAllPages({ ...query, origins }, dayBefore(cutoff))
+    ?? await readAllPages({ ...query, origins }, { start: midnight, end: midnight + MINUTE_MS })
+  const included = (page?.records ?? []).filter(record => isIncluded(originOf(record), query.excluded))
   return toQuantityRecords(included).some(record => isProratedAt(cutoff, record))
 }
 
@@ -59,6 +65,6 @@ export async function readDailyTotals(query: DailyQuery, span: Span): Promise<Da
   return checkedDays(buckets.flat().map(({ startTime, result }) => ({
     // Bucket times are local and carry no zone.
     date: parseISO(startTime.slice(0, 10)).getTime(),
-    value: totalOf(result),
+    value: totalOf(result as Aggregate),
   })))
 }

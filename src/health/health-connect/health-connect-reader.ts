@@ -6,8 +6,9 @@ import { QuotaError } from '../health-reader'
 import { seenSources } from '../seen-sources'
 import { checkAccess, requestAccess } from './access'
 import { cutsWholeDayRecord, readDailyTotals } from './daily-totals'
-import { guardedApi, originOf, readOrigins, RECORD_TYPES } from './native-api'
+import { guardedApi, originOf, RECORD_TYPES } from './native-api'
 import { sourceOf } from './origins'
+import { readOrigins } from './queries'
 import { createReadCaches } from './read-caches'
 import { readSessions } from './sessions'
 import { toSleepSamples } from './sleep-sessions'
@@ -17,6 +18,7 @@ import type { HealthReader, ReadContext } from '../health-reader'
 import type { SourceRow } from '../seen-sources'
 import type { HealthConnectHost } from './access'
 import type { HealthConnectApi, NativeRecord } from './native-api'
+import type { RecordQuery } from './queries'
 import type { DataKind, HealthAccess, Span } from '@/core/types'
 
 export function createHealthConnectReader(host: HealthConnectHost): HealthReader {
@@ -38,9 +40,13 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
     return check
   }
 
-  /** A query for a refused type would reject, where the app needs an empty list. */
-  async function isGranted(kind: DataKind, context: ReadContext): Promise<boolean> {
-    return !(await getAccess(context)).refused.includes(kind)
+  /** Null for a refused type. Its query would reject, where the app needs an empty list. */
+  async function queryFor<Kind extends DataKind>(
+    kind: Kind,
+    context: ReadContext,
+  ): Promise<RecordQuery<typeof RECORD_TYPES[Kind]> | null> {
+    const { refused } = await getAccess(context)
+    return refused.includes(kind) ? null : { api: apiFor(context), recordType: RECORD_TYPES[kind] }
   }
 
   async function sessionsOf<Kind extends 'workouts' | 'sleep'>(
@@ -49,18 +55,17 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
     excluded: readonly string[],
     context: ReadContext,
   ): Promise<NativeRecord<typeof RECORD_TYPES[Kind]>[]> {
-    if (!await isGranted(kind, context))
+    const query = await queryFor(kind, context)
+    if (!query)
       return []
-    const { searches } = cacheFor(span)
-    const query = { api: apiFor(context), recordType: RECORD_TYPES[kind], span, excluded, searches }
-    const { records, lost } = await readSessions(query)
+    const { records, lost } = await readSessions({ ...query, span, excluded, searches: cacheFor(span).searches })
     lost.forEach(span => context.noteUnreadable?.(span))
     return records
   }
 
   async function writersOf(kind: DataKind, span: Span, context: ReadContext): Promise<SourceRow[]> {
-    const origins = await isGranted(kind, context) ? await readOrigins(apiFor(context), RECORD_TYPES[kind], span) : []
-    return origins.map(sourceOf)
+    const query = await queryFor(kind, context)
+    return query ? (await readOrigins(query, span)).map(sourceOf) : []
   }
 
   return {
@@ -87,14 +92,14 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
       toSleepSamples(await sessionsOf('sleep', { start, end }, excluded, context), excluded),
 
     async getDailyQuantity(kind, start, end, ...[excluded, context]) {
-      const query = { api: apiFor(context), recordType: RECORD_TYPES[kind], excluded }
+      const query = await queryFor(kind, context)
       // An empty range would reject too.
-      return await isGranted(kind, context) && end > start ? readDailyTotals(query, { start, end }) : []
+      return query && end > start ? readDailyTotals({ ...query, excluded }, { start, end }) : []
     },
 
     async cutsWholeDayRecord(kind, cutoff, excluded, context) {
-      const query = { api: apiFor(context), recordType: RECORD_TYPES[kind], excluded }
-      return await isGranted(kind, context) && cutsWholeDayRecord(query, cutoff)
+      const query = await queryFor(kind, context)
+      return query !== null && cutsWholeDayRecord({ ...query, excluded }, cutoff)
     },
 
     async listSources(since, context) {

@@ -45,20 +45,3 @@ export function originOf({ metadata }: { metadata?: { dataOrigin?: string } }): 
 export function writtenAt({ metadata }: { metadata?: { lastModifiedTime?: string } }): number {
   return Date.parse(metadata?.lastModifiedTime ?? '') || 0
 }
-
-interface Aggregate {
-  COUNT_TOTAL?: number
-  DISTANCE?: { inMeters: number }
-  ACTIVE_CALORIES_TOTAL?: { inKilocalories: number }
-}
-
-/** Steps, metres or kcal. */
-export function totalOf(result: Library.AggregateResult<TotalType>): number {
-  const { COUNT_TOTAL, DISTANCE, ACTIVE_CALORIES_TOTAL } = result as Aggregate
-  return COUNT_TOTAL ?? DISTANCE?.inMeters ?? ACTIVE_CALORIES_TOTAL?.inKilocalories ?? 0
-}
-
-/** The packages that wrote a type in `span`. Only an ungrouped aggregate lists them reliably. */
-export async function readOrigins(api: HealthConnectApi, recordType: ReadableType, span: Span): Promise<string[]> {
-  return (await api.aggregateRecord({ recordType, timeRangeFilter: between(span) })).dataOrigins
-}

@@ -4,11 +4,12 @@ import union from 'lodash/union'
 import { MINUTE_MS } from '@/core/calendar'
 import { lengthOf, mergeSpans, subtractSpans } from '@/core/spans'
 
-import { between, originOf, readOrigins, spanOf } from './native-api'
+import { between, originOf, spanOf } from './native-api'
 import { isIncluded } from './origins'
-import { readAllPages, unlessMalformed } from './pages'
+import { readAllPages, readOrigins, unlessMalformed } from './queries'
 
-import type { HealthConnectApi, NativeRecord } from './native-api'
+import type { NativeRecord } from './native-api'
+import type { RecordQuery } from './queries'
 import type { Span } from '@/core/types'
 
 type SessionType = 'ExerciseSession' | 'SleepSession'
@@ -16,9 +17,7 @@ type SessionType = 'ExerciseSession' | 'SleepSession'
 /** For each range that holds malformed records: the spans in which they start, and the calls spent to find those. */
 export type Searches = Map<string, { rejected: Span[], calls: number }>
 
-interface SessionQuery<Type> {
-  api: HealthConnectApi
-  recordType: Type
+interface SessionQuery<Type extends SessionType> extends RecordQuery<Type> {
   span: Span
   excluded: readonly string[]
   searches: Searches
@@ -67,22 +66,21 @@ async function narrowByTime<Type extends SessionType>(query: SessionQuery<Type>)
 
 /** Every session that starts in the span and can be read. One malformed record rejects its whole page. */
 export async function readSessions<Type extends SessionType>(query: SessionQuery<Type>): Promise<Sessions<Type>> {
-  const { api, recordType, excluded } = query
   const { records, lost } = await narrowByTime(query)
   if (lost.length === 0)
     return { records, lost }
 
   // Other apps' records in the lost spans can still be read app by app.
   const reach = { start: lost[0].start, end: lost[lost.length - 1].end }
-  const originsInReach = await unlessMalformed(readOrigins(api, recordType, reach))
+  const originsInReach = await unlessMalformed(readOrigins(query, reach))
   const origins = union(records.map(originOf), originsInReach)
-  const replies = await Promise.all(origins.map(origin => readAllPages({ api, recordType, origins: [origin] }, reach)))
+  const replies = await Promise.all(origins.map(origin => readAllPages({ ...query, origins: [origin] }, reach)))
   const recovered = replies.flatMap(reply => reply?.records ?? []).filter((record) => {
     const { start } = spanOf(record)
     return lost.some(span => start >= span.start && start < span.end)
   })
   // What only excluded apps lose is no loss.
   const culprits = origins.filter((_, index) => !replies[index])
-  const harmless = culprits.length > 0 && !culprits.some(origin => isIncluded(origin, excluded))
+  const harmless = culprits.length > 0 && !culprits.some(origin => isIncluded(origin, query.excluded))
   return { records: [...records, ...recovered], lost: harmless ? [] : lost }
 }

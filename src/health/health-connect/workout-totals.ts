@@ -5,12 +5,12 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/calendar'
 import { byStart } from '@/core/spans'
 
 import { WHOLE_DAY_MS } from '../whole-day'
-import { readAllPages, readPage } from './pages'
 import { OWN_BOUNDS_MS, ownTotal, streamTotal, toQuantityRecords } from './quantity-records'
+import { readAllPages, readPage } from './queries'
 
 import type { TotalType } from './native-api'
-import type { Page, RecordQuery } from './pages'
 import type { QuantityRecord } from './quantity-records'
+import type { Page, RecordQuery } from './queries'
 import type { Total, TotalsCache, WorkoutSpan } from './totals-cache'
 
 /** One type of record from one app. Only time ties these records to that app's workouts. */
@@ -40,11 +40,13 @@ function reachesBack({ records }: Page<TotalType>, instant: number): boolean {
 /** Reads backwards from the workout's end. One call holds a record for each minute, and finer records take two. */
 async function readStream(query: AppQuery, workout: WorkoutSpan): Promise<Page<TotalType> | null> {
   const { start } = workout
+  // Where only the workout's own record counts, nothing that starts later matters.
   const end = workout.ownRecordOnly ? start + OWN_BOUNDS_MS + 1 : workout.end
   const pageSize = Math.min(PAGE_SIZE, Math.ceil((end - start) / MINUTE_MS) + RECORDS_BEFORE)
   const page = await readPage(query, { start: start - LOOKBACK_MS, end }, { pageSize, ascendingOrder: false })
   if (page && (!page.pageToken || reachesBack(page, start - OWN_BOUNDS_MS)))
     return page
+  // The records are finer than a minute, or one of them is malformed.
   const fromHourBefore = await readAllPages(query, { start: start - HOUR_MS, end })
   if (page || !fromHourBefore || reachesBack(fromHourBefore, start + OWN_BOUNDS_MS))
     return fromHourBefore

@@ -54,12 +54,12 @@ async function workoutsOfApp(
   async function totalsOf(kind: 'distance' | 'activeEnergy'): Promise<Map<string, Total | undefined>> {
     if (refused.includes(kind) || !isIncluded(origin, excluded))
       return new Map()
-    const sessions = workouts.map(({ id, start, end, activityType }, index): WorkoutSpan => {
+    const spans = workouts.map(({ id, start, end, activityType }, index): WorkoutSpan => {
       const ownRecordOnly = kind === 'distance' && !takesDistance(activityType)
       return { id, start, end, written: writtenAt(records[index]), ownRecordOnly }
     })
     const query = { api, recordType: RECORD_TYPES[kind], origins: [origin] }
-    return readWorkoutTotals(query, sessions.filter(session => lengthOf(session) > 0), cache)
+    return readWorkoutTotals(query, spans.filter(span => lengthOf(span) > 0), cache)
   }
 
   const [distances, energies] = await Promise.all([totalsOf('distance'), totalsOf('activeEnergy')])

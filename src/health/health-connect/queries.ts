@@ -25,6 +25,11 @@ export function unlessMalformed<Reply>(reply: Promise<Reply>): Promise<Reply | n
   })
 }
 
+/** The packages that wrote the type in `span`. Only an ungrouped aggregate lists them reliably. */
+export async function readOrigins({ api, recordType }: RecordQuery<ReadableType>, span: Span): Promise<string[]> {
+  return (await api.aggregateRecord({ recordType, timeRangeFilter: between(span) })).dataOrigins
+}
+
 /** One page of the records that start in `span`, or null if one of them is malformed. */
 export async function readPage<Type extends ReadableType>(
   { api, recordType, origins }: RecordQuery<Type>,
