@@ -10,12 +10,12 @@ import {
   previousTimerRemark,
   sleepRemarks,
   timerRemark,
-  WORKOUT_SUBSETS,
 } from './remarks'
+import { subsetOf } from './workout-subsets'
 
-function subsetOf({ workouts }, id) {
-  const included = workouts.filter(WORKOUT_SUBSETS[id].includes)
-  return [included.map(one => one.id), WORKOUT_SUBSETS[id].line(included)]
+function namedIds(recap, id) {
+  const { name, workouts } = subsetOf(recap, id)
+  return [workouts.map(one => one.id), name]
 }
 
 it('says nothing where nothing applies', async () => {
@@ -32,14 +32,14 @@ it('counts the duplicates of this period and the sources that are off', async ()
   const copies = day => ['a', 'b', 'c'].map(id => workout(id + day, `${day}T07:00`, 30))
   const workouts = [...copies('2025-03-04'), ...copies('2025-02-25'), workout('lone', '2025-03-05T07:00', 30)]
   const recap = await recapOf({ workouts }, { excluded: ['ring', 'band'] })
-  expect(subsetOf(recap, 'merged')).toEqual([['a2025-03-04'], '2 duplicates merged'])
+  expect(namedIds(recap, 'merged')).toEqual([['a2025-03-04'], '2 duplicates merged'])
   expect(exclusionRemark(recap)).toBe('2 sources off')
 })
 
 it('counts the timers that were left running in either period', async () => {
   const workouts = [workout('timer', '2025-03-04T07:00', 96 * 60), workout('day', '2025-03-03T06:00', 24 * 60)]
   const [week, next] = [await recapOf({ workouts }), await recapOf({ workouts }, { date: '2025-03-10' })]
-  expect(subsetOf(week, 'timers')).toEqual([['timer'], '1 timer left running'])
+  expect(namedIds(week, 'timers')).toEqual([['timer'], '1 timer left running'])
   expect(timerRemark(week)).toBe('1 timer left running, whose recorded time is not counted')
   expect(previousTimerRemark(next)).toBe('The week before had 1 timer left running')
 })

@@ -1,36 +1,17 @@
 import compact from 'lodash/compact'
-import sumBy from 'lodash/sumBy'
 
 import { QUANTITY_KINDS } from '@/core/types'
 
 import { countOf, formatCount, formatWithUnit } from './amounts'
 import { distinctName } from './source-text'
 
-import type { Coverage, KeptWorkout, QuantityKind, RecapResult, Units } from '@/core/types'
+import type { Coverage, QuantityKind, RecapResult, Units } from '@/core/types'
 
 // Quiet lines that say why a figure is what it is. Each is there only where it applies.
 
-interface WorkoutSubset {
-  includes: (workout: KeptWorkout) => boolean
-  /** What Recap says about those that it includes. */
-  line: (workouts: KeptWorkout[]) => string
-}
-
-function timersLine(count: number): string {
+export function timersLine(count: number): string {
   return `${countOf(count, 'timer')} left running`
 }
-
-/** The workouts that a doubter may want to check. The line about each subset opens its list. */
-export const WORKOUT_SUBSETS = {
-  merged: {
-    includes: workout => workout.duplicates.length > 0,
-    line: workouts => `${countOf(sumBy(workouts, workout => workout.duplicates.length), 'duplicate')} merged`,
-  },
-  timers: { includes: workout => workout.timerSec !== null, line: workouts => timersLine(workouts.length) },
-} satisfies Record<string, WorkoutSubset>
-
-export type SubsetId = keyof typeof WORKOUT_SUBSETS
-export const SUBSET_IDS = Object.keys(WORKOUT_SUBSETS) as SubsetId[]
 
 export function timerRemark({ timerCount }: RecapResult): string | null {
   return timerCount > 0 ? `${timersLine(timerCount)}, whose recorded time is not counted` : null

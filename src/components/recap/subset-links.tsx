@@ -1,6 +1,6 @@
 import { LinkRow } from '@/components/ui/link-row'
 import { openWorkoutList } from '@/components/workouts/period-link'
-import { SUBSET_IDS, WORKOUT_SUBSETS } from '@/report/remarks'
+import { SUBSET_IDS, subsetOf } from '@/report/workout-subsets'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactNode } from 'react'
@@ -10,9 +10,8 @@ const ICONS = { merged: 'call-merge', timers: 'timer-alert-outline' } as const
 /** The lines that count merged duplicates and timers left running. Each opens those workouts. */
 export function SubsetLinks({ recap }: { recap: RecapResult }): ReactNode {
   return SUBSET_IDS.map((id) => {
-    const { includes, line } = WORKOUT_SUBSETS[id]
-    const workouts = recap.workouts.filter(includes)
+    const { name, workouts } = subsetOf(recap, id)
     const open = (): void => openWorkoutList(recap.period, id)
-    return workouts.length > 0 && <LinkRow key={id} compact icon={ICONS[id]} label={line(workouts)} onPress={open} />
+    return workouts.length > 0 && <LinkRow key={id} compact icon={ICONS[id]} label={name} onPress={open} />
   })
 }

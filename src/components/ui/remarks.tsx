@@ -1,11 +1,17 @@
 import { View } from 'react-native'
 
+import { schemeStyles } from '@/hooks/use-colors'
+import { GAP } from '@/theme/metrics'
+
 import { Label } from './label'
 
 import type { ReactElement } from 'react'
 
+const useStyles = schemeStyles(() => ({ lines: { gap: GAP.xs } }))
+
 /** Quiet lines that explain the figures near them. */
 export function Remarks({ lines, centered }: { lines: string[], centered?: boolean }): ReactElement | null {
+  const styles = useStyles()
   const labels = lines.map(line => <Label key={line} look="fine" tone="muted" centered={centered}>{line}</Label>)
-  return lines.length > 0 ? <View>{labels}</View> : null
+  return lines.length > 0 ? <View style={styles.lines}>{labels}</View> : null
 }

@@ -4,12 +4,12 @@ import * as z from 'zod/mini'
 import { isoDate } from '@/core/calendar'
 import { PERIOD_KINDS } from '@/core/types'
 import { useRecap } from '@/hooks/queries/use-recap'
-import { SUBSET_IDS } from '@/report/remarks'
+import { SUBSET_IDS } from '@/report/workout-subsets'
 import { useSelection } from '@/stores/selection'
 
 import type { KeptWorkout, Period } from '@/core/types'
 import type { RecapRead } from '@/hooks/queries/use-recap'
-import type { SubsetId } from '@/report/remarks'
+import type { SubsetId } from '@/report/workout-subsets'
 
 const linkedPeriod = z.object({ kind: z.enum(PERIOD_KINDS), date: z.iso.date() })
 

@@ -7,9 +7,9 @@ import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { schemeStyles } from '@/hooks/use-colors'
 import { countOf } from '@/report/amounts'
-import { WORKOUT_SUBSETS } from '@/report/remarks'
 import { emptyLineOf } from '@/report/sections'
 import { sportOf } from '@/report/sports'
+import { subsetOf } from '@/report/workout-subsets'
 import { GAP } from '@/theme/metrics'
 
 import { useLinkedSubset } from './period-link'
@@ -44,20 +44,15 @@ function MonthRow({ month, count }: MonthHeading): ReactElement {
   )
 }
 
-/** A subset takes no notice of the type filter, since the line that leads here counts every type. */
-function useListing(recap: RecapResult): { workouts: KeptWorkout[], narrowedBy: string | null } {
-  const subset = useLinkedSubset()
-  const { type, workouts } = useFilteredWorkouts(recap)
-  if (!subset)
-    return { workouts, narrowedBy: type && `${sportOf(type).name} only` }
-  const included = recap.workouts.filter(WORKOUT_SUBSETS[subset].includes)
-  return { workouts: included, narrowedBy: WORKOUT_SUBSETS[subset].line(included) }
-}
-
 export function WorkoutList({ recap }: { recap: RecapResult }): ReactElement {
-  const { workouts, narrowedBy } = useListing(recap)
-  const counted = `${countOf(workouts.length, 'workout')}, newest first`
-  const caption = emptyLineOf(recap, 'workouts') ?? (narrowedBy ? `${narrowedBy}: ${counted}` : counted)
+  const subsetId = useLinkedSubset()
+  const { type, workouts: filtered } = useFilteredWorkouts(recap)
+  const only = type === null ? '' : `, ${sportOf(type).name} only`
+  // A subset takes no notice of the type filter, since the line that leads here counts every type.
+  const { workouts, name } = subsetId
+    ? subsetOf(recap, subsetId)
+    : { workouts: filtered, name: countOf(filtered.length, 'workout') + only }
+  const caption = emptyLineOf(recap, 'workouts') ?? (workouts.length > 1 ? `${name}, newest first` : name)
   return (
     <FlashList
       testID="all-workouts"
