@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy'
 import sumBy from 'lodash/sumBy'
 
 import { averageOf, coverageOf, daysRecorded, readableDays } from './averages'
@@ -6,12 +5,12 @@ import { dailyInstants, shiftDays } from './calendar'
 import { statusOfFigures } from './figure-status'
 import { mergeDuplicates } from './kept-workouts'
 import { currentWindow, endOfLastDay, isCut, previousWindow } from './periods'
-import { asleepBySource, hasTimeInBed, nightsIn, sleepsOf } from './sleep'
+import { hasTimeInBed, nightsIn, sleepsOf } from './sleep'
+import { sleepSourcesIn } from './sleep-sources'
 import { startingIn } from './spans'
 import { addTypeTotals, totalsByType } from './type-totals'
 
 import type { Gaps } from './figure-status'
-import type { SourceSpans } from './sleep'
 import type {
   CountedSleep,
   CountedWindow,
@@ -25,7 +24,6 @@ import type {
   RecapResult,
   RecapSummary,
   SleepSample,
-  SleepSource,
   Span,
 } from './types'
 
@@ -74,24 +72,12 @@ function valuesOn(dates: number[], totals: readonly DailyQuantity[]): (number | 
   })
 }
 
-function sleepSecOf(night: CountedSleep[]): number | null {
-  return sumBy(night, sleep => sleep.asleepSec) || null
-}
-
 function figuresPerDay(window: CountedWindow, quantities: DailyReplies, nights: CountedSleep[][]): DayFigures[] {
   const dates = dailyInstants(window.start, window.days)
   const steps = valuesOn(dates, quantities.steps)
   const energy = valuesOn(dates, quantities.activeEnergy)
-  const sleep = nights.map(sleepSecOf)
+  const sleep = nights.map(night => sumBy(night, ({ asleepSec }) => asleepSec) || null)
   return dates.map((date, day) => ({ date, steps: steps[day], energyKcal: energy[day], sleepSec: sleep[day] }))
-}
-
-function sleepAlone(source: SourceSpans, recap: Pick<RecapResult, 'window' | 'daily' | 'access'>): SleepSource {
-  const { window, daily, access } = recap
-  const sleep = nightsIn(window, sleepsOf([source])).map(sleepSecOf)
-  const days = readableDays(daily.map((figures, day) => ({ ...figures, sleepSec: sleep[day] })), access.readableFrom)
-  const { id, name } = source
-  return { id, name, avgSleepSec: averageOf(days, 'sleepSec'), nightsRecorded: daysRecorded(days, 'sleepSec') }
 }
 
 function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFigures[], gaps: Gaps): RecapSummary {
@@ -121,15 +107,13 @@ function summarise(window: CountedWindow, workouts: KeptWorkout[], daily: DayFig
 export function calculateRecap({ period, excluded }: RecapRequest, replies: StoreReplies): RecapResult {
   const { access, prorated } = replies
   const kept = mergeDuplicates(replies.workouts.filter(workout => !excluded.includes(workout.sourceId)))
-  const asleep = asleepBySource(replies.sleep)
-  const sleeps = sleepsOf(asleep)
+  const sleeps = sleepsOf(replies.sleep)
 
   const window = currentWindow(period)
   const workouts = startingIn(kept, window)
   const nights = nightsIn(window, sleeps)
   const daily = figuresPerDay(window, replies.currentDays, nights)
   const summary = summarise(window, workouts, daily, { access, prorated: [] })
-  const sleepSources = asleep.map(source => sleepAlone(source, { window, daily, access }))
   const before = previousWindow(period)
   const dailyBefore = figuresPerDay(before, replies.previousDays, nightsIn(before, sleeps))
 
@@ -140,7 +124,7 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
     daily,
     onlyInBed: summary.nightsRecorded === 0 && hasTimeInBed(replies.sleep, window),
     sleeps: nights.flat(),
-    sleepSources: sortBy(sleepSources.filter(source => source.nightsRecorded > 0), ['name', 'id']),
+    sleepSources: sleepSourcesIn(window, replies.sleep, readableDays(daily, access.readableFrom).length),
     excludedCount: excluded.length,
     someUnreadable: replies.someUnreadable,
     access,

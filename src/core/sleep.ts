@@ -1,9 +1,7 @@
-import flatMap from 'lodash/flatMap'
-
 import { dailyInstants, DAY_MS, HOUR_MS, shiftDays } from './calendar'
 import { firstWhere, lengthOf, mergeSpans, overlapMs } from './spans'
 
-import type { CountedSleep, CountedWindow, SleepSample, SleepStage, Source, Span } from './types'
+import type { CountedSleep, CountedWindow, SleepSample, SleepStage, Span } from './types'
 
 const NIGHT_ENDS_AT_HOUR = 18
 /** Time asleep on both sides of a shorter gap is one sleep. */
@@ -16,11 +14,6 @@ export interface Sleep extends Span {
   parts: Span[]
 }
 
-/** The time asleep that one source recorded, with its overlaps merged. */
-export interface SourceSpans extends Source {
-  spans: Span[]
-}
-
 export function isAsleep({ stage }: { stage: SleepStage }): boolean {
   return stage !== 'inBed' && stage !== 'awake'
 }
@@ -29,24 +22,13 @@ function isSound({ start, end }: Span): boolean {
   return end > start && end - start <= LONGEST_SLEEP_MS
 }
 
-export function asleepBySource(samples: readonly SleepSample[]): SourceSpans[] {
-  const sources = new Map<string, SourceSpans>()
-  for (let index = 0; index < samples.length; index++) {
-    const sample = samples[index]
-    if (!isAsleep(sample) || !isSound(sample))
-      continue
-    const source = sources.get(sample.sourceId)
-    if (source)
-      source.spans.push(sample)
-    else
-      sources.set(sample.sourceId, { id: sample.sourceId, name: sample.sourceName ?? sample.sourceId, spans: [sample] })
-  }
-  return [...sources.values()].map(source => ({ ...source, spans: mergeSpans(source.spans) }))
+function counts(sample: SleepSample): boolean {
+  return isAsleep(sample) && isSound(sample)
 }
 
-/** Oldest first. Time that several sources cover is there once. */
-export function sleepsOf(sources: readonly SourceSpans[]): Sleep[] {
-  const parts = sources.length === 1 ? sources[0].spans : mergeSpans(flatMap(sources, source => source.spans))
+/** Oldest first. Time that several samples cover is there once. */
+export function sleepsOf(samples: readonly SleepSample[]): Sleep[] {
+  const parts = mergeSpans(samples, counts)
   const sleeps: Sleep[] = []
   let first = 0
   for (let next = 1; next <= parts.length; next++) {
