@@ -41,7 +41,7 @@ export interface Line {
   width: number
   baseline: number
   align?: 'left' | 'center' | 'right'
-  /** Kept from screen readers, as an axis label is. */
+  /** Hidden from screen readers, as an axis label is. */
   decorative?: boolean
 }
 

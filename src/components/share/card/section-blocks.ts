@@ -1,79 +1,25 @@
-import clamp from 'lodash/clamp'
-
 import { drawBars } from '@/components/charts/draw-bars'
-import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
-import { drawTrainingBars } from '@/components/charts/draw-training-bars'
-import { after, below, bold, CAP_HEIGHT, disc, iconIn, labelIn, muted } from '@/components/charts/drawing'
-import { countOf } from '@/report/amounts'
-import { trainedDays } from '@/report/training-calendar'
+import { below, bold, CAP_HEIGHT, disc, iconIn } from '@/components/charts/drawing'
 
+import { calendarGroups, PICTURE_HEIGHT, sideBySideBlock } from './calendar-blocks'
 import { figureLines, FINE, lineOf, sizeToFit, widest } from './card-text'
 import { dayGroups, drawSportName } from './draw-day'
-import { headlineBlock, stripBlock, unitWidth } from './draw-headline'
+import { headlineBlock } from './draw-headline'
 import { mixBlock } from './draw-mix'
 import { columnsOf, minHeightOf } from './stack'
 
 import type { Block } from './stack'
 import type { Box, Run, Shape, Size } from '@/components/charts/drawing'
 import type { BarChart } from '@/report/bar-chart'
-import type { CardCalendar } from '@/report/card-calendar'
 import type { CardSection } from '@/report/card-content'
 import type { BarsSection } from '@/report/card-daily'
-import type { CardFigure } from '@/report/card-figures'
 import type { MixSection } from '@/report/card-sports'
-import type { CalendarSection } from '@/report/card-workouts'
 import type { Sport } from '@/report/sports'
 
-const PICTURE_HEIGHT = { bars: 300, dots: 560, weekOfDiscs: 84, max: 720 }
-/** Of the headline, where it stands to the left of a month's discs. */
-const COLUMN_WIDTH = { min: 420, max: 500 }
 const GAP = 48
 const LINE_PITCH = 48
 const SMALL_FIGURE_SIZE = 56
 const SMALL_BARS = { min: 72, max: 160 }
-
-function drawCardCalendar(calendar: CardCalendar, box: Box): Shape[] {
-  const { form, caption } = calendar
-  if (form === 'bars')
-    return drawTrainingBars(calendar, { box, textSize: FINE }, caption).shapes
-  const height = box.height - (caption ? FINE : 0)
-  const { shapes } = drawCalendar(calendar, { box: { ...box, height }, textSize: FINE })
-  return [...shapes, labelIn(below(box, height + 8), muted(caption, FINE), 'right')]
-}
-
-function calendarBlock(calendar: CardCalendar): Block {
-  const text = `Training calendar: workouts on ${countOf(trainedDays(calendar), 'day')}`
-  const draw = (box: Box): Shape[] => [{ kind: 'alt', ...box, text }, ...drawCardCalendar(calendar, box)]
-  const { form } = calendar
-  const minHeight = form === 'discs' ? weeksIn(calendar) * PICTURE_HEIGHT.weekOfDiscs : PICTURE_HEIGHT[form]
-  return { minHeight, maxHeight: PICTURE_HEIGHT.max, shrinks: true, draw }
-}
-
-/** The figures after the hero, each on one line. */
-function supportOf({ figures: [, ...others], longest }: CalendarSection): CardFigure[] {
-  return longest ? [...others, { value: longest.value, unit: `${longest.unit} ${longest.note}` }] : others
-}
-
-/** For a month whose discs would be too small under the headline. */
-function sideBySideBlock(section: CalendarSection): Block {
-  const { sport, calendar, figures: [hero] } = section
-  const width = clamp(unitWidth({ hero, sport }), COLUMN_WIDTH.min, COLUMN_WIDTH.max)
-  const headline = headlineBlock({ hero, sport, under: supportOf(section) }, width)
-  const draw = (box: Box): Shape[] => [
-    ...headline.draw({ ...box, width, height: Math.min(box.height, headline.maxHeight) }),
-    ...calendarBlock(calendar).draw(after(box, width + GAP / 4)),
-  ]
-  return { minHeight: headline.minHeight, maxHeight: PICTURE_HEIGHT.dots, draw }
-}
-
-/** The figures stand beside the hero. With nothing else on the card, they get a strip under the calendar. */
-function calendarGroups(section: CalendarSection, alone: boolean, width: number): Block[][] {
-  const { sport, longest, calendar, figures: [hero, ...others] } = section
-  if (!alone)
-    return [[headlineBlock({ hero, sport, beside: supportOf(section) }, width), calendarBlock(calendar)]]
-  const top = [headlineBlock({ hero, sport, beside: longest && [longest] }, width), calendarBlock(calendar)]
-  return others.length > 0 ? [top, [stripBlock(others)]] : [top]
-}
 
 /** All that Type breakdown alone can say of one sport is its name. */
 function sportBlock({ name, icon, family }: Sport): Block {

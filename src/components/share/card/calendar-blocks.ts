@@ -1,0 +1,64 @@
+import clamp from 'lodash/clamp'
+
+import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
+import { drawTrainingBars } from '@/components/charts/draw-training-bars'
+import { after, below, labelIn, muted } from '@/components/charts/drawing'
+import { countOf } from '@/report/amounts'
+import { trainedDays } from '@/report/training-calendar'
+
+import { FINE } from './card-text'
+import { headlineBlock, stripBlock, unitWidth } from './draw-headline'
+
+import type { Block } from './stack'
+import type { Box, Shape } from '@/components/charts/drawing'
+import type { CardCalendar } from '@/report/card-calendar'
+import type { CardFigure } from '@/report/card-figures'
+import type { CalendarSection } from '@/report/card-workouts'
+
+export const PICTURE_HEIGHT = { bars: 300, dots: 560, weekOfDiscs: 84, max: 720 }
+/** Of the headline, where it stands to the left of a month's discs. */
+const COLUMN = { minWidth: 420, maxWidth: 500, maxHeight: 560 }
+const GAP = 12
+
+function drawCardCalendar(calendar: CardCalendar, box: Box): Shape[] {
+  const { form, caption } = calendar
+  if (form === 'bars')
+    return drawTrainingBars(calendar, { box, textSize: FINE }, caption).shapes
+  const height = box.height - (caption ? FINE : 0)
+  const { shapes } = drawCalendar(calendar, { box: { ...box, height }, textSize: FINE })
+  return [...shapes, labelIn(below(box, height + GAP), muted(caption, FINE), 'right')]
+}
+
+function calendarBlock(calendar: CardCalendar): Block {
+  const text = `Training calendar: workouts on ${countOf(trainedDays(calendar), 'day')}`
+  const draw = (box: Box): Shape[] => [{ kind: 'alt', ...box, text }, ...drawCardCalendar(calendar, box)]
+  const { form } = calendar
+  const minHeight = form === 'discs' ? weeksIn(calendar) * PICTURE_HEIGHT.weekOfDiscs : PICTURE_HEIGHT[form]
+  return { minHeight, maxHeight: PICTURE_HEIGHT.max, shrinks: true, draw }
+}
+
+/** The figures after the hero, each on one line. */
+function supportOf({ figures: [, ...others], longest }: CalendarSection): CardFigure[] {
+  return longest ? [...others, { value: longest.value, unit: `${longest.unit} ${longest.note}` }] : others
+}
+
+/** For a month whose discs would be too small under the headline. */
+export function sideBySideBlock(section: CalendarSection): Block {
+  const { sport, calendar, figures: [hero] } = section
+  const width = clamp(unitWidth({ hero, sport }), COLUMN.minWidth, COLUMN.maxWidth)
+  const headline = headlineBlock({ hero, sport, under: supportOf(section) }, width)
+  const draw = (box: Box): Shape[] => [
+    ...headline.draw({ ...box, width, height: Math.min(box.height, headline.maxHeight) }),
+    ...calendarBlock(calendar).draw(after(box, width + GAP)),
+  ]
+  return { minHeight: headline.minHeight, maxHeight: COLUMN.maxHeight, draw }
+}
+
+/** The figures stand beside the hero. With nothing else on the card, they get a strip under the calendar. */
+export function calendarGroups(section: CalendarSection, alone: boolean, width: number): Block[][] {
+  const { sport, longest, calendar, figures: [hero, ...others] } = section
+  if (!alone)
+    return [[headlineBlock({ hero, sport, beside: supportOf(section) }, width), calendarBlock(calendar)]]
+  const top = [headlineBlock({ hero, sport, beside: longest && [longest] }, width), calendarBlock(calendar)]
+  return others.length > 0 ? [top, [stripBlock(others)]] : [top]
+}
