@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test'
 import { historyOf, workout } from '@test/builders'
+import { EVERYTHING } from '@test/card-histories'
 import upperFirst from 'lodash/upperFirst'
 
 import { SECTION_IDS } from '../scripts/lib/card-combinations'
-import { cardScene, SAMPLE_NOW } from '../scripts/lib/card-scenes'
+import { cardScene } from '../scripts/lib/card-scenes'
 import {
   choose,
   downloadCard,
@@ -17,7 +18,9 @@ import {
 import { buttonNamed, inView, noteField, setTextSize, switchNamed, test, WEDNESDAY } from './preview'
 import { findTextFaults } from './text-faults'
 
-async function openShare(page, setup = { now: SAMPLE_NOW }) {
+const MARCH = { now: WEDNESDAY, history: historyOf(EVERYTHING) }
+
+async function openShare(page, setup = MARCH) {
   await openPreview(page, setup)
   await openTab(page, 'Share')
   await page.getByTestId('card').waitFor()
@@ -94,10 +97,10 @@ test('the PNG is the same on another screen, density, text size and app theme, a
     colorScheme: 'dark',
   })
   await setTextSize(other, 200)
-  await openPreview(other, { now: SAMPLE_NOW })
+  await openPreview(other, MARCH)
   await noteField(other).fill('Private')
   await openTab(other, 'Share')
-  await expect(other.getByTestId('card')).not.toContainText(/Private|Sam/)
+  await expect(other.getByTestId('card')).not.toContainText(/Private|Watch/)
   expect((await downloadCard(other)).equals(await downloadCard(page))).toBe(true)
   await other.close()
 })
@@ -139,14 +142,15 @@ test('at 320 × 568, notices leave the whole card in view, and open', async ({ p
 
 test('the period control has a date picker and Today, and moves Recap too', async ({ page }) => {
   await openShare(page)
-  for (const name of ['Week of 12 Oct. Choose a date', 'March 2026', 'Tuesday 31 March 2026']) await press(page, name)
-  await expect(page.getByTestId('card')).toContainText('Week of 30 Mar 2026')
+  for (const name of ['Week of 3 Mar. Choose a date', 'February 2025', 'Tuesday 4 February 2025'])
+    await press(page, name)
+  await expect(page.getByTestId('card')).toContainText('Week of 3 Feb 2025')
   await press(page, 'Today')
   await choose(page, 'Month')
   await press(page, 'Previous month')
-  await expect(page.getByTestId('card')).toContainText('September 2026')
+  await expect(page.getByTestId('card')).toContainText('February 2025')
   await openTab(page, 'Recap')
-  await expect(inView(page, 'period-title')).toHaveText('September')
+  await expect(inView(page, 'period-title')).toHaveText('February')
 })
 
 const RUNS = [
