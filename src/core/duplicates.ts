@@ -24,18 +24,21 @@ export function liesHalfInside(inner: Span, outer: Span): boolean {
   return overlapMs(inner, outer) >= lengthOf(inner) * MIN_OVERLAP_SHARE
 }
 
-/** For how long two workouts went on together, or zero or less. A record that was left open hides no later one. */
+function wasLeftOpen(record: HealthWorkout): boolean {
+  return lengthOf(record) > DAY_MS || isTimerLeftRunning(record)
+}
+
+/** For how long two workouts went on together. A record that was left open hides no later one. */
 export function sharedMs(a: HealthWorkout, b: HealthWorkout): number {
-  const overlap = overlapMs(a, b)
-  if (overlap <= 0 || Math.abs(a.start - b.start) <= MAX_COPY_DELAY_MS)
-    return overlap
   const earlier = a.start < b.start ? a : b
-  return lengthOf(earlier) > DAY_MS || isTimerLeftRunning(earlier) ? 0 : overlap
+  const laterStart = Math.max(a.start, b.start)
+  const isOver = earlier.end <= laterStart || (laterStart - earlier.start > MAX_COPY_DELAY_MS && wasLeftOpen(earlier))
+  return isOver ? 0 : overlapMs(a, b)
 }
 
 export function areDuplicates(a: HealthWorkout, b: HealthWorkout): boolean {
   const sharedSec = sharedMs(a, b) / 1000
-  if (sharedSec <= 0 || sharedSec < Math.min(a.durationSec, b.durationSec) * MIN_OVERLAP_SHARE)
+  if (sharedSec === 0 || sharedSec < Math.min(a.durationSec, b.durationSec) * MIN_OVERLAP_SHARE)
     return false
   if (a.activityType === b.activityType)
     return true

@@ -40,11 +40,8 @@ function contributionsTo({ kept, copies }: Group, figure: WorkoutFigure, { group
 }
 
 /** Copied field by field: a spread that adds fields costs more than all the rest of the merge. */
-function withOwnFigures({ kept, copies }: Group, { groupsNear }: Grouping): KeptWorkout {
+function withOwnFigures({ kept, copies }: Group): KeptWorkout {
   const durationSec = ownFigure(kept, 'durationSec')
-  const beside = groupsNear(kept).find(({ kept: other }) => (
-    sharedMs(other, kept) >= MIN_NOTED_OVERLAP_MS && other.activityType !== kept.activityType
-  ))
   copies.sort(byId)
   return {
     id: kept.id,
@@ -58,7 +55,7 @@ function withOwnFigures({ kept, copies }: Group, { groupsNear }: Grouping): Kept
     sourceName: kept.sourceName,
     isFromWatch: kept.isFromWatch,
     timerSec: durationSec === null ? kept.durationSec : null,
-    overlapsType: beside?.kept.activityType ?? null,
+    overlapsType: null,
     mergedFrom: copies.map(copy => copy.id),
     duplicates: copies,
     takenFrom: {},
@@ -66,7 +63,7 @@ function withOwnFigures({ kept, copies }: Group, { groupsNear }: Grouping): Kept
 }
 
 function workoutOf(group: Group, grouping: Grouping): KeptWorkout {
-  const workout = withOwnFigures(group, grouping)
+  const workout = withOwnFigures(group)
   for (const figure of WORKOUT_FIGURES) {
     const toBeat = (workout[figure] ?? 0) * MAX_COPY_RATIO
     // Most copies could not beat it even if they all added up, which spares merging them.
@@ -82,8 +79,24 @@ function workoutOf(group: Group, grouping: Grouping): KeptWorkout {
   return workout
 }
 
+/** Both lists are in the same order, by start. */
+function noteOverlaps(workouts: KeptWorkout[], groups: Group[]): void {
+  groups.forEach(({ kept }, index) => {
+    for (let later = index + 1; later < groups.length && groups[later].kept.start < kept.end; later++) {
+      const other = groups[later].kept
+      if (other.activityType !== kept.activityType && sharedMs(kept, other) >= MIN_NOTED_OVERLAP_MS) {
+        workouts[index].overlapsType ??= other.activityType
+        workouts[later].overlapsType ??= kept.activityType
+      }
+    }
+  })
+}
+
 /** One record per real workout, oldest first. The order of the input does not matter. */
 export function mergeDuplicates(records: readonly HealthWorkout[]): KeptWorkout[] {
   const grouping = groupDuplicates(records)
-  return grouping.groups.map(group => workoutOf(group, grouping)).sort((a, b) => byStart(a, b) || byId(a, b))
+  const groups = grouping.groups.sort((a, b) => a.kept.start - b.kept.start || byId(a.kept, b.kept))
+  const workouts = groups.map(group => workoutOf(group, grouping))
+  noteOverlaps(workouts, groups)
+  return workouts
 }
