@@ -5,7 +5,7 @@ import { dailyInstants, shiftDays } from './calendar'
 import { statusOfFigures } from './figure-status'
 import { mergeDuplicates } from './kept-workouts'
 import { currentWindow, endOfLastDay, isCut, previousWindow } from './periods'
-import { hasTimeInBed, nightsIn, sleepsOf } from './sleep'
+import { hasTimeInBed, nightsIn, sleepsOf, withNights } from './sleep'
 import { sleepSourcesIn } from './sleep-sources'
 import { startingIn } from './spans'
 import { addTypeTotals, totalsByType } from './type-totals'
@@ -111,20 +111,21 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
 
   const window = currentWindow(period)
   const workouts = startingIn(kept, window)
-  const nights = nightsIn(window, sleeps)
+  const nightWindow = withNights(window)
+  const nights = nightsIn(nightWindow, sleeps)
   const daily = figuresPerDay(window, replies.currentDays, nights)
   const summary = summarise(window, workouts, daily, { access, prorated: [] })
   const before = previousWindow(period)
-  const dailyBefore = figuresPerDay(before, replies.previousDays, nightsIn(before, sleeps))
+  const dailyBefore = figuresPerDay(before, replies.previousDays, nightsIn(withNights(before), sleeps))
 
   return {
     period,
     ...summary,
     workouts: workouts.reverse(),
     daily,
-    onlyInBed: summary.nightsRecorded === 0 && hasTimeInBed(replies.sleep, window),
+    onlyInBed: summary.nightsRecorded === 0 && hasTimeInBed(replies.sleep, nightWindow),
     sleeps: nights.flat(),
-    sleepSources: sleepSourcesIn(window, replies.sleep, readableDays(daily, access.readableFrom).length),
+    sleepSources: sleepSourcesIn(nightWindow, replies.sleep, readableDays(daily, access.readableFrom).length),
     excludedCount: excluded.length,
     someUnreadable: replies.someUnreadable,
     access,

@@ -5,14 +5,15 @@ import takeRight from 'lodash/takeRight'
 import { shiftDays } from './calendar'
 import { nightsIn, sleepsOf } from './sleep'
 
-import type { CountedWindow, SleepSample, SleepSource } from './types'
+import type { NightWindow } from './sleep'
+import type { SleepSample, SleepSource } from './types'
 
 /** The first night starts the evening before, and a sleep that is under way then can be a day old. */
 const LEAD_DAYS = 3
 
 /** The sources with time asleep on the last `readableDays` of a window, by name. */
 export function sleepSourcesIn(
-  window: CountedWindow,
+  window: NightWindow,
   samples: readonly SleepSample[],
   readableDays: number,
 ): SleepSource[] {

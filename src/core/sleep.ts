@@ -14,6 +14,11 @@ export interface Sleep extends Span {
   parts: Span[]
 }
 
+export interface NightWindow extends CountedWindow {
+  /** Night `n` runs from edge `n` to edge `n + 1`. */
+  edges: number[]
+}
+
 export function isAsleep({ stage }: { stage: SleepStage }): boolean {
   return stage !== 'inBed' && stage !== 'awake'
 }
@@ -40,9 +45,8 @@ export function sleepsOf(samples: readonly SleepSample[]): Sleep[] {
   return sleeps
 }
 
-/** Night `n` of the window runs from edge `n` to edge `n + 1`. */
-function nightEdges(window: CountedWindow): number[] {
-  return dailyInstants(shiftDays(window.start, -1), window.days + 1, NIGHT_ENDS_AT_HOUR)
+export function withNights(window: CountedWindow): NightWindow {
+  return { ...window, edges: dailyInstants(shiftDays(window.start, -1), window.days + 1, NIGHT_ENDS_AT_HOUR) }
 }
 
 /** Whether a sleep is dated no later than the night that ends at `edge`. One under way goes by its end. */
@@ -71,27 +75,27 @@ function cutSleep({ parts }: Sleep, from: number, to: number): CountedSleep {
 }
 
 /** The sleeps of each of the window's dates. A sleep gets its date first, and only then is clipped at the cutoff. */
-export function nightsIn(window: CountedWindow, sleeps: readonly Sleep[]): CountedSleep[][] {
-  const edges = nightEdges(window)
+export function nightsIn(window: NightWindow, sleeps: readonly Sleep[]): CountedSleep[][] {
+  const { edges } = window
   let next = firstWhere(sleeps, sleep => !isOverBy(sleep, edges[0]))
   return edges.slice(1).map((end, night) => {
     const counted: CountedSleep[] = []
     for (; next < sleeps.length && sleeps[next].start < end; next++) {
       const sleep = sleeps[next]
       const over = isOverBy(sleep, end)
-      if (lengthOf(sleep) > LONGEST_SLEEP_MS)
-        counted.push(cutSleep(sleep, edges[night], Math.min(end, window.end)))
-      else if (over)
-        counted.push(cutSleep(sleep, sleep.start, window.end))
+      const part = lengthOf(sleep) > LONGEST_SLEEP_MS
+        ? cutSleep(sleep, edges[night], Math.min(end, window.end))
+        : over && cutSleep(sleep, sleep.start, window.end)
+      if (part && part.asleepSec > 0)
+        counted.push(part)
       if (!over)
         break
     }
-    return counted.filter(sleep => sleep.asleepSec > 0)
+    return counted
   })
 }
 
-export function hasTimeInBed(samples: readonly SleepSample[], window: CountedWindow): boolean {
-  const edges = nightEdges(window)
-  const nights = { start: edges[0], end: Math.min(edges[window.days], window.end) }
+export function hasTimeInBed(samples: readonly SleepSample[], { edges, days, end }: NightWindow): boolean {
+  const nights = { start: edges[0], end: Math.min(edges[days], end) }
   return samples.some(sample => sample.stage === 'inBed' && isSound(sample) && overlapMs(sample, nights) > 0)
 }
