@@ -3,7 +3,6 @@ import { useState } from 'react'
 
 import { Notice } from '@/components/ui/notice'
 import { platformStore } from '@/health/platform-store'
-import { useSingleFlight } from '@/hooks/use-single-flight'
 import { renewMoment } from '@/stores/moment'
 import { showError } from '@/stores/toast'
 
@@ -21,7 +20,6 @@ interface AccessNoticeProps extends Pick<NoticeProps, 'title' | 'text' | 'brief'
  * has left by its privacy link, and the settings would cover the policy.
  */
 export function AccessNotice({ title, text, brief, access }: AccessNoticeProps): ReactElement {
-  const [, run] = useSingleFlight()
   const [hasAsked, setHasAsked] = useState(false)
 
   async function ask(): Promise<void> {
@@ -35,10 +33,10 @@ export function AccessNotice({ title, text, brief, access }: AccessNoticeProps):
     await platformStore.openAccessSettings(access).catch(() => showError('Couldn’t open the settings from here.'))
   }
 
-  const notice = { title, text, brief, icon: 'lock-outline', onAction: () => run(openSettings) } as const
+  const notice = { title, text, brief, icon: 'lock-outline', onAction: openSettings } as const
   if (access.store !== 'available')
     return <Notice {...notice} action="Get Health Connect" />
   if (platformStore.canAskAgain && !hasAsked)
-    return <Notice {...notice} action="Allow access" onAction={() => run(ask)} />
+    return <Notice {...notice} action="Allow access" onAction={ask} />
   return <Notice {...notice} text={`${text} ${platformStore.accessDirections}`} action="Open Health settings" />
 }

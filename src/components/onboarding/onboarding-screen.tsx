@@ -1,4 +1,5 @@
 import noop from 'lodash/noop'
+import { useState } from 'react'
 import { View } from 'react-native'
 
 import { DISCLAIMER } from '@/components/settings/privacy-statement'
@@ -10,7 +11,6 @@ import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { platformStore } from '@/health/platform-store'
 import { schemeStyles } from '@/hooks/use-colors'
-import { useSingleFlight } from '@/hooks/use-single-flight'
 import { renewMoment } from '@/stores/moment'
 import { useSettings } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
@@ -61,20 +61,22 @@ function goOn(): void {
   useSettings.setState({ onboarded: true })
 }
 
-/** Whatever the answer, Recap comes next: it explains a refusal or a failure, and offers the way out. */
-async function allowAccess(): Promise<void> {
-  await platformStore.reader.requestRead().catch(noop)
-  renewMoment()
-  goOn()
-}
-
 export function OnboardingScreen(): ReactElement {
   const styles = useStyles()
-  const [asking, run] = useSingleFlight()
+  const [asking, setAsking] = useState(false)
+
+  /** Whatever the answer, Recap comes next: it explains a refusal or a failure, and offers the way out. */
+  async function allowAccess(): Promise<void> {
+    setAsking(true)
+    await platformStore.reader.requestRead().catch(noop)
+    renewMoment()
+    goOn()
+  }
+
   const footer = (
     <>
       {asking && <AccessWait onSkip={goOn} />}
-      <PillButton primary label="Allow Health access" disabled={asking} onPress={() => run(allowAccess)} />
+      <PillButton primary label="Allow Health access" disabled={asking} onPress={allowAccess} />
     </>
   )
   return (
