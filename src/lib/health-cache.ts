@@ -28,14 +28,19 @@ export function cancelHealthQueries(): void {
   void healthCache.cancelQueries({}, { silent: true, revert: false })
 }
 
-/** From here on, whatever is on screen counts as refreshing. */
+function removeUnseenQueries(): void {
+  healthCache.removeQueries({ predicate: query => query.getObserversCount() === 0 })
+}
+
+/** What is on screen counts as refreshing from here on, and the rest is dropped. */
 export function invalidateHealthQueries(): void {
   cancelHealthQueries()
+  removeUnseenQueries()
   void healthCache.invalidateQueries({ refetchType: 'none' })
 }
 
-/** Reads again what is on screen, and drops the rest. */
+/** Reads again what is still on screen. */
 export function refetchHealthQueries(): void {
-  healthCache.removeQueries({ predicate: query => query.getObserversCount() === 0 })
+  removeUnseenQueries()
   void healthCache.refetchQueries({ stale: true }, { cancelRefetch: false })
 }

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { at, workout } from '@test/builders'
-import { launchApp, leaveAndReturn, settle } from '@test/phone-app'
+import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
 import { act, renderHook, screen } from 'expo-router/testing-library'
 
 import { healthCache } from '@/lib/health-cache'
@@ -31,6 +31,16 @@ it('reads only the new week on a return after the old one has ended', async () =
   jest.setSystemTime(at('2025-03-11T08:00'))
   await leaveAndReturn()
   expect(reader.faults.mock.calls.filter(([call]) => call === 'getWorkouts')).toHaveLength(1)
+})
+
+it('reads once for a tab that was out of view during a return', async () => {
+  const reader = await launchApp(RUN)
+  await tap('Settings')
+  await tap('Recap')
+  await leaveAndReturn()
+  reader.faults = jest.fn()
+  await tap('Settings')
+  expect(reader.faults.mock.calls).toEqual([['listSources']])
 })
 
 describe('a screen that is out of view while a read fails', () => {
