@@ -1,4 +1,5 @@
 import { takesDistance } from './activity-types'
+import { DATA_KINDS } from './types'
 
 import type { CountedWindow, DataKind, FigureStatus, HealthAccess, RecapSummary } from './types'
 
@@ -7,6 +8,10 @@ export interface Gaps {
   access: HealthAccess
   /** The kinds whose last day was cut out of a whole-day record. */
   prorated: readonly DataKind[]
+}
+
+export function isAllRefused({ refused }: HealthAccess): boolean {
+  return refused.length === DATA_KINDS.length
 }
 
 export function startsBeforeHistory(window: CountedWindow, { readableFrom }: HealthAccess): boolean {

@@ -8,7 +8,7 @@ import { cancelHealthQueries, invalidateHealthQueries, refetchHealthQueries } fr
 import { renewMoment, useMoment } from '@/stores/moment'
 import { saveNotes } from '@/stores/notes'
 
-/** On an iPhone, Control Centre and the share sheet make the app inactive, which is no reason to read again. */
+/** On an iPhone, Control Center and the share sheet make the app inactive, which is no reason to read again. */
 function followAppState(): () => void {
   let away = AppState.currentState === 'background'
   const subscription = AppState.addEventListener('change', (state) => {

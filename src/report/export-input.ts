@@ -1,4 +1,4 @@
-import { DATA_KINDS } from '@/core/types'
+import { isAllRefused } from '@/core/figure-status'
 
 import type { ExportOptions, RecapResult, Units } from '@/core/types'
 
@@ -16,5 +16,5 @@ export const NO_DATA = 'no data'
 export const NOT_READ = 'could not be read'
 
 export function nothingWasRead({ recap, everySourceOff }: ExportInput): boolean {
-  return everySourceOff || recap.access.refused.length === DATA_KINDS.length
+  return everySourceOff || isAllRefused(recap.access)
 }

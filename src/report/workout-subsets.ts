@@ -9,7 +9,7 @@ import type { KeptWorkout, RecapResult } from '@/core/types'
 export const SUBSET_IDS = ['merged', 'timers'] as const
 export type SubsetId = typeof SUBSET_IDS[number]
 
-export interface WorkoutSubset {
+interface WorkoutSubset {
   name: string
   workouts: KeptWorkout[]
 }

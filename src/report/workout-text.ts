@@ -6,7 +6,7 @@ import { isRecordedSum } from '@/core/figure-status'
 import { sumIn } from '@/core/measure'
 import { WORKOUT_FIGURES } from '@/core/types'
 
-import { countOf, formatWithUnit, inShownUnits } from './amounts'
+import { countOf, formatWithUnit, inShownUnits, WORKOUT_DECIMALS } from './amounts'
 import { formatClock, formatDate } from './period-text'
 import { sportOf } from './sports'
 
@@ -16,11 +16,11 @@ import type { DisplaySettings, KeptWorkout, Units, WorkoutFigure } from '@/core/
 const MUCH_LONGER = 2
 const FIGURE_NAMES = { durationSec: 'Duration', distanceM: 'Distance', energyKcal: 'Active energy' }
 
-/** By their names. One workout's distance is shown more finely than a total. */
+/** By their names. */
 export function workoutFigures(workout: Pick<KeptWorkout, WorkoutFigure>, units: Units): Record<string, string> {
   return {
     [FIGURE_NAMES.durationSec]: formatWithUnit(workout.durationSec, 'duration', units),
-    [FIGURE_NAMES.distanceM]: formatWithUnit(workout.distanceM, 'distance', units, 2),
+    [FIGURE_NAMES.distanceM]: formatWithUnit(workout.distanceM, 'distance', units, WORKOUT_DECIMALS),
     [FIGURE_NAMES.energyKcal]: formatWithUnit(workout.energyKcal, 'energy', units),
   }
 }

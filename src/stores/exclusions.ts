@@ -13,7 +13,7 @@ const schema = z.object({
   sources: z.pipe(z.array(z.catch(z.nullable(entry), null)), z.transform(entries => compact(entries))),
 })
 
-/** Names are kept so that a source can be switched back on after its data has aged out. */
+/** Names are stored so that a source can be switched back on after its data has aged out. */
 export const useExclusions = createStoredChoices('excluded-sources', schema, { missing: { sources: [] } })
 
 export function setExcluded({ id, name }: Source, excluded: boolean): void {

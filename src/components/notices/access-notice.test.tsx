@@ -1,6 +1,7 @@
 import { at, workout } from '@test/builders'
 import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
-import { behaveAs } from '@test/phone-store'
+import { android } from '@test/phone-readers'
+import { behaveAs, readFrom } from '@test/phone-store'
 import { screen } from 'expo-router/testing-library'
 
 import { DATA_KINDS } from '@/core/types'
@@ -58,11 +59,13 @@ it('names what is refused, and clears on return from the settings', async () => 
 })
 
 it('asks once while the prompt is up', async () => {
-  const prompts = answerWith(await launchApp(RUN, { access: REFUSED }), OPEN_ACCESS, { delayMs: 5000 })
+  await launchApp()
+  const dialog = jest.fn(() => new Promise(resolve => setTimeout(resolve, 5000, [])))
+  await readFrom(android(RUN, '2025-03-05T14:00', { granted: [], dialog }))
   await tap('Allow access')
   await settle(2000)
   await tap('Allow access')
-  expect(prompts).toHaveBeenCalledTimes(1)
+  expect(dialog).toHaveBeenCalledTimes(1)
 })
 
 it('leads to Health Connect, and asks once that is installed', async () => {

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact'
 
 import { Remarks } from '@/components/ui/remarks'
-import { DATA_KINDS } from '@/core/types'
+import { isAllRefused } from '@/core/figure-status'
 import { platformStore } from '@/health/platform-store'
 import { historyLine } from '@/report/period-text'
 import { exclusionRemark, unreadableRemark } from '@/report/remarks'
@@ -9,7 +9,8 @@ import { isBlank } from '@/report/sections'
 import { kindsText } from '@/report/source-text'
 
 import { AccessNotice } from './access-notice'
-import { BlankYearHint, SyncHint } from './blank-year-hint'
+import { BlankYearHint } from './blank-year-hint'
+import { SyncHint } from './sync-hint'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -25,7 +26,7 @@ export function RecapNotices({ recap, brief }: { recap: RecapResult, brief?: boo
   const shared = { access, brief }
   if (access.store !== 'available')
     return <AccessNotice {...shared} title={STORE_TITLES[access.store]} text={STORE_TEXT} />
-  if (access.refused.length === DATA_KINDS.length)
+  if (isAllRefused(access))
     return <AccessNotice {...shared} title="Health access is off" text={NO_ACCESS_TEXT} />
 
   const refusedText = `Workout Recap is not allowed to read this data: ${kindsText(access.refused)}.`
@@ -36,7 +37,7 @@ export function RecapNotices({ recap, brief }: { recap: RecapResult, brief?: boo
     <>
       {access.refused.length > 0 && <AccessNotice {...shared} title="Some access is off" text={refusedText} />}
       {history && <AccessNotice {...shared} title={history} text={HISTORY_TEXT} />}
-      {access.refused.length === 0 && isBlank(recap) && <BlankYearHint {...shared} />}
+      {isBlank(recap) && <BlankYearHint recap={recap} brief={brief} />}
       {syncHint && foundNoWorkouts && <SyncHint text={syncHint} />}
       <Remarks centered lines={compact([exclusionRemark(recap), unreadableRemark(recap)])} />
     </>

@@ -59,7 +59,7 @@ it('takes a new now on pull to refresh, and only then forgets settled totals', a
   expect(reader.forget.mock.calls).toEqual([['recent'], ['everything']])
 })
 
-it('reads again after the background, and not after Control Centre', async () => {
+it('reads again after the background, and not after Control Center', async () => {
   const reader = await launchApp(RUN)
   const faults = (reader.faults = jest.fn())
   for (const state of ['inactive', 'active']) await setAppState(state)

@@ -1,4 +1,4 @@
-import { DATA_KINDS } from '@/core/types'
+import { isAllRefused } from '@/core/figure-status'
 import { isBlank } from '@/report/sections'
 import { useExclusions } from '@/stores/exclusions'
 
@@ -12,7 +12,7 @@ export type BlankCause = 'noAccess' | 'emptyStore' | 'everySourceOff' | 'quietPe
 /** Why a recap has nothing, or null when it has something. Only a blank one reads the last year's sources. */
 export function useBlankCause(recap: RecapResult | undefined): BlankCause | null {
   const blank = recap !== undefined && isBlank(recap)
-  const refused = blank && recap.access.refused.length === DATA_KINDS.length
+  const refused = blank && isAllRefused(recap.access)
   const sources = useSources({ enabled: blank && !refused }).data
   const excluded = useExclusions(exclusions => exclusions.sources)
   if (!blank)
