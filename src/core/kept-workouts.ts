@@ -4,7 +4,6 @@ import uniq from 'lodash/uniq'
 import { takesDistance } from './activity-types'
 import { MINUTE_MS } from './calendar'
 import { areDuplicates, byId, groupDuplicates, liesHalfInside, sharedMs } from './duplicates'
-import { byStart } from './spans'
 import { isTimerLeftRunning } from './timers'
 import { WORKOUT_FIGURES } from './types'
 
