@@ -23,6 +23,7 @@ const useStyles = schemeStyles(() => ({
 }))
 
 interface CardSwitchesProps {
+  /** Left out where the screen says why there is nothing at all. */
   recap?: RecapResult
   locked: boolean
 }

@@ -153,6 +153,7 @@ it.each([
   await leaveAndReturn()
   await settle()
   expect(screen.getByText(/no card/)).toHaveTextContent(`${cause}, so there is no card to share.`)
+  expect(screen.queryAllByText('No data')).toEqual([])
 })
 
 it('does not enlarge the card again after a failed refresh and Retry', async () => {

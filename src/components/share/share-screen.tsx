@@ -77,7 +77,7 @@ export function ShareScreen(): ReactElement {
           {hint && <AnnouncedLabel role="status" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>}
           {focused && !recap && <PendingRead state={state} />}
         </PreviewArea>
-        <CardSwitches recap={state.data} locked={sharing} />
+        <CardSwitches recap={cause ? undefined : state.data} locked={sharing} />
       </ScrollBody>
     </Page>
   )
