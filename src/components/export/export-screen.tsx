@@ -69,8 +69,7 @@ function ExportChoices(): ReactElement {
 
 export function ExportScreen(): ReactElement {
   const styles = useStyles()
-  const choice = useSelection(exportChoiceOf)
-  const { period, state } = useRecap(choice, useIsFocused())
+  const { period, state } = useRecap(useSelection(exportChoiceOf), useIsFocused())
   const options = useExportOptions()
   const display = useDisplaySettings()
   const timeZone = useMoment(moment => moment.timeZone)
@@ -84,7 +83,7 @@ export function ExportScreen(): ReactElement {
 
   const head = (
     <View style={styles.head}>
-      <CompactPeriodPicker choice={choice} period={period} onChange={changeExportPeriod} />
+      <CompactPeriodPicker period={period} onChange={changeExportPeriod} />
       {state.data && <RecapNotices brief recap={state.data} />}
       <ExportChoices />
       {!state.data && <PendingRead state={state} />}

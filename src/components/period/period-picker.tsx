@@ -9,30 +9,31 @@ import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { TextButton } from '@/components/ui/text-button'
-import { choiceAt, choiceEnding, periodOf, shiftChoice, withKind } from '@/core/periods'
+import { choiceAt, choiceEnding, shiftChoice, withKind } from '@/core/periods'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { usePeriodContext } from '@/hooks/use-period-context'
 import { comparedLine, periodTitle } from '@/report/period-text'
 import { useMoment } from '@/stores/moment'
 import { GAP, TOUCH_SIZE } from '@/theme/metrics'
 
 import { DateDialog } from './date-dialog'
 
-import type { PeriodChoice } from '@/core/periods'
-import type { Period } from '@/core/types'
+import type { Period, PeriodKind } from '@/core/types'
 import type { ChoiceChange } from '@/stores/selection'
 import type { ReactElement } from 'react'
 
 const KIND_NAMES = { day: 'Day', week: 'Week', month: 'Month', year: 'Year' }
 
 interface PeriodPickerProps {
-  /** What the controls go by. */
-  choice: PeriodChoice
-  /** The period on screen, which can lag behind the choice while that is read. */
   period: Period
   /** Takes a change and not a choice, so that the controls need not be redrawn with each period. */
   onChange: (change: ChoiceChange) => void
+}
+
+/** The controls go by the selected period. The one on screen can lag behind it while it is read. */
+interface ControlProps extends PeriodPickerProps {
+  kind: PeriodKind
+  isCurrent: boolean
 }
 
 const TO_TODAY: ChoiceChange = ({ kind }) => ({ kind, date: null })
@@ -44,12 +45,8 @@ const useStyles = schemeStyles(() => ({
   foot: { minHeight: TOUCH_SIZE, marginBottom: -GAP.s, paddingHorizontal: GAP.xs },
 }))
 
-function useIsCurrent(choice: PeriodChoice): boolean {
-  return periodOf(choice, usePeriodContext()).inProgress
-}
-
-function KindBar({ choice: { kind }, onChange }: PeriodPickerProps): ReactElement {
-  const choose = (chosen: Period['kind']): void => onChange((choice, context) => withKind(choice, chosen, context))
+function KindBar({ kind, onChange }: Pick<ControlProps, 'kind' | 'onChange'>): ReactElement {
+  const choose = (chosen: PeriodKind): void => onChange((choice, context) => withKind(choice, chosen, context))
   return <ChoiceBar label="Period kind" names={KIND_NAMES} value={kind} onChange={choose} />
 }
 
@@ -81,27 +78,25 @@ function Title({ period, onChange }: PeriodPickerProps): ReactElement {
   )
 }
 
-function Stepper(props: PeriodPickerProps): ReactElement {
-  const { choice: { kind }, onChange } = props
-  const isCurrent = useIsCurrent(props.choice)
+function Stepper({ period, kind, isCurrent, onChange }: ControlProps): ReactElement {
   const styles = useStyles()
   const shift = (by: 1 | -1): void => onChange((choice, context) => shiftChoice(choice, by, context))
   return (
     <Row style={styles.stepper}>
       <IconButton label={`Previous ${kind}`} icon="chevron-left" onPress={() => shift(-1)} />
-      <View style={styles.middle}><Title {...props} /></View>
+      <View style={styles.middle}><Title period={period} onChange={onChange} /></View>
       <IconButton label={`Next ${kind}`} icon="chevron-right" disabled={isCurrent} onPress={() => shift(1)} />
     </Row>
   )
 }
 
-export function PeriodPicker({ refreshing, ...props }: PeriodPickerProps & { refreshing: boolean }): ReactElement {
-  const { period, onChange } = props
+export function PeriodPicker({ refreshing, ...props }: ControlProps & { refreshing: boolean }): ReactElement {
+  const { period, kind, onChange } = props
   const colors = useColors()
   const compared = comparedLine(period, useMoment(moment => moment.now), useDisplaySettings())
   return (
     <View>
-      <KindBar {...props} />
+      <KindBar kind={kind} onChange={onChange} />
       <Stepper {...props} />
       <Row spread style={useStyles().foot}>
         <Label testID="compared-line" look="small" tone="muted" maxScale={1.5}>{compared}</Label>
@@ -117,16 +112,16 @@ export function PeriodPicker({ refreshing, ...props }: PeriodPickerProps & { ref
 }
 
 /** For above a card or an export, which say themselves what they compare with. */
-export function CompactPeriodPicker(props: PeriodPickerProps): ReactElement {
-  const { choice, onChange } = props
+export function CompactPeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
+  const { kind, inProgress } = period
   const goToToday = (): void => onChange(TO_TODAY)
   return (
     <View>
       <Row>
-        <View style={useStyles().middle}><KindBar {...props} /></View>
-        <IconButton label="Today" icon="calendar-today" disabled={useIsCurrent(choice)} onPress={goToToday} />
+        <View style={useStyles().middle}><KindBar kind={kind} onChange={onChange} /></View>
+        <IconButton label="Today" icon="calendar-today" disabled={inProgress} onPress={goToToday} />
       </Row>
-      <Stepper {...props} />
+      <Stepper period={period} kind={kind} isCurrent={inProgress} onChange={onChange} />
     </View>
   )
 }

@@ -13,7 +13,7 @@ export function EndedPeriodLink({ recap, onOpen }: Omit<SectionProps, 'section'>
   const link = endedPeriodLink(usePeriodContext())
   const cause = useBlankCause(recap)
   const storeHasData = cause === null || cause === 'quietPeriod' || !isBlank(recap.previous)
-  if (!link || !recap.period.inProgress || !storeHasData)
+  if (!link || !storeHasData)
     return null
   return (
     <Panel ofRows>

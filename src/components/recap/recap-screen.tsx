@@ -28,8 +28,8 @@ import type { ScrollView } from 'react-native'
 export function RecapScreen(): ReactElement {
   const { muted } = useColors()
   const pulled = useMoment(moment => moment.pulled)
-  const choice = useSelection(selection => selection.choice)
-  const { period, state } = useWithoutFlash(useRecap(choice))
+  const selected = useRecap(useSelection(selection => selection.choice))
+  const { period, state } = useWithoutFlash(selected)
   const scrollRef = useRef<ScrollView>(null)
   const scrolling = useEndAboveKeyboard(scrollRef)
   const recap = state.data
@@ -47,9 +47,15 @@ export function RecapScreen(): ReactElement {
   return (
     <Page>
       <ScrollBody ref={scrollRef} {...scrolling} refreshControl={refreshControl}>
-        <PeriodPicker choice={choice} period={period} onChange={changePeriod} refreshing={refreshing && !pulled} />
+        <PeriodPicker
+          period={period}
+          kind={selected.period.kind}
+          isCurrent={selected.period.inProgress}
+          onChange={changePeriod}
+          refreshing={refreshing && !pulled}
+        />
         {recap ? <RecapNotices recap={recap} /> : <PendingRead state={state} />}
-        {recap && <EndedPeriodLink recap={recap} onOpen={open} />}
+        {recap?.period.inProgress && <EndedPeriodLink recap={recap} onOpen={open} />}
         {recap && SECTIONS.map(one => <SectionPanel key={one.id} recap={recap} section={one} onOpen={open} />)}
         <NotePanel key={periodKey(period)} period={period} />
       </ScrollBody>

@@ -38,8 +38,7 @@ const useStyles = schemeStyles(() => ({
 export function ShareScreen(): ReactElement {
   const styles = useStyles()
   const focused = useIsFocused()
-  const choice = useSelection(selection => selection.choice)
-  const { period, state } = useRecap(choice, focused)
+  const { period, state } = useRecap(useSelection(selection => selection.choice), focused)
   const options = useCardOptions()
   const display = useDisplaySettings()
   const recap = focused ? state.data : undefined
@@ -71,7 +70,7 @@ export function ShareScreen(): ReactElement {
   return (
     <Page footer={footer} hint={refreshHint(state)}>
       <ScrollBody persistentScrollbar contentContainerStyle={styles.body}>
-        <CompactPeriodPicker choice={choice} period={period} onChange={changePeriod} />
+        <CompactPeriodPicker period={period} onChange={changePeriod} />
         {recap && <RecapNotices brief recap={recap} />}
         <PreviewArea content={shown} cardRef={cardRef}>
           {hint && <AnnouncedLabel role="status" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>}
