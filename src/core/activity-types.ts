@@ -109,7 +109,7 @@ const TYPE_BY_LOWER_NAME = new Map(TYPE_BY_NAME.map(([name, type]) => [name.toLo
 
 /** The one name under which an activity is matched and counted. An unknown name stays its own type. */
 export function unifyType(name: string): string {
-  const anywhere = name.trim().toLowerCase().replace(/^(?:in|out)door|(?:in|out)door$/, '').trim()
+  const anywhere = name.normalize('NFKC').trim().toLowerCase().replace(/^(?:in|out)door|(?:in|out)door$/, '').trim()
   return TYPE_BY_LOWER_NAME.get(anywhere) ?? (anywhere || 'other')
 }
 

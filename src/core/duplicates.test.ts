@@ -127,6 +127,7 @@ it.each([
   ['INDOORCYCLING', 'cycling', 'cycling'],
   [' running ', 'Indoor Running', 'running'],
   [' Padel', 'padel\t', 'padel'],
+  ['p\u00E9tanque', 'pe\u0301tanque', 'p\u00E9tanque'],
   [' ', 'other', 'other'],
   ['Padel', 'PADEL', 'padel'],
   ['constructor', 'constructor', 'constructor'],
