@@ -12,6 +12,9 @@ const useStyles = schemeStyles(() => ({ lines: { gap: GAP.xs } }))
 /** Quiet lines that explain the figures near them. */
 export function Remarks({ lines, centered }: { lines: string[], centered?: boolean }): ReactElement | null {
   const styles = useStyles()
-  const labels = lines.map(line => <Label key={line} look="fine" tone="muted" centered={centered}>{line}</Label>)
+  const labels = lines.map((line, place) => (
+    // eslint-disable-next-line react/no-array-index-key -- Refilling the lines is quicker than rebuilding them.
+    <Label key={place} look="fine" tone="muted" centered={centered}>{line}</Label>
+  ))
   return lines.length > 0 ? <View style={styles.lines}>{labels}</View> : null
 }
