@@ -2,33 +2,40 @@ import sumBy from 'lodash/sumBy'
 
 import type { Span } from './types'
 
-export function byStart(a: Span, b: Span): number {
-  return a.start - b.start
-}
-
-function joinNeighbours<T extends Span>(spans: readonly T[], counts?: (span: T) => boolean): Span[] {
-  const joined: Span[] = []
-  let last = { start: Infinity, end: -Infinity }
-  for (let index = 0; index < spans.length; index++) {
-    if (counts && !counts(spans[index]))
-      continue
-    const { start, end } = spans[index]
-    if (start <= last.end && end >= last.start) {
-      last.start = Math.min(last.start, start)
-      last.end = Math.max(last.end, end)
-    }
-    else {
-      last = { start, end }
-      joined.push(last)
+/** A union does not depend on which start goes with which end, so each is sorted by itself. */
+function joinSorted(starts: Float64Array, ends: Float64Array): Span[] {
+  const merged: Span[] = []
+  let opened = 0
+  for (let index = 0; index < ends.length; index++) {
+    if (index + 1 === ends.length || starts[index + 1] > ends[index]) {
+      merged.push({ start: starts[opened], end: ends[index] })
+      opened = index + 1
     }
   }
-  return joined
+  return merged
 }
 
-/** Sorted, disjoint spans that cover exactly the time that the given ones do, or those of them that count. */
-export function mergeSpans<T extends Span>(spans: readonly T[], counts?: (span: T) => boolean): Span[] {
+/** Sorted, disjoint spans that cover exactly the time that the given ones do. */
+export function mergeSpans<T extends Span>(spans: readonly T[], counts: (span: T) => boolean = () => true): Span[] {
   // Stores reply in runs of touching samples, so joining neighbours first leaves little to sort.
-  return joinNeighbours(joinNeighbours(spans, counts).sort(byStart))
+  const runStarts: number[] = []
+  const runEnds: number[] = []
+  let last = -1
+  for (let index = 0; index < spans.length; index++) {
+    const span = spans[index]
+    if (!counts(span))
+      continue
+    const { start, end } = span
+    if (last >= 0 && start <= runEnds[last] && end >= runStarts[last]) {
+      runStarts[last] = Math.min(runStarts[last], start)
+      runEnds[last] = Math.max(runEnds[last], end)
+    }
+    else {
+      runStarts.push(start)
+      last = runEnds.push(end) - 1
+    }
+  }
+  return joinSorted(new Float64Array(runStarts).sort(), new Float64Array(runEnds).sort())
 }
 
 /** Index of the first item that passes `test`, in a list where all after it pass too. */
@@ -77,4 +84,8 @@ export function uncoveredMs(span: Span, holes: readonly Span[]): number {
 /** Zero or less when the spans share no time. */
 export function overlapMs(a: Span, b: Span): number {
   return Math.min(a.end, b.end) - Math.max(a.start, b.start)
+}
+
+export function byStart(a: Span, b: Span): number {
+  return a.start - b.start
 }
