@@ -35,7 +35,7 @@ export function drawTrainingBars(calendar: TrainingCalendar, frame: ChartFrame, 
   const headroom = textSize * (caption ? 1.9 : 1.4)
   const scale = (floor - box.y - headroom) / (tallest.amount || 1)
   const width = Math.min(cells[0].width * (isYear ? 0.84 : 0.72), textSize * 2.6)
-  const radius = textSize * (isYear ? 0.35 : 0.7)
+  const cornerRadius = textSize * (isYear ? 0.35 : 0.7)
   const sliver = textSize / 4
   const callout = calloutRuns(tallest.label, caption, textSize)
   const labelRoom = Math.min(cells[0].width, 2 * cells[0].width - widthOf(callout))
@@ -48,7 +48,7 @@ export function drawTrainingBars(calendar: TrainingCalendar, frame: ChartFrame, 
       const own = slot.amount > 0 ? height * training.amount / slot.amount : height / slot.trainings.length
       const gap = place > 0 ? Math.min(sliver / 2, own / 2) : 0
       top -= own
-      const part = pill({ x, y: top, width, height: own - gap }, paintOf(training.sport), radius)
+      const part = pill({ x, y: top, width, height: own - gap }, paintOf(training.sport), cornerRadius)
       return [part, ...calendar.severalSports && !isYear ? sportIcon(training, part, textSize) : []]
     })
     const label = slot === tallest ? callout : bold(slot.label, textSize)
