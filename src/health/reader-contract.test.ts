@@ -128,6 +128,9 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
     [{ durationSec: -60 }, { durationSec: 1800 }],
     [{ durationSec: Number.NaN }, { durationSec: 1800 }],
     [{ durationSec: Infinity }, { durationSec: 1800 }],
+    [{ durationSec: 0 }, { durationSec: 1800 }],
+    [{ durationSec: 1861 }, { durationSec: 1800 }],
+    [{ durationSec: 1_800_000 }, { durationSec: 1800 }],
     [{ energyKcal: -1 }, { energyKcal: null }],
     [{ energyKcal: Infinity }, { energyKcal: null }],
     [{ distanceM: -1 }, { distanceM: null }],
@@ -148,7 +151,12 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
       ['a timer left overnight', [run('a', '04T19:00', 900, 5000), run('b', '05T07:00', 35, 6000, APP)], 2, 35, 11],
       ['a timer of 23 hours', [run('a', '04T19:00', 1380, 5000)], 1, 0, 5],
       ['a timer of four days', [run('a', '04T19:00', 5760, 5000), run('b', '06T07:00', 35, 6000)], 2, 35, 11],
-      ['a timer with a copy', [run('a', '04T19:00', 1800, 7000), run('b', '04T19:02', 40, 7100, APP)], 1, 40, 7],
+      ['a timer with a copy', [run('a', '04T19:00', 1800, 7000), run('b', '04T19:02', 40, 7100, APP)], 1, 40, 7.1],
+      ['a run with no duration, and its cool-down', [
+        run('a', '04T07:00', 45, 8000, { durationSec: 0 }),
+        run('b', '04T07:44', 10, 1200),
+      ], 2, 55, 9.2],
+      ['a copy with a GPS fault', [run('a', '04T07:00', 45, 8000), run('b', '04T07:00', 45, 612_000, APP)], 1, 45, 8],
       ['an ultra run', [run('a', '04T06:00', 1680, 160_000)], 1, 1680, 160],
       ['a copy that was paused and ended two days later', [
         run('a', '04T07:00', 33, 6000),
@@ -241,6 +249,12 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
 })
 
 describe('where a platform must differ', () => {
+  it.each([[0, 1800], [30, 1860]])('an iPhone\'s record of %d minutes keeps its %d s', async (minutes, durationSec) => {
+    const records = { workouts: [workout('a', '2025-03-04T07:00', minutes, { durationSec })] }
+    for (const store of [fake(records), iphone(records)])
+      expect((await store.recap()).totalDurationSec).toBe(durationSec)
+  })
+
   it('on Android a triathlon has no type of its own, and an excluded app\'s legs do not give it one', async () => {
     const phone = android({ workouts: [
       workout('whole', '2025-03-08T08:00', 60, { activityType: 'multisport' }),
