@@ -7,6 +7,7 @@ import range from 'lodash/range'
 
 import { areDuplicates } from './duplicates'
 import { mergeDuplicates } from './kept-workouts'
+import { isTimerLeftRunning } from './timers'
 
 it.each([
   [
@@ -107,8 +108,8 @@ it.each([
     { a: ['b'] },
   ],
   [
-    'a record of exactly 24 hours is no such timer',
-    [on('a', '06:00', 1440), workout('b', '2025-03-05T05:30', 30, TRAIL)],
+    'a run of exactly 24 hours is no such timer',
+    [on('a', '06:00', 1440, { distanceM: 150_000 }), workout('b', '2025-03-05T05:30', 30, TRAIL)],
     { a: ['b'] },
   ],
 ])('%s', async (_, workouts, kept) => {
@@ -185,8 +186,8 @@ describe('for any workouts', () => {
         const kept = []
         for (const record of orderBy(
           list,
-          ['isFromWatch', ({ activityType }) => activityType === 'other', 'durationSec', 'start', 'id'],
-          ['desc', 'asc', 'desc', 'asc', 'asc'],
+          [isTimerLeftRunning, 'isFromWatch', record => record.activityType === 'other', 'durationSec', 'start', 'id'],
+          ['asc', 'desc', 'asc', 'desc', 'asc', 'asc'],
         )) {
           const original = kept.find(better => areDuplicates(better, record))
           if (original)

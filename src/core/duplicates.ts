@@ -57,7 +57,8 @@ export function byId(a: { id: string }, b: { id: string }): number {
 }
 
 function byRank(a: HealthWorkout, b: HealthWorkout): number {
-  return Number(b.isFromWatch) - Number(a.isFromWatch)
+  return Number(isTimerLeftRunning(a)) - Number(isTimerLeftRunning(b))
+    || Number(b.isFromWatch) - Number(a.isFromWatch)
     || Number(a.activityType === 'other') - Number(b.activityType === 'other')
     || b.durationSec - a.durationSec
     || byStart(a, b)

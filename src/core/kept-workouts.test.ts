@@ -1,5 +1,13 @@
+import { arbitraryHistory } from '@test/arbitraries'
 import { recapOf } from '@test/builders'
 import { CLUB, legs, MULTISPORT, on, OTHER, TRAIL } from '@test/copies'
+import fc from 'fast-check'
+import keyBy from 'lodash/keyBy'
+import pick from 'lodash/pick'
+
+import { mergeDuplicates } from './kept-workouts'
+import { isTimerLeftRunning } from './timers'
+import { WORKOUT_FIGURES } from './types'
 
 const RIDE = { activityType: 'cycling' }
 const both = (distanceM, energyKcal) => ({ distanceM, energyKcal })
@@ -59,13 +67,38 @@ it.each([
 })
 
 it.each([
-  [300, 30_000],
-  [2999, 30_000],
-  [3000, 3000],
-])('a ride of %d m, whose copy has 30 km, is %d m, and so for its energy', async (own, expected) => {
-  const copy = on('b', '07:01', 60, { ...TRAIL, ...RIDE, ...both(30_000, 30_000) })
-  const recap = await recapOf({ workouts: [on('a', '07:00', 60, { ...RIDE, ...both(own, own) }), copy] })
-  expect(recap.workouts).toMatchObject([both(expected, expected)])
+  [300, 30_000, 30_000],
+  [999, 30_000, 30_000],
+  [1000, 30_000, 1000],
+  [299, 3000, 3000],
+  [300, 3000, 300],
+  [8000, 612_000, 8000],
+])('a ride of %d m, whose copy has %d m, is %d m', async (own, copied, expected) => {
+  const copy = on('b', '07:01', 60, { ...TRAIL, ...RIDE, distanceM: copied })
+  const recap = await recapOf({ workouts: [on('a', '07:00', 60, { ...RIDE, distanceM: own }), copy] })
+  expect(recap.totalDistanceM).toBe(expected)
+})
+
+it.each([190, 5])('a watch\'s %d kcal stand beside a copy\'s 2,100', async (energyKcal) => {
+  const workouts = [on('a', '07:00', 30, { energyKcal }), on('b', '07:00', 30, { ...TRAIL, energyKcal: 2100 })]
+  expect((await recapOf({ workouts })).totalEnergyKcal).toBe(energyKcal)
+})
+
+it('a kept record with a sound time, an energy and 1 km or more keeps its figures, whatever its copies hold', () => {
+  const wild = fc.option(fc.oneof(fc.integer({ min: 1, max: 3000 }), fc.integer({ min: 1, max: 1e9 })))
+  const figures = fc.infiniteStream(fc.record({ distanceM: wild, energyKcal: wild }))
+  let withCopies = 0
+  fc.assert(fc.property(arbitraryHistory('2025-03-03', 3), figures, ({ workouts }, stream) => {
+    const records = keyBy(workouts.map(record => ({ ...record, ...stream.next().value })), 'id')
+    for (const kept of mergeDuplicates(Object.values(records))) {
+      const own = records[kept.id]
+      if (isTimerLeftRunning(own) || own.energyKcal === null || own.distanceM < 1000)
+        continue
+      withCopies += Math.sign(kept.duplicates.length)
+      expect([pick(kept, WORKOUT_FIGURES), kept.takenFrom]).toEqual([pick(own, WORKOUT_FIGURES), {}])
+    }
+  }))
+  expect(withCopies).toBeGreaterThan(100)
 })
 
 it.each([

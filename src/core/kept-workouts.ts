@@ -5,13 +5,13 @@ import { takesDistance } from './activity-types'
 import { MINUTE_MS } from './calendar'
 import { areDuplicates, byId, groupDuplicates, liesHalfInside, sharedMs } from './duplicates'
 import { isTimerLeftRunning } from './timers'
-import { WORKOUT_FIGURES } from './types'
+import { COPIED_FIGURES } from './types'
 
 import type { Group, Grouping } from './duplicates'
-import type { HealthWorkout, KeptWorkout, WorkoutFigure } from './types'
+import type { CopiedFigure, HealthWorkout, KeptWorkout } from './types'
 
-/** Copies that give over this many times a record's own figure replace it, as with a few steps during a ride. */
-const MAX_COPY_RATIO = 10
+/** A distance under both limits is only the few steps that a watch counted during a ride. */
+const STRAY_DISTANCE = { metres: 1000, shareOfCopies: 0.1 }
 /** Less is only two apps' clocks, or one workout started as the last was stopped. */
 const MIN_NOTED_OVERLAP_MS = MINUTE_MS
 
@@ -20,17 +20,13 @@ interface Contribution {
   amount: number
 }
 
-function ownFigure(record: HealthWorkout, figure: WorkoutFigure): number | null {
-  return figure === 'durationSec' && isTimerLeftRunning(record) ? null : record[figure]
-}
-
-function sumOwn(records: readonly HealthWorkout[], figure: WorkoutFigure): number {
-  return records.reduce((sum, record) => sum + (ownFigure(record, figure) ?? 0), 0)
+function sumOwn(records: readonly HealthWorkout[], figure: CopiedFigure): number {
+  return sumBy(records, record => record[figure] ?? 0)
 }
 
 /** Two copies of one ride count once, and a triathlon's legs add up. None gives what another kept record counts. */
-function contributionsTo({ kept, copies }: Group, figure: WorkoutFigure, { groupsNear }: Grouping): Contribution[] {
-  const usable = copies.filter(copy => ownFigure(copy, figure) !== null && liesHalfInside(copy, kept))
+function contributionsTo({ kept, copies }: Group, figure: CopiedFigure, { groupsNear }: Grouping): Contribution[] {
+  const usable = copies.filter(copy => copy[figure] !== null && liesHalfInside(copy, kept))
   return groupDuplicates(usable).groups.flatMap(({ kept: copy }) => {
     const others = groupsNear(copy).map(near => near.kept).filter(other => other !== kept && areDuplicates(other, copy))
     const amount = sumOwn([copy], figure) - sumOwn(others, figure)
@@ -40,20 +36,20 @@ function contributionsTo({ kept, copies }: Group, figure: WorkoutFigure, { group
 
 /** Copied field by field: a spread that adds fields costs more than all the rest of the merge. */
 function withOwnFigures({ kept, copies }: Group): KeptWorkout {
-  const durationSec = ownFigure(kept, 'durationSec')
+  const isTimer = isTimerLeftRunning(kept)
   copies.sort(byId)
   return {
     id: kept.id,
     activityType: kept.activityType,
     start: kept.start,
     end: kept.end,
-    durationSec,
+    durationSec: isTimer ? null : kept.durationSec,
     distanceM: kept.distanceM,
     energyKcal: kept.energyKcal,
     sourceId: kept.sourceId,
     sourceName: kept.sourceName,
     isFromWatch: kept.isFromWatch,
-    timerSec: durationSec === null ? kept.durationSec : null,
+    timerSec: isTimer ? kept.durationSec : null,
     overlapsType: null,
     mergedFrom: copies.map(copy => copy.id),
     duplicates: copies,
@@ -61,16 +57,20 @@ function withOwnFigures({ kept, copies }: Group): KeptWorkout {
   }
 }
 
+function mayTake(record: HealthWorkout, figure: CopiedFigure): boolean {
+  if (figure === 'energyKcal')
+    return record.energyKcal === null
+  return takesDistance(record.activityType) && (record.distanceM ?? 0) < STRAY_DISTANCE.metres
+}
+
 function workoutOf(group: Group, grouping: Grouping): KeptWorkout {
   const workout = withOwnFigures(group)
-  for (const figure of WORKOUT_FIGURES) {
-    const toBeat = (workout[figure] ?? 0) * MAX_COPY_RATIO
-    // Most copies could not beat it even if they all added up, which spares merging them.
-    if (sumOwn(group.copies, figure) <= toBeat || (figure === 'distanceM' && !takesDistance(workout.activityType)))
+  for (const figure of COPIED_FIGURES) {
+    if (group.copies.length === 0 || !mayTake(group.kept, figure))
       continue
     const contributions = contributionsTo(group, figure, grouping)
     const total = sumBy(contributions, ({ amount }) => amount)
-    if (total > toBeat) {
+    if (total > 0 && (workout[figure] ?? 0) / total < STRAY_DISTANCE.shareOfCopies) {
       workout[figure] = total
       workout.takenFrom[figure] = uniq(contributions.map(({ sourceName }) => sourceName))
     }

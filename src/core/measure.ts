@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy'
 
 import { coversGround } from './activity-types'
 
-import type { KeptWorkout } from './types'
+import type { KeptWorkout, WorkoutFigures } from './types'
 
 /** What the training calendar, its month totals and the longest workout go by. */
 export type Measure = 'distance' | 'duration'
@@ -21,11 +21,12 @@ export function measureOf(workouts: readonly KeptWorkout[]): Measure {
 }
 
 /** In metres or seconds. */
-export function sumIn(workouts: readonly KeptWorkout[], measure: Measure): number {
+export function sumIn(workouts: readonly WorkoutFigures[], measure: Measure): number {
   return sumBy(workouts, workout => (measure === 'distance' ? workout.distanceM : workout.durationSec) ?? 0)
 }
 
-/** Of equals, the first in the list. Where no workout has a time, none is the longest. */
+/** Of equals, the first in the list. A timer left running is never the longest. */
 export function longestOf(workouts: readonly KeptWorkout[]): KeptWorkout | undefined {
-  return maxBy(workouts, measureOf(workouts) === 'distance' ? 'distanceM' : 'durationSec')
+  const timed = workouts.filter(workout => workout.durationSec !== null)
+  return maxBy(timed, measureOf(workouts) === 'distance' ? 'distanceM' : 'durationSec')
 }

@@ -5,17 +5,29 @@ import { longestOf } from './measure'
 import { isTimerLeftRunning } from './timers'
 
 it.each([
-  ['running', 15, 5000, true],
-  ['walking', 6.01, 6000, true],
-  ['cycling', 10, 9999, true],
-  ['cycling', 10, 10_000, false],
-  ['running', 6, 1000, false],
-  ['running', 15, null, false],
+  ['running', 10, 10_200, true],
+  ['running', 3.7, 60, true],
+  ['running', 2.01, 4000, true],
+  ['running', 2, 60, false],
+  ['running', 10, 20_000, false],
   ['running', 28, 160_000, false],
-  ['hiking', 8, 7000, false],
+  ['cycling', 12, 30_000, true],
+  ['cycling', 10, 39_999, true],
+  ['cycling', 10, 40_000, false],
+  ['cycling', 6, 1000, false],
+  ['walking', 6.01, 6000, true],
+  ['walking', 7, 7000, false],
+  ['walking', 6, 1000, false],
+  ['hiking', 12, 10_000, false],
+  ['hiking', 24, 1000, false],
   ['hiking', 25, 24_000, true],
-  ['strengthTraining', 24, null, false],
-  ['strengthTraining', 24.01, null, true],
+  ['hiking', 25, 25_000, false],
+  ['constructor', 25, 1000, true],
+  ['running', 2.5, null, false],
+  ['running', 10, null, false],
+  ['running', 10.01, null, true],
+  ['strengthTraining', 10, null, false],
+  ['strengthTraining', 12, null, true],
 ])('%s for %d hours over %p m is a timer left running: %p', (activityType, hours, distanceM, expected) => {
   expect(isTimerLeftRunning(on('a', '07:00', hours * 60, { activityType, distanceM }))).toBe(expected)
 })
@@ -40,21 +52,46 @@ describe('a timer left running overnight', () => {
     expect([recap.workoutCount, recap.totalDurationSec, longestOf(recap.workouts).id]).toEqual([2, 2100, 'next'])
   })
 
-  it.each([
-    ['that starts first', [on('b', '18:55', 40, TRAIL)], { timer: ['b'] }, 2400],
-    ['that starts 30 minutes later', [on('b', '19:30', 40, TRAIL)], { timer: ['b'] }, 2400],
-    ['once from two', [on('b', '19:01', 40, TRAIL), on('c', '19:02', 38, CLUB)], { timer: ['b', 'c'] }, 2400],
-    ['but not one that starts later still', [on('b', '19:30:01', 40, TRAIL)], { timer: [], b: [] }, null],
-    ['but not another timer', [on('b', '19:01', 840, { ...TRAIL, distanceM: 5000 })], { timer: ['b'] }, null],
-  ])('takes the time of a copy %s', async (_, copies, kept, durationSec) => {
-    const recap = await recapOf({ workouts: [timer, ...copies] })
-    expect([keptOf(recap), recap.workouts.at(-1).durationSec, recap.timerCount]).toEqual([kept, durationSec, 1])
+  it('is not the longest by distance either, and alone it leaves none', async () => {
+    const next = workout('next', '2025-03-06T07:00', 15, { distanceM: 2000 })
+    expect(longestOf((await recapOf({ workouts: [timer, next] })).workouts).id).toBe('next')
+    expect(longestOf((await recapOf({ workouts: [timer] })).workouts)).toBeUndefined()
   })
 
-  it('is no longer one when it is dropped into the watch\'s record', async () => {
-    const recap = await recapOf({ workouts: [{ ...timer, ...TRAIL }, on('watch', '19:00', 30)] })
-    expect([keptOf(recap), recap.totalDurationSec, recap.timerCount]).toEqual([{ watch: ['timer'] }, 1800, 0])
+  it.each([
+    ['starts first', on('b', '18:55', 13, TRAIL)],
+    ['starts 30 minutes later', on('b', '19:30', 13, TRAIL)],
+    ['is from the same watch', on('b', '18:57', 13)],
+  ])('gives way to a sound copy that %s, whole', async (_, copy) => {
+    expect(await recapOf({ workouts: [timer, { ...copy, distanceM: 2050 }] })).toMatchObject({
+      timerCount: 0,
+      workouts: [{ id: 'b', durationSec: 780, distanceM: 2050, energyKcal: null, mergedFrom: ['timer'] }],
+    })
   })
+
+  it.each([
+    ['two sound copies', [on('b', '19:01', 40, TRAIL), on('c', '19:02', 38, CLUB)], { b: ['c', 'timer'] }, 2400],
+    ['a run that starts over 30 minutes later', [on('b', '19:30:01', 40, TRAIL)], { timer: [], b: [] }, 2400],
+    ['another timer', [on('b', '19:01', 840, { ...TRAIL, distanceM: 5000 })], { timer: ['b'] }, 0],
+    [
+      'its copy and the next morning\'s run',
+      [on('b', '19:01', 62, TRAIL), workout('c', '2025-03-05T06:00', 40, TRAIL)],
+      { b: ['timer'], c: [] },
+      6120,
+    ],
+  ])('adds no time beside %s', async (_, others, kept, seconds) => {
+    const recap = await recapOf({ workouts: [timer, ...others] })
+    expect([keptOf(recap), recap.totalDurationSec]).toEqual([kept, seconds])
+  })
+})
+
+it.each([
+  ['running', 600, 10_200],
+  ['cycling', 720, 30_000],
+  ['strengthTraining', 720, null],
+])('an evening\'s %s that is stopped the next morning adds no time', async (activityType, minutes, distanceM) => {
+  const recap = await recapOf({ workouts: [on('a', '20:30', minutes, { activityType, distanceM })] })
+  expect(recap).toMatchObject({ workoutCount: 1, totalDurationSec: 0, totalDistanceM: distanceM ?? 0 })
 })
 
 it('an ultra run of 28 hours keeps its time, and merges with its copy', async () => {

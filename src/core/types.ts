@@ -61,7 +61,7 @@ export interface HealthAccess {
   store: 'available' | 'missing' | 'outdated'
   /** Only the refusals that the store reveals. HealthKit reveals none. */
   refused: DataKind[]
-  /** Start of the first day that can be read, or null when all history can. */
+  /** Start of the first day that can be read with its night, or null when all history can. */
   readableFrom: number | null
 }
 
@@ -80,12 +80,16 @@ export interface CountedWindow extends Span {
   days: number
 }
 
-export const WORKOUT_FIGURES = ['durationSec', 'distanceM', 'energyKcal'] as const
+/** What a kept record can take from its copies. */
+export const COPIED_FIGURES = ['distanceM', 'energyKcal'] as const
+export type CopiedFigure = typeof COPIED_FIGURES[number]
+export const WORKOUT_FIGURES = ['durationSec', ...COPIED_FIGURES] as const
 export type WorkoutFigure = typeof WORKOUT_FIGURES[number]
+export type WorkoutFigures = Record<WorkoutFigure, number | null>
 
 /** The record that stands for a workout once its duplicates are merged, with the figures that count. */
 export interface KeptWorkout extends Omit<HealthWorkout, 'durationSec'> {
-  /** Null for a timer left running, unless a copy gave the time. */
+  /** Null for a timer left running. */
   durationSec: number | null
   /** The duration that a timer left running recorded. Null for any other workout. */
   timerSec: number | null
@@ -94,7 +98,7 @@ export interface KeptWorkout extends Omit<HealthWorkout, 'durationSec'> {
   mergedFrom: string[]
   duplicates: HealthWorkout[]
   /** For a figure that came from its copies, the names of their sources. */
-  takenFrom: Partial<Record<WorkoutFigure, string[]>>
+  takenFrom: Partial<Record<CopiedFigure, string[]>>
 }
 
 export interface TypeTotals {
@@ -141,7 +145,7 @@ export interface CountedSleep extends Span {
   asleepSec: number
 }
 
-/** The figures that a source would give by itself. */
+/** The figures from one source's samples. */
 export type SleepSource = Source & Pick<Totals, 'avgSleepSec' | 'nightsRecorded'>
 
 export interface RecapSummary extends Totals {

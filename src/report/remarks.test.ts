@@ -37,7 +37,7 @@ it('counts the duplicates of this period and the sources that are off', async ()
 })
 
 it('counts the timers that were left running in either period', async () => {
-  const workouts = [workout('timer', '2025-03-04T07:00', 96 * 60), workout('day', '2025-03-03T06:00', 24 * 60)]
+  const workouts = [workout('timer', '2025-03-04T07:00', 96 * 60), workout('day', '2025-03-03T06:00', 10 * 60)]
   const [week, next] = [await recapOf({ workouts }), await recapOf({ workouts }, { date: '2025-03-10' })]
   expect(namedIds(week, 'timers')).toEqual([['timer'], '1 timer left running'])
   expect(timerRemark(week)).toBe('1 timer left running, whose recorded time is not counted')

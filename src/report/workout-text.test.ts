@@ -11,6 +11,7 @@ it.each([
   [[], []],
   [[on('b', '07:00', 60, TRAIL)], ['2 records merged']],
   [[on('b', '07:00', 61, TRAIL)], ['2 records merged', 'A dropped record lasted 1:01 h']],
+  [[on('b', '07:03', 22 * 60, { ...TRAIL, distanceM: 11_000 })], ['2 records merged']],
   [[on('b', '06:00', 120, { ...TRAIL, activityType: 'walking' })], ['Overlaps Walking, counted too']],
   [[on('b', '07:29:50', 20, { activityType: 'yoga' })], []],
   [[workout('b', '2025-03-03T18:00', 48 * 60, { activityType: 'yoga' })], []],
@@ -25,8 +26,7 @@ it('says what became of the time of a timer left running', async () => {
   expect(rowRemarks(alone, METRIC)).toEqual(['Timer left running, time not counted'])
   expect(detailRemarks(alone, METRIC)).toEqual([recorded])
 
-  const copied = await keptA([timer, on('b', '07:00', 40, { ...TRAIL, distanceM: 7000 })])
-  expect(rowRemarks(copied, METRIC)).toEqual(['Timer left running, time from a copy', '2 records merged'])
-  expect(detailRemarks(copied, METRIC))
-    .toEqual([recorded, 'The duration is from the copy by Trail', 'The distance is from the copy by Trail'])
+  const copied = await keptA([timer, on('b', '07:00', 29 * 60, { ...TRAIL, distanceM: 7000 })])
+  expect(rowRemarks(copied, METRIC)).toEqual(['Timer left running, time not counted', '2 records merged'])
+  expect(detailRemarks(copied, METRIC)).toEqual([recorded, 'The distance is from the copy by Trail'])
 })

@@ -1,23 +1,24 @@
 import compact from 'lodash/compact'
-import sumBy from 'lodash/sumBy'
+import maxBy from 'lodash/maxBy'
 import uniqBy from 'lodash/uniqBy'
 
 import { isRecordedSum } from '@/core/figure-status'
 import { sumIn } from '@/core/measure'
-import { WORKOUT_FIGURES } from '@/core/types'
+import { isTimerLeftRunning } from '@/core/timers'
+import { COPIED_FIGURES } from '@/core/types'
 
 import { countOf, formatWithUnit, inShownUnits, WORKOUT_DECIMALS } from './amounts'
 import { formatClock, formatDate } from './period-text'
 import { sportOf } from './sports'
 
-import type { DisplaySettings, KeptWorkout, Units, WorkoutFigure } from '@/core/types'
+import type { DisplaySettings, KeptWorkout, Units, WorkoutFigures } from '@/core/types'
 
 /** A dropped record this many times as long suggests that the kept one stopped early. */
 const MUCH_LONGER = 2
 const FIGURE_NAMES = { durationSec: 'Duration', distanceM: 'Distance', energyKcal: 'Active energy' }
 
 /** By their names. */
-export function workoutFigures(workout: Pick<KeptWorkout, WorkoutFigure>, units: Units): Record<string, string> {
+export function workoutFigures(workout: WorkoutFigures, units: Units): Record<string, string> {
   return {
     [FIGURE_NAMES.durationSec]: formatWithUnit(workout.durationSec, 'duration', units),
     [FIGURE_NAMES.distanceM]: formatWithUnit(workout.distanceM, 'distance', units, WORKOUT_DECIMALS),
@@ -25,13 +26,13 @@ export function workoutFigures(workout: Pick<KeptWorkout, WorkoutFigure>, units:
   }
 }
 
-export function timeText(timed: readonly Pick<KeptWorkout, 'durationSec'>[], units: Units): string {
-  const seconds = sumBy(timed, ({ durationSec }) => durationSec ?? 0)
+export function timeText(timed: readonly WorkoutFigures[], units: Units): string {
+  const seconds = sumIn(timed, 'duration')
   return isRecordedSum(seconds, timed.length) ? formatWithUnit(seconds, 'duration', units) : 'time unknown'
 }
 
 /** "12:40 h, 118.2 km", without a distance that would read as zero. */
-export function timeAndDistance(workouts: readonly KeptWorkout[], units: Units): string {
+export function timeAndDistance(workouts: readonly WorkoutFigures[], units: Units): string {
   const metres = sumIn(workouts, 'distance')
   const distance = inShownUnits(metres, 'distance', units) > 0 && formatWithUnit(metres, 'distance', units)
   return compact([timeText(workouts, units), distance]).join(', ')
@@ -54,21 +55,27 @@ export function mergedLine({ duplicates }: KeptWorkout): string {
 /** Why a workout's figures are not those of its own record. */
 export function detailRemarks({ timerSec, takenFrom }: KeptWorkout, units: Units): string[] {
   const timer = `The timer was left running and recorded ${formatWithUnit(timerSec, 'duration', units)}`
-  const taken = WORKOUT_FIGURES.map((figure) => {
+  const taken = COPIED_FIGURES.map((figure) => {
     const sources = takenFrom[figure]?.join(' and ')
     return sources && `The ${FIGURE_NAMES[figure].toLowerCase()} is from the copy by ${sources}`
   })
   return compact([timerSec !== null && `${timer}, which is not counted`, ...taken])
 }
 
+/** Names a sound dropped record that lasted much longer than the kept one, which may have stopped early. */
+export function longerCopyRemark({ duplicates, durationSec }: KeptWorkout, units: Units): string | null {
+  const copy = maxBy(duplicates.filter(duplicate => !isTimerLeftRunning(duplicate)), 'durationSec')
+  const isMuchLonger = copy && copy.durationSec > MUCH_LONGER * (durationSec ?? Infinity)
+  return isMuchLonger ? `A dropped record lasted ${timeAndDistance([copy], units)}` : null
+}
+
 /** What a row says about the records behind a workout, and about another workout at the same time. */
-export function rowRemarks({ duplicates, durationSec, timerSec, overlapsType }: KeptWorkout, units: Units): string[] {
-  const longestCopy = duplicates.reduce((max, duplicate) => Math.max(max, duplicate.durationSec), 0)
-  const stoppedEarly = timerSec === null && longestCopy > MUCH_LONGER * (durationSec ?? 0)
+export function rowRemarks(workout: KeptWorkout, units: Units): string[] {
+  const { duplicates, timerSec, overlapsType } = workout
   return compact([
-    timerSec !== null && `Timer left running, time ${durationSec === null ? 'not counted' : 'from a copy'}`,
+    timerSec !== null && 'Timer left running, time not counted',
     duplicates.length > 0 && `${countOf(duplicates.length + 1, 'record')} merged`,
-    stoppedEarly && `A dropped record lasted ${formatWithUnit(longestCopy, 'duration', units)}`,
+    longerCopyRemark(workout, units),
     overlapsType !== null && `Overlaps ${sportOf(overlapsType).name}, counted too`,
   ])
 }
