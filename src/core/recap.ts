@@ -111,12 +111,13 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
 
   const window = currentWindow(period)
   const workouts = startingIn(kept, window)
-  const nightWindow = withNights(window)
+  const nightWindow = withNights(window, access.readableFrom)
   const nights = nightsIn(nightWindow, sleeps)
   const daily = figuresPerDay(window, replies.currentDays, nights)
   const summary = summarise(window, workouts, daily, { access, prorated: [] })
   const before = previousWindow(period)
-  const dailyBefore = figuresPerDay(before, replies.previousDays, nightsIn(withNights(before), sleeps))
+  const nightsBefore = nightsIn(withNights(before, access.readableFrom), sleeps)
+  const dailyBefore = figuresPerDay(before, replies.previousDays, nightsBefore)
 
   return {
     period,
@@ -125,7 +126,7 @@ export function calculateRecap({ period, excluded }: RecapRequest, replies: Stor
     daily,
     onlyInBed: summary.nightsRecorded === 0 && hasTimeInBed(replies.sleep, nightWindow),
     sleeps: nights.flat(),
-    sleepSources: sleepSourcesIn(nightWindow, replies.sleep, readableDays(daily, access.readableFrom).length),
+    sleepSources: sleepSourcesIn(nightWindow, replies.sleep),
     excludedCount: excluded.length,
     someUnreadable: replies.someUnreadable,
     access,

@@ -1,6 +1,5 @@
 import sortBy from 'lodash/sortBy'
 import sumBy from 'lodash/sumBy'
-import takeRight from 'lodash/takeRight'
 
 import { shiftDays } from './calendar'
 import { nightsIn, sleepsOf } from './sleep'
@@ -11,12 +10,8 @@ import type { SleepSample, SleepSource } from './types'
 /** The first night starts the evening before, and a sleep that is under way then can be a day old. */
 const LEAD_DAYS = 3
 
-/** The sources with time asleep on the last `readableDays` of a window, by name. */
-export function sleepSourcesIn(
-  window: NightWindow,
-  samples: readonly SleepSample[],
-  readableDays: number,
-): SleepSource[] {
+/** The sources with time asleep in a window, by name. */
+export function sleepSourcesIn(window: NightWindow, samples: readonly SleepSample[]): SleepSource[] {
   const from = shiftDays(window.start, -LEAD_DAYS)
   const bySource = new Map<string, SleepSample[]>()
   for (let index = 0; index < samples.length; index++) {
@@ -31,7 +26,7 @@ export function sleepSourcesIn(
   }
 
   const sources = [...bySource].flatMap(([id, own]) => {
-    const nights = takeRight(nightsIn(window, sleepsOf(own)), readableDays).filter(night => night.length > 0)
+    const nights = nightsIn(window, sleepsOf(own)).filter(night => night.length > 0)
     const avgSleepSec = sumBy(nights, night => sumBy(night, sleep => sleep.asleepSec)) / nights.length
     return nights.length > 0 ? { id, name: own[0].sourceName ?? id, avgSleepSec, nightsRecorded: nights.length } : []
   })

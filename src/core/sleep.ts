@@ -45,8 +45,20 @@ export function sleepsOf(samples: readonly SleepSample[]): Sleep[] {
   return sleeps
 }
 
-export function withNights(window: CountedWindow): NightWindow {
-  return { ...window, edges: dailyInstants(shiftDays(window.start, -1), window.days + 1, NIGHT_ENDS_AT_HOUR) }
+function nightStarts(firstDate: number, count: number): number[] {
+  return dailyInstants(shiftDays(firstDate, -1), count, NIGHT_ENDS_AT_HOUR)
+}
+
+/** For a store that withholds all before `limit`: the first day that it has whole, with its night. */
+export function firstReadableDay(limit: number): number {
+  const nextDay = shiftDays(limit, 1)
+  return limit <= nightStarts(nextDay, 1)[0] ? nextDay : shiftDays(limit, 2)
+}
+
+/** A night before `readableFrom` has no length, since the store may hold only its end. */
+export function withNights(window: CountedWindow, readableFrom: number | null): NightWindow {
+  const firstEdge = readableFrom === null ? -Infinity : nightStarts(readableFrom, 1)[0]
+  return { ...window, edges: nightStarts(window.start, window.days + 1).map(edge => Math.max(edge, firstEdge)) }
 }
 
 /** Whether a sleep is dated no later than the night that ends at `edge`. One under way goes by its end. */

@@ -1,4 +1,5 @@
-import { shiftDays } from '@/core/calendar'
+import { DAY_MS } from '@/core/calendar'
+import { firstReadableDay } from '@/core/sleep'
 import { DATA_KINDS } from '@/core/types'
 
 import { RECORD_TYPES } from './native-api'
@@ -15,7 +16,7 @@ export interface HealthConnectHost {
 const SDK_AVAILABLE = 3
 const SDK_NEEDS_UPDATE = 2
 /** Without the history permission, data from further before the first grant is left out without an error. */
-const HISTORY_LIMIT_DAYS = 30
+const HISTORY_LIMIT_MS = 30 * DAY_MS
 /** The library reports this grant only with our patch. */
 const HISTORY_PERMISSION = 'ReadHealthDataHistory'
 const RECHECK_DELAY_MS = 1000
@@ -55,8 +56,7 @@ export async function checkAccess(host: HealthConnectHost): Promise<HealthAccess
   const refused = DATA_KINDS.filter(kind => !readable.includes(RECORD_TYPES[kind]))
   const firstGrant = updateFirstGrant(host, refused.length < DATA_KINDS.length)
   const isLimited = firstGrant !== null && !readable.includes(HISTORY_PERMISSION)
-  // The limit falls inside a day, so the first whole day is the next one.
-  return { store, refused, readableFrom: isLimited ? shiftDays(firstGrant, 1 - HISTORY_LIMIT_DAYS) : null }
+  return { store, refused, readableFrom: isLimited ? firstReadableDay(firstGrant - HISTORY_LIMIT_MS) : null }
 }
 
 export async function requestAccess(api: HealthConnectApi): Promise<void> {

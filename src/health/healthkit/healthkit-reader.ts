@@ -1,6 +1,6 @@
 import noop from 'lodash/noop'
 
-import { shiftDays } from '@/core/calendar'
+import { firstReadableDay } from '@/core/sleep'
 import { METRES_PER_MILE } from '@/core/units'
 
 import { OPEN_ACCESS } from '../health-reader'
@@ -71,11 +71,6 @@ function toSleepSamples(rows: NativeSleep[], excluded: readonly string[]): Sleep
   return samples.filter(isValidSpan)
 }
 
-/** The first day that every type has whole. With a limit of 1 December at 20:00, that is 2 December. */
-function firstWholeDay(limits: number[]): number | null {
-  return limits.length > 0 ? shiftDays(Math.max(...limits) - 1, 1) : null
-}
-
 export function createHealthKitReader(
   native: HealthKitModule,
   authorization: AuthorizationModule,
@@ -133,7 +128,7 @@ export function createHealthKitReader(
       if (!answered)
         await readSleep({ start: 0, end: 1 }, [], guard)
       const limits = await guard.call(() => authorization.getLimitDates())
-      return { ...OPEN_ACCESS, readableFrom: firstWholeDay(limits) }
+      return { ...OPEN_ACCESS, readableFrom: limits.length > 0 ? firstReadableDay(Math.max(...limits)) : null }
     },
 
     getWorkouts: (start, end, _excluded, guard) => readWorkouts({ start, end }, guard),

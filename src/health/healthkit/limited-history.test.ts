@@ -24,8 +24,8 @@ const deltaKind = (recap, key) => figureOf(recap, key, {}).delta.kind
 
 it('gives a Year of 10,000 steps a day over its readable days, the history line and no delta', async () => {
   const recap = await phoneLimitedTo(PAST_30_DAYS).recap(YEAR)
-  expect(recap).toMatchObject({ avgStepsPerDay: 10_000, coverage: { steps: { days: 30 } } })
-  expect(historyLine(recap)).toContain('2 Dec 2025')
+  expect(recap).toMatchObject({ avgStepsPerDay: 10_000, coverage: { steps: { days: 29 } } })
+  expect(historyLine(recap)).toContain('3 Dec 2025')
   expect(deltaKind(recap, 'avgStepsPerDay')).toBe('none')
 })
 
@@ -40,10 +40,11 @@ it.each([
   ['no type is limited', {}, null],
   ['only a type that is never queried is', { DistanceSwimming: at('2025-12-29T08:00') }, null],
   ['only energy is', { ActiveEnergyBurned: at('2025-12-01T08:00') }, at('2025-12-02')],
-  ['the limit is a midnight', { StepCount: at('2025-12-01') }, at('2025-12-01')],
-  ['the limit is just after one', { StepCount: at('2025-12-01') + 1 }, at('2025-12-02')],
+  ['the limit is a midnight', { StepCount: at('2025-12-01') }, at('2025-12-02')],
+  ['the limit is the start of a night', { StepCount: at('2025-12-01T18:00') }, at('2025-12-02')],
+  ['the limit is just after that', { StepCount: at('2025-12-01T18:00') + 1 }, at('2025-12-03')],
   ['types differ', { Workout: at('2025-11-01T08:00'), SleepAnalysis: at('2025-12-05T08:00') }, at('2025-12-06')],
-])('starts at the first day that every type has whole when %s', async (_, limits, readableFrom) => {
+])('starts at the first day that every type has whole, with its night, when %s', async (_, limits, readableFrom) => {
   expect((await phoneLimitedTo(limits).recap()).access.readableFrom).toBe(readableFrom)
 })
 
