@@ -1,4 +1,5 @@
 import { app, at, energy, historyOf, keptOf, LATER, recapFrom, recapOf, sleep, steps, workout } from '@test/builders'
+import { legs, MULTISPORT, on, OTHER, TRAIL } from '@test/copies'
 import { android, iphone, newRead } from '@test/phone-readers'
 import range from 'lodash/range'
 import sortBy from 'lodash/sortBy'
@@ -208,27 +209,19 @@ describe.each([['the fake', fake], ['iPhone', iphone], ['Android', android]])('o
     })
   })
 
+  it('keeps a run that has an untyped copy, and the walk home', async () => {
+    const workouts = [
+      on('run', '07:00', 45, { ...TRAIL, distanceM: 8000 }),
+      on('copy', '07:00', 47, { ...app('Relay'), ...OTHER }),
+      on('walk', '07:46', 10, { ...TRAIL, activityType: 'walking' }),
+    ]
+    expect(keptOf(await storeWith({ workouts }).recap())).toEqual({ run: ['copy'], walk: [] })
+  })
+
   it('has no night from time in bed that was written in pieces', async () => {
     const pieces = [['00:00', '03:00'], ['03:05', '07:00']]
     const inBed = pieces.map(([from, to]) => sleep(`2025-03-04T${from}`, `2025-03-04T${to}`, 'inBed', 'phone'))
     expect(await storeWith({ sleep: inBed }).recap()).toMatchObject({ nightsRecorded: 0, onlyInBed: true })
-  })
-
-  describe('a watch\'s one record over another app\'s legs', () => {
-    const whole = activityType => workout('whole', '2025-03-08T08:00', 150, { activityType })
-    const leg = (activityType, from, minutes) =>
-      workout(from, `2025-03-08T${from}`, minutes, { ...app('Trail'), activityType })
-    const [swim, ride, run] = [leg('swimming', '07:59', 28), leg('cycling', '08:31', 70), leg('running', '09:43', 47)]
-
-    it.each([
-      ['a triathlon', [whole('multisport'), swim, ride, run], 1],
-      ['a duathlon', [whole('multisport'), leg('running', '08:00', 28), ride, run], 1],
-      ['legs that leave much of it open', [whole('other'), swim, ride], 3],
-      ['legs of one sport', [whole('other'), leg('cycling', '08:00', 70), leg('cycling', '09:15', 70)], 3],
-      ['gym work', [whole('other'), leg('yoga', '08:00', 70), leg('strengthTraining', '09:15', 70)], 3],
-    ])('is counted right for %s', async (_, workouts, count) => {
-      expect((await storeWith({ workouts }).recap()).workoutCount).toBe(count)
-    })
   })
 
   describe('the day that is cut for the comparison', () => {
@@ -285,14 +278,10 @@ describe('where a platform must differ', () => {
       expect((await store.recap()).totalDurationSec).toBe(durationSec)
   })
 
-  it('on Android a triathlon has no type of its own, and an excluded app\'s legs do not give it one', async () => {
-    const phone = android({ workouts: [
-      workout('whole', '2025-03-08T08:00', 60, { activityType: 'multisport' }),
-      workout('ride', '2025-03-08T08:00', 29, { ...app('Trail'), activityType: 'cycling' }),
-      workout('run', '2025-03-08T08:31', 29, app('Trail')),
-    ] })
-    expect((await phone.recap()).workouts).toMatchObject([{ activityType: 'multisport' }])
-    expect((await phone.recap({ excluded: ['trail'] })).workouts).toMatchObject([{ activityType: 'other' }])
+  it('on Android a triathlon has no type of its own, so another app\'s legs count beside it', async () => {
+    const history = { workouts: [on('whole', '08:00', 150, MULTISPORT), ...legs(TRAIL)] }
+    const recaps = await Promise.all([iphone(history).recap(), android(history).recap()])
+    expect(recaps.map(recap => recap.workoutCount)).toEqual([1, 4])
   })
 
   it('on Android a workout\'s energy is a record of active energy, so the store counts it in the day', async () => {

@@ -5,7 +5,6 @@ import { lengthOf, mergeSpans, uncoveredMs } from '@/core/spans'
 
 import { checkedWorkouts, isValidSpan } from '../record-checks'
 import { TYPE_BY_EXERCISE_CODE } from './exercise-types'
-import { withMultisport } from './multisport'
 import { originOf, RECORD_TYPES, spanOf, writtenAt } from './native-api'
 import { isIncluded, sourceOf } from './origins'
 import { readWorkoutTotals } from './workout-totals'
@@ -76,5 +75,5 @@ async function workoutsOfApp(
 export async function toWorkouts(records: ExerciseSession[], query: TotalsQuery): Promise<HealthWorkout[]> {
   const byApp = Object.entries(groupBy(records, originOf))
   const workouts = await Promise.all(byApp.map(([origin, own]) => workoutsOfApp(origin, own, query)))
-  return withMultisport(checkedWorkouts(workouts.flat()), query.excluded)
+  return checkedWorkouts(workouts.flat())
 }
