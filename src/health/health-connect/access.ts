@@ -34,10 +34,13 @@ async function readableTypes(api: HealthConnectApi): Promise<string[]> {
   return permissions.filter(({ accessType }) => accessType === 'read').map(({ recordType }) => recordType)
 }
 
-/** Health Connect starts its count again once every permission has been taken away. */
-function updateFirstGrant({ firstGrant, now }: HealthConnectHost, hasGrant: boolean): number | null {
+/**
+ * Health Connect starts its count again once every permission has been taken away, which the app may never see.
+ * So the date is kept only while history is limited.
+ */
+function updateFirstGrant({ firstGrant, now }: HealthConnectHost, isLimited: boolean): number | null {
   const stored = firstGrant.read()
-  const instant = hasGrant ? stored ?? now() : null
+  const instant = isLimited ? stored ?? now() : null
   if (instant !== stored)
     firstGrant.write(instant)
   return instant
@@ -54,9 +57,8 @@ export async function checkAccess(host: HealthConnectHost): Promise<HealthAccess
     readable = await readableTypes(host.api)
   }
   const refused = DATA_KINDS.filter(kind => !readable.includes(RECORD_TYPES[kind]))
-  const firstGrant = updateFirstGrant(host, refused.length < DATA_KINDS.length)
-  const isLimited = firstGrant !== null && !readable.includes(HISTORY_PERMISSION)
-  return { store, refused, readableFrom: isLimited ? firstReadableDay(firstGrant - HISTORY_LIMIT_MS) : null }
+  const since = updateFirstGrant(host, refused.length < DATA_KINDS.length && !readable.includes(HISTORY_PERMISSION))
+  return { store, refused, readableFrom: since === null ? null : firstReadableDay(since - HISTORY_LIMIT_MS) }
 }
 
 export async function requestAccess(api: HealthConnectApi): Promise<void> {

@@ -55,6 +55,23 @@ describe('the 30-day limit', () => {
     expect((await phone.reader.getAccess(newRead())).readableFrom).toBe(at('2025-02-19'))
   })
 
+  it('counts from a second grant without past data, though the first had it', async () => {
+    const phone = android({ workouts: [workout('a', '2025-10-14T07:00', 30)] }, '2025-01-10T12:00')
+    await phone.reader.getAccess(newRead())
+    expect(phone.native.storedFirstGrant).toBeNull()
+    const now = at('2025-12-10T12:00')
+    Object.assign(phone.native, { now, grantedAt: now, historyGranted: false })
+    const november = await phone.recap({ kind: 'month', date: '2025-11-01', now })
+    expect(november.access.readableFrom).toBe(at('2025-11-11'))
+    expect(november.previous.status.workoutCount).toBe('beyondHistory')
+  })
+
+  it('drops its date once past data is granted', async () => {
+    const phone = android({}, NOW, { storedFirstGrant: at('2025-01-10') })
+    await phone.reader.getAccess(newRead())
+    expect(phone.native.storedFirstGrant).toBeNull()
+  })
+
   it('does not apply once past data is granted, though the store holds nothing older', async () => {
     const phone = android({ workouts: [workout('new', '2025-03-04T07:00', 30)] }, NOW)
     const recap = await phone.recap({ kind: 'month' })
