@@ -1,4 +1,4 @@
-import { at, sleep } from '@test/builders'
+import { at, sleep, workout } from '@test/builders'
 import { android, denseAndroid } from '@test/phone-readers'
 import { denseHistory } from '@test/stand-ins/dense-history'
 import { amountRecord } from '@test/stand-ins/health-connect-records'
@@ -11,6 +11,7 @@ import { loadSources } from '../load-recap'
 
 const YEAR = { kind: 'year', date: '2024-01-01' }
 const lateCallsEnd = () => new Promise(resolve => setTimeout(resolve))
+const overQuota = () => lateCallsEnd().then(() => Promise.reject(new Error('API call quota exceeded')))
 
 it.each([
   { code: 'SERVICE_UNAVAILABLE', message: 'android.health.connect.HealthConnectException: API call quota exceeded' },
@@ -67,7 +68,6 @@ describe('a dense Year that reaches the quota', () => {
 
   it('keeps its progress when the quota stops its steps, after its workouts were read', async () => {
     const phone = denseAndroid(dense)
-    const overQuota = () => lateCallsEnd().then(() => Promise.reject(new Error('API call quota exceeded')))
     phone.native.beforeReply = ({ request }) => request?.recordType === 'Steps' && overQuota()
     await expect(phone.recap(YEAR)).rejects.toThrow('quota')
     phone.native.beforeReply = () => {}
@@ -92,6 +92,24 @@ describe('a dense Year that reaches the quota', () => {
     await phone.recap(YEAR)
     expect(phone.takeCost()).toEqual(wholeCost)
   })
+})
+
+it.each(['recent', 'everything'])('a period that the quota stopped forgets unsettled totals too: %s', async (scope) => {
+  const workouts = ['03', '08'].map(day => workout(day, `2025-03-${day}T07:00`, 30, { distanceM: 1000 }))
+  const phone = android({ workouts }, '2025-03-09T12:00')
+  phone.native.beforeReply = ({ request }) => request?.recordType === 'Steps' && overQuota()
+  await expect(phone.recap()).rejects.toThrow('quota')
+  phone.native.beforeReply = () => {}
+  // From this pull on, no other period shares its cache.
+  phone.reader.forget('everything')
+  await phone.recap()
+  phone.native.quota = 0
+  await expect(phone.recap()).rejects.toThrow('quota')
+  phone.native.quota = Infinity
+
+  phone.native.records.Distance = workouts.map(session => amountRecord(session, 2000))
+  phone.reader.forget(scope)
+  expect((await phone.recap()).workouts).toMatchObject([{ id: '08', distanceM: 2000 }, { id: '03', distanceM: 1000 }])
 })
 
 describe('twelve malformed sleep records in a Year', () => {
