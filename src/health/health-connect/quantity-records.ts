@@ -1,10 +1,9 @@
 import minBy from 'lodash/minBy'
 
-import { MINUTE_MS } from '@/core/calendar'
+import { HOUR_MS, MINUTE_MS } from '@/core/calendar'
 import { byStart, lengthOf, overlapMs, startingIn } from '@/core/spans'
 
 import { isValidAmount, isValidSpan } from '../record-checks'
-import { isWholeDay, WHOLE_DAY_MS } from '../whole-day'
 import { spanOf, writtenAt } from './native-api'
 
 import type { NativeRecord, TotalType } from './native-api'
@@ -21,6 +20,8 @@ type AnyRecord = Partial<NativeRecord<'Steps'> & NativeRecord<'Distance'> & Nati
 /** How far a bound of a workout's own record may lie from the workout's: this long, and this share of its length. */
 export const OWN_BOUNDS_MS = MINUTE_MS
 const OWN_BOUNDS_SHARE = 0.05
+/** A record with this much time outside a workout is a day's total, and no workout's. */
+export const DAY_TOTAL_OUTSIDE_MS = 3 * HOUR_MS
 
 function toQuantityRecord(record: NativeRecord<TotalType>): QuantityRecord {
   const { count, distance, energy } = record as AnyRecord
@@ -48,10 +49,10 @@ export function ownTotal(workout: Span, sorted: QuantityRecord[]): number | unde
   return minBy(own, ({ start, end }) => Math.abs(start - workout.start) + Math.abs(end - workout.end))?.value
 }
 
-/** Adds up as the store does, less whole-day totals: overlaps count once, and a record across an edge is prorated. */
+/** Adds up as the store does, less days' totals: overlaps count once, and a record across an edge is prorated. */
 export function streamTotal(workout: Span, sorted: QuantityRecord[]): number {
-  const touching = startingIn(sorted, { start: workout.start - WHOLE_DAY_MS, end: workout.end })
-    .filter(record => overlapMs(record, workout) > 0 && !isWholeDay(record))
+  const touching = startingIn(sorted, { start: workout.start - DAY_TOTAL_OUTSIDE_MS, end: workout.end })
+    .filter(record => overlapMs(record, workout) > Math.max(0, lengthOf(record) - DAY_TOTAL_OUTSIDE_MS))
   let total = 0
   let open: QuantityRecord[] = []
   for (let from = workout.start, next = 0; from < workout.end;) {

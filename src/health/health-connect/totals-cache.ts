@@ -9,6 +9,8 @@ export interface WorkoutSpan extends Span {
   written: number
   /** It takes nothing from records that only overlap it. */
   ownRecordOnly: boolean
+  /** Where such records add up to less, they are not its total. */
+  minShare: number
 }
 
 export interface Total {

@@ -53,6 +53,10 @@ describe.each(Object.keys(WAYS))('read %s, a session', (way) => {
     ['its share of a record that starts in it and runs on', [record(10, 180, 18_000)], 2000],
     ['its share of a record for every 15 s', stream(-100, 100, 0.25, 10), 1200],
     ['its share of a quarter hour before such records', [record(-10, 15, 900), ...stream(5, 30, 0.25, 10)], 1300],
+    ['its share of a record with under three hours outside it', [record(-179, 209, 20_900)], 3000],
+    ['nothing from a record with three hours before it', [record(-180, 210, 21_000)], null],
+    ['nothing from a record with three hours around it', [record(-90, 210, 21_000)], null],
+    ['nothing from a total of 21 hours and a half', [record(-430, 1290, 12_000)], null],
     ['nothing from a whole-day total', [WHOLE_DAY], null],
     ['nothing from a whole-day total in the gaps of a stream', [WHOLE_DAY, ...stream(5, 25, 1, 100)], 2000],
     ['nothing from a whole-day total in the gaps of a finer one', [WHOLE_DAY, ...stream(5, 25, 0.25, 10)], 800],
@@ -82,8 +86,17 @@ describe.each(Object.keys(WAYS))('read %s, a session', (way) => {
     expect(await totalsOf(phoneWith(stream(-10, 6000, 1, 1), way, { minutes: 5760 }))).toEqual([5760, 5760])
   })
 
-  it('of no named sport takes its share of a stream', async () => {
-    expect(await totalsOf(phoneWith(stream(-300, 300, 1, 18), way, { activityType: 'other' }))).toEqual([540, 540])
+  it.each([
+    ['other', 50, 1500],
+    ['other', 49, null],
+    ['other', 15, null],
+    ['cycling', 84, 2520],
+    ['cycling', 83, null],
+    ['walking', 15, 450],
+  ])('of %s takes from a stream of %d m a minute %p', async (activityType, metres, distance) => {
+    const allDay = stream(-300, 300, 1, metres)
+    expect(await totalsOf(phoneWith(allDay, way, { activityType }))).toEqual([distance, metres * 30])
+    expect(await totalsOf(phoneWith([...allDay, record(0, 30, 200)], way, { activityType }))).toEqual([200, 200])
   })
 
   it.each(['strengthTraining', 'yoga', 'badminton'])('of %s takes only its own distance', async (activityType) => {
@@ -103,6 +116,23 @@ describe.each(Object.keys(WAYS))('read %s, a session', (way) => {
   })
 })
 
+describe('steps during a ride', () => {
+  const RIDE = { activityType: 'cycling' }
+
+  it('are not its distance, so seven hours are no timer left running', async () => {
+    const phone = android({ workouts: [workout('a', START, 420, RIDE)] })
+    phone.native.records.Distance = [100, 200, 300].map(from => record(from, 10, 400))
+    expect((await phone.recap()).workouts).toMatchObject([{ durationSec: 25_200, distanceM: null }])
+  })
+
+  it('give way to another app\'s copy', async () => {
+    const copy = workout('b', START, 60, { ...app('Trail'), ...RIDE, distanceM: 25_000 })
+    const phone = android({ workouts: [workout('a', START, 60, RIDE), copy] })
+    phone.native.records.Distance.push(...stream(0, 60, 1, 50))
+    expect((await phone.recap()).workouts).toMatchObject([{ id: 'a', distanceM: 25_000 }])
+  })
+})
+
 describe('with a malformed record', () => {
   const bad = (from, minutes) => record(from, minutes, 6000, { malformed: true })
   const QUARTERS = stream(-430, 200, 15, 2500)
@@ -112,7 +142,7 @@ describe('with a malformed record', () => {
     ['that is the run\'s own', [bad(0, 30)], 'running'],
     ['in the run\'s stream', [WHOLE_DAY, ...stream(0, 30, 1, 200), bad(10, 1)], 'running'],
     ['in a finer stream', [...stream(0, 30, 0.25, 50), bad(2, 1)], 'running'],
-    ['that reaches into the run from hours before', [bad(-200, 300)], 'running'],
+    ['that reaches into the run from hours before', [bad(-150, 170)], 'running'],
     ['that is a strength workout\'s own', [bad(0, 30)], 'strengthTraining'],
   ])('%s, the figure is missing and the recap says so each time', async (_, records, activityType) => {
     for (const [spared, figure] of [['ActiveCaloriesBurned', 'distanceM'], ['Distance', 'energyKcal']]) {

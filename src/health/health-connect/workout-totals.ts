@@ -4,8 +4,7 @@ import partition from 'lodash/partition'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/calendar'
 import { byStart } from '@/core/spans'
 
-import { WHOLE_DAY_MS } from '../whole-day'
-import { OWN_BOUNDS_MS, ownTotal, streamTotal, toQuantityRecords } from './quantity-records'
+import { DAY_TOTAL_OUTSIDE_MS, OWN_BOUNDS_MS, ownTotal, streamTotal, toQuantityRecords } from './quantity-records'
 import { readAllPages, readPage } from './queries'
 
 import type { TotalType } from './native-api'
@@ -28,9 +27,13 @@ const RECORDS_BEFORE = 10
 const LOOKBACK_MS = 30 * DAY_MS
 const PARALLEL_WORKOUTS = 4
 
+function shareOf(workout: WorkoutSpan, records: QuantityRecord[]): number {
+  const share = workout.ownRecordOnly ? 0 : streamTotal(workout, records)
+  return share >= workout.minShare ? share : 0
+}
+
 function totalFrom(workout: WorkoutSpan, records: QuantityRecord[], { endsEmpty }: Page<TotalType>): Total {
-  const value = ownTotal(workout, records) ?? (workout.ownRecordOnly ? 0 : streamTotal(workout, records))
-  return { value, unproven: endsEmpty }
+  return { value: ownTotal(workout, records) ?? shareOf(workout, records), unproven: endsEmpty }
 }
 
 function reachesBack({ records }: Page<TotalType>, instant: number): boolean {
@@ -51,7 +54,7 @@ async function readStream(query: AppQuery, workout: WorkoutSpan): Promise<Page<T
   if (page || !fromHourBefore || reachesBack(fromHourBefore, start + OWN_BOUNDS_MS))
     return fromHourBefore
   // The malformed record is older than that hour, but nothing else covers the workout's start, so it may matter.
-  return readAllPages(query, { start: start - WHOLE_DAY_MS, end })
+  return readAllPages(query, { start: start - DAY_TOTAL_OUTSIDE_MS, end })
 }
 
 async function readAlone(query: AppQuery, workout: WorkoutSpan): Promise<Total> {
@@ -88,7 +91,7 @@ export async function readWorkoutTotals(
   async function readTogether(group: WorkoutSpan[], backoff = FIRST_BACKOFF): Promise<void> {
     if (group.length === 0)
       return
-    const span = { start: group[0].start - WHOLE_DAY_MS, end: Math.max(...group.map(workout => workout.end)) }
+    const span = { start: group[0].start - DAY_TOTAL_OUTSIDE_MS, end: Math.max(...group.map(({ end }) => end)) }
     const page = await readPage(query, span, { pageSize: PAGE_SIZE })
     if (!page) {
       if (group.length <= 2 * backoff)

@@ -26,6 +26,8 @@ type ExerciseSession = NativeRecord<'ExerciseSession'>
 const PAUSE_SEGMENT = 39
 /** A watch and a fitness band. The library's enum lacks the first. */
 const WRIST_DEVICES: (number | undefined)[] = [1, 6]
+/** An all-day distance stream is mostly steps. These types take a share of it only from this speed. */
+const MIN_METRES_PER_HOUR: Partial<Record<string, number>> = { cycling: 5000, other: 3000 }
 
 function toWorkout(session: ExerciseSession): HealthWorkout {
   const span = spanOf(session)
@@ -53,9 +55,10 @@ async function workoutsOfApp(
   async function totalsOf(kind: 'distance' | 'activeEnergy'): Promise<Map<string, Total | undefined>> {
     if (refused.includes(kind) || !isIncluded(origin, excluded))
       return new Map()
-    const spans = workouts.map(({ id, start, end, activityType }, index): WorkoutSpan => {
+    const spans = workouts.map(({ id, start, end, activityType, durationSec }, index): WorkoutSpan => {
       const ownRecordOnly = kind === 'distance' && !takesDistance(activityType)
-      return { id, start, end, written: writtenAt(records[index]), ownRecordOnly }
+      const minShare = kind === 'distance' ? (MIN_METRES_PER_HOUR[activityType] ?? 0) * durationSec / 3600 : 0
+      return { id, start, end, written: writtenAt(records[index]), ownRecordOnly, minShare }
     })
     const query = { api, recordType: RECORD_TYPES[kind], origins: [origin] }
     return readWorkoutTotals(query, spans.filter(span => lengthOf(span) > 0), cache)
