@@ -84,8 +84,8 @@ describe('the sources of sleep', () => {
   const ONCE = 'Overlapping time counts once'
 
   it.each([
-    ['each have their own average', {}, ['ring alone: 5:00 h, 1 night', 'watch alone: 6:30 h, 2 nights', ONCE]],
-    ['have a time for a day', { kind: 'day', date: '2025-03-04' }, ['ring alone: 5:00 h', 'watch alone: 7:00 h', ONCE]],
+    ['each have their own average', {}, ['From ring: 5:00 h, 1 night', 'From watch: 6:30 h, 2 nights', ONCE]],
+    ['have a time for a day', { kind: 'day', date: '2025-03-04' }, ['From ring: 5:00 h', 'From watch: 7:00 h', ONCE]],
     ['are only named where there is one', { excluded: ['ring'] }, ['From watch']],
   ])('%s', async (_, ask, lines) => {
     expect(sleepRemarks(await recapOf({ sleep: samples }, ask), METRIC)).toEqual(lines)

@@ -69,10 +69,10 @@ export function activityRemarks(recap: RecapResult, units: Units): string[] {
 export function sleepRemarks({ sleepSources, period }: RecapResult, units: Units): string[] {
   if (sleepSources.length < 2)
     return sleepSources.map(source => `From ${source.name}`)
-  const alone = sleepSources.map((source) => {
+  const each = sleepSources.map((source) => {
     const time = formatWithUnit(source.avgSleepSec, 'duration', units)
     const nights = period.kind === 'day' ? '' : `, ${countOf(source.nightsRecorded, 'night')}`
-    return `${distinctName(source, sleepSources)} alone: ${time}${nights}`
+    return `From ${distinctName(source, sleepSources)}: ${time}${nights}`
   })
-  return [...alone, 'Overlapping time counts once']
+  return [...each, 'Overlapping time counts once']
 }
