@@ -1,3 +1,5 @@
+import partition from 'lodash/partition'
+
 import { DAY_MS, MINUTE_MS } from './calendar'
 import { byStart, lengthOf, overlapMs } from './spans'
 import { isTimerLeftRunning } from './timers'
@@ -57,8 +59,7 @@ export function byId(a: { id: string }, b: { id: string }): number {
 }
 
 function byRank(a: HealthWorkout, b: HealthWorkout): number {
-  return Number(isTimerLeftRunning(a)) - Number(isTimerLeftRunning(b))
-    || Number(b.isFromWatch) - Number(a.isFromWatch)
+  return Number(b.isFromWatch) - Number(a.isFromWatch)
     || Number(a.activityType === 'other') - Number(b.activityType === 'other')
     || b.durationSec - a.durationSec
     || byStart(a, b)
@@ -87,7 +88,8 @@ export function groupDuplicates(records: readonly HealthWorkout[]): Grouping {
     }
   }
 
-  for (const record of [...records].sort(byRank)) {
+  const [timers, sound] = partition(records, isTimerLeftRunning)
+  for (const record of [...sound.sort(byRank), ...timers.sort(byRank)]) {
     const original = groupsNear(record).find(({ kept }) => areDuplicates(kept, record))
     if (original)
       original.copies.push(record)
