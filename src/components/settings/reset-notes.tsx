@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 
 import { LinkRow } from '@/components/ui/link-row'
 import { PillButton } from '@/components/ui/pill-button'
@@ -8,6 +8,17 @@ import { resetNotes } from '@/stores/notes'
 import type { ReactElement } from 'react'
 
 const WARNING = 'The note of every period will be gone for good. Your settings stay.'
+const DISABLED_MS = 1000
+
+/** It can open under the finger that asked for it, so it is off at first. */
+function DeleteButton({ onPress }: { onPress: () => void }): ReactElement {
+  const [disabled, setDisabled] = useState(true)
+  useEffect(() => {
+    const timer = setTimeout(setDisabled, DISABLED_MS, false)
+    return () => clearTimeout(timer)
+  }, [])
+  return <PillButton label="Delete notes" disabled={disabled} onPress={onPress} />
+}
 
 export function ResetNotes(): ReactElement {
   const [asking, setAsking] = useState(false)
@@ -24,7 +35,7 @@ export function ResetNotes(): ReactElement {
       {asking && (
         <PromptDialog title="Delete all notes?" text={WARNING} onClose={close}>
           <PillButton primary label="Cancel" onPress={close} />
-          <PillButton label="Delete notes" onPress={confirm} />
+          <DeleteButton onPress={confirm} />
         </PromptDialog>
       )}
     </>
