@@ -77,11 +77,11 @@ const SPORTS = {
   trackAndField: ['running', 'run-fast'],
   transition: ['running', 'timer-outline'],
   volleyball: ['games', 'volleyball'],
-  walking: ['outdoors', 'walk'],
+  walking: ['walking', 'walk'],
   waterFitness: ['water', 'waves'],
   waterPolo: ['water', 'water-polo'],
   waterSports: ['water', 'waves'],
-  wheelchair: ['outdoors', 'wheelchair'],
+  wheelchair: ['walking', 'wheelchair'],
   wrestling: ['cardio', 'kabaddi'],
   yoga: ['mindAndBody', 'yoga'],
 } as const satisfies Record<ActivityType, [string, string]>

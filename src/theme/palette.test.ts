@@ -27,6 +27,7 @@ const FAMILIES = [
   'cycling',
   'swimming',
   'strengthTraining',
+  'walking',
   'hiking',
   'yoga',
   'dance',
@@ -50,7 +51,7 @@ describe.each(Object.entries(SCHEME_COLORS))('%s', (scheme, colors) => {
   })
 
   it('gives each family of sports its own colour', () => {
-    expect(new Set(FAMILIES.map(family => colors[family])).size).toBe(10)
+    expect(new Set(FAMILIES.map(family => colors[family])).size).toBe(11)
   })
 
   it.each([...FAMILIES, 'bar'])('%s has a contrast of 2 with the plain ground, and 4.5 with what is on it', (paint) => {
