@@ -8,12 +8,12 @@ import { PERIOD_KINDS } from '@/core/types'
 import { at, energy, METRIC, recapOf, sleep, steps, workout } from './builders'
 
 const CORRUPT = 999_999_999
-const TYPES = ['running', 'strengthTraining', 'australianFootball', 'other', 'cycling', 'yoga', 'w'.repeat(80)]
+const TYPES = ['running', 'strengthTraining', 'australianFootball', 'other', 'cycling', 'walking', 'w'.repeat(80)]
 const amounts = (...usual) => fc.constantFrom(...usual, ...usual, 0.2, 12, CORRUPT)
 
 const anyWorkout = fc.record({
   place: fc.nat(99),
-  durationSec: amounts(0, 1800, 2400, 5000, 345_600),
+  durationSec: amounts(0, 100, 1800, 2400, 5000, 345_600),
   distanceM: fc.option(amounts(750, 9950, 42_195, 180_600), { freq: 3 }),
   energyKcal: fc.option(amounts(90, 700), { freq: 3 }),
 })
@@ -33,8 +33,9 @@ function recordsIn({ start, end }, habits) {
   const { sports, firstSportShare, workouts, everyDays, stepsADay, energyADay, hoursAsleep } = habits
   const days = range(start + 2 * HOUR_MS, end, everyDays * DAY_MS)
   return {
+    // A record with no span keeps any duration.
     workouts: workouts.map(({ place, ...figures }, index) =>
-      workout(`${start} ${index}`, start + ((end - start) * place) / 100, 5, {
+      workout(`${start} ${index}`, start + ((end - start) * place) / 100, 0, {
         ...figures,
         activityType: sports[index < workouts.length * firstSportShare ? 0 : index % sports.length],
       }),

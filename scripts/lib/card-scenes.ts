@@ -60,7 +60,8 @@ function extremeRecords(window: Span, scale: number): Omit<HealthHistory, 'sourc
       id: `${activityType}-${start}`,
       activityType,
       start,
-      end: start + HOUR_MS,
+      // A record with no span keeps any duration.
+      end: start,
       durationSec: scale * (index === 0 ? 24 : 20) * 3600,
       distanceM: scale * 1_890_000,
       energyKcal: scale * 17_700,

@@ -1,4 +1,4 @@
-import { mainSportWorkouts } from './main-sport'
+import { mainSportWorkouts, withoutSlightSports } from './main-sport'
 
 const of = activityType => (durationSec, distanceM = 5000) => ({ activityType, durationSec, distanceM })
 const [run, walk, lift, other] = ['running', 'walking', 'strengthTraining', 'other'].map(of)
@@ -17,4 +17,23 @@ it.each([
   expect(mainSportWorkouts(workouts).map(workout => workout.activityType).join()).toBe(
     Array.from({ length: runs }).fill('running').join(),
   )
+})
+
+it.each([
+  ['slow walks beside farther runs', [walk(90_000, 66_000), run(40_000, 113_000)], 0],
+  ['a short walk beside a run without a time', [walk(600, 800), run(null, 10_000)], 0],
+  ['walks beside runs that went as far', [walk(9000, 6000), run(2000, 6000)], 1],
+  ['runs beside a farther ride', [run(9000, 25_000), of('cycling')(4000, 30_000)], 1],
+])('lets distance overrule only walking: %s', (_, workouts, count) => {
+  expect(mainSportWorkouts(workouts)).toEqual(workouts.slice(0, count))
+})
+
+it.each([
+  ['under five minutes and under 1 km', [run(1800), other(299, 999)], 1],
+  ['of five minutes', [run(1800), other(300, null)], 2],
+  ['of 1 km', [run(1800), other(60, 1000)], 2],
+  ['whose workouts add up to five minutes', [run(1800), other(150, null), other(150, null)], 3],
+  ['as slight as the only other', [run(60, 100), other(30, null)], 2],
+])('leaves a sport out only where it is slight: one %s', (_, workouts, count) => {
+  expect(withoutSlightSports(workouts)).toEqual(workouts.slice(0, count))
 })

@@ -1,6 +1,6 @@
 import { METRIC } from '@test/builders'
 
-import { briefAmount, cutDistance, formatWithUnit } from './amounts'
+import { formatWithUnit } from './amounts'
 
 const IMPERIAL = { distanceUnit: 'mi', energyUnit: 'kJ' }
 
@@ -21,20 +21,4 @@ it.each([
 
 it('rounds a half away from zero at any number of decimals', () => {
   expect(formatWithUnit(1005, 'distance', METRIC, 2)).toBe('1.01 km')
-})
-
-it('cuts the decimal off a total from 100 on, and keeps both of one workout', () => {
-  const values = [99_940, 99_950, 999_500, 1_296_850].map(metres => briefAmount(metres, 'distance', METRIC).value)
-  expect(values).toEqual(['99.9', '100', '999', '1,296'])
-  expect([9950, 750].map(metres => briefAmount(metres, 'distance', METRIC, true).value)).toEqual(['9.95', '0.75'])
-})
-
-it.each([
-  [9950, 1, '9.9'],
-  [9950, 0, '9'],
-  [42_195, 1, '42.2'],
-  [750, 0, '0.7'],
-  [60, 0, '0.06'],
-])('cuts a workout of %d m to %d decimals as %s', (metres, decimals, value) => {
-  expect(cutDistance(metres, METRIC, 2, decimals).value).toBe(value)
 })

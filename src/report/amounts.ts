@@ -58,28 +58,6 @@ export function formatAmount(raw: number | null, dimension: Dimension, units: Un
   return { value, unit: unitOf(dimension, units) }
 }
 
-/** Shortens a distance `from` one number of decimals `to` another. It never rounds up, and never cuts down to zero. */
-export function cutDistance(metres: number, units: Units, from: number, to: number): Amount {
-  const shown = Math.floor(inShownUnits(metres, 'distance', units, from) / 10 ** (from - to))
-  if (shown === 0 && to < from)
-    return cutDistance(metres, units, from, to + 1)
-  return { value: NUMBER_FORMATS[to].format(shown / 10 ** to), unit: units.distanceUnit }
-}
-
-/** A distance has a decimal while it is under `wholeFrom` km or miles. */
-export function decimalsFor(metres: number, units: Units, wholeFrom = 100): number {
-  return inShownUnits(metres, 'distance', units) < wholeFrom * 10 ? 1 : 0
-}
-
-/** For the card, where a large total drops its decimal and one workout's distance keeps those of its row. */
-export function briefAmount(raw: number, dimension: Dimension, units: Units, ofOneWorkout = false): Amount {
-  if (dimension !== 'distance')
-    return formatAmount(raw, dimension, units)
-  return ofOneWorkout
-    ? formatAmount(raw, dimension, units, WORKOUT_DECIMALS)
-    : cutDistance(raw, units, DECIMALS.distance, decimalsFor(raw, units))
-}
-
 /** Gives a count its noun as a unit: "1 night", "7 nights". */
 export function withNoun(amount: Amount, noun?: string): Amount {
   return noun ? { value: amount.value, unit: amount.value === '1' ? noun : `${noun}s` } : amount

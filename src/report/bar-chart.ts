@@ -27,7 +27,7 @@ export interface Bar extends Slot {
 }
 
 /** The bar that is singled out, and what is written over it. */
-export interface Callout {
+interface Callout {
   index: number
   value: string
   caption: string

@@ -3,7 +3,7 @@ import { totalsByType } from '@/core/type-totals'
 import { countOf, unitOf } from './amounts'
 import { bySlot, readoutOf } from './slots'
 import { sportOf } from './sports'
-import { slotsOf, trainedDays } from './training-calendar'
+import { slotsOf } from './training-calendar'
 import { timeAndDistance, timeText, totalsLine } from './workout-text'
 
 import type { Readout } from './slots'
@@ -32,7 +32,7 @@ export function calendarSummary(calendar: TrainingCalendar, { type }: FilteredWo
   const subject = sport ?? (calendar.measure === 'distance' ? 'Distance' : 'Time')
   return {
     name: `${subject} (${unitOf(calendar.measure, units)}) by ${calendar.kind === 'year' ? 'month' : 'day'}`,
-    value: `${sport ?? 'Trained'} on ${countOf(trainedDays(calendar), 'day')}`,
+    value: `${sport ?? 'Trained'} on ${countOf(calendar.trainedDays, 'day')}`,
   }
 }
 

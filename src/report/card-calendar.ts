@@ -2,7 +2,8 @@ import { format } from 'date-fns/format'
 import difference from 'lodash/difference'
 import sumBy from 'lodash/sumBy'
 
-import { unitOf, WORKOUT_DECIMALS } from './amounts'
+import { unitOf } from './amounts'
+import { rowCountOf } from './card-sports'
 import { sportOf } from './sports'
 import { peakSlot, slotsOf, trainingCalendarOf } from './training-calendar'
 
@@ -19,12 +20,6 @@ export interface CardCalendar extends TrainingCalendar {
 /** With workouts in fewer months, a year's dots would be mostly rest days. */
 const MIN_MONTHS_FOR_DOTS = 6
 
-/** How many sports get a row. A line that named one other sport would take the room of its row. */
-export function rowCountOf({ recap: { byType }, options }: CardInput): number {
-  const maxRows = options.showWorkouts ? 3 : 5
-  return byType.length > maxRows + 1 ? maxRows : byType.length
-}
-
 /** Every month has its parts in the order of the rows, and the other sports as one part on top. */
 function stacked(month: CalendarSlot, sports: Sport[]): CalendarSlot {
   const listed = sports.flatMap(sport => month.trainings.filter(training => training.sport === sport))
@@ -34,8 +29,8 @@ function stacked(month: CalendarSlot, sports: Sport[]): CalendarSlot {
 }
 
 export function cardCalendarOf(input: CardInput): CardCalendar {
-  const { recap, options, display } = input
-  const shown = { workouts: recap.workouts, showsSports: options.showTypes, workoutDecimals: WORKOUT_DECIMALS }
+  const { recap, options, display, workouts, byType } = input
+  const shown = { workouts: recap.workouts, marked: workouts, showsSports: options.showTypes }
   const calendar = trainingCalendarOf(recap, shown, display)
   const { kind, measure, months, severalSports } = calendar
   const peak = peakSlot(slotsOf(calendar))
@@ -48,7 +43,7 @@ export function cardCalendarOf(input: CardInput): CardCalendar {
     return { ...calendar, form: 'discs', caption: severalSports ? '' : captionBy('day') }
   if (!severalSports && months.filter(month => month.trainings.length > 0).length >= MIN_MONTHS_FOR_DOTS)
     return { ...calendar, form: 'dots', caption: captionBy('month') }
-  const sports = recap.byType.slice(0, rowCountOf(input)).map(type => sportOf(type.activityType))
+  const sports = byType.slice(0, rowCountOf(input)).map(type => sportOf(type.activityType))
   return {
     ...calendar,
     form: 'bars',

@@ -33,9 +33,8 @@ export function cardChartOf(key: ChartedKey, { recap, display }: CardInput): Bar
     return chart?.bars.every(hasValue) ? chart : null
 
   const bars = chart.bars.map((bar, month) => chart.kind === 'year' ? { ...bar, tick: MONTH_NAMES[month][0] } : bar)
-  const wellRecorded = bars.filter(({ coverage }) => !coverage || coverage.daysWithData >= MIN_DAYS_FOR_CALLOUT)
-  const tallest = maxBy(wellRecorded.filter(hasValue), 'value')
-  if (!tallest)
+  const tallest = maxBy(bars.filter(hasValue), 'value')
+  if (!tallest || (tallest.coverage && tallest.coverage.daysWithData < MIN_DAYS_FOR_CALLOUT))
     return { ...chart, bars }
   const [raw, words] = calloutText(tallest, chart)
   const { value, unit } = formatAmount(raw, dimension, display)

@@ -1,5 +1,8 @@
 import compact from 'lodash/compact'
 
+import { withoutSlightSports } from '@/core/main-sport'
+import { totalsByType } from '@/core/type-totals'
+
 import { barsSection } from './card-daily'
 import { daySection } from './card-day'
 import { mixSection } from './card-sports'
@@ -31,12 +34,12 @@ export interface CardContent {
 }
 
 function sectionOf(input: CardInput, section: Section): CardSection | null {
-  const { recap, options } = input
+  const { recap, options, byType } = input
   const day = recap.period.kind === 'day'
   switch (section.id) {
     case 'workouts': return day ? daySection(input) : calendarSection(input)
     // Workouts names a lone sport itself, and each of a day's.
-    case 'types': return options.showWorkouts && (day || recap.byType.length === 1) ? null : mixSection(input)
+    case 'types': return options.showWorkouts && (day || byType.length === 1) ? null : mixSection(input)
     default: return barsSection(input, section)
   }
 }
@@ -44,7 +47,10 @@ function sectionOf(input: CardInput, section: Section): CardSection | null {
 /** An empty section is left off, exactly as if it were hidden. With no section left there is no card. */
 export function cardContentOf(recap: RecapResult, options: CardOptions, display: DisplaySettings): CardContent | null {
   const shown = SECTIONS.filter(section => options[section.option] && section.hasData(recap))
-  const sections = compact(shown.map(section => sectionOf({ recap, options, display }, section)))
+  const showsBoth = options.showWorkouts && options.showTypes
+  const workouts = showsBoth ? withoutSlightSports(recap.workouts) : recap.workouts
+  const input = { recap, options, display, workouts, byType: showsBoth ? totalsByType(workouts) : recap.byType }
+  const sections = compact(shown.map(section => sectionOf(input, section)))
   if (sections.length === 0)
     return null
   return {

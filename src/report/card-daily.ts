@@ -38,17 +38,12 @@ function dayDrafts(figure: FigureDraft, { recap, options }: CardInput): FigureDr
 function periodDrafts(figure: FigureDraft, { recap }: CardInput): FigureDraft[] {
   const kind = QUANTITY_OF[figure.key]
   if (!kind)
-    return [figure.key === 'avgSleepSec' ? { ...figure, longSuffix: ' asleep a night' } : figure]
+    return [figure.key === 'avgSleepSec' ? { ...figure, longSuffix: ' asleep a night' } : uncompared(figure)]
   const { patchy, total, daysWithData } = recap.coverage[kind]
   if (patchy)
     return [{ ...uncompared(figure, total), suffix: ` on ${countOf(daysWithData, 'day')}` }]
   const average = { ...figure, longSuffix: ' a day' }
   return [recap.previous.coverage[kind].patchy ? uncompared(average) : average]
-}
-
-function stepsInAll(steps: number): CardFigure {
-  const millions = Math.floor(steps / 1e5) / 10
-  return { value: millions < 1 ? formatCount(steps) : `${millions.toFixed(1)} million`, unit: 'in all' }
 }
 
 export function barsSection(input: CardInput, section: Section): BarsSection | null {
@@ -66,7 +61,7 @@ export function barsSection(input: CardInput, section: Section): BarsSection | n
     kind: 'bars',
     key,
     figures,
-    total: key === 'avgStepsPerDay' && days > 1 && !patchy ? stepsInAll(total) : undefined,
+    total: key === 'avgStepsPerDay' && days > 1 && !patchy ? { value: formatCount(total), unit: 'in all' } : undefined,
     // A day's chart is its comparison with the day before.
     chart: isDay && !figures[0].change ? null : cardChartOf(key, input),
   }

@@ -1,10 +1,14 @@
 import sortBy from 'lodash/sortBy'
+import union from 'lodash/union'
+import uniqBy from 'lodash/uniqBy'
 
 import { WORKOUT_FIGURES } from '@/core/types'
 
+import { WORKOUT_DECIMALS } from './amounts'
 import { cardFigures, uncompared } from './card-figures'
-import { byCount, leadingWorkouts, namedType, totalOf, totalsExcept } from './card-workouts'
-import { typeFiguresOf } from './figures'
+import { leadingWorkouts } from './card-sports'
+import { byCount, namedType, totalsExcept } from './card-workouts'
+import { figureOf, typeFiguresOf } from './figures'
 import { SECTION_TABLE } from './sections'
 import { sportOf } from './sports'
 
@@ -37,39 +41,43 @@ const FIELD_OF: Record<WorkoutsKey, WorkoutFigure | null> = {
 }
 
 function draftsOf(workout: KeptWorkout, input: CardInput): FigureDraft[] {
-  const { recap, display } = input
+  const { recap, display, workouts } = input
   const type = namedType(input)
   return SECTION_TABLE.workouts.figures.flatMap((key) => {
     const field = FIELD_OF[key]
     if (field === null)
       return []
-    const total = type === null ? totalOf(key, input) : typeFiguresOf(recap, type, display)[field]
-    const own = recap.workoutCount === 1 ? total : uncompared(total, workout[field])
-    return { ...own, ofOneWorkout: true }
+    const total = type === null ? figureOf(recap, key, display) : typeFiguresOf(recap, type, display)[field]
+    const own = workouts.length === 1 ? total : uncompared(total, workout[field])
+    return field === 'distanceM' ? { ...own, decimals: WORKOUT_DECIMALS } : own
   })
 }
 
 function dayWorkoutOf(workout: KeptWorkout, input: CardInput): DayWorkout {
-  const leadKey = leadingWorkouts([workout], input).length > 0 ? 'totalDistanceM' : 'totalDurationSec'
-  const drafts = sortBy(draftsOf(workout, input), draft => draft.key !== leadKey)
+  const lead = leadingWorkouts({ ...input, workouts: [workout] }).length > 0 ? 'distance' : 'duration'
+  const drafts = sortBy(draftsOf(workout, input), draft => draft.dimension !== lead)
   return { sport: input.options.showTypes ? sportOf(workout.activityType) : null, figures: cardFigures(drafts, input) }
 }
 
-/** The main sport first, and then by their figures, since the order of the day would hint at its times. */
-function inCardOrder(workouts: KeptWorkout[], input: CardInput): KeptWorkout[] {
-  const leading = leadingWorkouts(workouts, input)
+/**
+ * Each sport has a place before any has a second. The main sport comes first, and the others go by their figures,
+ * since the order of the day would hint at its times.
+ */
+function inCardOrder(input: CardInput): KeptWorkout[] {
+  const leading = leadingWorkouts(input)
   const largestFirst = WORKOUT_FIGURES.map(field => (workout: KeptWorkout) => -(workout[field] ?? 0))
-  return sortBy(workouts, [workout => !leading.includes(workout), ...largestFirst, 'activityType'])
+  const sorted = sortBy(input.workouts, [workout => !leading.includes(workout), ...largestFirst, 'activityType'])
+  return input.options.showTypes ? union(uniqBy(sorted, 'activityType'), sorted) : sorted
 }
 
 export function daySection(input: CardInput): DaySection {
-  const { workouts: all, workoutCount: count } = input.recap
-  const workouts = inCardOrder(all, input)
+  const count = input.workouts.length
+  const workouts = inCardOrder(input)
     .map(workout => dayWorkoutOf(workout, input))
     .filter(({ figures }) => figures.length > 0)
   if (workouts.length === 0)
     return { kind: 'day', count, workouts: [byCount(1, input)], totals: [] }
-  const distancesAddUp = all.filter(workout => workout.distanceM !== null).length > 1
+  const distancesAddUp = input.workouts.filter(workout => workout.distanceM !== null).length > 1
   const totals = count > 1 ? totalsExcept([distancesAddUp ? 'totalEnergyKcal' : 'totalDistanceM'], input) : []
   return { kind: 'day', count, workouts, totals: cardFigures(totals, input) }
 }

@@ -1,14 +1,14 @@
 import sumBy from 'lodash/sumBy'
 
-import { amountText, roundMagnitude } from './amounts'
-import { rowCountOf } from './card-calendar'
-import { cardFigures } from './card-figures'
-import { leadingWorkouts } from './card-workouts'
-import { typeFiguresOf } from './figures'
+import { mainSportWorkouts } from '@/core/main-sport'
+
+import { amountText, inShownUnits, roundMagnitude } from './amounts'
+import { isWorthShowing, typeFiguresOf } from './figures'
 import { sportOf } from './sports'
 
-import type { CardInput, Change } from './card-figures'
+import type { CardInput } from './card-figures'
 import type { Sport } from './sports'
+import type { KeptWorkout } from '@/core/types'
 
 export interface SportRow {
   sport: Sport
@@ -18,7 +18,6 @@ export interface SportRow {
   details: string[]
   /** Its time or its share, and empty where it has no time. */
   value: string
-  change?: Change
 }
 
 export interface MixSection {
@@ -29,39 +28,46 @@ export interface MixSection {
   hasBar: boolean
 }
 
-type RowText = Pick<SportRow, 'details' | 'value' | 'change'>
+/** The main sport's workouts, where the card may name it and has a distance to lead with. */
+export function leadingWorkouts({ workouts, options, display }: CardInput): KeptWorkout[] {
+  const own = options.showTypes ? mainSportWorkouts(workouts) : []
+  return own.some(({ distanceM }) => inShownUnits(distanceM ?? 0, 'distance', display) > 0) ? own : []
+}
 
-/** Among several sports, none has all of the time or none of it. */
-function shareText(share: number): string {
-  return { 0: '<1%', 100: '>99%' }[share] ?? `${share}%`
+/** How many sports get a row. A line that named one other sport would take the room of its row. */
+export function rowCountOf({ byType, options }: CardInput): number {
+  const maxRows = options.showWorkouts ? 3 : 5
+  return byType.length > maxRows + 1 ? maxRows : byType.length
+}
+
+/** An only sport has all of the time. Among several, none has all of it or none of it. */
+function shareText(share: number, hasTime: boolean, { byType }: CardInput): string {
+  if (byType.length === 1)
+    return '100%'
+  return hasTime ? { 0: '<1%', 100: '>99%' }[share] ?? `${share}%` : ''
 }
 
 /** The distance of the sport that `leads` is the card's headline. */
-function rowText(type: string, leads: boolean, input: CardInput): RowText {
-  const { count, distanceM, durationSec } = typeFiguresOf(input.recap, type, input.display)
-  const distance = leads ? [] : cardFigures([{ ...distanceM, ofOneWorkout: count.raw.current === 1 }], input)
-  const time = cardFigures([durationSec], input).at(0)
-  return {
-    details: [`${count.current.value}×`, ...distance.map(amountText)],
-    value: time ? amountText(time) : '',
-    // After a period without workouts, the headline has said "new" for them all.
-    change: input.recap.previous.byType.length > 0 ? time?.change : undefined,
-  }
+function rowText(type: string, leads: boolean, { recap, display }: CardInput): Pick<SportRow, 'details' | 'value'> {
+  const { count, distanceM, durationSec } = typeFiguresOf(recap, type, display)
+  const distance = !leads && isWorthShowing(distanceM, display) ? [amountText(distanceM.current)] : []
+  const value = isWorthShowing(durationSec, display) ? amountText(durationSec.current) : ''
+  return { details: [`${count.current.value}×`, ...distance], value }
 }
 
 export function mixSection(input: CardInput): MixSection {
-  const { recap: { byType, period, workouts }, options: { showWorkouts } } = input
+  const { recap: { period }, options: { showWorkouts }, byType } = input
   const allTime = sumBy(byType, type => type.durationSec)
   const rowCount = rowCountOf(input)
-  // A year's month bars show the mix themselves, with the other sports as one grey part.
+  // A year's month bars show the shares themselves, with the other sports as one grey part.
   const hasBar = !showWorkouts || period.kind !== 'year'
   const all = byType.map(({ activityType, durationSec }, place): SportRow => {
     const sport = sportOf(activityType)
     const share = roundMagnitude(durationSec / (allTime || 1) * 100)
     // Hours and counts would add up to the hidden totals, so without Workouts a type has its share and nothing else.
     const text = showWorkouts
-      ? rowText(activityType, place === 0 && leadingWorkouts(workouts, input).length > 0, input)
-      : { details: [], value: durationSec > 0 ? shareText(share) : '' }
+      ? rowText(activityType, place === 0 && leadingWorkouts(input).length > 0, input)
+      : { details: [], value: shareText(share, durationSec > 0, input) }
     return { sport: hasBar || place < rowCount ? sport : { ...sport, family: 'other' }, share, ...text }
   })
   return { kind: 'mix', rows: all.slice(0, rowCount), others: all.slice(rowCount), hasBar }

@@ -1,13 +1,12 @@
-import { mainSportWorkouts } from '@/core/main-sport'
-import { longestOf, onlyTypeOf } from '@/core/measure'
+import { onlyTypeOf } from '@/core/measure'
 
-import { briefAmount, inShownUnits } from './amounts'
 import { cardCalendarOf } from './card-calendar'
 import { cardFigures } from './card-figures'
+import { leadingWorkouts } from './card-sports'
 import { figureOf, typeFiguresOf } from './figures'
+import { longestWorkout } from './longest-workout'
 import { SECTION_TABLE } from './sections'
 import { sportOf } from './sports'
-import { trainedDays } from './training-calendar'
 
 import type { CardCalendar } from './card-calendar'
 import type { CardFigure, CardInput, FigureDraft } from './card-figures'
@@ -26,24 +25,14 @@ export interface CalendarSection {
 type Headline = Pick<CalendarSection, 'sport' | 'figures' | 'longest'>
 export type WorkoutsKey = typeof SECTION_TABLE.workouts.figures[number]
 
-export function totalOf(key: WorkoutsKey, { recap, display }: CardInput): FigureDraft {
-  return { ...figureOf(recap, key, display), ofOneWorkout: recap.workoutCount === 1 }
-}
-
 /** Recap's figures of all workouts, less those that the card says another way. */
-export function totalsExcept(keys: WorkoutsKey[], input: CardInput): FigureDraft[] {
-  return SECTION_TABLE.workouts.figures.filter(key => !keys.includes(key)).map(key => totalOf(key, input))
-}
-
-/** The main sport's workouts, where the card may name it and has a distance to lead with. */
-export function leadingWorkouts(workouts: KeptWorkout[], { options, display }: CardInput): KeptWorkout[] {
-  const own = options.showTypes ? mainSportWorkouts(workouts) : []
-  return own.some(({ distanceM }) => inShownUnits(distanceM ?? 0, 'distance', display) > 0) ? own : []
+export function totalsExcept(keys: WorkoutsKey[], { recap, display }: CardInput): FigureDraft[] {
+  return SECTION_TABLE.workouts.figures.filter(key => !keys.includes(key)).map(key => figureOf(recap, key, display))
 }
 
 /** The type that every workout has, where the card may show it and has a name for it. */
-export function namedType({ recap, options }: CardInput): string | null {
-  const type = options.showTypes ? onlyTypeOf(recap.workouts) : null
+export function namedType({ workouts, options }: CardInput): string | null {
+  const type = options.showTypes ? onlyTypeOf(workouts) : null
   return type !== null && sportOf(type).word ? type : null
 }
 
@@ -51,23 +40,22 @@ export function namedType({ recap, options }: CardInput): string | null {
 function countFigure(input: CardInput): FigureDraft {
   const type = namedType(input)
   if (type === null)
-    return totalOf('workoutCount', input)
+    return figureOf(input.recap, 'workoutCount', input.display)
   const { word, noun = `${word} workout` } = sportOf(type)
   return { ...typeFiguresOf(input.recap, type, input.display).count, noun }
 }
 
-/** "134 km running", then the figures of all workouts. */
+/** "134.0 km running", then the figures of all workouts. */
 function byDistance(own: KeptWorkout[], input: CardInput): Headline {
   const { recap, display } = input
   const sport = sportOf(own[0].activityType)
-  const { distanceM } = typeFiguresOf(recap, own[0].activityType, display)
-  const hero = { ...distanceM, suffix: ` ${sport.word}`, ofOneWorkout: own.length === 1 }
-  const count = sport.noun ? countFigure(input) : totalOf('workoutCount', input)
-  const longest = briefAmount(longestOf(own)?.distanceM ?? 0, 'distance', display, true)
+  const hero = { ...typeFiguresOf(recap, own[0].activityType, display).distanceM, suffix: ` ${sport.word}` }
+  const count = sport.noun ? countFigure(input) : figureOf(recap, 'workoutCount', display)
+  const longest = own.length > 1 ? longestWorkout(own, display) : undefined
   return {
     sport,
     figures: cardFigures([hero, count, ...totalsExcept(['workoutCount', 'totalDistanceM'], input)], input),
-    longest: own.length > 1 ? { ...longest, note: sport.noun ? `longest ${sport.noun}` : 'longest' } : undefined,
+    longest: longest && { ...longest.amount, note: longest.name },
   }
 }
 
@@ -84,7 +72,7 @@ export function byCount(days: number, input: CardInput): Headline {
 
 export function calendarSection(input: CardInput): CalendarSection {
   const calendar = cardCalendarOf(input)
-  const own = leadingWorkouts(input.recap.workouts, input)
-  const headline = own.length > 0 ? byDistance(own, input) : byCount(trainedDays(calendar), input)
+  const own = leadingWorkouts(input)
+  const headline = own.length > 0 ? byDistance(own, input) : byCount(calendar.trainedDays, input)
   return { kind: 'calendar', calendar, ...headline }
 }

@@ -43,7 +43,7 @@ export function isRise({ kind }: Delta): boolean {
   return kind === 'up' || kind === 'new'
 }
 
-export function signOf({ kind, estimated }: Delta): string {
+function signOf({ kind, estimated }: Delta): string {
   return `${estimated ? '≈ ' : ''}${SIGNS[kind]}`
 }
 
@@ -54,6 +54,12 @@ function chipPercent(percent: number): string {
 /** "▲ 5 (29%)", without the unit that the figure beside it already shows. */
 export function deltaText(delta: Delta): string {
   return 'amount' in delta ? `${signOf(delta)} ${delta.amount.value} (${chipPercent(delta.percent)}%)` : signOf(delta)
+}
+
+/** "▲ 29%", for the card. Null where there is no such plain percentage. */
+export function percentText(delta: Delta): string | null {
+  const isPlain = 'percent' in delta && !delta.estimated && delta.percent <= LARGEST_CHIP_PERCENT
+  return isPlain ? `${signOf(delta)} ${delta.percent || '<1'}%` : null
 }
 
 /** For screen readers, and with the percentage `inFull` for the export. */

@@ -7,6 +7,7 @@ const RUNS = [
   workout('b', '2025-03-05T07:00', 2, { distanceM: 400 }),
   workout('c', '2025-04-01T07:00', 200, { distanceM: 42_195 }),
 ]
+const runsOf = (...metres) => metres.map((distanceM, at) => workout(`r${at}`, `2025-03-0${3 + at}`, 60, { distanceM }))
 const YOGA = workout('d', '2025-03-03T18:00', 30, { activityType: 'yoga' })
 
 async function calendarOf(records, kind, showsSports = true) {
@@ -22,7 +23,10 @@ async function calendarOf(records, kind, showsSports = true) {
 it.each([
   ['week', RUNS, true, ['10.4', '0.4']],
   ['month', RUNS, true, ['10', '0.4']],
-  ['year', RUNS, true, ['10', '42']],
+  ['year', RUNS, true, ['10.8', '42.2']],
+  ['week', runsOf(15_270, 9950, 102_360), true, ['15.3', '10.0', '102.4']],
+  ['month', runsOf(15_270, 9950, 20_500, 750), true, ['15', '10', '21', '1']],
+  ['month', runsOf(9940, 750), true, ['9.9', '0.8']],
   ['year', RUNS, false, ['1:02', '3:20']],
   ['year', [...RUNS, YOGA], true, ['1:32', '3:20']],
 ])('labels a %s in its measure (%#)', async (kind, workouts, showsSports, labels) => {

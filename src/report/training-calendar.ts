@@ -4,7 +4,7 @@ import orderBy from 'lodash/orderBy'
 
 import { measureOf, onlyTypeOf, sumIn } from '@/core/measure'
 
-import { cutDistance, decimalsFor, formatAmount, inShownUnits } from './amounts'
+import { formatAmount, inShownUnits, inUserUnit } from './amounts'
 import { bySlot, dateSlots, monthSlots } from './slots'
 import { sportOf } from './sports'
 
@@ -34,6 +34,7 @@ export interface TrainingCalendar {
   measure: Measure
   /** Icons tell several sports apart. One icon over and over would say nothing, so amounts take its place. */
   severalSports: boolean
+  trainedDays: number
   days: CalendarSlot[]
   /** A year's twelve, and otherwise none. */
   months: CalendarSlot[]
@@ -43,17 +44,21 @@ export interface TrainingCalendar {
 interface Shown {
   workouts: readonly KeptWorkout[]
   showsSports: boolean
-  /** Of one workout's distance as it is written near the calendar. Its label is cut from that, so the two agree. */
-  workoutDecimals?: number
+  /** Those that get a mark and decide the measure, if not all. The others only add to a marked slot's time. */
+  marked?: readonly KeptWorkout[]
 }
 
-/** Distances are whole numbers where room is short, unless even the largest is under this. */
+/** A month's discs hold whole km or miles, unless even the largest is under this. */
 const FINE_DISTANCES_UNDER = 10
 
+function startOf({ start }: KeptWorkout): number {
+  return start
+}
+
 export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: DisplaySettings): TrainingCalendar {
-  const { workouts, showsSports, workoutDecimals = 1 } = shown
+  const { workouts, showsSports, marked = workouts } = shown
   const { kind } = recap.period
-  const measure = showsSports ? measureOf(workouts) : 'duration'
+  const measure = showsSports ? measureOf(marked) : 'duration'
 
   function trainingsOf(own: KeptWorkout[]): Training[] {
     const trainings = Object.values(groupBy(own, workout => showsSports && workout.activityType))
@@ -61,33 +66,32 @@ export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: Di
     return trainings.length > 1 ? orderBy(trainings, ['amount', 'sport.name'], ['desc', 'asc']) : trainings
   }
 
-  function labelOf(amount: number, count: number, fine: boolean): string {
-    if (inShownUnits(amount, measure, display) === 0)
-      return ''
-    if (measure === 'duration')
-      return formatAmount(amount, measure, display).value
-    const decimals = fine ? decimalsFor(amount, display) : 0
-    return cutDistance(amount, display, count === 1 ? workoutDecimals : 1, decimals).value
+  function labelOf(amount: number, whole: boolean): string {
+    const decimals = whole && inShownUnits(amount, measure, display, 0) > 0 ? 0 : undefined
+    return inShownUnits(amount, measure, display) > 0 ? formatAmount(amount, measure, display, decimals).value : ''
   }
 
   function filled(slots: Slot[], labelled = true): CalendarSlot[] {
-    const groups = bySlot(slots, workouts, workout => workout.start)
-    const amounts = groups.map(own => sumIn(own, measure))
-    const fine = kind === 'week' || decimalsFor(Math.max(...amounts), display, FINE_DISTANCES_UNDER) > 0
+    const groups = bySlot(slots, marked, startOf)
+    const summed = measure === 'duration' ? bySlot(slots, workouts, startOf) : groups
+    const amounts = summed.map((own, index) => groups[index].length > 0 ? sumIn(own, measure) : 0)
+    const whole = kind === 'month' && inUserUnit(Math.max(...amounts), measure, display) >= FINE_DISTANCES_UNDER
     return slots.map(({ date, counted }, index) => {
       const amount = amounts[index]
-      const label = labelled ? labelOf(amount, groups[index].length, fine) : ''
+      const label = labelled ? labelOf(amount, whole) : ''
       const trainings = groups[index].length > 0 ? trainingsOf(groups[index]) : []
       return { date, counted: counted || trainings.length > 0, amount, label, trainings }
     })
   }
 
+  const dates = dateSlots(recap)
   return {
     kind,
     weekStart: display.weekStart,
     measure,
-    severalSports: showsSports && onlyTypeOf(workouts) === null,
-    days: filled(dateSlots(recap), kind !== 'year'),
+    severalSports: showsSports && onlyTypeOf(marked) === null,
+    trainedDays: bySlot(dates, workouts, startOf).filter(own => own.length > 0).length,
+    days: filled(dates, kind !== 'year'),
     months: kind === 'year' ? filled(monthSlots(recap)) : [],
   }
 }
@@ -100,8 +104,4 @@ export function slotsOf({ kind, days, months }: TrainingCalendar): CalendarSlot[
 /** Of equals, the first. */
 export function peakSlot(slots: CalendarSlot[]): CalendarSlot {
   return maxBy(slots, slot => slot.amount) ?? slots[0]
-}
-
-export function trainedDays({ days }: TrainingCalendar): number {
-  return days.filter(day => day.trainings.length > 0).length
 }

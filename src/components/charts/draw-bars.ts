@@ -13,8 +13,8 @@ import {
   widthFor,
 } from './drawing'
 
-import type { Box, ChartDrawing, ChartFrame, Line, Mark, Shape } from './drawing'
-import type { BarChart, Callout } from '@/report/bar-chart'
+import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
+import type { BarChart } from '@/report/bar-chart'
 import type { ChartedKey } from '@/report/figures'
 import type { Paint } from '@/theme/palette'
 
@@ -66,14 +66,6 @@ function plotOf({ axis, callout }: BarChart, { box, textSize, labels }: BarFrame
   return below(after(room, gutter), textSize / 2)
 }
 
-/** It stands clear of every bar that it spans, since a taller one may have too few days to be singled out. */
-function drawCallout({ index, value, caption }: Callout, columns: Mark[], { box, textSize }: BarFrame): Line {
-  const runs = calloutRuns(value, caption, textSize)
-  const { x, width } = labelOver(columns[index], runs, box)
-  const spanned = columns.filter(column => column.x < x + width && column.x + column.width > x)
-  return labelOver({ ...columns[index], y: Math.min(...spanned.map(column => column.y)) }, runs, box)
-}
-
 function drawColumns(chart: BarChart, frame: BarFrame): ChartDrawing {
   const { box, textSize, labels } = frame
   const { bars, callout } = chart
@@ -96,7 +88,8 @@ function drawColumns(chart: BarChart, frame: BarFrame): ChartDrawing {
   const marks = labels === 'axis'
     ? [...drawAxis(chart, plot, frame), ...columns.filter((_, at) => bars[at].value !== null)]
     : columns
-  return { shapes: [...marks, ...ticks, ...callout ? [drawCallout(callout, columns, frame)] : []], cells }
+  const label = callout && labelOver(columns[callout.index], calloutRuns(callout.value, callout.caption, textSize), box)
+  return { shapes: [...marks, ...ticks, ...label ? [label] : []], cells }
 }
 
 export function drawBars(chart: BarChart, frame: BarFrame): ChartDrawing {

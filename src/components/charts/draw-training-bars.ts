@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy'
+
 import { MONTH_NAMES, WEEKDAY_INITIALS } from '@/report/period-text'
 import { peakSlot, slotsOf } from '@/report/training-calendar'
 
@@ -43,9 +45,10 @@ export function drawTrainingBars(calendar: TrainingCalendar, frame: ChartFrame, 
 
   function drawBar(slot: CalendarSlot, x: number): Shape[] {
     const height = Math.max(sliver, slot.amount * scale)
+    const total = sumBy(slot.trainings, 'amount')
     let top = floor
     const parts = slot.trainings.flatMap((training, place) => {
-      const own = slot.amount > 0 ? height * training.amount / slot.amount : height / slot.trainings.length
+      const own = total > 0 ? height * training.amount / total : height / slot.trainings.length
       const gap = place > 0 ? Math.min(sliver / 2, own / 2) : 0
       top -= own
       const part = pill({ x, y: top, width, height: own - gap }, paintOf(training.sport), cornerRadius)

@@ -170,7 +170,7 @@ it('gives a screen reader a year in twelve stops', async () => {
 it('says in Workout Detail where a figure came from', async () => {
   const copy = workout('b', '2025-03-04T07:00', 30, { ...app('Trainer'), distanceM: 24_000 })
   await launchApp({ workouts: [...RUN.workouts, copy] })
-  await tap('Farthest: 24.0 km, Running · Tue 4 Mar')
+  await tap('Longest run: 24.00 km, Running · Tue 4 Mar')
   expect(screen.getByText('The distance is from the copy by Trainer')).toBeOnTheScreen()
 })
 

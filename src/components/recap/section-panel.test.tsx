@@ -67,10 +67,14 @@ it('lists a day\'s night and its nap', async () => {
   expect(screen.getByLabelText('Sleep')).toHaveTextContent(/Tue 23:10 – 07:208:10 h asleep13:00 – 13:250:25 h asleep/)
 })
 
-it('names the farthest workout where the measure is distance', async () => {
-  const ride = (day, minutes, distanceM) => workout(day, `2025-03-0${day}T07:00`, minutes, { distanceM })
-  await launchApp({ workouts: [ride('3', 180, null), ride('4', 25, 6000), ride('5', 20, 5000)] })
-  expect(screen.getByText('Farthest: 6.0 km')).toBeOnTheScreen()
+it.each([
+  ['a main sport', 96, 'Longest run: 8.30 km'],
+  ['none', 200, 'Longest: 3:20 h'],
+])('with %s, names the longest workout', async (_, minutesWalked, line) => {
+  const run = (day, minutes, distanceM) => workout(day, `2025-03-0${day}T07:00`, minutes, { distanceM })
+  const walk = workout('walk', '2025-03-03T12:00', minutesWalked, { ...WALK, distanceM: 7700 })
+  await launchApp({ workouts: [run('3', 90, null), run('4', 50, 8300), run('5', 60, 5000), walk] })
+  expect(screen.getByText(line)).toBeOnTheScreen()
 })
 
 it.each([[[], false], [['activeEnergy'], true]])('with %p refused, energy has a tile: %p', async (refused, hasTile) => {

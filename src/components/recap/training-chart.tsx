@@ -1,15 +1,16 @@
+import upperFirst from 'lodash/upperFirst'
+
 import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
 import { LinkRow } from '@/components/ui/link-row'
 import { openWorkout } from '@/components/workouts/period-link'
 import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts'
-import { longestOf } from '@/core/measure'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { formatWithUnit } from '@/report/amounts'
+import { amountText } from '@/report/amounts'
 import { calendarReadout, calendarSummary } from '@/report/calendar-readout'
+import { longestWorkout } from '@/report/longest-workout'
 import { dayName } from '@/report/period-text'
 import { sportOf } from '@/report/sports'
 import { slotsOf, trainingCalendarOf } from '@/report/training-calendar'
-import { timeAndDistance } from '@/report/workout-text'
 import { TOUCH_SIZE } from '@/theme/metrics'
 
 import { ChartInspector } from './chart-inspector'
@@ -36,7 +37,7 @@ export function TrainingChart({ recap, onOpen }: SectionProps): ReactElement | n
   if (recap.period.kind === 'day' || workouts.length === 0)
     return null
   const calendar = trainingCalendarOf(recap, { workouts, showsSports: true }, display)
-  const longest = longestOf(workouts)
+  const longest = longestWorkout(workouts, display)
   return (
     <>
       <ChartInspector
@@ -51,12 +52,10 @@ export function TrainingChart({ recap, onOpen }: SectionProps): ReactElement | n
       {longest && (
         <LinkRow
           compact
-          icon={sportOf(longest.activityType).icon}
-          label={calendar.measure === 'distance'
-            ? `Farthest: ${formatWithUnit(longest.distanceM, 'distance', display)}`
-            : `Longest: ${timeAndDistance([longest], display)}`}
-          detail={`${sportOf(longest.activityType).name} · ${dayName(longest.start)}`}
-          onPress={() => openWorkout(longest, recap.period)}
+          icon={sportOf(longest.workout.activityType).icon}
+          label={`${upperFirst(longest.name)}: ${amountText(longest.amount)}`}
+          detail={`${sportOf(longest.workout.activityType).name} · ${dayName(longest.workout.start)}`}
+          onPress={() => openWorkout(longest.workout, recap.period)}
         />
       )}
     </>

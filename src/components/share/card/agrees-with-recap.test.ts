@@ -1,13 +1,19 @@
 import { forAnyRecap } from '@test/card-arbitraries'
 import { cardOptions, COMBINATIONS } from '@test/cards'
 
-import { amountText, formatAmount } from '@/report/amounts'
+import { amountText } from '@/report/amounts'
+import { barChartOf, barReadout, totalLine } from '@/report/bar-chart'
 import { cardContentOf } from '@/report/card-content'
+import { deltaText } from '@/report/deltas'
 import { figureOf, typeFiguresOf } from '@/report/figures'
+import { longestWorkout } from '@/report/longest-workout'
 import { SECTION_TABLE } from '@/report/sections'
 import { sportOf } from '@/report/sports'
+import { slotsOf, trainingCalendarOf } from '@/report/training-calendar'
+import { workoutFigures } from '@/report/workout-text'
 
-// Reads each figure as a stranger would, by its words alone, and looks up what Recap says for those words.
+// Reads each figure as a stranger would, by its words alone, and looks up the text that Recap has for those words.
+// It formats no number itself.
 
 const WORKOUT_UNITS = {
   workoutCount: /^workouts?(?: on \d+ days)?$/,
@@ -25,102 +31,122 @@ const isNonZero = ({ current }) => /[1-9]/.test(current.value)
 function pairsOf({ recap, display, options }, seen) {
   const ofType = type => typeFiguresOf(recap, type, display)
   const typeOf = ({ name }) => recap.byType.find(type => sportOf(type.activityType).name === name).activityType
-
-  /** One workout's distance is that of its row. A total from 100 on is Recap's without the decimal. */
-  function written(raw, dimension, count) {
-    return dimension === 'distance' && count === 1
-      ? formatAmount(raw, dimension, display, 2).value
-      : formatAmount(raw, dimension, display).value.replace(/(?<=\d{3})\.\d$/, '')
-  }
-
-  function changeOf({ delta: { kind, percent }, raw, dimension }, count) {
-    if (percent >= 300)
-      return `was ${written(raw.previous, dimension, count)}`
-    const fresh = recap.period.kind === 'day' ? undefined : '▲ new'
-    return { up: `▲ ${percent || '<1'}%`, down: `▼ ${percent || '<1'}%`, same: '±0%', new: fresh }[kind]
-  }
-
-  /** What the card has, and what it should have. Only the first of figures that are all new says so. */
-  function paired(shown, meant) {
-    const allNew = meant.every(({ delta }) => delta.kind === 'new')
-    return [
-      shown.map(({ value, change }) => [value, change?.text]),
-      meant.map(({ count = recap.workoutCount, ...figure }, place) => [
-        written(figure.raw.current, figure.dimension, count),
-        options.showComparison && !(allNew && place > 0) ? changeOf(figure, count) : undefined,
-      ]),
-    ]
-  }
-
-  const bare = (figure, current) => ({ ...figure, raw: { current }, delta: { kind: 'none' } })
+  const workoutsOf = sport => recap.workouts.filter(workout => !sport || workout.activityType === typeOf(sport))
   const totalFor = figure => figureOf(recap, keyOf(WORKOUT_UNITS, figure), display)
 
-  function calendar({ sport, figures, longest }) {
-    const own = sport && recap.workouts.filter(workout => workout.activityType === typeOf(sport))
+  /** The arrow and the percentage of a chip such as "▲ 5 (29%)". */
+  function changeOf({ delta }) {
+    const [, arrow, percent] = deltaText(delta).match(/^([▲▼]) \S+ \((\d+%)\)$/) ?? []
+    return options.showComparison && arrow ? `${arrow} ${percent.replace(/^0/, '<1')}` : undefined
+  }
+
+  const paired = (shown, meant) => [
+    shown.map(({ value, change }) => [value, change?.text]),
+    meant.map(figure => [figure.current.value, changeOf(figure)]),
+  ]
+
+  /** A calendar by distance is Recap's with its sport chosen. Only a slot of slight sports may lack Recap's label. */
+  function labels(calendar) {
+    const marked = slotsOf(calendar).filter(slot => slot.trainings.length > 0)
+    const sports = marked.flatMap(slot => slot.trainings.map(training => training.sport))
+    const workouts = workoutsOf(calendar.measure === 'distance' && sports[0])
+    const onRecap = slotsOf(trainingCalendarOf(recap, { workouts, showsSports: options.showTypes }, display))
+    const isSlight = ({ sport }) => sport && ofType(typeOf(sport)).durationSec.raw.current < 300
+    const meant = onRecap.filter(slot => marked.some(({ date }) => date === slot.date) || !slot.trainings.every(isSlight))
+    seen.add(`calendar by ${calendar.measure}`)
+    return [marked, meant].map(slots => slots.map(({ date, label }) => [date, label]))
+  }
+
+  function calendar({ sport, figures, longest, calendar }) {
     const meant = figures.map((figure) => {
       if (keyOf(WORKOUT_UNITS, figure))
         return totalFor(figure)
-      seen.add(recap.byType.length > 1 ? 'main sport' : 'one sport')
-      const { count, distanceM } = ofType(typeOf(sport))
-      return { .../^(?:km|mi) /.test(figure.unit) ? distanceM : count, count: own.length }
+      seen.add(calendar.severalSports ? 'main sport' : `${recap.byType.length > 1 ? 'slight' : 'one'} sport`)
+      return ofType(typeOf(sport))[/^(?:km|mi) /.test(figure.unit) ? 'distanceM' : 'count']
     })
     const inTable = SECTION_TABLE.workouts.figures.filter(key => isNonZero(figureOf(recap, key, display)))
+    const onRecap = longest && longestWorkout(recap.workouts, display)
     return [
       paired(figures, meant),
       [meant.map(figure => figure.key).sort(), inTable.sort()],
-      [longest?.value, longest && written(Math.max(...own.map(workout => workout.distanceM)), 'distance', 1)],
+      [longest, longest && { ...onRecap.amount, note: onRecap.name }],
+      [longest && amountText(longest), longest && workoutFigures(onRecap.workout, display).Distance],
+      labels(calendar),
     ]
   }
 
-  function dayWorkout({ sport, figures }) {
+  /** Its figures are those of a row in Recap's list. A lone one that names no sport includes the slight ones. */
+  function dayWorkout({ sport, figures }, isLone) {
     const keys = figures.map(figure => keyOf(WORKOUT_UNITS, figure) ?? 'workoutCount')
     const totals = keys.map(key => (
       sport?.word ? ofType(typeOf(sport))[FIELDS[key] ?? 'count'] : figureOf(recap, key, display)
     ))
-    if (recap.workoutCount === 1 || keys[0] === 'workoutCount')
-      return paired(figures, totals)
-    const candidates = recap.workouts
-      .filter(workout => !sport || workout.activityType === typeOf(sport))
-      .map(workout => paired(figures, totals.map(total => ({ ...bare(total, workout[FIELDS[total.key]]), count: 1 }))))
-    return candidates.find(([shown, meant]) => `${shown}` === `${meant}`) ?? candidates[0]
+    if (keys[0] === 'workoutCount')
+      return [paired(figures, totals)]
+    const sum = Object.fromEntries(totals.map(({ key, raw }) => [FIELDS[key], raw.current]))
+    const rows = (isLone && !sport?.word ? [sum] : workoutsOf(sport)).map(one => workoutFigures(one, display))
+    const texts = figures.map(amountText)
+    return [
+      [texts, rows.some(row => texts.every(text => Object.values(row).includes(text))) ? texts : rows],
+      [figures.map(figure => figure.change?.text), totals.map(total => isLone ? changeOf(total) : undefined)],
+    ]
   }
 
   function day({ workouts, totals }) {
     seen.add(totals.length > 0 ? 'day of several' : 'day of one')
-    return [...workouts.map(dayWorkout), paired(totals, totals.map(totalFor))]
+    return [...workouts.flatMap(one => dayWorkout(one, totals.length === 0)), paired(totals, totals.map(totalFor))]
   }
 
-  function sportRow({ sport, details: [times, distance], value, change }) {
+  function sportRow({ sport, details: [times, distance], value }) {
     const { count, distanceM, durationSec } = ofType(typeOf(sport))
-    const compares = options.showComparison && recap.previous.workoutCount > 0 && isNonZero(durationSec)
     seen.add(recap.timerCount > 0 ? 'timer' : 'several')
-    return [[times, distance?.split(' ')[0], value, change?.text], [
+    return [[times, distance, value], [
       `${count.current.value}×`,
-      distance && written(distanceM.raw.current, 'distance', count.raw.current),
+      distance && amountText(distanceM.current),
       isNonZero(durationSec) ? amountText(durationSec.current) : '',
-      compares ? changeOf(durationSec) : undefined,
     ]]
   }
 
-  function dailyFor(shown) {
+  const inAll = key => totalLine(barChartOf(recap, key, display), display).split(' ')[0]
+
+  function daily(shown) {
     const figure = figureOf(recap, keyOf(DAILY_UNITS, shown), display)
     const [now, before] = [recap, recap.previous].map(({ coverage }) => coverage[QUANTITIES[figure.key]])
-    expect(shown.unit.match(/on (\d+) day/)?.[1]).toBe(now?.patchy ? `${now.daysWithData}` : undefined)
-    if (!now?.patchy && !before?.patchy)
-      return figure
-    seen.add(now.patchy ? 'gaps' : 'gaps before')
-    return bare(figure, now.patchy ? now.total : figure.raw.current)
+    const isCompared = !now?.patchy && !before?.patchy && figure.key !== 'nightsRecorded'
+    seen.add(now?.patchy ? 'gaps' : `${before?.patchy ? '' : 'no '}gaps before`)
+    return [[shown.value, shown.unit.match(/on (\d+) day/)?.[1], shown.change?.text], [
+      ...now?.patchy ? [inAll(figure.key), `${now.daysWithData}`] : [figure.current.value, undefined],
+      isCompared ? changeOf(figure) : undefined,
+    ]]
+  }
+
+  /** The callout of a patchy month is a total, which Recap has in that month's own view. */
+  function barLabels({ key, bars, callout }) {
+    const onRecap = barChartOf(recap, key, display)
+    const drawn = [bars, onRecap.bars].map(list => list.map(({ value, label }) => [value, label]))
+    if (!callout || /on \d+ days? in/.test(callout.caption))
+      return [drawn]
+    seen.add('callout')
+    return [
+      drawn,
+      [callout.value, barReadout(onRecap, callout.index, display).value.split(' ')[0]],
+      [bars[callout.index].value, Math.max(...onRecap.bars.map(bar => bar.value))],
+    ]
   }
 
   return {
     calendar,
     day,
     mix: ({ rows }) => options.showWorkouts ? rows.map(sportRow) : [],
-    bars: ({ figures }) => [paired(figures, figures.map(dailyFor))],
+    bars: ({ key, figures, total, chart }) => [
+      ...figures.map(daily),
+      [total?.value, total && inAll(key)],
+      ...chart ? barLabels(chart) : [],
+    ],
   }
 }
 
-it('gives every figure the value and the delta that Recap has for it', async () => {
+it('gives every figure, delta and label the text that Recap has for it', async () => {
   const seen = new Set()
   await forAnyRecap(200, (recap, display, comparison) => {
     for (const shown of COMBINATIONS) {
@@ -131,7 +157,8 @@ it('gives every figure the value and the delta that Recap has for it', async () 
       expect([shown, pairs.map(([actual]) => actual)]).toEqual([shown, pairs.map(([, meant]) => meant)])
     }
   })
-  expect([...seen].sort()).toEqual(
-    ['day of one', 'day of several', 'gaps', 'gaps before', 'main sport', 'one sport', 'several', 'timer'],
-  )
+  expect([...seen].sort()).toEqual([
+    ...['calendar by distance', 'calendar by duration', 'callout', 'day of one', 'day of several', 'gaps'],
+    ...['gaps before', 'main sport', 'no gaps before', 'one sport', 'several', 'slight sport', 'timer'],
+  ])
 })

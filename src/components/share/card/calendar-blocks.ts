@@ -4,7 +4,6 @@ import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
 import { drawTrainingBars } from '@/components/charts/draw-training-bars'
 import { after, below, labelIn, muted } from '@/components/charts/drawing'
 import { countOf } from '@/report/amounts'
-import { trainedDays } from '@/report/training-calendar'
 
 import { FINE } from './card-text'
 import { headlineBlock, stripBlock, unitWidth } from './draw-headline'
@@ -30,7 +29,7 @@ function drawCardCalendar(calendar: CardCalendar, box: Box): Shape[] {
 }
 
 function calendarBlock(calendar: CardCalendar): Block {
-  const text = `Training calendar: workouts on ${countOf(trainedDays(calendar), 'day')}`
+  const text = `Training calendar: workouts on ${countOf(calendar.trainedDays, 'day')}`
   const draw = (box: Box): Shape[] => [{ kind: 'alt', ...box, text }, ...drawCardCalendar(calendar, box)]
   const { form } = calendar
   const minHeight = form === 'discs' ? weeksIn(calendar) * PICTURE_HEIGHT.weekOfDiscs : PICTURE_HEIGHT[form]

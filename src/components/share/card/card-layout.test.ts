@@ -1,8 +1,9 @@
-import { steps } from '@test/builders'
+import { at, steps } from '@test/builders'
 import { daily, DAYS, did, EVERYTHING, LIFTS, RUNS } from '@test/card-histories'
 import { cardOf, contentOf, expectWords, iconsOf, wordsOf } from '@test/card-shapes'
 import range from 'lodash/range'
 
+import { DAY_MS } from '@/core/calendar'
 import { PERIOD_KINDS } from '@/core/types'
 
 import { glowOf, layOutCard } from './card-layout'
@@ -13,18 +14,18 @@ describe('one sport', () => {
       { workouts: RUNS },
       { kind: 'year' },
       `
-      2025 | 39.4 | km running ▲ <1% | 20.00 km | longest run | [35 km in March]
-      | 4 runs | was 1 | 4:00 h | ±0% | 1,949 kcal | ±0% | vs 2024`,
+      2025 | 39.4 | km running ▲ <1% | 20.00 km | longest run | [35.4 km in March]
+      | 4 runs | ▲ 300% | 4:00 h | 1,949 kcal | vs 2024`,
     )
   })
 
-  it('says what a thin month before was', async () => {
+  it('has plain percentages after a thin month', async () => {
     await expectWords(
       { workouts: RUNS },
       { kind: 'month' },
       `
-      March 2025 | 35.4 | km running was 4.0 | 20.00 km | longest run | [20 10 5 km by day] | 3 runs | ▲ 200%
-      | 3:30 h | was 0:30 | 1,699 kcal | was 250 | vs February 2025`,
+      March 2025 | 35.4 | km running ▲ 785% | 20.00 km | longest run | [20 10 5 km by day] | 3 runs | ▲ 200%
+      | 3:30 h | ▲ 600% | 1,699 kcal | ▲ 580% | vs February 2025`,
     )
   })
 
@@ -34,8 +35,8 @@ describe('one sport', () => {
       {},
       `
       Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 2 runs ▲ 100% | 1:30 h ▼ 25% | 900 kcal ▲ 13%
-      | 10.00 km longest run | [10.0 km 5.4] | 12,000 steps/day ▲ 41% | 700 kcal/day ±0% | 6:00 h asleep ▼ 25%
-      | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
+      | 10.00 km longest run | [10.0 km 5.4] | 12,000 steps/day ▲ 41% | 700 kcal/day | 6:00 h asleep ▼ 25%
+      | 1 night | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
@@ -49,12 +50,12 @@ describe('one sport', () => {
     )
   })
 
-  it('is only its name with Workouts off', async () => {
+  it('has all of the time with Workouts off', async () => {
     await expectWords(
       { workouts: RUNS },
       { shown: ['types'] },
       `
-      Week of 3 Mar 2025 | Running`,
+      Week of 3 Mar 2025 | Running | 100% | of workout time`,
     )
   })
 
@@ -71,7 +72,7 @@ describe('one sport', () => {
   it('compares with that sport alone', async () => {
     const workouts = [did('cycling', '2025-03-02T07:00', 120, 42_000), did('running', '2025-03-03T07:00', 50, 10_000)]
     await expectWords({ workouts }, { kind: 'day' }, 'Mon 3 Mar 2025 | Running | 10.00 km | 0:50 h')
-    expect(await wordsOf({ workouts })).toContain('10.00 | km running ▲ new')
+    expect(await wordsOf({ workouts })).toContain('10.0 | km running | ')
   })
 })
 
@@ -84,7 +85,7 @@ describe('a day', () => {
       DAY,
       `
       Mon 3 Mar 2025 | Running | 10.00 km ▼ 50% | 1:00 h | ▼ 50% | 600 kcal | ▼ 25% | 10,500 steps ▲ 5%
-      | 700 kcal all day ±0% | 6:00 h asleep ▼ 25% | vs Sun 2 Mar 2025`,
+      | 700 kcal all day | 6:00 h asleep ▼ 25% | vs Sun 2 Mar 2025`,
     )
   })
 
@@ -118,12 +119,18 @@ describe('a day', () => {
     )
   })
 
+  it('gives each sport a place before any has a second', async () => {
+    const walks = [1, 2, 3].map(place => did('walking', `2025-03-03T1${place * 2}:00`, 50 + place, 3000))
+    const workouts = [...walks, did('running', '2025-03-03T07:00', 45, 10_000)]
+    expect(await wordsOf({ workouts }, DAY)).toContain('0:53 h | Running | 10.00 km | 0:45 h | Walking | 3.00 km | 0:52 h')
+  })
+
   it('without workouts stands beside the day before', async () => {
     await expectWords(
       DAYS,
       DAY,
       `
-      Mon 3 Mar 2025 | 10,500 | steps ▲ 5% | 700 kcal active ±0% | [Sun Mon 10,000] | 6:00 h asleep ▼ 25%
+      Mon 3 Mar 2025 | 10,500 | steps ▲ 5% | 700 kcal active | [Sun Mon 10,000] | 6:00 h asleep ▼ 25%
       | vs Sun 2 Mar 2025`,
     )
   })
@@ -149,8 +156,8 @@ describe('no workouts', () => {
       DAYS,
       {},
       `
-      Week of 3 Mar 2025 | 12,000 | steps a day ▲ 41% | 84,000 in all | 700 kcal/day ±0% | [13,500]
-      | 6:00 h asleep ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
+      Week of 3 Mar 2025 | 12,000 | steps a day ▲ 41% | 84,000 in all | 700 kcal/day | [13,500]
+      | 6:00 h asleep ▼ 25% | 1 night | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
@@ -168,18 +175,18 @@ describe('no workouts', () => {
       DAYS,
       { shown: ['sleep'] },
       `
-      Week of 3 Mar 2025 | 6:00 | hours asleep a night ▼ 25% | 1 night ±0% | [6:00 h] | vs 24 Feb – 2 Mar 2025`,
+      Week of 3 Mar 2025 | 6:00 | hours asleep a night ▼ 25% | 1 night | [6:00 h] | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
-  it('gives millions of steps in words, and no change against a year with gaps', async () => {
+  it('gives millions of steps in full, and no change against a year with gaps', async () => {
     const quantities = daily(
       steps,
       '2024-12-01T12:00',
       range(396).map(() => 10_604),
     )
     expect(await wordsOf({ quantities }, { kind: 'year' })).toMatch(
-      /^2025 \| 10,604 \| steps a day \| 3.8 million in all/,
+      /^2025 \| 10,604 \| steps a day \| 3,870,460 in all/,
     )
   })
 })
@@ -191,8 +198,8 @@ describe('several sports', () => {
       {},
       `
       Week of 3 Mar 2025 | 4 | workouts ▲ 100% | 3:20 h ▼ 9% | 15.4 km ▼ 23% | 1,486 kcal ▲ 7% | [1:48 h 0:30 1:02]
-      | Strength training | 2× | 1:50 h | ▲ 10% | Running | 2× · 15.4 km | 1:30 h | ▼ 25% | 12,000 steps/day ▲ 41%
-      | 700 kcal/day ±0% | 6:00 h asleep ▼ 25% | 1 night ±0% | vs 24 Feb – 2 Mar 2025`,
+      | Strength training | 2× | 1:50 h | Running | 2× · 15.4 km | 1:30 h | 12,000 steps/day ▲ 41%
+      | 700 kcal/day | 6:00 h asleep ▼ 25% | 1 night | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
@@ -255,14 +262,20 @@ it('says that a period is in progress, and what it is compared with', async () =
 })
 
 it.each([
-  [39_940, '▲ 299%'],
-  [39_950, 'was 10.00'],
-  [10_000, '±0%'],
-  [9990, '±0%'],
-  [100, '▼ 99%'],
-])('writes %d m after 10 km as "%s"', async (metres, change) => {
+  [109_900, 'km running ▲ 999%'],
+  [110_000, 'km running'],
+  [10_000, 'km running'],
+  [9990, 'km running'],
+  [100, 'km running ▼ 99%'],
+])('writes %d m after 10 km as "%s"', async (metres, words) => {
   const workouts = [did('running', '2025-02-25T07:00', 60, 10_000), did('running', '2025-03-04T07:00', 60, metres)]
-  expect(await wordsOf({ workouts })).toContain(`| km running ${change} |`)
+  expect(await wordsOf({ workouts })).toContain(`| ${words} |`)
+})
+
+it('has no delta, and no footer, against an estimate', async () => {
+  const quantities = range(10).map(day => steps(at('2025-02-24') + day * DAY_MS, 1439, 8000 + day * 500))
+  const words = 'Week of 3 Mar 2025 | in progress | 12,000 | steps a day | 36,000 in all | [12,500]'
+  await expectWords({ quantities }, { now: '2025-03-05T14:05' }, words)
 })
 
 it('highlights rises, and leaves drops quiet', async () => {

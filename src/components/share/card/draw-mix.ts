@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq'
 import { after, below, bold, CAP_HEIGHT, disc, gridOf, iconIn, muted, pill } from '@/components/charts/drawing'
 import { widthOf } from '@/components/charts/text-fit'
 
-import { changeRuns, FINE, lineOf, sizeToFit, widest } from './card-text'
+import { FINE, lineOf, sizeToFit } from './card-text'
 
 import type { Block } from './stack'
 import type { Box, Run, Shape } from '@/components/charts/drawing'
@@ -68,14 +68,12 @@ function drawRows({ rows, others }: MixSection, box: Box, pitch: number): Shape[
   const text = after(box, iconSize + GAP)
   const rowAt = (place: number): Box => ({ ...below(box, place * pitch + 6), height: pitch })
   const between = (from: number, to: number): Box => ({ ...after(text, from), width: to - from })
-  const changeWidth = widest(rows.map(row => changeRuns(row.change, '')))
-  const changeAt = text.width - (changeWidth && changeWidth + GAP)
   const widestValue = maxBy(rows, row => widthOf(bold(row.value, FINE)))?.value ?? ''
   const linesAt = (trial: number): Run[][] => (
     rows.map(row => [...nameRuns(row, trial), ...detailRuns(row.details), ...bold(widestValue, trial)])
   )
-  const size = sizeToFit(linesAt, Math.min(pitch * 0.72, 46), changeAt - 2 * GAP)
-  const valueAt = changeAt - widthOf(bold(widestValue, size)) - GAP
+  const size = sizeToFit(linesAt, Math.min(pitch * 0.72, 46), text.width - 2 * GAP)
+  const valueAt = text.width - widthOf(bold(widestValue, size)) - GAP
 
   const lines = rows.flatMap((row, place): Shape[] => {
     const baseline = baselineIn(rowAt(place), size)
@@ -88,8 +86,7 @@ function drawRows({ rows, others }: MixSection, box: Box, pitch: number): Shape[
       iconIn({ ...rowAt(place), width: iconSize }, row.sport.icon, iconSize, row.sport.family),
       lineOf(name, between(0, detailsAt), baseline),
       lineOf(details, between(detailsAt, valueAt), baseline, 'right'),
-      lineOf(bold(row.value, size), between(valueAt, changeAt), baseline, 'right'),
-      lineOf(changeRuns(row.change, ''), between(changeAt, text.width), baseline, 'right'),
+      lineOf(bold(row.value, size), between(valueAt, text.width), baseline, 'right'),
     ]
   })
   return others.length > 0 ? [...lines, ...drawOthers(others, rowAt(rows.length), iconSize)] : lines

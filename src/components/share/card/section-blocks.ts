@@ -1,5 +1,5 @@
 import { drawBars } from '@/components/charts/draw-bars'
-import { below, bold, CAP_HEIGHT, disc, iconIn } from '@/components/charts/drawing'
+import { below, CAP_HEIGHT } from '@/components/charts/drawing'
 
 import { calendarGroups, PICTURE_HEIGHT, sideBySideBlock } from './calendar-blocks'
 import { figureLines, FINE, lineOf, sizeToFit, widest } from './card-text'
@@ -14,32 +14,15 @@ import type { BarChart } from '@/report/bar-chart'
 import type { CardSection } from '@/report/card-content'
 import type { BarsSection } from '@/report/card-daily'
 import type { MixSection } from '@/report/card-sports'
-import type { Sport } from '@/report/sports'
 
 const GAP = 48
 const LINE_PITCH = 48
 const SMALL_FIGURE_SIZE = 56
 const SMALL_BARS = { min: 72, max: 160 }
 
-/** All that Type breakdown alone can say of one sport is its name. */
-function sportBlock({ name, icon, family }: Sport): Block {
-  function draw(box: Box): Shape[] {
-    const size = sizeToFit(trial => [bold(name, trial)], 150, box.width)
-    const picture = { ...box, height: box.height - size - GAP }
-    return [
-      disc(picture, picture.height, family),
-      iconIn(picture, icon, Math.round(picture.height * 0.6)),
-      lineOf(bold(name, size), box, box.y + box.height - size * 0.2, 'center'),
-    ]
-  }
-  return { minHeight: 420, maxHeight: 740, draw }
-}
-
 /** The top sport is the headline, so the rows begin with the second. */
 function mixGroup(section: MixSection, width: number): Block[] {
   const [{ sport, value }, ...later] = section.rows
-  if (later.length === 0)
-    return [sportBlock(sport)]
   // Timers left running have no time to share out.
   if (value === '')
     return [mixBlock(section)]

@@ -1,6 +1,6 @@
 import { energy, sleep, steps } from '@test/builders'
 import { daily, did, RUNS } from '@test/card-histories'
-import { expectWords, wordsOf } from '@test/card-shapes'
+import { cardOf, expectWords, wordsOf } from '@test/card-shapes'
 import range from 'lodash/range'
 
 const [DAY, MONTH, YEAR] = ['day', 'month', 'year'].map(kind => ({ kind }))
@@ -14,15 +14,15 @@ describe('a main sport', () => {
       { workouts: [...RUNS, WALK] },
       {},
       `
-      Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 3 workouts ▲ 200% | 2:00 h ±0% | 1,000 kcal ▲ 25%
-      | 10.00 km longest run | [1:00 h 0:30 0:30] | Running | 2× | 1:30 h | ▼ 25% | Walking | 1× · 2.40 km | 0:30 h
-      | ▲ new | vs 24 Feb – 2 Mar 2025`,
+      Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 3 workouts ▲ 200% | 2:00 h | 1,000 kcal ▲ 25%
+      | 10.00 km longest run | [1:00 h 0:30 0:30] | Running | 2× | 1:30 h | Walking | 1× · 2.4 km | 0:30 h
+      | vs 24 Feb – 2 Mar 2025`,
     )
   })
 
   it('is not displaced by a timer left running, whose row has no time', async () => {
     const words = await wordsOf({ workouts: [...RUNS, did('walking', '2025-03-06T12:00', 1800, 2400)] })
-    expect(words).toMatch(/15.4 \| km running .* 1:30 h ▼ 25% .* Walking \| 1× · 2.40 km \| vs/)
+    expect(words).toMatch(/15.4 \| km running .* 1:30 h ▼ 25% .* Walking \| 1× · 2.4 km \| vs/)
   })
 
   it('comes first among a day\'s workouts', async () => {
@@ -33,8 +33,8 @@ describe('a main sport', () => {
 })
 
 it.each([
-  [5, '[14 km in May]'],
-  [6, '[Jan 10 Feb 11 Mar 12 Apr 13 May 14 Jun 15 Jul Aug Sep Oct Nov Dec km by month]'],
+  [5, '[14.9 km in May]'],
+  [6, '[Jan 10.9 Feb 11.9 Mar 12.9 Apr 13.9 May 14.9 Jun 15.9 Jul Aug Sep Oct Nov Dec km by month]'],
 ])('draws a year of one sport in %d months as %s', async (months, picture) => {
   const workouts = range(months).map(month => run(`0${month + 1}-10`, 10_900 + month * 1000))
   expect(await wordsOf({ workouts }, YEAR)).toContain(picture)
@@ -49,28 +49,36 @@ describe('a figure that names no sport has Recap\'s delta', () => {
 
   it('in a month of running after one with lifting', async () => {
     const workouts = [run('02-03', 5000), did('strengthTraining', '2025-02-04T07:00', 180), run('03-03', 6000)]
-    expect(await wordsOf({ workouts }, MONTH)).toMatch(/km running ▲ 20% .* 1 run \| ±0% \| 1:00 h \| ▼ 75%/)
+    expect(await wordsOf({ workouts }, MONTH)).toMatch(/km running ▲ 20% .* 1 run \| 1:00 h \| ▼ 75%/)
   })
 })
 
 it.each([
-  [[run('03-03', 499_500), run('03-04', 500_000)], YEAR, /^2025 \| 999 \| km running .*\[999 km in March\]/],
+  [[run('03-03', 499_500), run('03-04', 500_000)], YEAR, /^2025 \| 999.5 \| km running .*\[999.5 km in March\]/],
   [[run('03-03', 9950)], DAY, /Running \| 9.95 km/],
-  [[run('03-03', 9950)], {}, /9.95 \| km running .*\[9.9 km\]/],
-  [[run('03-03', 9950), run('03-04', 20_990)], MONTH, /20.99 km \| longest run \| \[9 20 km by day\]/],
+  [[run('03-03', 9950)], {}, /10.0 \| km running .*\[10.0 km\]/],
+  [[run('03-03', 9950), run('03-04', 20_990)], MONTH, /20.99 km \| longest run \| \[10 21 km by day\]/],
   [[did('swimming', '2025-03-03T07:00', 20, 750)], DAY, /Swimming \| 0.75 km/],
-])('never rounds a dropped decimal up (%#)', async (workouts, ask, words) => {
+])('rounds a distance to the nearest (%#)', async (workouts, ask, words) => {
   expect(await wordsOf({ workouts }, ask)).toMatch(words)
 })
 
 describe('a workout of a few seconds', () => {
   const slip = did('cycling', '2025-03-03T12:00', 0.1)
 
-  it('is only counted', async () => {
+  it('is only counted, and has no place beside another sport', async () => {
     await expectWords({ workouts: [slip] }, DAY, 'Mon 3 Mar 2025 | Cycling | 1 ride')
     const workouts = [slip, run('03-03', 5000), did('cycling', '2025-02-25T12:00', 60)]
-    await expectWords({ workouts }, DAY, 'Mon 3 Mar 2025 | Running | 5.00 km | 1:00 h | +1 more | 2 workouts | 1:00 h')
-    expect(await wordsOf({ workouts })).toContain('Cycling | 1× | vs')
+    await expectWords({ workouts }, DAY, 'Mon 3 Mar 2025 | Running | 5.00 km | 1:00 h')
+  })
+
+  it('leaves a month of runs the card of one sport, and stays in its time', async () => {
+    const runs = [run('03-04', 5000), run('03-06', 8000)]
+    const workouts = [...runs, did('other', '2025-03-10T12:00', 1)]
+    const words = 'March 2025 | 13.0 | km running | 8.00 km | longest run | [5.0 8.0 km by day] | 2 runs | 2:01 h'
+    await expectWords({ workouts }, MONTH, words)
+    const marksOf = async records => (await cardOf(records, MONTH)).filter(shape => shape.kind === 'mark')
+    expect(await marksOf({ workouts })).toEqual(await marksOf({ workouts: runs }))
   })
 })
 
@@ -91,13 +99,13 @@ describe('gaps', () => {
 
   it('do not include an early morning without steps', async () => {
     const words = await wordsOf({ quantities: sameSteps('02-24', 9, 6000) }, { now: '2025-03-05T07:00' })
-    expect(words).toContain('4,000 | steps a day ±0%')
+    expect(words).toContain('4,000 | steps a day | 12,000 in all')
   })
 
   it.each([
-    [9, '[7:00 h a night in November]'],
-    [10, '[8:36 h a night in October]'],
-  ])('with %d nights in October, single out %s', async (count, callout) => {
+    [9, '24 nights | Workout Recap'],
+    [10, '25 nights | [8:36 h a night in October]'],
+  ])('with %d nights in October, give %s', async (count, callout) => {
     const nights = (month, nights, until) => (
       range(10, 10 + nights).map(day => sleep(`2025-${month}-${day}T00:00`, `2025-${month}-${day}T${until}`))
     )
