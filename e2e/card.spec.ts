@@ -32,7 +32,7 @@ const EACH_LEAD = [SECTION_IDS, ['workouts'], ['types', 'sleep'], ['daily', 'sle
 // Jest lays out every combination by estimated text widths. This holds each layout to the font's real ones.
 for (const [scene, kind, words, combinations = [SECTION_IDS]] of [
   ['extreme', 'day', /\+\d+ more/, EACH_LEAD],
-  ['extreme', 'week', /\d{3},\d{3} kJ\swas/],
+  ['extreme', 'week', /\d{3},\d{3} kJ\s▲ 900%/],
   ['extreme', 'month', /and \d more/],
   ['extreme', 'year', /h in January/, EACH_LEAD],
   ['corrupt', 'week', /999,999/],

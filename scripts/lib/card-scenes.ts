@@ -153,8 +153,8 @@ export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup & { now:
     const quantities = current.quantities.map(sample => ({ ...sample, value: CORRUPT }))
     return { now: NEW_YEAR_NOW, history: { ...current, sources: [SOURCE], workouts, quantities } }
   }
-  // A 25th of everything makes each delta +2,400%.
-  const before = extremeRecords(previousWindow(period), 1 / 25)
+  // A tenth of everything makes each delta +900%.
+  const before = extremeRecords(previousWindow(period), 1 / 10)
   return {
     now: NEW_YEAR_NOW,
     stored: { settings: '{"onboarded":true,"energyUnit":"kJ"}' },

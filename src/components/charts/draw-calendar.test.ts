@@ -100,14 +100,14 @@ describe('a month', () => {
 describe('a year', () => {
   it('has a row for each month, with its name, its days and its total, and the biggest in bold', async () => {
     const months = await drawn('year', RUNS)
-    expect(months.slice(0, 4).map(month => month.texts)).toEqual([['Jan', '20.0'], ['Feb'], ['Mar', '25'], ['Apr']])
+    expect(months.slice(0, 4).map(month => month.texts)).toEqual([['Jan', '20.0'], ['Feb'], ['Mar', '25.0'], ['Apr']])
     expect(months.map(month => month.marks.length)).toEqual([31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31])
     expect(
       months
         .flatMap(month => month.lines)
         .filter(line => line.runs[0].bold)
         .map(textOf),
-    ).toEqual(['Mar', '25'])
+    ).toEqual(['Mar', '25.0'])
   })
 
   it('gives a longer day a larger dot', async () => {

@@ -52,7 +52,7 @@ function pairsOf({ recap, display, options }, seen) {
     const workouts = workoutsOf(calendar.measure === 'distance' && sports[0])
     const onRecap = slotsOf(trainingCalendarOf(recap, { workouts, showsSports: options.showTypes }, display))
     const isSlight = ({ sport }) => sport && ofType(typeOf(sport)).durationSec.raw.current < 300
-    const meant = onRecap.filter(slot => marked.some(({ date }) => date === slot.date) || !slot.trainings.every(isSlight))
+    const meant = onRecap.filter(slot => marked.some(own => own.date === slot.date) || !slot.trainings.every(isSlight))
     seen.add(`calendar by ${calendar.measure}`)
     return [marked, meant].map(slots => slots.map(({ date, label }) => [date, label]))
   }
@@ -111,11 +111,11 @@ function pairsOf({ recap, display, options }, seen) {
 
   function daily(shown) {
     const figure = figureOf(recap, keyOf(DAILY_UNITS, shown), display)
-    const [now, before] = [recap, recap.previous].map(({ coverage }) => coverage[QUANTITIES[figure.key]])
-    const isCompared = !now?.patchy && !before?.patchy && figure.key !== 'nightsRecorded'
-    seen.add(now?.patchy ? 'gaps' : `${before?.patchy ? '' : 'no '}gaps before`)
+    const [now, before] = [recap, recap.previous].map(({ coverage }) => coverage[QUANTITIES[figure.key]] ?? {})
+    const isCompared = !now.patchy && !before.patchy && figure.key !== 'nightsRecorded'
+    seen.add(now.patchy ? 'gaps' : `${before.patchy ? '' : 'no '}gaps before`)
     return [[shown.value, shown.unit.match(/on (\d+) day/)?.[1], shown.change?.text], [
-      ...now?.patchy ? [inAll(figure.key), `${now.daysWithData}`] : [figure.current.value, undefined],
+      ...now.patchy ? [inAll(figure.key), `${now.daysWithData}`] : [figure.current.value, undefined],
       isCompared ? changeOf(figure) : undefined,
     ]]
   }
