@@ -28,6 +28,8 @@ test('a failed read shows Retry and no numbers, and Retry recovers', async ({ pa
   await choose(page, 'Month')
   await expect(page.getByText(FAILED)).toBeVisible()
   await expect(page.getByTestId('workoutCount')).toBeHidden()
+  await buttonNamed(page, 'Retry').press('Enter')
+  await expect(page.getByRole('alert')).toContainText('Failed 2 times.')
   await setFault(page, undefined)
   await press(page, 'Retry')
   await expectFigure(page, 'workoutCount', '1', 'new')

@@ -22,9 +22,11 @@ const useStyles = schemeStyles(() => ({
 export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElement {
   const colors = useColors()
   const styles = useStyles()
-  useAnnouncement(state.status === 'failed' ? FAILED_TITLE : null)
+  // A Retry that fails at once would otherwise change nothing on screen.
+  const again = state.status === 'failed' && state.failures > 1 ? `Failed ${state.failures} times. ` : ''
+  useAnnouncement(state.status === 'failed' ? again + FAILED_TITLE : null)
   if (state.status === 'failed') {
-    const text = state.overQuota ? QUOTA_TEXT : FAILED_TEXT
+    const text = again + (state.overQuota ? QUOTA_TEXT : FAILED_TEXT)
     return (
       <View role="alert">
         <Notice title={FAILED_TITLE} text={text} icon="alert-circle-outline" action="Retry" onAction={state.retry} />

@@ -1,6 +1,6 @@
 export type ReadState<Data>
   = | { status: 'loading', data?: undefined }
-    | { status: 'failed', data?: undefined, overQuota: boolean, retry: () => void }
+    | { status: 'failed', data?: undefined, overQuota: boolean, failures: number, retry: () => void }
     /** While `refreshing`, the data is that of the same request at an earlier moment. */
     | { status: 'ready' | 'refreshing', data: Data }
 

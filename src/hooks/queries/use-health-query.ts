@@ -14,13 +14,13 @@ interface HealthQuery<Data> {
 }
 
 export function useHealthQuery<Data>({ topic, request, load, inView }: HealthQuery<Data>): ReadState<Data> {
-  const { data, error, isFetching, isStale, refetch } = useQuery({
+  const { data, error, errorUpdateCount: failures, isFetching, isStale, refetch } = useQuery({
     queryKey: [topic, request],
     queryFn: ({ signal }) => load(signal),
     subscribed: inView,
   })
   if (error && !isFetching)
-    return { status: 'failed', overQuota: error instanceof QuotaError, retry: () => void refetch() }
+    return { status: 'failed', overQuota: error instanceof QuotaError, failures, retry: () => void refetch() }
   // During a Retry, the earlier data would look as if it had worked.
   if (error || data === undefined)
     return { status: 'loading' }
