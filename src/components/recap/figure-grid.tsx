@@ -47,7 +47,7 @@ export function FigureGrid({ figures, look = 'title', idPrefix = '' }: FigureGri
             {current.unit !== '' && <Label look="smallStrong" tone="muted">{` ${current.unit}`}</Label>}
           </Label>
           <DeltaChip delta={delta} />
-          {raw.previous !== null && hasAmount({ raw }) && (
+          {raw.previous !== null && hasAmount({ raw }) && delta.kind !== 'new' && (
             <Label look="fine" tone="muted" tabular>{`was ${amountText(previous)}`}</Label>
           )}
         </View>
