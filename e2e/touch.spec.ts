@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test'
-import { at, energy, steps, workout } from '@test/builders'
+import { at, energy, sleep, steps, workout } from '@test/builders'
 import range from 'lodash/range'
 
 import { choose, openTab, press } from '../scripts/lib/preview-page'
@@ -196,3 +196,25 @@ test('a double tap on Allow Health access does not reach the tab bar', async ({ 
   await doubleTap(page, await centerOf(buttonNamed(page, 'Allow Health access')))
   await expect(page.getByRole('tab', { name: 'Recap' })).toHaveAttribute('aria-selected', 'true')
 })
+
+for (const kind of ['Day', 'Week', 'Year']) {
+  test(`at 320 points, no caption of a ${kind} is cut off beside a touched bar`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 })
+    const days = ['2025-03-04', '2025-03-05']
+    await openWith(page, {
+      workouts: [workout('a', '2025-03-04T07:00', 30, { activityType: 'australianFootball' })],
+      quantities: days.flatMap(day => [steps(`${day}T09:00`, 60, 4000), energy(`${day}T09:00`, 60, 300)]),
+      sleep: days.map(day => sleep(`${day}T00:00`, `${day}T07:00`)),
+    })
+    await choose(page, kind)
+    await choose(page, 'Active energy')
+    await page.getByRole('checkbox').evaluateAll(types => types[0]?.click())
+    for (const chart of await page.getByRole('slider').all())
+      await chart.press('ArrowRight')
+    await expect(page.getByRole('button', { name: /^Open / })).toHaveCount(kind === 'Day' ? 2 : 3)
+    const cut = await page.getByTestId('chart-readout').locator('> :first-child').evaluateAll(
+      captions => captions.filter(one => one.scrollWidth > one.clientWidth).map(one => one.textContent),
+    )
+    expect(cut).toEqual([])
+  })
+}

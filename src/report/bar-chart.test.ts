@@ -57,7 +57,7 @@ it('charts energy in the user\'s unit, and sleep in hours', async () => {
   const units = { ...METRIC, energyUnit: 'kJ' }
   const [burnt, slept] = ['avgEnergyPerDay', 'avgSleepSec'].map(key => barChartOf(recap, key, units))
   expect([burnt.caption, burnt.axis.labels, said(burnt, 0, units)[1]]).toEqual([
-    'Active energy (kJ) by day',
+    'Energy (kJ) by day',
     ['2.4k', '1.2k'],
     '2,092 kJ active',
   ])

@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format'
 import sumBy from 'lodash/sumBy'
+import upperFirst from 'lodash/upperFirst'
 
 import { averageOf, coverageOf, readableDays } from '@/core/averages'
 
-import { amountText, formatAmount, formatCount, inUserUnit, unitOf, withNoun } from './amounts'
+import { amountText, formatAmount, formatCount, inUserUnit, withNoun } from './amounts'
 import { FIGURE_KINDS, figureOf } from './figures'
 import { cutoffClock, MONTH_NAMES, WEEKDAY_INITIALS } from './period-text'
 import { bySlot, dateSlots, monthSlots, readoutOf } from './slots'
@@ -88,12 +89,10 @@ function axisLabel(value: number): string {
   return value >= 1000 ? `${value / 1000}k` : formatCount(value)
 }
 
-function captionOf(kind: PeriodKind, key: ChartedKey, units: Units): string {
-  const { dimension, daily: { label } } = FIGURE_KINDS[key]
-  const unit = unitOf(dimension, units)
-  if (kind === 'day')
-    return `${label}, beside the day before`
-  return `${label}${unit && ` (${unit})`}${kind === 'year' ? ', each month’s average' : ' by day'}`
+/** Short enough to stand beside "Open day" on a small phone. */
+function captionOf(kind: PeriodKind, key: ChartedKey, { energyUnit }: Units): string {
+  const name = { avgStepsPerDay: 'steps', avgEnergyPerDay: `energy (${energyUnit})`, avgSleepSec: 'sleep (h)' }[key]
+  return kind === 'year' ? `Average ${name}` : `${upperFirst(name)} by day`
 }
 
 /** Null for a day with no day before to stand beside, since a lone bar says nothing. */
