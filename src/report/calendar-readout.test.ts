@@ -36,6 +36,6 @@ it('reads a day of several sports with its total first, and a timer left running
 
 it('names the chosen type, also on a day that has only other workouts', async () => {
   const { at, summary } = await readoutsOf('week', 'yoga')
-  expect([summary.name, at(2).value]).toEqual(['Yoga (h) by day', 'No yoga'])
-  expect((await readoutsOf('week', 'running')).summary.name).toBe('Running (km) by day')
+  expect([summary.name, at(2).value]).toEqual(['Yoga (h)', 'No yoga'])
+  expect((await readoutsOf('week', 'running')).summary.name).toBe('Running (km)')
 })

@@ -8,15 +8,10 @@ import { timeAndDistance, timeText, totalsLine } from './workout-text'
 
 import type { Readout } from './slots'
 import type { TrainingCalendar } from './training-calendar'
+import type { FilteredWorkouts } from './workout-subsets'
 import type { KeptWorkout, Units } from '@/core/types'
 
 // What Recap says above the training calendar.
-
-/** A period's workouts, narrowed to `type` unless that is null. */
-export interface FilteredWorkouts {
-  type: string | null
-  workouts: KeptWorkout[]
-}
 
 function dayLine(workouts: KeptWorkout[], units: Units): string {
   const types = totalsByType(workouts)
@@ -29,9 +24,10 @@ function dayLine(workouts: KeptWorkout[], units: Units): string {
 
 export function calendarSummary(calendar: TrainingCalendar, { type }: FilteredWorkouts, units: Units): Readout {
   const sport = type && sportOf(type).name
-  const subject = sport ?? (calendar.measure === 'distance' ? 'Distance' : 'Time')
+  const unit = `(${unitOf(calendar.measure, units)})`
+  const measure = `${calendar.measure === 'distance' ? 'Distance' : 'Time'} ${unit}`
   return {
-    name: `${subject} (${unitOf(calendar.measure, units)}) by ${calendar.kind === 'year' ? 'month' : 'day'}`,
+    name: sport ? `${sport} ${unit}` : `${measure} by ${calendar.kind === 'year' ? 'month' : 'day'}`,
     value: `${sport ?? 'Trained'} on ${countOf(calendar.trainedDays, 'day')}`,
   }
 }

@@ -2,8 +2,15 @@ import sumBy from 'lodash/sumBy'
 
 import { countOf } from './amounts'
 import { timersLine } from './remarks'
+import { sportOf } from './sports'
 
-import type { KeptWorkout, RecapResult } from '@/core/types'
+import type { KeptWorkout } from '@/core/types'
+
+/** A period's workouts, narrowed to `type` unless that is null. */
+export interface FilteredWorkouts {
+  type: string | null
+  workouts: KeptWorkout[]
+}
 
 /** The workouts that a doubter may want to check. */
 export const SUBSET_IDS = ['merged', 'timers'] as const
@@ -14,9 +21,13 @@ interface WorkoutSubset {
   workouts: KeptWorkout[]
 }
 
-export function subsetOf(recap: RecapResult, id: SubsetId): WorkoutSubset {
-  if (id === 'timers')
-    return { name: timersLine(recap.timerCount), workouts: recap.workouts.filter(({ timerSec }) => timerSec !== null) }
-  const workouts = recap.workouts.filter(({ duplicates }) => duplicates.length > 0)
-  return { name: `${countOf(sumBy(workouts, ({ duplicates }) => duplicates.length), 'duplicate')} merged`, workouts }
+/** Without an id, it is all of them. */
+export function subsetOf({ type, workouts }: FilteredWorkouts, id?: SubsetId): WorkoutSubset {
+  const only = type === null ? '' : `, ${sportOf(type).name} only`
+  if (!id)
+    return { name: countOf(workouts.length, 'workout') + only, workouts }
+  const own = workouts.filter(({ timerSec, duplicates }) => id === 'timers' ? timerSec !== null : duplicates.length > 0)
+  const dropped = sumBy(own, ({ duplicates }) => duplicates.length)
+  const name = id === 'timers' ? timersLine(own.length) : `${countOf(dropped, 'duplicate')} merged`
+  return { name: name + only, workouts: own }
 }

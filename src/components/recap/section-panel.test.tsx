@@ -25,7 +25,7 @@ describe('the type filter', () => {
   it('stays named, with its unit, on a day that has only walks', async () => {
     await tap(/^Running/, 'checkbox')
     stepThroughChart(1)
-    expect(readout()).toHaveTextContent('Running (km) by dayMon 3 Mar · No running')
+    expect(readout()).toHaveTextContent('Running (km)Mon 3 Mar · No running')
   })
 
   it('follows into a month and through the arrows, and lapses in a month without that type', async () => {
@@ -37,7 +37,7 @@ describe('the type filter', () => {
       await tap(name)
       captions.push([screen.getByRole('adjustable').props['aria-label'], rowsOf('workout-list').length])
     }
-    const running = ['Running (km) by day', 1]
+    const running = ['Running (km)', 1]
     expect(captions).toEqual([running, running, running, ['Time (h) by day', 1], ['Time (h) by day', 2]])
   })
 })
@@ -45,16 +45,19 @@ describe('the type filter', () => {
 it.each([
   ['2 duplicates merged', /^Running, Mon 3 Mar.*3 records merged$/],
   ['1 timer left running', /^Running, Tue 4 Mar, 19:00, 5\.00 km, Watch, Timer left running, time not counted$/],
-])('"%s" opens those workouts, whatever type is chosen', async (line, row) => {
+])('"%s" follows the type filter, and opens those workouts', async (line, row) => {
   await launchApp({
     workouts: [
       ...['a', 'b', 'c'].map(id => workout(id, '2025-03-03T07:00', 30, app(id))),
       workout('walk', '2025-03-04T07:00', 30, WALK),
+      ...['d', 'e'].map(id => workout(id, '2025-03-03T19:00', 660, { ...app(id), activityType: 'yoga' })),
       workout('timer', '2025-03-04T19:00', 900, { distanceM: 5000 }),
     ],
   })
   await tap(/^Walking/, 'checkbox')
-  await tap(line)
+  expect(screen.queryByText(/duplicates? merged|timers? left running/)).toBeNull()
+  await tap(/^Running/, 'checkbox')
+  await tap(`${line}, Running only`)
   await settle()
   expect(rowsOf('all-workouts').map(one => one.props.accessibilityLabel)).toEqual([expect.stringMatching(row)])
 })

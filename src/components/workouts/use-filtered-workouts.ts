@@ -1,7 +1,7 @@
 import { useTypeFilter } from '@/stores/type-filter'
 
 import type { RecapResult } from '@/core/types'
-import type { FilteredWorkouts } from '@/report/calendar-readout'
+import type { FilteredWorkouts } from '@/report/workout-subsets'
 
 /** The workouts of the chosen type, or all of them where the period has none of it. */
 export function useFilteredWorkouts(recap: RecapResult): FilteredWorkouts {

@@ -8,7 +8,6 @@ import { Row } from '@/components/ui/row'
 import { schemeStyles } from '@/hooks/use-colors'
 import { countOf } from '@/report/amounts'
 import { emptyLineOf } from '@/report/sections'
-import { sportOf } from '@/report/sports'
 import { subsetOf } from '@/report/workout-subsets'
 import { GAP } from '@/theme/metrics'
 
@@ -45,13 +44,7 @@ function MonthRow({ month, count }: MonthHeading): ReactElement {
 }
 
 export function WorkoutList({ recap }: { recap: RecapResult }): ReactElement {
-  const subsetId = useLinkedSubset()
-  const { type, workouts: filtered } = useFilteredWorkouts(recap)
-  const only = type === null ? '' : `, ${sportOf(type).name} only`
-  // A subset takes no notice of the type filter, since the line that leads here counts every type.
-  const { workouts, name } = subsetId
-    ? subsetOf(recap, subsetId)
-    : { workouts: filtered, name: countOf(filtered.length, 'workout') + only }
+  const { workouts, name } = subsetOf(useFilteredWorkouts(recap), useLinkedSubset())
   const caption = emptyLineOf(recap, 'workouts') ?? (workouts.length > 1 ? `${name}, newest first` : name)
   return (
     <FlashList
