@@ -26,7 +26,7 @@ test('1. With no data, every section is empty and every delta a dash', async ({ 
   await press(page, 'Allow Health access')
   for (const line of [
     'No workouts in this period',
-    'No activity recorded in this period',
+    'No steps or daily energy found in this period',
     'No sleep recorded in this period',
     'Check Health access',
   ])

@@ -33,8 +33,9 @@ test('choosing a type shows its figures and narrows the calendar and the list', 
     .evaluateAll(rows => rows.map(row => row.querySelectorAll('rect')[1]?.getAttribute('width')))
   expect(bars).toEqual(['100%', '50%'])
   await page.getByRole('checkbox', { name: /^Yoga/ }).check()
-  await expectFigure(page, 'yoga-totalDurationSec', '0:20 h', 'new', 'was 0:00 h')
-  await expect(page.getByTestId('chart-readout')).toHaveText('Yoga (h) by dayYoga on 1 day')
+  await expectFigure(page, 'yoga-totalDurationSec', '0:20 h', 'new')
+  await expect(page.getByTestId('yoga-totalDurationSec')).not.toContainText('was')
+  await expect(page.getByTestId('chart-readout')).toHaveText('Yoga (h)Yoga on 1 day')
   await expect(page.getByRole('button', { name: /^Longest/ })).toHaveText(/Longest: 0:20 hYoga · Mon 3 Mar/)
   await expect(workoutRows(page)).toHaveText([/Yoga.*Mon 3 Mar, 07:00/])
   await expectFigure(page, 'workoutCount', '2', '▲ 1 (100%)', 'was 1')
@@ -117,7 +118,7 @@ test('says when only time in bed was recorded, without the access hint', async (
   await expect(page.getByText('Check Health access')).toBeHidden()
 })
 
-test('says when every source is excluded, and lists an excluded source that has aged out', async ({ page }) => {
+test('says how many sources are off, and lists an excluded source that has aged out', async ({ page }) => {
   const excluded = JSON.stringify({
     sources: [
       { id: 'trail', name: 'Trail' },
@@ -129,11 +130,10 @@ test('says when every source is excluded, and lists an excluded source that has 
     { workouts: [workout('a', '2025-03-04T07:00', 30, app('Trail'))] },
     { stored: { 'settings': '{"onboarded":true}', 'excluded-sources': excluded } },
   )
-  await expect(page.getByText('Every source is excluded')).toBeVisible()
+  await expect(page.getByText('2 sources off')).toBeVisible()
   await expect(page.getByText('Check Health access')).toBeHidden()
   await openTab(page, 'Export')
-  await press(page, 'Every source is excluded')
-  await press(page, 'Choose sources')
+  await press(page, '2 sources off')
   await switchNamed(page, 'Old band').check()
   await switchNamed(page, 'Trail').check()
   await openTab(page, 'Recap')

@@ -1,13 +1,12 @@
 import { countOf, formatCount } from './amounts'
 import { cardChartOf } from './card-chart'
 import { cardFigures, uncompared } from './card-figures'
-import { figureOf, isCharted, isWorthShowing } from './figures'
+import { FIGURE_KINDS, figureOf, isCharted, isWorthShowing } from './figures'
 
 import type { BarChart } from './bar-chart'
 import type { CardFigure, CardInput, FigureDraft } from './card-figures'
 import type { ChartedKey } from './figures'
 import type { Section } from './sections'
-import type { FigureKey, QuantityKind } from '@/core/types'
 
 /** Daily activity or Sleep. */
 export interface BarsSection {
@@ -17,11 +16,6 @@ export interface BarsSection {
   /** Of the steps, where their average leads. */
   total?: CardFigure
   chart: BarChart | null
-}
-
-const QUANTITY_OF: Partial<Record<FigureKey, QuantityKind>> = {
-  avgStepsPerDay: 'steps',
-  avgEnergyPerDay: 'activeEnergy',
 }
 
 /** A day's workouts have their own energy. The day's holds theirs, so it is left off where it is less. */
@@ -36,7 +30,7 @@ function dayDrafts(figure: FigureDraft, { recap, options }: CardInput): FigureDr
 
 /** An average over many gaps, and a change from one, would mostly measure the gaps. */
 function periodDrafts(figure: FigureDraft, { recap }: CardInput): FigureDraft[] {
-  const kind = QUANTITY_OF[figure.key]
+  const kind = FIGURE_KINDS[figure.key].quantity
   if (!kind)
     return [figure.key === 'avgSleepSec' ? { ...figure, longSuffix: ' asleep a night' } : uncompared(figure)]
   const { patchy, total, daysWithData } = recap.coverage[kind]

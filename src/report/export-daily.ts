@@ -1,16 +1,18 @@
 import { format } from 'date-fns/format'
 import compact from 'lodash/compact'
+import lowerFirst from 'lodash/lowerFirst'
+import without from 'lodash/without'
 
 import { isoDate } from '@/core/calendar'
 
-import { formatWithUnit } from './amounts'
-import { NO_DATA, NOT_READ, nothingWasRead } from './export-input'
+import { formatWithUnit, WORKOUT_DECIMALS } from './amounts'
+import { NO_DATA, NOT_READ } from './export-input'
 import { FIGURE_KINDS } from './figures'
-import { chartedKeys, SECTIONS } from './sections'
+import { chartedKeys, isBlank, SECTIONS } from './sections'
 import { bySlot, dateSlots } from './slots'
 import { kindsText } from './source-text'
 import { sportOf } from './sports'
-import { timeAndDistance } from './workout-text'
+import { longerCopyRemark, timeAndDistance } from './workout-text'
 
 import type { ExportInput } from './export-input'
 import type { ChartedKey } from './figures'
@@ -28,21 +30,23 @@ function dailyFigure(day: DayFigures, key: ChartedKey, units: Units): string {
 }
 
 function workoutText(workout: KeptWorkout, units: Units): string {
-  const overlap = workout.overlapsType === null ? '' : ` (overlaps ${sportOf(workout.overlapsType).name})`
-  return `${sportOf(workout.activityType).name} ${timeAndDistance([workout], units)}${overlap}`
+  const overlap = workout.overlapsType !== null && `Overlaps ${sportOf(workout.overlapsType).name}`
+  const remarks = compact([longerCopyRemark(workout, units), overlap]).map(remark => `(${lowerFirst(remark)})`)
+  return [sportOf(workout.activityType).name, timeAndDistance([workout], units, WORKOUT_DECIMALS), ...remarks].join(' ')
 }
 
 /** A line without workouts reads as a rest day, so it says when they, or all else that it could list, went unread. */
-function factsText(facts: string[], { access: { refused }, someUnreadable }: RecapResult): string {
+function factsText(facts: string[], { access, someUnreadable }: RecapResult): string {
+  // Distance belongs to workouts, so a rest day has none to miss.
+  const refused = without(access.refused, 'distance')
   if (refused.includes('workouts') || (facts.length === 0 && refused.length > 0))
     return [...facts, `${kindsText(refused)} ${NOT_READ}`].join('; ')
   return facts.join('; ') || (someUnreadable ? `nothing found, but some records ${NOT_READ}` : 'nothing recorded')
 }
 
-/** A figure that no day has is left out of the lines. The results say that it is missing. */
-export function dailyPart(input: ExportInput): string[] {
-  const { recap, options, units } = input
-  if (!options.includeDaily)
+/** A figure that no day has is left out, and a blank period has no lines. The results say what is missing. */
+export function dailyPart({ recap, options, units }: ExportInput): string[] {
+  if (!options.includeDaily || isBlank(recap))
     return []
   const keys = SECTIONS.flatMap(section => chartedKeys(recap, section))
   const workouts = bySlot(recap.daily, [...recap.workouts].reverse(), workout => workout.start)
@@ -55,7 +59,6 @@ export function dailyPart(input: ExportInput): string[] {
       ...slots[index].counted ? keys.map(key => dailyFigure(day, key, units)) : ['unavailable'],
       trained.length > 0 && `workouts ${trained.join(' + ')}`,
     ])
-    const text = nothingWasRead(input) ? NOT_READ : factsText(facts, recap)
-    return `${isoDate(day.date)} ${weekdays[index % 7]}${partial}: ${text}`
+    return `${isoDate(day.date)} ${weekdays[index % 7]}${partial}: ${factsText(facts, recap)}`
   })
 }

@@ -1,5 +1,3 @@
-import { isAllRefused } from '@/core/figure-status'
-
 import type { ExportOptions, RecapResult, Units } from '@/core/types'
 
 export interface ExportInput {
@@ -8,13 +6,8 @@ export interface ExportInput {
   options: ExportOptions
   units: Units
   timeZone: string
-  everySourceOff: boolean
 }
 
 export const NO_DATA = 'no data'
 /** An assistant would take "nothing recorded" for rest. */
 export const NOT_READ = 'could not be read'
-
-export function nothingWasRead({ recap, everySourceOff }: ExportInput): boolean {
-  return everySourceOff || isAllRefused(recap.access)
-}

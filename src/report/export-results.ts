@@ -1,19 +1,22 @@
 import { format } from 'date-fns/format'
 import compact from 'lodash/compact'
 
-import { amountText, withNoun } from './amounts'
+import { isAllRefused } from '@/core/figure-status'
+
+import { amountText, countOf, withNoun } from './amounts'
 import { deltaInWords } from './deltas'
-import { NO_DATA, NOT_READ, nothingWasRead } from './export-input'
+import { NO_DATA, NOT_READ } from './export-input'
 import { figureOf, hasAmount, lapsedTypes, typeFiguresOf } from './figures'
 import {
-  activityRemarks,
+  estimateRemark,
   exclusionRemark,
   overlapRemark,
+  patchyRemarks,
   previousTimerRemark,
   timerRemark,
   unreadableRemark,
 } from './remarks'
-import { emptyLineOf, isUnused, SECTIONS } from './sections'
+import { emptyLineOf, isBlank, isUnused, SECTION_TABLE, SECTIONS } from './sections'
 import { bySlot, monthSlots } from './slots'
 import { sportOf } from './sports'
 import { totalsLine } from './workout-text'
@@ -21,11 +24,19 @@ import { totalsLine } from './workout-text'
 import type { ExportInput } from './export-input'
 import type { Figure } from './figures'
 import type { Section } from './sections'
+import type { RecapResult } from '@/core/types'
 
-const METHOD = [
-  'Times are hours:minutes. Duplicate workouts count once. Workout energy is not additional to daily energy.',
-  'Steps and energy divide by all days, and sleep by the nights recorded. Differences come from unrounded values.',
-]
+/** An iPhone answers a refusal with no records, so a blank period is never called rest. */
+const NOTHING_FOUND = 'Nothing was found in this period. Health access may be off.'
+
+function methodLines(recap: RecapResult): string[] {
+  const days = countOf(recap.coverage.steps.days, 'day')
+  const divisor = SECTION_TABLE.daily.hasData(recap) ? `This period’s steps and energy divide by ${days}. ` : ''
+  return [
+    'Times are hours:minutes. Duplicate workouts count once. Workout energy is not additional to daily energy.',
+    `${divisor}Sleep divides by the nights recorded. Differences come from unrounded values.`,
+  ]
+}
 
 function comparisonText({ noun, previous, delta, raw, comparable }: Figure): string {
   if (!comparable)
@@ -69,17 +80,19 @@ function sectionLines(input: ExportInput, section: Section): string[] {
   if (section.id === 'types')
     return [...typeLines(input), ...monthLines(input)]
   const figures = section.figures.map(key => figureOf(recap, key, units))
-  const lines = figures.filter(figure => figure.refused || !isUnused(recap, section)).map(figureLine)
+  const lines = figures
+    .filter(figure => figure.refused || !isUnused(recap, section))
+    .map(figure => [figureLine(figure), ...patchyRemarks(recap, figure.key, units)].join('. '))
   return [compact([`${section.title}:`, emptyLineOf(recap, section.id)]).join(' '), ...lines]
 }
 
 /** Of Recap's remarks, those that name no source. */
-function basisLines({ recap, units }: ExportInput): string[] {
+function basisLines(recap: RecapResult): string[] {
   const lines = compact([
     timerRemark(recap),
     previousTimerRemark(recap),
     overlapRemark(recap),
-    ...activityRemarks(recap, units),
+    estimateRemark(recap),
     exclusionRemark(recap),
     unreadableRemark(recap),
   ])
@@ -87,7 +100,11 @@ function basisLines({ recap, units }: ExportInput): string[] {
 }
 
 export function resultsPart(input: ExportInput): string[] {
-  if (nothingWasRead(input))
-    return [`Health data ${NOT_READ}, because ${input.everySourceOff ? 'every source' : 'access'} is off.`]
-  return [...METHOD, ...SECTIONS.flatMap(section => sectionLines(input, section)), ...basisLines(input)]
+  const { recap } = input
+  if (isAllRefused(recap.access))
+    return [`Health data ${NOT_READ}, because access is off.`]
+  const figures = [...methodLines(recap), ...SECTIONS.flatMap(section => sectionLines(input, section))]
+  if (!isBlank(recap) || recap.onlyInBed)
+    return [...figures, ...basisLines(recap)]
+  return [NOTHING_FOUND, ...isBlank(recap.previous) ? [] : figures, ...basisLines(recap)]
 }

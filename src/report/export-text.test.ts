@@ -41,7 +41,8 @@ Notes
 
 Retrospective results
 Times are hours:minutes. Duplicate workouts count once. Workout energy is not additional to daily energy.
-Steps and energy divide by all days, and sleep by the nights recorded. Differences come from unrounded values.
+This period’s steps and energy divide by 2 days. Sleep divides by the nights recorded. \
+Differences come from unrounded values.
 Workouts:
 - Workouts: 1 workout (previous: 2 workouts; down 1 workout, 50%)
 - Workout time: 0:45 h (previous: 1:00 h; down 0:15 h, 25%)
@@ -57,16 +58,16 @@ By type, Yoga:
 - Workout time: 0:00 h (previous: 0:30 h; down 0:30 h, 100%)
 Daily activity:
 - Steps per day: 4,500 steps (previous: 3,000 steps; up 1,500 steps, 50%)
-- Active energy per day: 200 kcal (previous: no data; new)
+- Active energy per day: 200 kcal (previous: no data; new). \
+Week of 3 Mar had active energy on 1 of 2 days, 400 kcal a day on those
 Sleep:
 - Average asleep: 7:05 h (previous: no data; new)
 - Nights recorded: 1 night (previous: 0 nights; new)
 About the data:
-- Active energy on 1 of 2 days, 400 kcal a day on those
 - 1 source off
 
 Daily data
-2025-03-03 Mon: steps 9,000; active energy no data; sleep no data; workouts Running 0:45 h, 8.0 km
+2025-03-03 Mon: steps 9,000; active energy no data; sleep no data; workouts Running 0:45 h, 8.00 km
 2025-03-04 Tue (today, partial): steps no data; active energy 400 kcal; sleep 7:05 h
 
 Question
@@ -108,10 +109,10 @@ it('says that older data is unavailable, and compares nothing', async () => {
   expect(text).not.toMatch(/; (?:new|up|down|no change)|previous: no data/)
 })
 
-async function plainTextOf(records, ask, everySourceOff = false) {
+async function plainTextOf(records, ask) {
   const options = { ...EVERYTHING, questionId: null }
   const recap = await recapOf(records, ask)
-  return exportText({ recap, note: '', options, units: METRIC, timeZone: 'UTC', everySourceOff })
+  return exportText({ recap, note: '', options, units: METRIC, timeZone: 'UTC' })
 }
 
 describe('for a runner with no steps or sleep', () => {
@@ -124,12 +125,12 @@ describe('for a runner with no steps or sleep', () => {
   it('says once what is missing, and gives each workout its distance', async () => {
     const text = await plainTextOf({ workouts }, { kind: 'year', now: '2026-01-05T12:00' })
     expect(text.match(/.*(?:no data|steps|sleep|activity).*/gi)).toEqual([
-      expect.stringMatching(/^Steps and energy divide/),
+      expect.stringMatching(/^Sleep divides/),
       '- Active energy: no data',
-      'Daily activity: No activity recorded in this period',
+      'Daily activity: No steps or daily energy found in this period',
       'Sleep: No sleep recorded in this period',
     ])
-    expect(text).toContain('\n2025-01-01 Wed: workouts Running 0:30 h, 5.0 km + Running 0:20 h\n')
+    expect(text).toContain('\n2025-01-01 Wed: workouts Running 0:30 h, 5.00 km + Running 0:20 h\n')
     expect(text).toContain('\n2025-01-02 Thu: nothing recorded\n')
     expect(text.match(/^- \w+: \d+ workouts?, /gm)).toHaveLength(12)
   })
@@ -154,30 +155,56 @@ it('calls a day before readable history unavailable, and gives no part of its st
   const quantities = [steps('2025-03-04T21:00', 60, 500), steps('2025-03-05T09:00', 60, 9000)]
   const text = await plainTextOf({ quantities }, { access: { readableFrom: at('2025-03-05') } })
   expect(text).toContain('2025-03-03 Mon: unavailable\n2025-03-04 Tue: unavailable\n2025-03-05 Wed: steps 9,000\n')
+  expect(text).toMatch(/divide by 5 days[\s\S]*Steps per day: 1,800 steps/)
 })
 
 describe('what could not be read is never "nothing recorded"', () => {
   const walked = { quantities: [steps('2025-03-03T09:00', 60, 9000)] }
+  const ran = { workouts: [workout('a', '2025-03-04T07:00', 30)] }
 
   it.each([
     [walked, ['workouts'], 'steps 9,000; workouts could not be read', '- Workouts: could not be read'],
     [walked, ['activeEnergy'], 'steps 9,000', '- Active energy per day: could not be read'],
-    [{}, ['steps', 'sleep'], 'steps, sleep could not be read', '- Steps per day: could not be read'],
-    [{}, [...DATA_KINDS], 'could not be read', 'Health data could not be read, because access is off.'],
+    [ran, ['steps', 'sleep'], 'steps, sleep could not be read', '- Steps per day: could not be read'],
   ])('with access refused (%#)', async (records, refused, monday, result) => {
     const text = await plainTextOf(records, { access: { refused } })
     expect(text.split('\n')).toEqual(expect.arrayContaining([`2025-03-03 Mon: ${monday}`, result]))
     expect(text).not.toContain('nothing recorded')
   })
 
-  it('with every source off', async () => {
-    expect(await plainTextOf(walked, { kind: 'day', excluded: ['phone'] }, true)).toContain(`
-Retrospective results
-Health data could not be read, because every source is off.
-
-Daily data
-2025-03-03 Mon: could not be read`)
+  it('but a rest day misses no distance', async () => {
+    const text = await plainTextOf(ran, { access: { refused: ['distance'] } })
+    expect(text.match(/.*could not be read/g)).toEqual(['- Distance: could not be read'])
+    expect(text).toContain('2025-03-03 Mon: nothing recorded')
   })
+
+  const NOTHING = 'Nothing was found in this period. Health access may be off.'
+
+  it.each([
+    ['an empty store', {}, {}, NOTHING],
+    ['sources off', walked, { excluded: ['phone', 'ring'] }, `${NOTHING}\nAbout the data:\n- 2 sources off`],
+    ['all refused', {}, { access: { refused: DATA_KINDS } }, 'Health data could not be read, because access is off.'],
+  ])('and a blank export says so once, with %s', async (_, records, ask, results) => {
+    expect((await plainTextOf(records, ask)).split('Retrospective results\n')[1]).toBe(results)
+  })
+
+  it('and time in bed is something found', async () => {
+    const text = await plainTextOf({ sleep: [sleep('2025-03-04T00:00', '2025-03-04T07:00', 'inBed')] })
+    expect([text.includes(NOTHING), text.includes('Only time in bed was recorded')]).toEqual([false, true])
+  })
+
+  it('and a blank week keeps its drop from the week before', async () => {
+    const text = await plainTextOf(ran, { date: '2025-03-10' })
+    expect(text).toContain(NOTHING)
+    expect(text).toContain('- Workouts: 0 workouts (previous: 1 workout; down 1 workout, 100%)')
+    expect(text).not.toContain('nothing recorded')
+  })
+})
+
+it('names the much longer copy of a run whose watch died early', async () => {
+  const copy = workout('b', '2025-03-03T07:00', 70, { ...app('Trail'), distanceM: 13_020 })
+  expect(await plainTextOf({ workouts: [workout('a', '2025-03-03T07:00', 4, { distanceM: 770 }), copy] }))
+    .toContain('Mon: workouts Running 0:04 h, 0.77 km (a dropped record lasted 1:10 h, 13.02 km)\n')
 })
 
 it('remarks on a run and another app\'s walk at the same time, and on a timer left running', async () => {
@@ -195,6 +222,6 @@ About the data:
 
 Daily data
 2025-03-03 Mon: workouts Running 0:40 h (overlaps Walking) + Walking 0:40 h (overlaps Running)
-2025-03-04 Tue: workouts Running time unknown, 5.0 km
+2025-03-04 Tue: workouts Running time unknown, 5.00 km
 `)
 })

@@ -44,7 +44,7 @@ it('never shows a refused type as zero', async () => {
   expect(['sleep', 'types', 'daily'].map(section => emptyLineOf(recap, section))).toEqual([
     'No access to sleep',
     'No access to workouts',
-    'No activity recorded in this period',
+    'No steps or daily energy found in this period',
   ])
 })
 

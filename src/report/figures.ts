@@ -8,7 +8,7 @@ import { canCompare, deltaOf } from './deltas'
 import type { Amount, Dimension } from './amounts'
 import type { Delta, FigureValue } from './deltas'
 import type { DayMetric } from '@/core/averages'
-import type { FigureKey, RecapResult, RecapSummary, TypeTotals, Units } from '@/core/types'
+import type { FigureKey, QuantityKind, RecapResult, RecapSummary, TypeTotals, Units } from '@/core/types'
 
 interface FigureKind {
   label: string
@@ -17,6 +17,8 @@ interface FigureKind {
   noun?: string
   /** Follows the unit where the figure stands without its label, as in "7:12 h asleep". */
   suffix?: string
+  /** For steps and energy, which can be patchy. */
+  quantity?: QuantityKind
   /** For an average: the field of each day that it is taken over, and its words when the period is that one day. */
   daily?: { metric: DayMetric, label: string, suffix?: string }
 }
@@ -31,12 +33,14 @@ const KINDS = {
     dimension: 'count',
     noun: 'step',
     suffix: '/day',
+    quantity: 'steps',
     daily: { metric: 'steps', label: 'Steps' },
   },
   avgEnergyPerDay: {
     label: 'Active energy per day',
     dimension: 'energy',
     suffix: '/day',
+    quantity: 'activeEnergy',
     daily: { metric: 'energyKcal', label: 'Active energy', suffix: ' active' },
   },
   avgSleepSec: {
@@ -59,7 +63,7 @@ export function isCharted(key: FigureKey): key is ChartedKey {
 }
 
 /** A figure as the screens, the card and the export all show it. */
-export interface Figure extends Omit<FigureKind, 'daily'> {
+export interface Figure extends Omit<FigureKind, 'quantity' | 'daily'> {
   key: FigureKey
   current: Amount
   previous: Amount

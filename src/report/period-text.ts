@@ -7,7 +7,7 @@ import { shiftDays } from '@/core/calendar'
 import { startsBeforeHistory } from '@/core/figure-status'
 import { FIRST_WEEKDAY, isCut, previousWindow } from '@/core/periods'
 
-import type { CountedWindow, DisplaySettings, Period, PeriodKind, RecapResult, WeekStart } from '@/core/types'
+import type { CountedWindow, DisplaySettings, Period, RecapResult, WeekStart } from '@/core/types'
 
 /** The present instant, whose year goes without saying, or null to write every year. */
 type Today = number | null
@@ -36,7 +36,7 @@ export function formatClock(instant: number, { hour12 }: Clock): string {
   return format(instant, hour12 ? 'h:mm\u00A0a' : 'HH:mm')
 }
 
-function nameOf(kind: PeriodKind, start: number, today: Today): string {
+export function periodTitle({ kind, start }: Pick<Period, 'kind' | 'start'>, today: Today): string {
   switch (kind) {
     case 'day': return formatDate(start, 'EEE d MMM', today)
     case 'week': return `Week of ${formatDate(start, 'd MMM', today)}`
@@ -45,13 +45,9 @@ function nameOf(kind: PeriodKind, start: number, today: Today): string {
   }
 }
 
-export function periodTitle(period: Period, today: Today): string {
-  return nameOf(period.kind, period.start, today)
-}
-
 function dateRange({ start, days }: CountedWindow, today: Today): string {
   if (days === 1)
-    return nameOf('day', start, today)
+    return periodTitle({ kind: 'day', start }, today)
   const last = shiftDays(start, days - 1)
   if (isSameMonth(start, last))
     return `${format(start, 'd')}–${formatDate(last, 'd MMM', today)}`
@@ -71,7 +67,7 @@ export function comparedLine(period: Period, today: Today, clock: Clock): string
   const cutoff = cutoffClock(window, clock)
   if (cutoff)
     return `vs ${dateRange(window, today)}, up to ${cutoff}`
-  return `vs ${period.kind === 'week' ? dateRange(window, today) : nameOf(period.kind, window.start, today)}`
+  return `vs ${period.kind === 'week' ? dateRange(window, today) : periodTitle({ ...period, ...window }, today)}`
 }
 
 /** Says that the store withholds some of `window`, and is null otherwise. The earlier window decides on deltas. */

@@ -3,18 +3,14 @@ import range from 'lodash/range'
 
 import { shiftDays } from '@/core/calendar'
 
-import {
-  activityRemarks,
-  exclusionRemark,
-  overlapRemark,
-  previousTimerRemark,
-  sleepRemarks,
-  timerRemark,
-} from './remarks'
+import { exclusionRemark, overlapRemark, previousTimerRemark, sleepRemarks, timerRemark } from './remarks'
+import { remarksOf, SECTION_TABLE } from './sections'
 import { subsetOf } from './workout-subsets'
 
+const activityRemarks = (recap, units) => remarksOf(recap, SECTION_TABLE.daily, units)
+
 function namedIds(recap, id) {
-  const { name, workouts } = subsetOf(recap, id)
+  const { name, workouts } = subsetOf({ type: null, workouts: recap.workouts }, id)
   return [workouts.map(one => one.id), name]
 }
 
@@ -50,26 +46,42 @@ describe('patchy steps and energy', () => {
 
   it('get their average over the days with data', async () => {
     expect(await remarksOf(walks('2023-11-06T09:00', 56, 6260), { kind: 'year', date: '2023-01-01' }))
-      .toEqual(['Steps on 56 of 365 days, 6,260 a day on those'])
+      .toEqual(['2023 had steps on 56 of 365 days, 6,260 a day on those'])
+  })
+
+  it('name the year of a month before New Year', async () => {
+    expect(await remarksOf(walks('2024-12-24T09:00', 39, 6650), { kind: 'month', date: '2025-01-01' }))
+      .toEqual(['December 2024 had steps on 8 of 31 days, 6,650 a day on those'])
   })
 
   it('are not 357 days of 366', async () => {
     expect(await remarksOf(walks('2024-01-01T09:00', 357, 9000), { kind: 'year', date: '2024-01-01' })).toEqual([])
   })
 
-  it('are given for both periods, out of the days that can be read', async () => {
+  it('name only a period that is patchy, out of the days that can be read', async () => {
     const quantities = [
       ...walks('2025-02-24T09:00', 9, 100),
       steps('2025-03-08T09:00', 60, 400),
       energy('2025-02-25T09:00', 60, 100),
     ]
     expect(await remarksOf(quantities)).toEqual([
-      'Steps on 3 of 7 days, 200 a day on those (previous: 7 of 7 days, 100 a day on those)',
-      'Active energy on 0 of 7 days (previous: 1 of 7 days, 100 kcal a day on those)',
+      'Week of 3 Mar had steps on 3 of 7 days, 200 a day on those',
+      'Week of 24 Feb had active energy on 1 of 7 days, 100 kcal a day on those',
     ])
     expect(await remarksOf(quantities, { access: { readableFrom: at('2025-03-06') } }))
-      .toEqual(['Steps on 1 of 4 days, 400 a day on those'])
+      .toEqual(['Week of 3 Mar had steps on 1 of 4 days, 400 a day on those'])
   })
+})
+
+it.each([
+  ['day', '2025-03-03', '2025-03-02', 'Sun 2 Mar'],
+  ['week', '2025-03-03', '2025-02-24', 'Mon 24 Feb'],
+  ['month', '2025-03-01', '2025-02-01', 'Sat 1 Feb'],
+  ['year', '2025-01-01', '2024-01-01', 'Mon 1 Jan 2024'],
+])('on the first day of a %s, names the compared date that has only a total', async (kind, date, compared, name) => {
+  const recap = await recapOf({ quantities: [steps(compared, 1440, 8000)] }, { kind, date, now: `${date}T09:00` })
+  expect(activityRemarks(recap, METRIC))
+    .toEqual([`${name} has only a total for the whole day, so today is not compared yet`])
 })
 
 describe('the sources of sleep', () => {

@@ -1,11 +1,9 @@
-import compact from 'lodash/compact'
+import { countOf, formatWithUnit } from './amounts'
+import { FIGURE_KINDS } from './figures'
+import { periodTitle } from './period-text'
+import { distinctName, kindsText } from './source-text'
 
-import { QUANTITY_KINDS } from '@/core/types'
-
-import { countOf, formatCount, formatWithUnit } from './amounts'
-import { distinctName } from './source-text'
-
-import type { Coverage, QuantityKind, RecapResult, Units } from '@/core/types'
+import type { FigureKey, RecapResult, Units } from '@/core/types'
 
 // Quiet lines that say why a figure is what it is. Each is there only where it applies.
 
@@ -34,35 +32,27 @@ export function unreadableRemark({ someUnreadable }: RecapResult): string | null
   return someUnreadable ? 'Some workouts or sleep could not be read' : null
 }
 
-const QUANTITIES = {
-  steps: { name: 'Steps', dimension: 'count' },
-  activeEnergy: { name: 'Active energy', dimension: 'energy' },
-} as const
-
-/** "56 of 365 days, 6,260 a day on those". */
-function coverageText({ days, daysWithData, total }: Coverage, kind: QuantityKind, units: Units): string {
-  const average = daysWithData > 0 && formatWithUnit(total / daysWithData, QUANTITIES[kind].dimension, units)
-  return `${formatCount(daysWithData)} of ${countOf(days, 'day')}${average ? `, ${average} a day on those` : ''}`
-}
-
-function patchyRemark({ coverage, previous }: RecapResult, kind: QuantityKind, units: Units): string | null {
-  const before = previous.coverage[kind]
-  if (!coverage[kind].patchy && !before.patchy)
-    return null
-  const compared = before.daysWithData > 0 ? ` (previous: ${coverageText(before, kind, units)})` : ''
-  return `${QUANTITIES[kind].name} on ${coverageText(coverage[kind], kind, units)}${compared}`
+/** A line for each period that is patchy: "October had steps on 8 of 31 days, 6,650 a day on those". */
+export function patchyRemarks(recap: RecapResult, key: FigureKey, units: Units): string[] {
+  const { quantity, dimension } = FIGURE_KINDS[key]
+  return [recap, recap.previous].flatMap(({ coverage, window }) => {
+    if (!quantity || !coverage[quantity].patchy)
+      return []
+    const { days, daysWithData, total } = coverage[quantity]
+    const name = periodTitle({ kind: recap.period.kind, start: window.start }, recap.period.start)
+    const average = formatWithUnit(total / daysWithData, dimension, units)
+    return `${name} had ${kindsText([quantity])} on ${daysWithData} of ${days} days, ${average} a day on those`
+  })
 }
 
 /** Some apps write one total for a whole day, which cannot be cut at the present time of day. */
-function estimateRemark({ period, previous: { status } }: RecapResult): string | null {
+export function estimateRemark({ period, previous: { status, window } }: RecapResult): string | null {
   const statuses = [status.avgStepsPerDay, status.avgEnergyPerDay]
-  if (statuses.includes('wholeDayOnly'))
-    return 'The day before has only a total for the whole day, so today is not compared yet'
+  if (statuses.includes('wholeDayOnly')) {
+    const date = periodTitle({ kind: 'day', start: window.start }, period.start)
+    return `${date} has only a total for the whole day, so today is not compared yet`
+  }
   return statuses.includes('estimated') ? `≈ Last ${period.kind}’s figure is an estimate` : null
-}
-
-export function activityRemarks(recap: RecapResult, units: Units): string[] {
-  return compact([...QUANTITY_KINDS.map(kind => patchyRemark(recap, kind, units)), estimateRemark(recap)])
 }
 
 /** Together, sources often give more sleep than any of them does alone. */

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact'
 
 import { isCharted } from './figures'
-import { activityRemarks, previousTimerRemark, sleepRemarks } from './remarks'
+import { estimateRemark, patchyRemarks, previousTimerRemark, sleepRemarks } from './remarks'
 
 import type { ChartedKey } from './figures'
 import type { FigureKey, FigureStatus, RecapResult, RecapSummary, Scheme, Units } from '@/core/types'
@@ -16,7 +16,7 @@ interface SectionEntry {
   hasData: (summary: RecapSummary) => boolean
   /** Why it has no data. */
   emptyLine: (recap: RecapResult) => string
-  remarks?: (recap: RecapResult, units: Units) => string[]
+  remarks?: (recap: RecapResult, units: Units) => (string | null)[]
 }
 
 function explain(statuses: FigureStatus[], subject: string, missing = subject): string {
@@ -33,7 +33,7 @@ export const SECTION_TABLE = {
     figures: ['workoutCount', 'totalDurationSec', 'totalDistanceM', 'totalEnergyKcal'],
     hasData: ({ workoutCount }) => workoutCount > 0,
     emptyLine: ({ status }) => explain([status.workoutCount], 'workouts'),
-    remarks: recap => compact([previousTimerRemark(recap)]),
+    remarks: recap => [previousTimerRemark(recap)],
   },
   types: {
     title: 'Type breakdown',
@@ -50,8 +50,8 @@ export const SECTION_TABLE = {
     figures: ['avgStepsPerDay', 'avgEnergyPerDay'],
     hasData: ({ avgStepsPerDay, avgEnergyPerDay }) => avgStepsPerDay + avgEnergyPerDay > 0,
     emptyLine: ({ status }) =>
-      explain([status.avgStepsPerDay, status.avgEnergyPerDay], 'daily activity', 'activity recorded'),
-    remarks: activityRemarks,
+      explain([status.avgStepsPerDay, status.avgEnergyPerDay], 'daily activity', 'steps or daily energy found'),
+    remarks: recap => [estimateRemark(recap)],
   },
   sleep: {
     title: 'Sleep',
@@ -75,6 +75,10 @@ export const SECTIONS = Object.entries(SECTION_TABLE).map(([id, entry]) => ({ id
 /** Why a section has nothing to show, or null when it has. */
 export function emptyLineOf(recap: RecapResult, id: SectionId): string | null {
   return SECTION_TABLE[id].hasData(recap) ? null : SECTION_TABLE[id].emptyLine(recap)
+}
+
+export function remarksOf(recap: RecapResult, { figures, remarks }: Section, units: Units): string[] {
+  return compact([...figures.flatMap(key => patchyRemarks(recap, key, units)), ...remarks?.(recap, units) ?? []])
 }
 
 export function isBlank(summary: RecapSummary): boolean {

@@ -32,9 +32,9 @@ export function timeText(timed: readonly WorkoutFigures[], units: Units): string
 }
 
 /** "12:40 h, 118.2 km", without a distance that would read as zero. */
-export function timeAndDistance(workouts: readonly WorkoutFigures[], units: Units): string {
+export function timeAndDistance(workouts: readonly WorkoutFigures[], units: Units, decimals?: number): string {
   const metres = sumIn(workouts, 'distance')
-  const distance = inShownUnits(metres, 'distance', units) > 0 && formatWithUnit(metres, 'distance', units)
+  const distance = inShownUnits(metres, 'distance', units) > 0 && formatWithUnit(metres, 'distance', units, decimals)
   return compact([timeText(workouts, units), distance]).join(', ')
 }
 
@@ -66,7 +66,7 @@ export function detailRemarks({ timerSec, takenFrom }: KeptWorkout, units: Units
 export function longerCopyRemark({ duplicates, durationSec }: KeptWorkout, units: Units): string | null {
   const copy = maxBy(duplicates.filter(duplicate => !isTimerLeftRunning(duplicate)), 'durationSec')
   const isMuchLonger = copy && copy.durationSec > MUCH_LONGER * (durationSec ?? Infinity)
-  return isMuchLonger ? `A dropped record lasted ${timeAndDistance([copy], units)}` : null
+  return isMuchLonger ? `A dropped record lasted ${timeAndDistance([copy], units, WORKOUT_DECIMALS)}` : null
 }
 
 /** What a row says about the records behind a workout, and about another workout at the same time. */

@@ -1,12 +1,12 @@
 import { create } from 'zustand'
 
-import { choiceAt, withWeekStart } from '@/core/periods'
+import { choiceAt, choiceEnding, withWeekStart } from '@/core/periods'
 
 import { useMoment } from './moment'
 import { useSettings } from './settings'
 
 import type { PeriodChoice, PeriodContext } from '@/core/periods'
-import type { WeekStart } from '@/core/types'
+import type { PeriodKind, WeekStart } from '@/core/types'
 
 interface Selection {
   /** Recap's period, which Share follows. */
@@ -28,6 +28,10 @@ function presentContext(): PeriodContext {
 export function changePeriod(change: ChoiceChange): void {
   const choice = change(useSelection.getState().choice, presentContext())
   useSelection.setState({ choice, exportChoice: null })
+}
+
+export function openPeriod(kind: PeriodKind, date: number): void {
+  changePeriod((_, context) => choiceEnding(kind, date, context))
 }
 
 export function exportChoiceOf({ exportChoice, choice }: Selection): PeriodChoice {

@@ -46,14 +46,13 @@ it('says that access may be off, and opens the way to mend it', async () => {
   expect(screen.getByRole('button', { name: 'Open Health settings' })).toBeOnTheScreen()
 })
 
-it('has no text until it knows that every source is off, and then says that nothing could be read', async () => {
+it('has a blank period\'s text before the sources are read, and says how many are off', async () => {
   const reader = await launchApp({ workouts: [workout('a', '2025-03-04T07:00', 30)] }, { url: '/export' })
-  reader.faults = call => call === 'listSources' ? { delayMs: 1000 } : undefined
+  reader.faults = call => call === 'listSources' ? { outcome: 'hang' } : undefined
   act(() => setExcluded({ id: 'watch', name: 'Watch' }, true))
   await settle()
-  expect(screen.getByRole('button', { name: 'Copy' })).toBeDisabled()
-  await settle(1100)
-  expect(chunks()[0]).toContain('2025-03-04 Tue: could not be read')
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeEnabled()
+  expect(chunks()[0]).toMatch(/Nothing was found in this period[\s\S]*1 source off$/)
 })
 
 it('does not say "Copied" when the clipboard refuses the text', async () => {

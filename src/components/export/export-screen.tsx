@@ -11,7 +11,6 @@ import { Page } from '@/components/ui/page'
 import { Panel } from '@/components/ui/panel'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { refreshHint } from '@/hooks/queries/read-state'
-import { useBlankCause } from '@/hooks/queries/use-blank-cause'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { schemeStyles } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
@@ -74,11 +73,7 @@ export function ExportScreen(): ReactElement {
   const display = useDisplaySettings()
   const timeZone = useMoment(moment => moment.timeZone)
   const note = useNote(useNoteKey(period))
-  const cause = useBlankCause(state.data)
-  const input = { note, options, units: display, timeZone, everySourceOff: cause === 'everySourceOff' }
-  // Until the sources are read, a period of rest and one with every source off look the same.
-  const isInDoubt = cause === 'unknown' && state.data?.excludedCount !== 0
-  const text = state.data && !isInDoubt ? exportText({ recap: state.data, ...input }) : null
+  const text = state.data ? exportText({ recap: state.data, note, options, units: display, timeZone }) : null
   const chunks = chunk(text?.split('\n'), LINES_PER_CHUNK).map(lines => lines.join('\n'))
 
   const head = (

@@ -1,5 +1,8 @@
+import { router } from 'expo-router'
 import compact from 'lodash/compact'
 
+import { LinkRow } from '@/components/ui/link-row'
+import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { isAllRefused } from '@/core/figure-status'
 import { platformStore } from '@/health/platform-store'
@@ -20,6 +23,15 @@ const STORE_TEXT = 'Workout Recap reads your data from it. Install its latest ve
 const NO_ACCESS_TEXT = 'Without access, Workout Recap has nothing to show.'
 const HISTORY_TEXT = 'Without access to older data, the figures leave out those days and nothing is compared.'
 
+/** Where they may be why a period is blank, the line leads to their switches. */
+function SourcesOff({ recap }: { recap: RecapResult }): ReactElement {
+  const line = exclusionRemark(recap)
+  if (!line || !isBlank(recap))
+    return <Remarks centered lines={compact([line])} />
+  const open = (): void => router.navigate('/settings')
+  return <Panel ofRows><LinkRow compact icon="toggle-switch-off-outline" label={line} onPress={open} /></Panel>
+}
+
 /** Why figures may be absent or lower than expected. */
 export function RecapNotices({ recap, brief }: { recap: RecapResult, brief?: boolean }): ReactElement {
   const { access } = recap
@@ -39,7 +51,8 @@ export function RecapNotices({ recap, brief }: { recap: RecapResult, brief?: boo
       {history && <AccessNotice {...shared} title={history} text={HISTORY_TEXT} />}
       {isBlank(recap) && <BlankYearHint recap={recap} brief={brief} />}
       {syncHint && foundNoWorkouts && <SyncHint text={syncHint} />}
-      <Remarks centered lines={compact([exclusionRemark(recap), unreadableRemark(recap)])} />
+      <SourcesOff recap={recap} />
+      <Remarks centered lines={compact([unreadableRemark(recap)])} />
     </>
   )
 }

@@ -4,18 +4,18 @@ import { RefreshControl } from 'react-native'
 
 import { PendingRead } from '@/components/notices/pending-read'
 import { RecapNotices } from '@/components/notices/recap-notices'
+import { EndedPeriodLink } from '@/components/period/ended-period-link'
 import { PeriodPicker } from '@/components/period/period-picker'
 import { Page } from '@/components/ui/page'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { choiceEnding, periodKey } from '@/core/periods'
+import { periodKey } from '@/core/periods'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { useColors } from '@/hooks/use-colors'
 import { SECTIONS } from '@/report/sections'
 import { renewMoment, useMoment } from '@/stores/moment'
-import { changePeriod, useSelection } from '@/stores/selection'
+import { changePeriod, openPeriod, useSelection } from '@/stores/selection'
 import { lapseTypeFilter } from '@/stores/type-filter'
 
-import { EndedPeriodLink } from './ended-period-link'
 import { NotePanel } from './note-panel'
 import { SectionPanel } from './section-panel'
 import { useEndAboveKeyboard } from './use-end-above-keyboard'
@@ -38,7 +38,7 @@ export function RecapScreen(): ReactElement {
   useEffect(() => recap && lapseTypeFilter(recap), [recap])
 
   function open(kind: PeriodKind, date: number): void {
-    changePeriod((_, context) => choiceEnding(kind, date, context))
+    openPeriod(kind, date)
     scrollRef.current?.scrollTo({ y: 0, animated: false })
   }
 
@@ -55,7 +55,7 @@ export function RecapScreen(): ReactElement {
           refreshing={refreshing && !pulled}
         />
         {recap ? <RecapNotices recap={recap} /> : <PendingRead state={state} />}
-        {recap?.period.inProgress && <EndedPeriodLink recap={recap} onOpen={open} />}
+        {recap && <EndedPeriodLink recap={recap} />}
         {recap && SECTIONS.map(one => <SectionPanel key={one.id} recap={recap} section={one} onOpen={open} />)}
         <NotePanel key={periodKey(period)} period={period} />
       </ScrollBody>

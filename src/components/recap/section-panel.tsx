@@ -5,7 +5,7 @@ import { Remarks } from '@/components/ui/remarks'
 import { Row } from '@/components/ui/row'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { figureOf, hasAmount } from '@/report/figures'
-import { emptyLineOf, isBlank, isUnused } from '@/report/sections'
+import { emptyLineOf, isBlank, isUnused, remarksOf } from '@/report/sections'
 
 import { DailyChart } from './daily-chart'
 import { DaySleeps } from './day-sleeps'
@@ -38,7 +38,7 @@ function FiguresPanel(props: SectionProps): ReactElement {
       {empty}
       <FigureGrid figures={figures.filter(figure => unused || hasAmount(figure) || figure.refused)} />
       {section.id === 'sleep' && recap.period.kind === 'day' && <DaySleeps recap={recap} />}
-      <Remarks lines={section.remarks?.(recap, display) ?? []} />
+      <Remarks lines={remarksOf(recap, section, display)} />
       {section.id === 'workouts' ? <TrainingChart {...props} /> : <DailyChart {...props} />}
       {section.id === 'workouts' && <SubsetLinks recap={recap} />}
     </Panel>

@@ -1,4 +1,4 @@
-import { sleep, workout } from '@test/builders'
+import { at, sleep, workout } from '@test/builders'
 import { launchApp, leaveAndReturn, settle, tap } from '@test/phone-app'
 import { act, fireEvent, screen, within } from 'expo-router/testing-library'
 import { isAvailableAsync, shareAsync } from 'expo-sharing'
@@ -141,9 +141,8 @@ it('has no card while only Comparison and empty sections are on', async () => {
 })
 
 it.each([
-  ['There is no data for this week', () => tap('Previous week')],
-  ['Every source is excluded', () => act(() => setExcluded({ id: 'watch', name: 'Watch' }, true))],
-  ['No Health data was found', reader => reader.faults = () => ({ outcome: 'empty' })],
+  ['Nothing was found for this week', () => tap('Previous week')],
+  ['Nothing was found for this week', () => act(() => setExcluded({ id: 'watch', name: 'Watch' }, true))],
   ['Health data cannot be read', (reader) => {
     reader.getAccess = async () => ({ ...reader.access, refused: [...DATA_KINDS] })
     reader.faults = () => ({ outcome: 'empty' })
@@ -154,6 +153,15 @@ it.each([
   await settle()
   expect(screen.getByText(/no card/)).toHaveTextContent(`${cause}, so there is no card to share.`)
   expect(screen.queryAllByText('No data')).toEqual([])
+})
+
+it('leads from an empty Monday to last week\'s card', async () => {
+  await openShare()
+  jest.setSystemTime(at('2025-03-10T06:00'))
+  await leaveAndReturn()
+  await tap('See last week')
+  expect(card().getByText('Week of 3 Mar 2025')).toBeOnTheScreen()
+  expect(screen.queryByText('See last week')).toBeNull()
 })
 
 it('does not enlarge the card again after a failed refresh and Retry', async () => {

@@ -3,25 +3,25 @@ import { View } from 'react-native'
 
 import { PendingRead } from '@/components/notices/pending-read'
 import { RecapNotices } from '@/components/notices/recap-notices'
+import { EndedPeriodLink } from '@/components/period/ended-period-link'
 import { CompactPeriodPicker } from '@/components/period/period-picker'
-import { AnnouncedLabel } from '@/components/ui/announced-label'
 import { ChoiceBar } from '@/components/ui/choice-bar'
 import { Page } from '@/components/ui/page'
 import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { refreshHint } from '@/hooks/queries/read-state'
-import { useBlankCause } from '@/hooks/queries/use-blank-cause'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { schemeStyles } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { cardContentOf } from '@/report/card-content'
+import { isBlank } from '@/report/sections'
 import { useCardOptions } from '@/stores/card-options'
 import { changePeriod, useSelection } from '@/stores/selection'
 import { GAP } from '@/theme/metrics'
 
 import { CardSwitches } from './card-switches'
-import { noCardHint } from './no-card-hint'
+import { NoCardHint } from './no-card-hint'
 import { PreviewArea } from './preview-area'
 import { useCardSharing } from './use-card-sharing'
 
@@ -43,8 +43,7 @@ export function ShareScreen(): ReactElement {
   const display = useDisplaySettings()
   const recap = focused ? state.data : undefined
   const { cardRef, shown, sharing, share } = useCardSharing(recap ? cardContentOf(recap, options, display) : null)
-  const cause = useBlankCause(recap)
-  const hint = recap && noCardHint(recap, cause)
+  const blank = recap && isBlank(recap)
 
   const footer = (
     <Row wrap style={styles.footer}>
@@ -72,11 +71,11 @@ export function ShareScreen(): ReactElement {
       <ScrollBody persistentScrollbar contentContainerStyle={styles.body}>
         <CompactPeriodPicker period={period} onChange={changePeriod} />
         {recap && <RecapNotices brief recap={recap} />}
+        {blank && <EndedPeriodLink recap={recap} />}
         <PreviewArea content={shown} cardRef={cardRef}>
-          {hint && <AnnouncedLabel role="status" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>}
-          {focused && !recap && <PendingRead state={state} />}
+          {recap ? <NoCardHint recap={recap} /> : focused && <PendingRead state={state} />}
         </PreviewArea>
-        <CardSwitches recap={cause ? undefined : state.data} locked={sharing} />
+        <CardSwitches recap={blank ? undefined : state.data} locked={sharing} />
       </ScrollBody>
     </Page>
   )
