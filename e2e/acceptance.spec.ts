@@ -182,7 +182,7 @@ test('11. Miles convert the recap, the card and the export', async ({ page }) =>
   await expectFigure(page, 'totalDistanceM', '5.0 mi', 'new')
   await expect(workoutRows(page)).toContainText(/5\.00\smi · 2,092\skJ/)
   await openTab(page, 'Share')
-  await expect(page.getByTestId('card')).toContainText(/5\.00\s*mi running/)
+  await expect(page.getByTestId('card')).toContainText(/5\.0\s*mi running/)
   await openTab(page, 'Export')
   await expect(exportStart(page)).toContainText('Distance: 5.0 mi')
   await expect(exportStart(page)).not.toContainText('km')
