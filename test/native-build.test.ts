@@ -120,6 +120,14 @@ describe('iOS', () => {
     const queries = source('RCTAppleHealthKit+Queries.m')
     expect(queries).toMatch(/calculating the statistics.*\n\s+completionHandler\(nil, error\);/)
   })
+
+  it('compiles none of the library\'s clinical records code', () => {
+    const library = 'node_modules/react-native-health'
+    const [, folder] = read(library, 'RNAppleHealthKit.podspec').match(/source_files = '(\w+)\/\*\*\/\*'/)
+    const files = readdirSync(path.join(library, folder), { recursive: true }).filter(name => path.extname(name))
+    expect(files).toContain('RCTAppleHealthKit+Queries.h')
+    expect(files.filter(name => /HKClinical|HKFHIR/.test(read(library, folder, name)))).toEqual([])
+  })
 })
 
 it.each([
