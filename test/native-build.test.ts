@@ -113,6 +113,11 @@ describe('iOS', () => {
       .toEqual(['workoutType', 'stepCount', 'activeEnergyBurned', 'sleepAnalysis'])
   })
 
+  it('has that module refuse a release from a compiler that would leave its call out', () => {
+    const swift = read('modules/health-authorization/ios/HealthAuthorizationModule.swift')
+    expect(swift).toMatch(/#if !DEBUG && compiler\(<([\d.]+)\)\n#error\(.*#if compiler\(>=\1\)/s)
+  })
+
   it('has the patch to react-native-health applied', () => {
     const source = name => read('node_modules/react-native-health/RCTAppleHealthKit', name)
     expect(source('RCTAppleHealthKit.m')).not.toContain('setBridge:')
