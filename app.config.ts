@@ -3,6 +3,8 @@ import { version } from './package.json'
 import type { ExpoConfig } from 'expo/config'
 
 const APP_ID = 'app.workoutrecap'
+/** Both stores need a higher one with each upload. */
+const BUILD_NUMBER = 1
 const BRAND_BLUE = '#2563EB'
 const HEALTH_READS = ['EXERCISE', 'STEPS', 'ACTIVE_CALORIES_BURNED', 'DISTANCE', 'SLEEP', 'HEALTH_DATA_HISTORY']
 
@@ -17,6 +19,7 @@ const config: ExpoConfig = {
 
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     // Without this key, iOS leaves Save Image out of the share sheet or ends the app on it.
     infoPlist: {
@@ -26,6 +29,7 @@ const config: ExpoConfig = {
 
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './src/assets/icon-foreground.png',
