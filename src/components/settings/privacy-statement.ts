@@ -6,7 +6,7 @@ export const PRIVACY_TEXT = [
   'Everything is calculated on this phone. There is no account, no internet use, no advertising, no analytics '
   + 'and no AI.',
   'Health data is held in memory only. The app stores your settings and notes, and a card that you share stays '
-  + 'in its cache until the next launch.',
+  + 'in its cache until the next launch. On an iPhone, your settings and notes are part of the phone’s own backup.',
   'A card or an export leaves the app only when you tap Share or Copy. You can withdraw Health access at any time '
   + 'in the system’s settings.',
 ]
