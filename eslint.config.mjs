@@ -70,6 +70,10 @@ export default antfu(
     },
   },
   {
+    files: ['src/lib/failure-log.ts'],
+    rules: { 'no-console': ['error', { allow: ['warn'] }] },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/app/**'],
     plugins: { 'check-file': checkFile },

@@ -22,7 +22,9 @@ import {
 const RUN = { workouts: [workout('a', '2025-03-04T07:00', 30)] }
 const FAILED = 'Couldn\'t read Health data'
 
-test('a failed read shows Retry and no numbers, and Retry recovers', async ({ page }) => {
+test('a failed read shows Retry and no numbers, logs nothing, and Retry recovers', async ({ page }) => {
+  const logged = []
+  page.on('console', message => logged.push(message.text()))
   await openWith(page, RUN)
   await setFault(page, { outcome: 'throw' })
   await choose(page, 'Month')
@@ -33,6 +35,7 @@ test('a failed read shows Retry and no numbers, and Retry recovers', async ({ pa
   await setFault(page, undefined)
   await press(page, 'Retry')
   await expectFigure(page, 'workoutCount', '1', 'new')
+  expect(logged).toEqual([])
 })
 
 test('a hang shows the spinner and ends in Retry', async ({ page }) => {

@@ -138,9 +138,10 @@ describe('iOS', () => {
 it.each([
   ['ios', 'getAnchoredWorkouts', 'aggregateGroupByPeriod'],
   ['android', 'aggregateGroupByPeriod', 'getAnchoredWorkouts'],
-])('the %s bundle holds its own reader, and neither the fake nor the sample', (platform, own, foreign) => {
+])('the %s bundle holds its own reader, and no fake, sample or log line', (platform, own, foreign) => {
   const folder = `out/phone-bundles/_expo/static/js/${platform}`
   const bundle = readdirSync(folder).map(name => readFileSync(path.join(folder, name), 'utf8')).join('')
-  const telltales = [own, foreign, 'FakeHealthReader', 'previewHealthData', 'sample.watch', 'Sample data']
+  const preview = ['FakeHealthReader', 'previewHealthData', 'sample.watch', 'Sample data']
+  const telltales = [own, foreign, ...preview, '[Workout Recap]']
   expect(telltales.filter(text => bundle.includes(text))).toEqual([own])
 })

@@ -1,13 +1,16 @@
-import { QueryClient } from '@tanstack/react-query'
+import { QueryCache, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
 import { MINUTE_MS } from '@/core/calendar'
+
+import { logFailure } from './failure-log'
 
 /** How long a recap stays in memory once no screen shows it. */
 export const UNSEEN_RECAP_MS = 5 * MINUTE_MS
 
 /** In memory only. Persisting it would write health data to disk. */
 export const healthCache = new QueryClient({
+  queryCache: new QueryCache({ onError: (error, { queryKey: [topic] }) => logFailure(`Reading the ${topic}`)(error) }),
   defaultOptions: {
     queries: {
       // The default pauses every query in airplane mode.

@@ -1,3 +1,4 @@
+import { logFailure } from './failure-log'
 import { keyValue } from './key-value'
 
 import type * as z from 'zod/mini'
@@ -14,7 +15,8 @@ function readEverything(): { entries: Map<string, string | undefined>, problem: 
     const newer = Number(entries.get(FORMAT_KEY)) > FORMAT_VERSION
     return newer ? { entries: new Map(), problem: 'newerFormat' } : { entries, problem: null }
   }
-  catch {
+  catch (error) {
+    logFailure('Opening the storage')(error)
     return { entries: new Map(), problem: 'unreadable' }
   }
 }

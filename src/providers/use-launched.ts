@@ -1,18 +1,18 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { loadAsync } from 'expo-font'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
-import noop from 'lodash/noop'
 import { useEffect, useState } from 'react'
 
 import { prepareCardImages } from '@/lib/card-image'
+import { logFailure } from '@/lib/failure-log'
 import { FONT_FILES } from '@/theme/fonts'
 
-preventAutoHideAsync().catch(noop)
+preventAutoHideAsync().catch(logFailure('preventAutoHideAsync'))
 
 /** A failure of either step is no reason to keep the app shut. */
 async function prepareLaunch(): Promise<void> {
-  await loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font }).catch(noop)
-  await prepareCardImages().catch(noop)
+  await loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font }).catch(logFailure('Loading the fonts'))
+  await prepareCardImages().catch(logFailure('prepareCardImages'))
 }
 
 /** False, with the splash screen up, until a card can be both drawn and captured. */

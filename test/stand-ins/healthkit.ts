@@ -7,7 +7,6 @@ import { MINUTE_MS } from '@/core/calendar'
 import { METRES_PER_MILE } from '@/core/units'
 import { mergeQuantities } from '@/health/fake/merge-quantities'
 import { TYPE_BY_ACTIVITY_ID } from '@/health/healthkit/activity-ids'
-import { ask } from '@/health/healthkit/native-module'
 
 import type { HealthWorkout, QuantityKind, QuantitySample, Span } from '@/core/types'
 import type { HealthHistory } from '@/health/fake/health-history'
@@ -97,7 +96,10 @@ export class HealthKitStandIn implements Module, Native.AuthorizationModule {
   /** Apple does not say what this gives before the sheet is answered, so it gives the worst: no error and no limits. */
   getLimitDates(): Promise<number[]> {
     const limits = this.asked ? LIMITED_TYPES.flatMap(type => this.limits[type] ?? []) : []
-    return ask(this.query('getLimitDates', () => limits), {})
+    return new Promise((resolve, reject) => this.query('getLimitDates', () => limits)(
+      {},
+      (error, reply) => error ? reject(new Error(error.message)) : resolve(reply),
+    ))
   }
 
   getAnchoredWorkouts: Module['getAnchoredWorkouts'] = this.query('getAnchoredWorkouts', (options) => {

@@ -3,6 +3,7 @@ import { useState } from 'react'
 
 import { Notice } from '@/components/ui/notice'
 import { platformStore } from '@/health/platform-store'
+import { withFailureLog } from '@/lib/failure-log'
 import { renewMoment } from '@/stores/moment'
 import { showError } from '@/stores/toast'
 
@@ -30,7 +31,8 @@ export function AccessNotice({ title, text, brief, access }: AccessNoticeProps):
 
   /** The app reads everything again on return from the settings, so the notice clears by itself. */
   async function openSettings(): Promise<void> {
-    await platformStore.openAccessSettings(access).catch(() => showError('Couldn’t open the settings from here.'))
+    await withFailureLog('openAccessSettings', platformStore.openAccessSettings(access))
+      .catch(() => showError('Couldn’t open the settings from here.'))
   }
 
   const notice = { title, text, brief, icon: 'lock-outline', onAction: openSettings } as const

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react'
 
 import { shareCardImage } from '@/lib/card-image'
+import { withFailureLog } from '@/lib/failure-log'
 import { showError } from '@/stores/toast'
 
 import type { CardContent } from '@/report/card-content'
@@ -16,7 +17,7 @@ interface CardSharing {
 }
 
 async function shareOrExplain(card: View): Promise<void> {
-  const outcome = await shareCardImage(card).catch(() => 'failed' as const)
+  const outcome = await withFailureLog('shareCardImage', shareCardImage(card)).catch(() => 'failed' as const)
   if (outcome !== 'shared')
     showError(outcome === 'failed' ? 'Couldn’t share the card. Try again.' : 'Sharing isn’t available on this device.')
 }

@@ -3,6 +3,7 @@ import intersectionBy from 'lodash/intersectionBy'
 import { shiftDays } from '@/core/calendar'
 
 import { QuotaError } from '../health-reader'
+import { NO_GUARD } from '../read-guard'
 import { seenSources } from '../seen-sources'
 import { checkAccess, requestAccess } from './access'
 import { cutsWholeDayRecord, readDailyTotals } from './daily-totals'
@@ -75,7 +76,7 @@ export function createHealthConnectReader(host: HealthConnectHost): HealthReader
 
     requestRead() {
       // The library handles one request at a time.
-      request ??= requestAccess(host.api).finally(() => {
+      request ??= requestAccess(apiFor(NO_GUARD)).finally(() => {
         request = undefined
       })
       return request

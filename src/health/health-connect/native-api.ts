@@ -1,5 +1,7 @@
 import mapValues from 'lodash/mapValues'
 
+import { withFailureLog } from '@/lib/failure-log'
+
 import type { ReadGuard } from '../read-guard'
 import type { DataKind, Span } from '@/core/types'
 import type * as Library from 'react-native-health-connect'
@@ -26,7 +28,8 @@ export type TotalType = 'Distance' | 'Steps' | 'ActiveCaloriesBurned'
 /** The same calls, each made through `call`. */
 export function guardedApi(api: HealthConnectApi, call: ReadGuard['call']): HealthConnectApi {
   type Method = (...args: never[]) => Promise<unknown>
-  return mapValues(api, (method: Method): Method => (...args) => call(() => method(...args))) as HealthConnectApi
+  return mapValues(api, (method: Method, name): Method =>
+    (...args) => call(() => withFailureLog(name, method(...args)))) as HealthConnectApi
 }
 
 export function between({ start, end }: Span): { operator: 'between', startTime: string, endTime: string } {

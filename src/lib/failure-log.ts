@@ -1,0 +1,16 @@
+/** A handler that shows a developer why `call` failed. A release build logs nothing. */
+export function logFailure(call: string): (error: unknown) => void {
+  return (error) => {
+    if (process.env.NODE_ENV === 'development') {
+      const { code = 'no code', message } = error as { code?: string, message?: string }
+      // A store's message can quote the figure or the time that it rejects.
+      console.warn(`[Workout Recap] ${call} failed (${code}): ${String(message).replace(/\d+/g, '#')}`)
+    }
+  }
+}
+
+/** The same reply, for a caller that handles its failure. */
+export function withFailureLog<Reply>(call: string, reply: Promise<Reply>): Promise<Reply> {
+  reply.catch(logFailure(call))
+  return reply
+}
