@@ -8,6 +8,23 @@ const { default: antfu } = await import('@antfu/eslint-config')
 
 const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**']
 
+function forbidImports(files, regex, message) {
+  const rules = { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] }
+  return { files: [files], ignores: tests, rules }
+}
+
+/** Keeps React, I/O and the clock out of a folder and its subfolders. */
+function pure(folder, others) {
+  const allowed = [...others, 'date-fns/', 'lodash/']
+  const message = `${folder}/ is pure. It imports only its own files and ${allowed.join(', ')}.`
+  const clock = { object: 'Date', property: 'now', message: 'Take `now` as an argument.' }
+  return [
+    forbidImports(`src/${folder}/**`, `^(?!\\.\\.?/\\w|${allowed.join('|')})`, message),
+    forbidImports(`src/${folder}/*`, `^(?!\\./\\w|${allowed.join('|')})`, message),
+    { files: [`src/${folder}/**`], ignores: tests, rules: { 'no-restricted-properties': ['error', clock] } },
+  ]
+}
+
 export default antfu(
   {
     typescript: true,
@@ -81,55 +98,11 @@ export default antfu(
       'check-file/filename-naming-convention': ['error', { '**/*': 'KEBAB_CASE' }, { ignoreMiddleExtensions: true }],
     },
   },
-  {
-    files: ['src/{core,report}/**/*.ts'],
-    ignores: tests,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^(?!\\./|@/core/|date-fns/|lodash/)',
-              message:
-                'The rules and the report are pure: they import their own folder, the rules, date-fns and lodash.',
-            },
-          ],
-        },
-      ],
-      'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Take `now` as an argument.' }],
-    },
-  },
-  {
-    files: ['src/health/**/*.ts'],
-    ignores: tests,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^@/(stores|hooks|components|report)/',
-              message: 'Data flows from the readers to the app, never back.',
-            },
-          ],
-        },
-      ],
-    },
-  },
-  {
-    files: ['src/lib/**/*.ts'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            { regex: '^@/(stores|hooks|components)/', message: 'The app uses these wrappers, never the reverse.' },
-          ],
-        },
-      ],
-    },
-  },
+  ...pure('core', []),
+  ...pure('report', ['@/core/']),
+  ...pure('drawing', ['@/core/', '@/report/', '@/theme/palette', '@/theme/metrics']),
+  forbidImports('src/health/**', '^@/(stores|hooks|components|report)/', 'Data flows from the readers, never back.'),
+  forbidImports('src/lib/**', '^@/(stores|hooks|components)/', 'The app uses these wrappers, never the reverse.'),
   {
     files: ['src/{components,providers}/**/*.tsx'],
     ignores: tests,

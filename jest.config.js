@@ -1,5 +1,6 @@
 // Santiago skips a midnight each year, and Lord Howe shifts its clocks by half an hour.
 const ZONES = ['Europe/Berlin', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kolkata']
+const SEED = ['<rootDir>/test/seed-properties.js']
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' }
 const onNode = {
@@ -17,8 +18,9 @@ module.exports = {
       testMatch: ['<rootDir>/src/{core,report,health}/**/*.test.ts'],
       testEnvironment: '<rootDir>/test/zone-environment.js',
       testEnvironmentOptions: { timeZone },
-      setupFiles: ['<rootDir>/test/seed-properties.js'],
+      setupFiles: SEED,
     })),
+    { ...onNode, displayName: 'drawing', testMatch: ['<rootDir>/src/drawing/**/*.test.ts'], setupFiles: SEED },
     { ...onNode, displayName: 'scripts', testMatch: ['<rootDir>/scripts/**/*.test.ts'] },
     { ...onNode, displayName: 'native-build', testMatch: ['<rootDir>/test/native-build.test.ts'] },
     {

@@ -3,7 +3,7 @@ import { isAvailableAsync, shareAsync } from 'expo-sharing'
 import { PixelRatio, Platform } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
 
-import { CARD_SIZE } from '@/theme/card-size'
+import { CARD_SIZE } from '@/theme/metrics'
 
 import { CARD_FILE_PREFIX, newCardFileName } from './card-file-name'
 

@@ -2,8 +2,8 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { getFontEmbedCSS, toCanvas } from 'html-to-image'
 import once from 'lodash/once'
 
-import { CARD_SIZE } from '@/theme/card-size'
 import { FONT } from '@/theme/fonts'
+import { CARD_SIZE } from '@/theme/metrics'
 
 import { newCardFileName } from './card-file-name'
 

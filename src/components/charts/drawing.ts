@@ -3,11 +3,12 @@ import clamp from 'lodash/clamp'
 import { widthOf } from './text-fit'
 
 import type { SizedText } from './text-fit'
-import type { IconName } from '@/components/ui/icon'
 import type { Sport } from '@/report/sports'
 import type { Paint } from '@/theme/palette'
 
 // Charts and the card are laid out by pure functions, as lists of shapes. `DrawingView` puts them on screen.
+
+type IconName = Sport['icon']
 
 export interface Size {
   width: number

@@ -2,8 +2,7 @@ import { View } from 'react-native'
 
 import { schemeStyles } from '@/hooks/use-colors'
 import { POINTS_PER_CARD_PIXEL } from '@/lib/card-image'
-import { CARD_SIZE } from '@/theme/card-size'
-import { CORNER } from '@/theme/metrics'
+import { CARD_SIZE, CORNER } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
 
 import { RecapCard } from './card/recap-card'

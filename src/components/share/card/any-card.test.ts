@@ -5,7 +5,7 @@ import { cardOptions, COMBINATIONS } from '@test/cards'
 import { CAP_HEIGHT } from '@/components/charts/drawing'
 import { widthOf } from '@/components/charts/text-fit'
 import { cardContentOf } from '@/report/card-content'
-import { CARD_SIZE } from '@/theme/card-size'
+import { CARD_SIZE } from '@/theme/metrics'
 
 import { layOutCard } from './card-layout'
 

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy'
 import { barPaint } from '@/components/charts/draw-bars'
 import { after, bold, CAP_HEIGHT, muted, paintOf, widthFor } from '@/components/charts/drawing'
 import { widthOf } from '@/components/charts/text-fit'
-import { CARD_SIZE } from '@/theme/card-size'
+import { CARD_SIZE } from '@/theme/metrics'
 
 import { FINE, lineOf, sizeToFit } from './card-text'
 import { groupsOf } from './section-blocks'

@@ -4,7 +4,7 @@ import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg'
 import { DrawingView } from '@/components/charts/drawing-view'
 import { schemeStyles } from '@/hooks/use-colors'
 import { POINTS_PER_CARD_PIXEL } from '@/lib/card-image'
-import { CARD_SIZE } from '@/theme/card-size'
+import { CARD_SIZE } from '@/theme/metrics'
 import { DAY_GLOW, GLOW_OPACITY, SCHEME_COLORS } from '@/theme/palette'
 
 import { glowOf, layOutCard } from './card-layout'
