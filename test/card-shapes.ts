@@ -1,5 +1,5 @@
 import { layOutCard } from '@/components/share/card/card-layout'
-import { cardContentOf } from '@/report/card-content'
+import { cardContentOf } from '@/report/card/card'
 
 import { METRIC, recapOf } from './builders'
 import { cardOptions, SECTION_IDS } from './cards'

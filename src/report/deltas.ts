@@ -1,6 +1,6 @@
-import { amountText, DASH, formatAmount, formatCount, inShownUnits, roundMagnitude } from './amounts'
+import { amountText, DASH, formatAmount, formatCount, inShownUnits, roundMagnitude } from './format/amounts'
 
-import type { Amount, Dimension } from './amounts'
+import type { Amount, Dimension } from './format/amounts'
 import type { FigureStatus, Units } from '@/core/types'
 
 /** One figure in one window. */

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format'
 
 import { currentWindow, periodOf } from '@/core/periods'
 
-import type { PeriodLink } from './slots'
+import type { PeriodLink } from './charts/slots'
 import type { PeriodContext } from '@/core/periods'
 
 /** Longest first. A period is offered for this many days after its end. */

@@ -1,8 +1,8 @@
 import { at, METRIC, recapOf, sleep, steps, workout } from '@test/builders'
 
-import { amountText } from './amounts'
 import { deltaText } from './deltas'
 import { figureOf, lapsedTypes, typeFiguresOf } from './figures'
+import { amountText } from './format/amounts'
 import { emptyLineOf } from './sections'
 
 const show = ({ current, delta }) => [amountText(current), deltaText(delta)]

@@ -2,11 +2,11 @@ import differenceBy from 'lodash/differenceBy'
 
 import { isRecordedSum } from '@/core/figure-status'
 
-import { formatAmount, inShownUnits } from './amounts'
 import { canCompare, deltaOf } from './deltas'
+import { formatAmount, inShownUnits } from './format/amounts'
 
-import type { Amount, Dimension } from './amounts'
 import type { Delta, FigureValue } from './deltas'
+import type { Amount, Dimension } from './format/amounts'
 import type { DayMetric } from '@/core/averages'
 import type { FigureKey, QuantityKind, RecapResult, RecapSummary, TypeTotals, Units } from '@/core/types'
 

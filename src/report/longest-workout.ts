@@ -1,10 +1,10 @@
 import { mainSportWorkouts, withoutSlightSports } from '@/core/main-sport'
 import { longestOf, measureOf, onlyTypeOf, sumIn } from '@/core/measure'
 
-import { formatAmount, WORKOUT_DECIMALS } from './amounts'
-import { sportOf } from './sports'
+import { formatAmount, WORKOUT_DECIMALS } from './format/amounts'
+import { sportOf } from './format/sports'
 
-import type { Amount } from './amounts'
+import type { Amount } from './format/amounts'
 import type { KeptWorkout, Units } from '@/core/types'
 
 interface LongestWorkout {

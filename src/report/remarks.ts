@@ -1,7 +1,7 @@
-import { countOf, formatWithUnit } from './amounts'
 import { FIGURE_KINDS } from './figures'
-import { periodTitle } from './period-text'
-import { distinctName, kindsText } from './source-text'
+import { countOf, formatWithUnit } from './format/amounts'
+import { periodTitle } from './format/period-text'
+import { distinctName, kindsText } from './format/source-text'
 
 import type { FigureKey, RecapResult, Units } from '@/core/types'
 

@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy'
 
-import { countOf } from './amounts'
+import { countOf } from './format/amounts'
+import { sportOf } from './format/sports'
 import { timersLine } from './remarks'
-import { sportOf } from './sports'
 
 import type { KeptWorkout } from '@/core/types'
 

@@ -1,4 +1,4 @@
-import { sportOf } from '@/report/sports'
+import { sportOf } from '@/report/format/sports'
 
 import { DAY_GLOW, DIM_OPACITY, GLOW_OPACITY, SCHEME_COLORS } from './palette'
 

@@ -1,5 +1,5 @@
 import type { Scheme } from '@/core/types'
-import type { SportFamily } from '@/report/sports'
+import type { SportFamily } from '@/report/format/sports'
 
 const white = '#FFFFFF'
 const zinc = {

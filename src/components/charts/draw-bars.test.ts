@@ -1,6 +1,6 @@
 import { METRIC, recapOf, steps } from '@test/builders'
 
-import { barChartOf } from '@/report/bar-chart'
+import { barChartOf } from '@/report/charts/bar-chart'
 
 import { drawBars } from './draw-bars'
 

@@ -14,7 +14,7 @@ import {
 } from './drawing'
 
 import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
-import type { BarChart } from '@/report/bar-chart'
+import type { BarChart } from '@/report/charts/bar-chart'
 import type { ChartedKey } from '@/report/figures'
 import type { Paint } from '@/theme/palette'
 

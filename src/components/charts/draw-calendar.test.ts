@@ -1,6 +1,6 @@
 import { METRIC, recapOf, workout } from '@test/builders'
 
-import { trainingCalendarOf } from '@/report/training-calendar'
+import { trainingCalendarOf } from '@/report/charts/training-calendar'
 
 import { drawCalendar } from './draw-calendar'
 

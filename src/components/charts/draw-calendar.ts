@@ -1,12 +1,12 @@
 import { placeInWeek } from '@/core/periods'
-import { MONTH_NAMES, weekdayInitials } from '@/report/period-text'
-import { peakSlot } from '@/report/training-calendar'
+import { peakSlot } from '@/report/charts/training-calendar'
+import { MONTH_NAMES, weekdayInitials } from '@/report/format/period-text'
 
 import { drawTrainingBars, idleMark, sportIcon } from './draw-training-bars'
 import { after, below, bold, centeredIn, disc, gridOf, labelIn, muted, paintOf, pill, widthFor } from './drawing'
 
 import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
-import type { CalendarSlot, Training, TrainingCalendar } from '@/report/training-calendar'
+import type { CalendarSlot, Training, TrainingCalendar } from '@/report/charts/training-calendar'
 
 /** Of a month's and a year's largest disc, the diameter of the smallest, which must still differ from a rest day. */
 const MIN_DISC = { month: 0.3, year: 0.36 }

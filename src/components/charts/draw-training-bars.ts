@@ -1,13 +1,13 @@
 import sumBy from 'lodash/sumBy'
 
-import { MONTH_NAMES, WEEKDAY_INITIALS } from '@/report/period-text'
-import { peakSlot, slotsOf } from '@/report/training-calendar'
+import { peakSlot, slotsOf } from '@/report/charts/training-calendar'
+import { MONTH_NAMES, WEEKDAY_INITIALS } from '@/report/format/period-text'
 
 import { bold, calloutRuns, disc, gridOf, iconIn, labelOver, labelUnder, muted, paintOf, pill } from './drawing'
 import { widthOf } from './text-fit'
 
 import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
-import type { CalendarSlot, Training, TrainingCalendar } from '@/report/training-calendar'
+import type { CalendarSlot, Training, TrainingCalendar } from '@/report/charts/training-calendar'
 
 const ICON_SHARE = 0.7
 

@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp'
 import { widthOf } from './text-fit'
 
 import type { SizedText } from './text-fit'
-import type { Sport } from '@/report/sports'
+import type { Sport } from '@/report/format/sports'
 import type { Paint } from '@/theme/palette'
 
 // Charts and the card are laid out by pure functions, as lists of shapes. `DrawingView` puts them on screen.

@@ -6,7 +6,7 @@ import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { schemeStyles } from '@/hooks/use-colors'
-import { QUESTIONS } from '@/report/export-text'
+import { QUESTIONS } from '@/report/export/text'
 import { useExportOptions } from '@/stores/export-options'
 import { GAP } from '@/theme/metrics'
 

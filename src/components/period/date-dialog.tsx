@@ -21,7 +21,7 @@ import { dailyInstants } from '@/core/calendar'
 import { placeInWeek } from '@/core/periods'
 import { schemeStyles } from '@/hooks/use-colors'
 import { usePeriodContext } from '@/hooks/use-period-context'
-import { weekdayInitials } from '@/report/period-text'
+import { weekdayInitials } from '@/report/format/period-text'
 import { CORNER, GAP, TOUCH_SIZE } from '@/theme/metrics'
 
 import type { Period } from '@/core/types'

@@ -12,7 +12,7 @@ import { TextButton } from '@/components/ui/text-button'
 import { choiceAt, choiceEnding, shiftChoice, withKind } from '@/core/periods'
 import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { comparedLine, periodTitle } from '@/report/period-text'
+import { comparedLine, periodTitle } from '@/report/format/period-text'
 import { useMoment } from '@/stores/moment'
 import { GAP, TOUCH_SIZE } from '@/theme/metrics'
 

@@ -17,7 +17,7 @@ import { slotControls } from './slot-controls'
 import type { OpenPeriod } from './section-props'
 import type { ChartDrawing, ChartFrame } from '@/components/charts/drawing'
 import type { Period } from '@/core/types'
-import type { Readout, Slot } from '@/report/slots'
+import type { Readout, Slot } from '@/report/charts/slots'
 import type { ReactElement } from 'react'
 
 interface ChartInspectorProps {

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { drawBars } from '@/components/charts/draw-bars'
 import { ChoiceBar } from '@/components/ui/choice-bar'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { barChartOf, barReadout, totalLine } from '@/report/bar-chart'
+import { barChartOf, barReadout, totalLine } from '@/report/charts/bar-chart'
 import { FIGURE_KINDS } from '@/report/figures'
 import { chartedKeys } from '@/report/sections'
 

@@ -2,8 +2,8 @@ import { format } from 'date-fns/format'
 
 import { FactRow } from '@/components/ui/fact-row'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { formatWithUnit } from '@/report/amounts'
-import { formatClock } from '@/report/period-text'
+import { formatWithUnit } from '@/report/format/amounts'
+import { formatClock } from '@/report/format/period-text'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'

@@ -4,7 +4,7 @@ import { Gesture } from 'react-native-gesture-handler'
 import { acceptTap } from '@/lib/double-tap'
 
 import type { Box, Size } from '@/components/charts/drawing'
-import type { Slot } from '@/report/slots'
+import type { Slot } from '@/report/charts/slots'
 import type { ViewProps } from 'react-native'
 import type { ComposedGesture } from 'react-native-gesture-handler'
 

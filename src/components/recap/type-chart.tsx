@@ -3,9 +3,9 @@ import { View } from 'react-native'
 import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { amountText, inShownUnits, withNoun } from '@/report/amounts'
 import { lapsedTypes, typeFiguresOf } from '@/report/figures'
-import { sportOf } from '@/report/sports'
+import { amountText, inShownUnits, withNoun } from '@/report/format/amounts'
+import { sportOf } from '@/report/format/sports'
 
 import { TypeRow } from './type-row'
 

@@ -5,7 +5,7 @@ import { PendingRead } from '@/components/notices/pending-read'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
 import { schemeStyles } from '@/hooks/use-colors'
-import { distinctName } from '@/report/source-text'
+import { distinctName } from '@/report/format/source-text'
 import { GAP } from '@/theme/metrics'
 
 import { Preferences } from './preferences'

@@ -1,6 +1,6 @@
 import { SwitchRow } from '@/components/ui/switch-row'
 import { schemeStyles } from '@/hooks/use-colors'
-import { suppliesText } from '@/report/source-text'
+import { suppliesText } from '@/report/format/source-text'
 import { setExcluded, useExclusions } from '@/stores/exclusions'
 import { GAP } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'

@@ -8,7 +8,7 @@ import { outlined } from '@/theme/outlined'
 import { RecapCard } from './card/recap-card'
 
 import type { Size } from '@/components/charts/drawing'
-import type { CardContent } from '@/report/card-content'
+import type { CardContent } from '@/report/card/card'
 import type { ReactElement, Ref } from 'react'
 
 export interface CardPreviewProps {

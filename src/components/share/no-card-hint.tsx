@@ -1,6 +1,6 @@
 import { AnnouncedLabel } from '@/components/ui/announced-label'
 import { isAllRefused } from '@/core/figure-status'
-import { historyLine } from '@/report/period-text'
+import { historyLine } from '@/report/format/period-text'
 import { isBlank } from '@/report/sections'
 
 import type { RecapResult } from '@/core/types'

@@ -11,7 +11,7 @@ import { CardPreview } from './card-preview'
 
 import type { CardPreviewProps } from './card-preview'
 import type { Size } from '@/components/charts/drawing'
-import type { CardContent } from '@/report/card-content'
+import type { CardContent } from '@/report/card/card'
 import type { ReactElement, ReactNode, Ref } from 'react'
 
 interface PreviewAreaProps {

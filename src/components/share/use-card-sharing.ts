@@ -4,7 +4,7 @@ import { shareCardImage } from '@/lib/card-image'
 import { withFailureLog } from '@/lib/failure-log'
 import { showError } from '@/stores/toast'
 
-import type { CardContent } from '@/report/card-content'
+import type { CardContent } from '@/report/card/card'
 import type { RefObject } from 'react'
 import type { View } from 'react-native'
 

@@ -1,6 +1,6 @@
 import { FactRow } from '@/components/ui/fact-row'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { dateAndClock, workoutFigures } from '@/report/workout-text'
+import { dateAndClock, workoutFigures } from '@/report/format/workout-text'
 
 import type { HealthWorkout, KeptWorkout } from '@/core/types'
 import type { ReactElement } from 'react'

@@ -6,8 +6,8 @@ import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { Row } from '@/components/ui/row'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
-import { sportOf } from '@/report/sports'
-import { detailRemarks, mergedLine } from '@/report/workout-text'
+import { sportOf } from '@/report/format/sports'
+import { detailRemarks, mergedLine } from '@/report/format/workout-text'
 
 import { RecordFacts } from './record-facts'
 

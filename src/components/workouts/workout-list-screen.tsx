@@ -1,7 +1,7 @@
 import { PendingRead } from '@/components/notices/pending-read'
 import { Page } from '@/components/ui/page'
 import { ScrollBody } from '@/components/ui/scroll-body'
-import { periodTitle } from '@/report/period-text'
+import { periodTitle } from '@/report/format/period-text'
 
 import { useLinkedRecap } from './period-link'
 import { WorkoutList } from './workout-list'

@@ -3,7 +3,7 @@ import { iphone } from '@test/phone-readers'
 
 import { dailyInstants, HOUR_MS } from '@/core/calendar'
 import { figureOf } from '@/report/figures'
-import { historyLine } from '@/report/period-text'
+import { historyLine } from '@/report/format/period-text'
 
 const NOW = '2025-12-31T20:00'
 const YEAR = { kind: 'year', date: '2025-01-01' }

@@ -4,7 +4,7 @@ import { cardOptions, COMBINATIONS } from '@test/cards'
 
 import { CAP_HEIGHT } from '@/components/charts/drawing'
 import { widthOf } from '@/components/charts/text-fit'
-import { cardContentOf } from '@/report/card-content'
+import { cardContentOf } from '@/report/card/card'
 import { CARD_SIZE } from '@/theme/metrics'
 
 import { layOutCard } from './card-layout'

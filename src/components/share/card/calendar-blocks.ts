@@ -3,16 +3,16 @@ import clamp from 'lodash/clamp'
 import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
 import { drawTrainingBars } from '@/components/charts/draw-training-bars'
 import { after, below, labelIn, muted } from '@/components/charts/drawing'
-import { countOf } from '@/report/amounts'
+import { countOf } from '@/report/format/amounts'
 
 import { FINE } from './card-text'
 import { headlineBlock, stripBlock, unitWidth } from './draw-headline'
 
 import type { Block } from './stack'
 import type { Box, Shape } from '@/components/charts/drawing'
-import type { CardCalendar } from '@/report/card-calendar'
-import type { CardFigure } from '@/report/card-figures'
-import type { CalendarSection } from '@/report/card-workouts'
+import type { CardCalendar } from '@/report/card/calendar'
+import type { CardFigure } from '@/report/card/figures'
+import type { CalendarSection } from '@/report/card/workouts'
 
 export const PICTURE_HEIGHT = { bars: 300, dots: 560, weekOfDiscs: 84, max: 720 }
 /** Of the headline, where it stands to the left of a month's discs. */

@@ -10,7 +10,7 @@ import { groupsOf } from './section-blocks'
 import { drawStack } from './stack'
 
 import type { Box, Line, Run, Shape } from '@/components/charts/drawing'
-import type { CardContent, CardSection } from '@/report/card-content'
+import type { CardContent, CardSection } from '@/report/card/card'
 import type { Paint } from '@/theme/palette'
 
 const MARGIN = 68

@@ -2,7 +2,7 @@ import { bold, muted } from '@/components/charts/drawing'
 import { shortened, widthOf } from '@/components/charts/text-fit'
 
 import type { Box, Line, Run } from '@/components/charts/drawing'
-import type { CardFigure, Change } from '@/report/card-figures'
+import type { CardFigure, Change } from '@/report/card/figures'
 
 // How the card sets its text. Sizes are in pixels of the image.
 

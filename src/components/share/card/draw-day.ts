@@ -7,8 +7,8 @@ import { drawColumn, heroEms, stripBlock } from './draw-headline'
 
 import type { Block } from './stack'
 import type { Box, Run, Shape } from '@/components/charts/drawing'
-import type { DaySection, DayWorkout } from '@/report/card-day'
-import type { Sport } from '@/report/sports'
+import type { DaySection, DayWorkout } from '@/report/card/day'
+import type { Sport } from '@/report/format/sports'
 
 const WORKOUT_HEIGHT = { min: 164, max: 310, alone: 440 }
 const WORKOUT_GAP = 72

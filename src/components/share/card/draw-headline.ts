@@ -6,8 +6,8 @@ import { columnsOf } from './stack'
 
 import type { Block } from './stack'
 import type { Box, Line, Run, Shape } from '@/components/charts/drawing'
-import type { CardFigure } from '@/report/card-figures'
-import type { Sport } from '@/report/sports'
+import type { CardFigure } from '@/report/card/figures'
+import type { Sport } from '@/report/format/sports'
 
 interface Headline {
   hero: CardFigure

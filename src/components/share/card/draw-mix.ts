@@ -9,7 +9,7 @@ import { FINE, lineOf, sizeToFit } from './card-text'
 
 import type { Block } from './stack'
 import type { Box, Run, Shape } from '@/components/charts/drawing'
-import type { MixSection, SportRow } from '@/report/card-sports'
+import type { MixSection, SportRow } from '@/report/card/type-breakdown'
 
 const BAR_HEIGHT = 24
 const BAR_ROOM = BAR_HEIGHT + 12

@@ -9,7 +9,7 @@ import { DAY_GLOW, GLOW_OPACITY, SCHEME_COLORS } from '@/theme/palette'
 
 import { glowOf, layOutCard } from './card-layout'
 
-import type { CardContent } from '@/report/card-content'
+import type { CardContent } from '@/report/card/card'
 import type { ReactElement, Ref } from 'react'
 
 /** How much of its strength the glow has left at each distance from the corner. */

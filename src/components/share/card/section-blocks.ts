@@ -10,10 +10,10 @@ import { columnsOf, minHeightOf } from './stack'
 
 import type { Block } from './stack'
 import type { Box, Run, Shape, Size } from '@/components/charts/drawing'
-import type { BarChart } from '@/report/bar-chart'
-import type { CardSection } from '@/report/card-content'
-import type { BarsSection } from '@/report/card-daily'
-import type { MixSection } from '@/report/card-sports'
+import type { BarsSection } from '@/report/card/bars'
+import type { CardSection } from '@/report/card/card'
+import type { MixSection } from '@/report/card/type-breakdown'
+import type { BarChart } from '@/report/charts/bar-chart'
 
 const GAP = 48
 const LINE_PITCH = 48

@@ -1,16 +1,16 @@
 import { onlyTypeOf } from '@/core/measure'
 
-import { cardCalendarOf } from './card-calendar'
-import { cardFigures } from './card-figures'
-import { leadingWorkouts } from './card-sports'
-import { figureOf, typeFiguresOf } from './figures'
-import { longestWorkout } from './longest-workout'
-import { SECTION_TABLE } from './sections'
-import { sportOf } from './sports'
+import { figureOf, typeFiguresOf } from '../figures'
+import { sportOf } from '../format/sports'
+import { longestWorkout } from '../longest-workout'
+import { SECTION_TABLE } from '../sections'
+import { cardCalendarOf } from './calendar'
+import { cardFigures } from './figures'
+import { leadingWorkouts } from './type-breakdown'
 
-import type { CardCalendar } from './card-calendar'
-import type { CardFigure, CardInput, FigureDraft } from './card-figures'
-import type { Sport } from './sports'
+import type { Sport } from '../format/sports'
+import type { CardCalendar } from './calendar'
+import type { CardFigure, CardInput, FigureDraft } from './figures'
 import type { KeptWorkout } from '@/core/types'
 
 export interface CalendarSection {

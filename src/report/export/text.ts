@@ -1,12 +1,12 @@
 import { isoDate, shiftDays } from '@/core/calendar'
 import { isBlankNote } from '@/core/notes'
 
-import { countOf } from './amounts'
-import { dailyPart } from './export-daily'
-import { resultsPart } from './export-results'
-import { cutoffClock, historyLine, periodTitle } from './period-text'
+import { countOf } from '../format/amounts'
+import { cutoffClock, historyLine, periodTitle } from '../format/period-text'
+import { dailyPart } from './daily'
+import { resultsPart } from './results'
 
-import type { ExportInput } from './export-input'
+import type { ExportInput } from './input'
 import type { CountedWindow } from '@/core/types'
 
 export const QUESTIONS = [

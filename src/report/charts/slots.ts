@@ -4,7 +4,7 @@ import range from 'lodash/range'
 import { dailyInstants, datesTouched } from '@/core/calendar'
 import { firstWhere } from '@/core/spans'
 
-import { dayName } from './period-text'
+import { dayName } from '../format/period-text'
 
 import type { PeriodKind, RecapResult } from '@/core/types'
 

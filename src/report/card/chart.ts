@@ -1,14 +1,14 @@
 import { format } from 'date-fns/format'
 import maxBy from 'lodash/maxBy'
 
-import { countOf, formatAmount, inShownUnits } from './amounts'
-import { barChartOf } from './bar-chart'
-import { FIGURE_KINDS } from './figures'
-import { MONTH_NAMES } from './period-text'
+import { barChartOf } from '../charts/bar-chart'
+import { FIGURE_KINDS } from '../figures'
+import { countOf, formatAmount, inShownUnits } from '../format/amounts'
+import { MONTH_NAMES } from '../format/period-text'
 
-import type { Bar, BarChart } from './bar-chart'
-import type { CardInput } from './card-figures'
-import type { ChartedKey } from './figures'
+import type { Bar, BarChart } from '../charts/bar-chart'
+import type { ChartedKey } from '../figures'
+import type { CardInput } from './figures'
 
 /** A month with fewer recorded days may be the tallest by chance. */
 const MIN_DAYS_FOR_CALLOUT = 10

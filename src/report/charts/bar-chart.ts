@@ -4,13 +4,13 @@ import upperFirst from 'lodash/upperFirst'
 
 import { averageOf, coverageOf, readableDays } from '@/core/averages'
 
-import { amountText, formatAmount, formatCount, inUserUnit, withNoun } from './amounts'
-import { FIGURE_KINDS, figureOf } from './figures'
-import { cutoffClock, MONTH_NAMES, WEEKDAY_INITIALS } from './period-text'
+import { FIGURE_KINDS, figureOf } from '../figures'
+import { amountText, formatAmount, formatCount, inUserUnit, withNoun } from '../format/amounts'
+import { cutoffClock, MONTH_NAMES, WEEKDAY_INITIALS } from '../format/period-text'
 import { bySlot, dateSlots, monthSlots, readoutOf } from './slots'
 
-import type { Amount } from './amounts'
-import type { ChartedKey } from './figures'
+import type { ChartedKey } from '../figures'
+import type { Amount } from '../format/amounts'
 import type { Readout, Slot } from './slots'
 import type { DayMetric } from '@/core/averages'
 import type { Coverage, DisplaySettings, PeriodKind, RecapResult, Units } from '@/core/types'

@@ -4,12 +4,12 @@ import orderBy from 'lodash/orderBy'
 
 import { measureOf, onlyTypeOf, sumIn } from '@/core/measure'
 
-import { formatAmount, inShownUnits, inUserUnit } from './amounts'
+import { formatAmount, inShownUnits, inUserUnit } from '../format/amounts'
+import { sportOf } from '../format/sports'
 import { bySlot, dateSlots, monthSlots } from './slots'
-import { sportOf } from './sports'
 
+import type { Sport } from '../format/sports'
 import type { Slot } from './slots'
-import type { Sport } from './sports'
 import type { Measure } from '@/core/measure'
 import type { DisplaySettings, KeptWorkout, PeriodKind, RecapResult, WeekStart } from '@/core/types'
 

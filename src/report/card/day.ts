@@ -4,17 +4,17 @@ import uniqBy from 'lodash/uniqBy'
 
 import { WORKOUT_FIGURES } from '@/core/types'
 
-import { WORKOUT_DECIMALS } from './amounts'
-import { cardFigures, uncompared } from './card-figures'
-import { leadingWorkouts } from './card-sports'
-import { byCount, namedType, totalsExcept } from './card-workouts'
-import { figureOf, typeFiguresOf } from './figures'
-import { SECTION_TABLE } from './sections'
-import { sportOf } from './sports'
+import { figureOf, typeFiguresOf } from '../figures'
+import { WORKOUT_DECIMALS } from '../format/amounts'
+import { sportOf } from '../format/sports'
+import { SECTION_TABLE } from '../sections'
+import { cardFigures, uncompared } from './figures'
+import { leadingWorkouts } from './type-breakdown'
+import { byCount, namedType, totalsExcept } from './workouts'
 
-import type { CardFigure, CardInput, FigureDraft } from './card-figures'
-import type { WorkoutsKey } from './card-workouts'
-import type { Sport } from './sports'
+import type { Sport } from '../format/sports'
+import type { CardFigure, CardInput, FigureDraft } from './figures'
+import type { WorkoutsKey } from './workouts'
 import type { KeptWorkout, WorkoutFigure } from '@/core/types'
 
 export interface DayWorkout {

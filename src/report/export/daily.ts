@@ -5,17 +5,17 @@ import without from 'lodash/without'
 
 import { isoDate } from '@/core/calendar'
 
-import { formatWithUnit, WORKOUT_DECIMALS } from './amounts'
-import { NO_DATA, NOT_READ } from './export-input'
-import { FIGURE_KINDS } from './figures'
-import { chartedKeys, isBlank, SECTIONS } from './sections'
-import { bySlot, dateSlots } from './slots'
-import { kindsText } from './source-text'
-import { sportOf } from './sports'
-import { longerCopyRemark, timeAndDistance } from './workout-text'
+import { bySlot, dateSlots } from '../charts/slots'
+import { FIGURE_KINDS } from '../figures'
+import { formatWithUnit, WORKOUT_DECIMALS } from '../format/amounts'
+import { kindsText } from '../format/source-text'
+import { sportOf } from '../format/sports'
+import { longerCopyRemark, timeAndDistance } from '../format/workout-text'
+import { chartedKeys, isBlank, SECTIONS } from '../sections'
+import { NO_DATA, NOT_READ } from './input'
 
-import type { ExportInput } from './export-input'
-import type { ChartedKey } from './figures'
+import type { ChartedKey } from '../figures'
+import type { ExportInput } from './input'
 import type { DayFigures, KeptWorkout, RecapResult, Units } from '@/core/types'
 
 const DAILY_NAMES: Record<ChartedKey, string> = {

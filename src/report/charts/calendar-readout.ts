@@ -1,14 +1,14 @@
 import { totalsByType } from '@/core/type-totals'
 
-import { countOf, unitOf } from './amounts'
+import { countOf, unitOf } from '../format/amounts'
+import { sportOf } from '../format/sports'
+import { timeAndDistance, timeText, totalsLine } from '../format/workout-text'
 import { bySlot, readoutOf } from './slots'
-import { sportOf } from './sports'
 import { slotsOf } from './training-calendar'
-import { timeAndDistance, timeText, totalsLine } from './workout-text'
 
+import type { FilteredWorkouts } from '../workout-subsets'
 import type { Readout } from './slots'
 import type { TrainingCalendar } from './training-calendar'
-import type { FilteredWorkouts } from './workout-subsets'
 import type { KeptWorkout, Units } from '@/core/types'
 
 // What Recap says above the training calendar.

@@ -2,12 +2,12 @@ import sumBy from 'lodash/sumBy'
 
 import { mainSportWorkouts } from '@/core/main-sport'
 
-import { amountText, inShownUnits, roundMagnitude } from './amounts'
-import { isWorthShowing, typeFiguresOf } from './figures'
-import { sportOf } from './sports'
+import { isWorthShowing, typeFiguresOf } from '../figures'
+import { amountText, inShownUnits, roundMagnitude } from '../format/amounts'
+import { sportOf } from '../format/sports'
 
-import type { CardInput } from './card-figures'
-import type { Sport } from './sports'
+import type { Sport } from '../format/sports'
+import type { CardInput } from './figures'
 import type { KeptWorkout } from '@/core/types'
 
 export interface SportRow {

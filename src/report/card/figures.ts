@@ -1,10 +1,10 @@
-import { formatAmount, withNoun } from './amounts'
-import { isRise, percentText } from './deltas'
-import { isWorthShowing } from './figures'
+import { isRise, percentText } from '../deltas'
+import { isWorthShowing } from '../figures'
+import { formatAmount, withNoun } from '../format/amounts'
 
-import type { Amount } from './amounts'
-import type { Figure } from './figures'
-import type { CardOptions } from './sections'
+import type { Figure } from '../figures'
+import type { Amount } from '../format/amounts'
+import type { CardOptions } from '../sections'
 import type { DisplaySettings, KeptWorkout, RecapResult, TypeTotals } from '@/core/types'
 
 export interface CardInput {

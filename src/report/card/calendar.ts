@@ -2,14 +2,14 @@ import { format } from 'date-fns/format'
 import difference from 'lodash/difference'
 import sumBy from 'lodash/sumBy'
 
-import { unitOf } from './amounts'
-import { rowCountOf } from './card-sports'
-import { sportOf } from './sports'
-import { peakSlot, slotsOf, trainingCalendarOf } from './training-calendar'
+import { peakSlot, slotsOf, trainingCalendarOf } from '../charts/training-calendar'
+import { unitOf } from '../format/amounts'
+import { sportOf } from '../format/sports'
+import { rowCountOf } from './type-breakdown'
 
-import type { CardInput } from './card-figures'
-import type { Sport } from './sports'
-import type { CalendarSlot, TrainingCalendar } from './training-calendar'
+import type { CalendarSlot, TrainingCalendar } from '../charts/training-calendar'
+import type { Sport } from '../format/sports'
+import type { CardInput } from './figures'
 
 export interface CardCalendar extends TrainingCalendar {
   form: 'bars' | 'discs' | 'dots'

@@ -2,7 +2,7 @@ import { app, at, energy, METRIC, recapOf, sleep, steps, workout } from '@test/b
 
 import { DATA_KINDS } from '@/core/types'
 
-import { exportText } from './export-text'
+import { exportText } from './text'
 
 const EVERYTHING = { includeNote: true, includeDaily: true, questionId: 'compare' }
 const HEADINGS = ['Period', 'Notes', 'Retrospective results', 'Daily data', 'Question']

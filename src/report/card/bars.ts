@@ -1,12 +1,12 @@
-import { countOf, formatCount } from './amounts'
-import { cardChartOf } from './card-chart'
-import { cardFigures, uncompared } from './card-figures'
-import { FIGURE_KINDS, figureOf, isCharted, isWorthShowing } from './figures'
+import { FIGURE_KINDS, figureOf, isCharted, isWorthShowing } from '../figures'
+import { countOf, formatCount } from '../format/amounts'
+import { cardChartOf } from './chart'
+import { cardFigures, uncompared } from './figures'
 
-import type { BarChart } from './bar-chart'
-import type { CardFigure, CardInput, FigureDraft } from './card-figures'
-import type { ChartedKey } from './figures'
-import type { Section } from './sections'
+import type { BarChart } from '../charts/bar-chart'
+import type { ChartedKey } from '../figures'
+import type { Section } from '../sections'
+import type { CardFigure, CardInput, FigureDraft } from './figures'
 
 /** Daily activity or Sleep. */
 export interface BarsSection {

@@ -6,8 +6,8 @@ import pick from 'lodash/pick'
 
 import { PERIOD_KINDS } from '@/core/types'
 
-import { cardContentOf } from './card-content'
-import { SECTIONS } from './sections'
+import { SECTIONS } from '../sections'
+import { cardContentOf } from './card'
 
 const FIGURES = Object.fromEntries(SECTIONS.map(({ id, figures }) => [id, figures]))
 const FIELDS = { ...FIGURES, types: ['byType'], daily: [...FIGURES.daily, 'coverage'] }

@@ -3,10 +3,12 @@ import compact from 'lodash/compact'
 
 import { isAllRefused } from '@/core/figure-status'
 
-import { amountText, countOf, withNoun } from './amounts'
-import { deltaInWords } from './deltas'
-import { NO_DATA, NOT_READ } from './export-input'
-import { figureOf, hasAmount, lapsedTypes, typeFiguresOf } from './figures'
+import { bySlot, monthSlots } from '../charts/slots'
+import { deltaInWords } from '../deltas'
+import { figureOf, hasAmount, lapsedTypes, typeFiguresOf } from '../figures'
+import { amountText, countOf, withNoun } from '../format/amounts'
+import { sportOf } from '../format/sports'
+import { totalsLine } from '../format/workout-text'
 import {
   estimateRemark,
   exclusionRemark,
@@ -15,15 +17,13 @@ import {
   previousTimerRemark,
   timerRemark,
   unreadableRemark,
-} from './remarks'
-import { emptyLineOf, isBlank, isUnused, SECTION_TABLE, SECTIONS } from './sections'
-import { bySlot, monthSlots } from './slots'
-import { sportOf } from './sports'
-import { totalsLine } from './workout-text'
+} from '../remarks'
+import { emptyLineOf, isBlank, isUnused, SECTION_TABLE, SECTIONS } from '../sections'
+import { NO_DATA, NOT_READ } from './input'
 
-import type { ExportInput } from './export-input'
-import type { Figure } from './figures'
-import type { Section } from './sections'
+import type { Figure } from '../figures'
+import type { Section } from '../sections'
+import type { ExportInput } from './input'
 import type { RecapResult } from '@/core/types'
 
 /** An iPhone answers a refusal with no records, so a blank period is never called rest. */
