@@ -1,4 +1,4 @@
-import { layOutCard } from '@/components/share/card/card-layout'
+import { layOutCard } from '@/drawing/card/card'
 import { cardContentOf } from '@/report/card/card'
 
 import { METRIC, recapOf } from './builders'

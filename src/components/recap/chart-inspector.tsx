@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 
-import { DrawingView } from '@/components/charts/drawing-view'
+import { DrawingView } from '@/components/ui/drawing-view'
 import { Label } from '@/components/ui/label'
 import { TextButton } from '@/components/ui/text-button'
 import { periodKey } from '@/core/periods'
@@ -15,8 +15,8 @@ import { CORNER, GAP, WIDEST_PHONE } from '@/theme/metrics'
 import { slotControls } from './slot-controls'
 
 import type { OpenPeriod } from './section-props'
-import type { ChartDrawing, ChartFrame } from '@/components/charts/drawing'
 import type { Period } from '@/core/types'
+import type { ChartDrawing, ChartFrame } from '@/drawing/shapes'
 import type { Readout, Slot } from '@/report/charts/slots'
 import type { ReactElement } from 'react'
 

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
-import { drawBars } from '@/components/charts/draw-bars'
 import { ChoiceBar } from '@/components/ui/choice-bar'
+import { drawBars } from '@/drawing/bar-chart'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { barChartOf, barReadout, totalLine } from '@/report/charts/bar-chart'
 import { FIGURE_KINDS } from '@/report/figures'

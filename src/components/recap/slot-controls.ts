@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler'
 
 import { acceptTap } from '@/lib/double-tap'
 
-import type { Box, Size } from '@/components/charts/drawing'
+import type { Box, Size } from '@/drawing/shapes'
 import type { Slot } from '@/report/charts/slots'
 import type { ViewProps } from 'react-native'
 import type { ComposedGesture } from 'react-native-gesture-handler'

@@ -1,9 +1,9 @@
 import upperFirst from 'lodash/upperFirst'
 
-import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
 import { LinkRow } from '@/components/ui/link-row'
 import { openWorkout } from '@/components/workouts/period-link'
 import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts'
+import { drawCalendar, weeksIn } from '@/drawing/training-calendar'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { calendarReadout, calendarSummary } from '@/report/charts/calendar-readout'
 import { slotsOf, trainingCalendarOf } from '@/report/charts/training-calendar'

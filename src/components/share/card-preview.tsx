@@ -5,9 +5,9 @@ import { POINTS_PER_CARD_PIXEL } from '@/lib/card-image'
 import { CARD_SIZE, CORNER } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
 
-import { RecapCard } from './card/recap-card'
+import { RecapCard } from './recap-card'
 
-import type { Size } from '@/components/charts/drawing'
+import type { Size } from '@/drawing/shapes'
 import type { CardContent } from '@/report/card/card'
 import type { ReactElement, Ref } from 'react'
 

@@ -10,7 +10,7 @@ import { schemeStyles } from '@/hooks/use-colors'
 import { CardPreview } from './card-preview'
 
 import type { CardPreviewProps } from './card-preview'
-import type { Size } from '@/components/charts/drawing'
+import type { Size } from '@/drawing/shapes'
 import type { CardContent } from '@/report/card/card'
 import type { ReactElement, ReactNode, Ref } from 'react'
 

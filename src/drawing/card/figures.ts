@@ -1,11 +1,10 @@
-import { after, bold, CAP_HEIGHT, iconIn } from '@/components/charts/drawing'
-import { widthOf } from '@/components/charts/text-fit'
-
-import { changeRuns, figureLines, figureRuns, FINE, lineOf, sizeToFit, widest } from './card-text'
+import { after, bold, CAP_HEIGHT, iconIn } from '../shapes'
+import { widthOf } from '../text-fit'
 import { columnsOf } from './stack'
+import { changeRuns, figureLines, figureRuns, FINE, lineOf, sizeToFit, widest } from './text'
 
+import type { Box, Line, Run, Shape } from '../shapes'
 import type { Block } from './stack'
-import type { Box, Line, Run, Shape } from '@/components/charts/drawing'
 import type { CardFigure } from '@/report/card/figures'
 import type { Sport } from '@/report/format/sports'
 

@@ -3,10 +3,10 @@ import sumBy from 'lodash/sumBy'
 import { peakSlot, slotsOf } from '@/report/charts/training-calendar'
 import { MONTH_NAMES, WEEKDAY_INITIALS } from '@/report/format/period-text'
 
-import { bold, calloutRuns, disc, gridOf, iconIn, labelOver, labelUnder, muted, paintOf, pill } from './drawing'
+import { bold, calloutRuns, disc, gridOf, iconIn, labelOver, labelUnder, muted, paintOf, pill } from './shapes'
 import { widthOf } from './text-fit'
 
-import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
+import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './shapes'
 import type { CalendarSlot, Training, TrainingCalendar } from '@/report/charts/training-calendar'
 
 const ICON_SHARE = 0.7

@@ -1,15 +1,15 @@
 import clamp from 'lodash/clamp'
 
-import { drawCalendar, weeksIn } from '@/components/charts/draw-calendar'
-import { drawTrainingBars } from '@/components/charts/draw-training-bars'
-import { after, below, labelIn, muted } from '@/components/charts/drawing'
 import { countOf } from '@/report/format/amounts'
 
-import { FINE } from './card-text'
-import { headlineBlock, stripBlock, unitWidth } from './draw-headline'
+import { after, below, labelIn, muted } from '../shapes'
+import { drawTrainingBars } from '../training-bars'
+import { drawCalendar, weeksIn } from '../training-calendar'
+import { headlineBlock, stripBlock, unitWidth } from './figures'
+import { FINE } from './text'
 
+import type { Box, Shape } from '../shapes'
 import type { Block } from './stack'
-import type { Box, Shape } from '@/components/charts/drawing'
 import type { CardCalendar } from '@/report/card/calendar'
 import type { CardFigure } from '@/report/card/figures'
 import type { CalendarSection } from '@/report/card/workouts'

@@ -10,7 +10,7 @@ import { schemeStyles } from '@/hooks/use-colors'
 import { FONT } from '@/theme/fonts'
 import { DIM_OPACITY } from '@/theme/palette'
 
-import type { Line, Mark, Run, Shape, Size } from './drawing'
+import type { Line, Mark, Run, Shape, Size } from '@/drawing/shapes'
 import type { Colors } from '@/theme/palette'
 import type { ReactElement, ReactNode } from 'react'
 import type { TextStyle } from 'react-native'

@@ -2,7 +2,7 @@ import { METRIC, recapOf, steps } from '@test/builders'
 
 import { barChartOf } from '@/report/charts/bar-chart'
 
-import { drawBars } from './draw-bars'
+import { drawBars } from './bar-chart'
 
 const quantities = Object.entries({ '03': 4500, '04': 9000, '06': 3000 })
   .map(([day, value]) => steps(`2025-03-${day}T09:00`, 60, value))

@@ -1,12 +1,11 @@
 import clamp from 'lodash/clamp'
 
-import { after, below, bold, CAP_HEIGHT, disc, iconIn, paintOf, pill } from '@/components/charts/drawing'
+import { after, below, bold, CAP_HEIGHT, disc, iconIn, paintOf, pill } from '../shapes'
+import { drawColumn, heroEms, stripBlock } from './figures'
+import { figureLines, figureRuns, lineOf, sizeToFit, widest } from './text'
 
-import { figureLines, figureRuns, lineOf, sizeToFit, widest } from './card-text'
-import { drawColumn, heroEms, stripBlock } from './draw-headline'
-
+import type { Box, Run, Shape } from '../shapes'
 import type { Block } from './stack'
-import type { Box, Run, Shape } from '@/components/charts/drawing'
 import type { DaySection, DayWorkout } from '@/report/card/day'
 import type { Sport } from '@/report/format/sports'
 

@@ -1,7 +1,7 @@
-import { bold, muted } from '@/components/charts/drawing'
-import { shortened, widthOf } from '@/components/charts/text-fit'
+import { bold, muted } from '../shapes'
+import { shortened, widthOf } from '../text-fit'
 
-import type { Box, Line, Run } from '@/components/charts/drawing'
+import type { Box, Line, Run } from '../shapes'
 import type { CardFigure, Change } from '@/report/card/figures'
 
 // How the card sets its text. Sizes are in pixels of the image.

@@ -2,13 +2,12 @@ import maxBy from 'lodash/maxBy'
 import sum from 'lodash/sum'
 import uniq from 'lodash/uniq'
 
-import { after, below, bold, CAP_HEIGHT, disc, gridOf, iconIn, muted, pill } from '@/components/charts/drawing'
-import { widthOf } from '@/components/charts/text-fit'
+import { after, below, bold, CAP_HEIGHT, disc, gridOf, iconIn, muted, pill } from '../shapes'
+import { widthOf } from '../text-fit'
+import { FINE, lineOf, sizeToFit } from './text'
 
-import { FINE, lineOf, sizeToFit } from './card-text'
-
+import type { Box, Run, Shape } from '../shapes'
 import type { Block } from './stack'
-import type { Box, Run, Shape } from '@/components/charts/drawing'
 import type { MixSection, SportRow } from '@/report/card/type-breakdown'
 
 const BAR_HEIGHT = 24

@@ -11,9 +11,9 @@ import {
   muted,
   pill,
   widthFor,
-} from './drawing'
+} from './shapes'
 
-import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
+import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './shapes'
 import type { BarChart } from '@/report/charts/bar-chart'
 import type { ChartedKey } from '@/report/figures'
 import type { Paint } from '@/theme/palette'

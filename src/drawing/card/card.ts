@@ -1,15 +1,15 @@
 import sumBy from 'lodash/sumBy'
 
-import { barPaint } from '@/components/charts/draw-bars'
-import { after, bold, CAP_HEIGHT, muted, paintOf, widthFor } from '@/components/charts/drawing'
-import { widthOf } from '@/components/charts/text-fit'
 import { CARD_SIZE } from '@/theme/metrics'
 
-import { FINE, lineOf, sizeToFit } from './card-text'
-import { groupsOf } from './section-blocks'
+import { barPaint } from '../bar-chart'
+import { after, bold, CAP_HEIGHT, muted, paintOf, widthFor } from '../shapes'
+import { widthOf } from '../text-fit'
+import { groupsOf } from './bars'
 import { drawStack } from './stack'
+import { FINE, lineOf, sizeToFit } from './text'
 
-import type { Box, Line, Run, Shape } from '@/components/charts/drawing'
+import type { Box, Line, Run, Shape } from '../shapes'
 import type { CardContent, CardSection } from '@/report/card/card'
 import type { Paint } from '@/theme/palette'
 

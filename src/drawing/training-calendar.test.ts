@@ -2,7 +2,7 @@ import { METRIC, recapOf, workout } from '@test/builders'
 
 import { trainingCalendarOf } from '@/report/charts/training-calendar'
 
-import { drawCalendar } from './draw-calendar'
+import { drawCalendar } from './training-calendar'
 
 function on(day, clock, minutes, activityType = 'running', distanceM = null) {
   return workout(`${day} ${clock}`, `2025-${day}T${clock}`, minutes, { activityType, distanceM })

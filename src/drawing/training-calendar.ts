@@ -2,10 +2,10 @@ import { placeInWeek } from '@/core/periods'
 import { peakSlot } from '@/report/charts/training-calendar'
 import { MONTH_NAMES, weekdayInitials } from '@/report/format/period-text'
 
-import { drawTrainingBars, idleMark, sportIcon } from './draw-training-bars'
-import { after, below, bold, centeredIn, disc, gridOf, labelIn, muted, paintOf, pill, widthFor } from './drawing'
+import { after, below, bold, centeredIn, disc, gridOf, labelIn, muted, paintOf, pill, widthFor } from './shapes'
+import { drawTrainingBars, idleMark, sportIcon } from './training-bars'
 
-import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './drawing'
+import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './shapes'
 import type { CalendarSlot, Training, TrainingCalendar } from '@/report/charts/training-calendar'
 
 /** Of a month's and a year's largest disc, the diameter of the smallest, which must still differ from a rest day. */

@@ -6,7 +6,7 @@ import range from 'lodash/range'
 import { DAY_MS } from '@/core/calendar'
 import { PERIOD_KINDS } from '@/core/types'
 
-import { glowOf, layOutCard } from './card-layout'
+import { glowOf, layOutCard } from './card'
 
 describe('one sport', () => {
   it('with distance leads with it, in a year with its biggest month', async () => {

@@ -1,16 +1,16 @@
 import { forAnyRecap } from '@test/card-arbitraries'
 import { cardOptions, COMBINATIONS } from '@test/cards'
 
-import { cardContentOf } from '@/report/card/card'
-import { barChartOf, barReadout, totalLine } from '@/report/charts/bar-chart'
-import { slotsOf, trainingCalendarOf } from '@/report/charts/training-calendar'
-import { deltaText } from '@/report/deltas'
-import { figureOf, typeFiguresOf } from '@/report/figures'
-import { amountText } from '@/report/format/amounts'
-import { sportOf } from '@/report/format/sports'
-import { workoutFigures } from '@/report/format/workout-text'
-import { longestWorkout } from '@/report/longest-workout'
-import { SECTION_TABLE } from '@/report/sections'
+import { barChartOf, barReadout, totalLine } from '../charts/bar-chart'
+import { slotsOf, trainingCalendarOf } from '../charts/training-calendar'
+import { deltaText } from '../deltas'
+import { figureOf, typeFiguresOf } from '../figures'
+import { amountText } from '../format/amounts'
+import { sportOf } from '../format/sports'
+import { workoutFigures } from '../format/workout-text'
+import { longestWorkout } from '../longest-workout'
+import { SECTION_TABLE } from '../sections'
+import { cardContentOf } from './card'
 
 // Reads each figure as a stranger would, by its words alone, and looks up the text that Recap has for those words.
 // It formats no number itself.

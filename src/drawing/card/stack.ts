@@ -1,9 +1,9 @@
 import sum from 'lodash/sum'
 import sumBy from 'lodash/sumBy'
 
-import { after, pill } from '@/components/charts/drawing'
+import { after, pill } from '../shapes'
 
-import type { Box, Shape } from '@/components/charts/drawing'
+import type { Box, Shape } from '../shapes'
 
 /** A part of the card that takes its full width. */
 export interface Block {

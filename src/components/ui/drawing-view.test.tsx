@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native'
 import { Path } from 'react-native-svg'
 
+import { bold, labelIn, pill } from '@/drawing/shapes'
 import { SCHEME_COLORS } from '@/theme/palette'
 
-import { bold, labelIn, pill } from './drawing'
 import { DrawingView } from './drawing-view'
 
 const colors = SCHEME_COLORS.light

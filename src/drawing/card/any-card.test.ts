@@ -2,12 +2,12 @@ import { forAnyRecap } from '@test/card-arbitraries'
 import { linesOf, textOf } from '@test/card-shapes'
 import { cardOptions, COMBINATIONS } from '@test/cards'
 
-import { CAP_HEIGHT } from '@/components/charts/drawing'
-import { widthOf } from '@/components/charts/text-fit'
 import { cardContentOf } from '@/report/card/card'
 import { CARD_SIZE } from '@/theme/metrics'
 
-import { layOutCard } from './card-layout'
+import { CAP_HEIGHT } from '../shapes'
+import { widthOf } from '../text-fit'
+import { layOutCard } from './card'
 
 /** The endless name, and what follows the unit of a corrupt figure. */
 const MAY_BE_CUT = /ww…|^[\d,.]{10,} /
