@@ -10,7 +10,7 @@ export async function contentOf(records, { shown = SECTION_IDS, comparison = tru
 }
 
 export const cardOf = async (...args) => layOutCard(await contentOf(...args))
-export const textOf = line => line.runs.map(run => run.text).join('').replace(/\s/g, ' ')
+export const textOf = line => line.pieces.map(piece => piece.text).join('').replace(/\s/g, ' ')
 export const linesOf = shapes => shapes.filter(shape => shape.kind === 'line')
 export const iconsOf = shapes => shapes.filter(shape => shape.kind === 'icon').map(icon => icon.name)
 

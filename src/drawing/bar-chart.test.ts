@@ -16,7 +16,7 @@ async function drawn(labels, ask, callout) {
     cells,
     marksOf: paint => shapes.filter(shape => shape.kind === 'mark' && shape.paint === paint),
     lines,
-    texts: lines.map(line => line.runs.map(run => run.text).join('').trim()),
+    texts: lines.map(line => line.pieces.map(piece => piece.text).join('').trim()),
   }
 }
 

@@ -2,7 +2,7 @@ import {
   after,
   below,
   bold,
-  calloutRuns,
+  calloutPieces,
   centeredIn,
   gridOf,
   labelIn,
@@ -88,8 +88,10 @@ function drawColumns(chart: BarChart, frame: BarFrame): ChartDrawing {
   const marks = labels === 'axis'
     ? [...drawAxis(chart, plot, frame), ...columns.filter((_, at) => bars[at].value !== null)]
     : columns
-  const label = callout && labelOver(columns[callout.index], calloutRuns(callout.value, callout.caption, textSize), box)
-  return { shapes: [...marks, ...ticks, ...label ? [label] : []], cells }
+  const shapes = [...marks, ...ticks]
+  if (callout)
+    shapes.push(labelOver(columns[callout.index], calloutPieces(callout.value, callout.caption, textSize), box))
+  return { shapes, cells }
 }
 
 export function drawBars(chart: BarChart, frame: BarFrame): ChartDrawing {

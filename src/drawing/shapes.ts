@@ -28,7 +28,7 @@ export interface Mark extends Box {
   form?: 'outline' | 'rightHalf' | 'dim'
 }
 
-export interface Run extends SizedText {
+export interface Piece extends SizedText {
   paint: Paint
   bold?: boolean
   isDelta?: boolean
@@ -37,7 +37,7 @@ export interface Run extends SizedText {
 /** One line of text. Its box is always wider than its text, since Android draws text wider than it is measured. */
 export interface Line {
   kind: 'line'
-  runs: Run[]
+  pieces: Piece[]
   x: number
   width: number
   baseline: number
@@ -95,41 +95,41 @@ export function iconIn({ x, y, width, height }: Box, name: IconName, size: numbe
   return { kind: 'icon', name, paint, size, x: x + width / 2, y: y + height / 2 }
 }
 
-export function widthFor(runs: readonly Run[]): number {
-  return widthOf(runs) + runs[0].size * 0.4
+export function widthFor(pieces: readonly Piece[]): number {
+  return widthOf(pieces) + pieces[0].size * 0.4
 }
 
 /** A chart's own label, level with the middle of `box`. A centered one may be wider than that. */
-export function labelIn(box: Box, runs: Run[], align: Line['align'] = 'center'): Line {
-  const width = align === 'center' ? Math.max(box.width, widthFor(runs)) : box.width
-  const baseline = box.y + (box.height + runs[0].size * CAP_HEIGHT) / 2
-  return { kind: 'line', runs, x: box.x + (box.width - width) / 2, width, baseline, align, decorative: true }
+export function labelIn(box: Box, pieces: Piece[], align: Line['align'] = 'center'): Line {
+  const width = align === 'center' ? Math.max(box.width, widthFor(pieces)) : box.width
+  const baseline = box.y + (box.height + pieces[0].size * CAP_HEIGHT) / 2
+  return { kind: 'line', pieces, x: box.x + (box.width - width) / 2, width, baseline, align, decorative: true }
 }
 
 /** A label above a bar, moved sideways where it would leave the chart. */
-export function labelOver(bar: Box, runs: Run[], chart: Box): Line {
-  const { size } = runs[0]
-  const line = labelIn({ ...bar, y: bar.y - size * 1.3, height: size }, runs)
-  const overhang = (line.width - widthOf(runs)) / 2
+export function labelOver(bar: Box, pieces: Piece[], chart: Box): Line {
+  const { size } = pieces[0]
+  const line = labelIn({ ...bar, y: bar.y - size * 1.3, height: size }, pieces)
+  const overhang = (line.width - widthOf(pieces)) / 2
   return { ...line, x: clamp(line.x, chart.x - overhang, chart.x + chart.width - line.width + overhang) }
 }
 
 /** A label at the foot of a bar's cell. */
-export function labelUnder(cell: Box, runs: Run[]): Line {
-  const { size } = runs[0]
-  return labelIn({ ...cell, y: cell.y + cell.height - size, height: size }, runs)
+export function labelUnder(cell: Box, pieces: Piece[]): Line {
+  const { size } = pieces[0]
+  return labelIn({ ...cell, y: cell.y + cell.height - size, height: size }, pieces)
 }
 
-export function muted(text: string, size: number): Run[] {
+export function muted(text: string, size: number): Piece[] {
   return [{ text, size, paint: 'muted' }]
 }
 
-export function bold(text: string, size: number, paint: Paint = 'ink'): Run[] {
+export function bold(text: string, size: number, paint: Paint = 'ink'): Piece[] {
   return [{ text, size, paint, bold: true }]
 }
 
 /** What is written over the bar that a chart singles out. */
-export function calloutRuns(value: string, caption: string, size: number): Run[] {
+export function calloutPieces(value: string, caption: string, size: number): Piece[] {
   return caption ? [...bold(value, size), ...muted(` ${caption}`, size)] : bold(value, size)
 }
 

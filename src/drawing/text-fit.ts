@@ -26,16 +26,16 @@ const WIDEST = 1.04
 const SLACK = 1.03
 
 /** Estimated and not measured, so that every phone makes the same choices before the first frame. */
-export function widthOf(runs: readonly SizedText[]): number {
+export function widthOf(pieces: readonly SizedText[]): number {
   const emsOf = (text: string): number => sumBy(Array.from(text), character => EMS.get(character) ?? WIDEST)
-  return sumBy(runs, ({ text, size }) => emsOf(text) * size * SLACK)
+  return sumBy(pieces, ({ text, size }) => emsOf(text) * size * SLACK)
 }
 
 /** Ends a text that is too wide with an ellipsis. */
-export function shortened<Run extends SizedText>(run: Run, width: number): Run {
-  const characters = Array.from(run.text).slice(0, Math.ceil(width / run.size * 4))
-  let { text } = run
-  while (characters.pop() !== undefined && widthOf([{ ...run, text }]) > width)
+export function shortened<Piece extends SizedText>(piece: Piece, width: number): Piece {
+  const characters = Array.from(piece.text).slice(0, Math.ceil(width / piece.size * 4))
+  let { text } = piece
+  while (characters.pop() !== undefined && widthOf([{ ...piece, text }]) > width)
     text = `${characters.join('')}…`
-  return { ...run, text }
+  return { ...piece, text }
 }

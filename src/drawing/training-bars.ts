@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy'
 import { peakSlot, slotsOf } from '@/report/charts/training-calendar'
 import { MONTH_NAMES, WEEKDAY_INITIALS } from '@/report/format/period-text'
 
-import { bold, calloutRuns, disc, gridOf, iconIn, labelOver, labelUnder, muted, paintOf, pill } from './shapes'
+import { bold, calloutPieces, disc, gridOf, iconIn, labelOver, labelUnder, muted, paintOf, pill } from './shapes'
 import { widthOf } from './text-fit'
 
 import type { Box, ChartDrawing, ChartFrame, Mark, Shape } from './shapes'
@@ -39,7 +39,7 @@ export function drawTrainingBars(calendar: TrainingCalendar, frame: ChartFrame, 
   const width = Math.min(cells[0].width * (isYear ? 0.84 : 0.72), textSize * 2.6)
   const cornerRadius = textSize * (isYear ? 0.35 : 0.7)
   const sliver = textSize / 4
-  const callout = calloutRuns(tallest.label, caption, textSize)
+  const callout = calloutPieces(tallest.label, caption, textSize)
   const labelRoom = Math.min(cells[0].width, 2 * cells[0].width - widthOf(callout))
   const labelsAll = !isYear && slots.every(slot => widthOf(bold(slot.label, textSize)) <= labelRoom)
 

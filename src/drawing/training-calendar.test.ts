@@ -21,7 +21,7 @@ const RUNS = [
   on('03-05', '07:00', 60, 'running', 20_000),
 ]
 
-const textOf = line => line.runs[0].text
+const textOf = line => line.pieces[0].text
 const middleOf = ({ x, y, baseline, width = 0, height = 0 }) => [x + width / 2, baseline ?? y + height / 2]
 
 /** What is drawn in each slot's cell, on Thursday 6 March. */
@@ -105,7 +105,7 @@ describe('a year', () => {
     expect(
       months
         .flatMap(month => month.lines)
-        .filter(line => line.runs[0].bold)
+        .filter(line => line.pieces[0].bold)
         .map(textOf),
     ).toEqual(['Mar', '25.0'])
   })

@@ -6,11 +6,11 @@ import { memo } from 'react'
 import { Text, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { FONT } from '@/theme/fonts'
 import { DIM_OPACITY } from '@/theme/palette'
+import { schemeStyles } from '@/hooks/use-colors'
 
-import type { Line, Mark, Run, Shape, Size } from '@/drawing/shapes'
+import type { Line, Mark, Piece, Shape, Size } from '@/drawing/shapes'
 import type { Colors } from '@/theme/palette'
 import type { ReactElement, ReactNode } from 'react'
 import type { TextStyle } from 'react-native'
@@ -36,10 +36,10 @@ function paths(shapes: readonly Shape[], colors: Colors): ReactElement[] {
   const groups = groupBy(shapes.filter(shape => shape.kind === 'mark'), mark => `${mark.form ?? ''} ${mark.paint}`)
   return sortBy(Object.keys(groups), key => key.startsWith('rightHalf')).map((key) => {
     const [{ form, paint, width }] = groups[key]
-    const look = form === 'outline'
+    const pen = form === 'outline'
       ? { fill: 'none', stroke: colors[paint], strokeWidth: Math.max(1, width / 10) }
       : { fill: colors[paint], fillOpacity: form === 'dim' ? DIM_OPACITY : 1 }
-    return <Path key={key} d={groups[key].map(pathOf).join('')} {...look} />
+    return <Path key={key} d={groups[key].map(pathOf).join('')} {...pen} />
   })
 }
 
@@ -49,14 +49,14 @@ interface Surface {
   scale: number
 }
 
-function fontOf({ size, paint, bold }: Run, { colors, scale }: Surface): TextStyle {
+function fontOf({ size, paint, bold }: Piece, { colors, scale }: Surface): TextStyle {
   const fontSize = size * scale
   const letterSpacing = bold ? fontSize * -0.03 : 0
   return { fontFamily: bold ? FONT.bold : FONT.medium, fontSize, letterSpacing, color: colors[paint] }
 }
 
-function placeOf({ runs, x, width, baseline, align = 'left' }: Line, scale: number): TextStyle {
-  const size = Math.max(...runs.map(run => run.size))
+function placeOf({ pieces, x, width, baseline, align = 'left' }: Line, scale: number): TextStyle {
+  const size = Math.max(...pieces.map(piece => piece.size))
   const top = (baseline - size * ASCENT) * scale
   return { left: x * scale, top, width: width * scale, lineHeight: size * LINE_HEIGHT * scale, textAlign: align }
 }
@@ -66,12 +66,12 @@ const Overlay = memo(({ shape, ...surface }: Surface & { shape: Exclude<Shape, M
   const { placed } = useStyles()
   const { colors, scale } = surface
   if (shape.kind === 'line') {
-    const [first, ...others] = shape.runs
+    const [first, ...others] = shape.pieces
     const style = [placed, fontOf(first, surface), placeOf(shape, scale)]
     return (
       <Text aria-hidden={shape.decorative} allowFontScaling={false} numberOfLines={1} style={style}>
         {first.text}
-        {others.map(run => <Text key={run.text} style={fontOf(run, surface)}>{run.text}</Text>)}
+        {others.map(piece => <Text key={piece.text} style={fontOf(piece, surface)}>{piece.text}</Text>)}
       </Text>
     )
   }

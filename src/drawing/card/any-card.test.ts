@@ -13,8 +13,8 @@ import { layOutCard } from './card'
 const MAY_BE_CUT = /ww…|^[\d,.]{10,} /
 
 function inkOf(line) {
-  const width = widthOf(line.runs)
-  const size = Math.max(...line.runs.map(run => run.size))
+  const width = widthOf(line.pieces)
+  const size = Math.max(...line.pieces.map(piece => piece.size))
   const left = line.x + (line.width - width) * ({ center: 0.5, right: 1 }[line.align] ?? 0)
   return {
     text: textOf(line),
@@ -35,19 +35,19 @@ function faultsOf(content) {
   const inks = lines.map(inkOf)
   const texts = inks.map(ink => ink.text)
   const [lead] = content.sections
-  const leadSport = lead.kind === 'mix' ? lead.rows[0].sport : lead.sport
-  const names = lines.filter(line => line.runs[0].text === leadSport?.name)
+  const leadSport = lead.kind === 'types' ? lead.rows[0].sport : lead.sport
+  const names = lines.filter(line => line.pieces[0].text === leadSport?.name)
   const leaves = ink => !(ink.left >= 20 && ink.right <= CARD_SIZE.width - 20 && ink.bottom < CARD_SIZE.height - 20)
-  const compares = lines.some(line => line.runs.some(run => run.isDelta))
+  const compares = lines.some(line => line.pieces.some(piece => piece.isDelta))
   return Object.entries({
-    'repeats its headline': names.slice(content.sections.some(({ kind }) => kind === 'mix') ? 1 : 0).map(textOf),
+    'repeats its headline': names.slice(content.sections.some(({ kind }) => kind === 'types') ? 1 : 0).map(textOf),
     'zero': texts.filter(text => /(?:^|\s)0(?:[.:]0+)?(?:[\s%×]|$)/.test(text)),
     'huge percentage': texts.filter(text => Number(text.match(/([\d,]+)%/)?.[1].replaceAll(',', '')) > 999),
     'odd delta': texts.filter(text => /was|new|[≈±]/.test(text)),
     'no number': texts.filter(text => /NaN|Infinity|undefined/.test(text)),
     'cut short': texts.filter(text => text.includes('…') && !MAY_BE_CUT.test(text)),
-    'small': lines.filter(line => line.runs.some(run => run.size < 34)).map(textOf),
-    'wider than its box': lines.filter(line => widthOf(line.runs) > line.width + 0.1).map(textOf),
+    'small': lines.filter(line => line.pieces.some(piece => piece.size < 34)).map(textOf),
+    'wider than its box': lines.filter(line => widthOf(line.pieces) > line.width + 0.1).map(textOf),
     'leaves the card': inks.filter(leaves).map(ink => ink.text),
     'overlaps': inks.flatMap((a, place) =>
       inks

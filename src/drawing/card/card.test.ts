@@ -154,7 +154,7 @@ describe('several sports', () => {
     sailing fishing fencing cricket curling bowling archery diving baseball climbing`.split(/\s+/)
   const many = count => TYPES.slice(0, count).map((type, place) => did(type, '2025-03-04T07:00', 50 - place))
 
-  it('draw the mix to scale', async () => {
+  it('draw the shares to scale', async () => {
     const workouts = [30, 20, 10].map((minutes, place) => did(TYPES[place], '2025-03-04T07:00', minutes))
     const widths = (await cardOf({ workouts })).filter(shape => shape.height === 24).map(part => part.width)
     expect(widths.map(width => Math.round((width / widths[0]) * 50))).toEqual([50, 33, 17])
@@ -172,7 +172,7 @@ describe('several sports', () => {
     }
   })
 
-  it('stack a year\'s months in the order of the rows, with the others in grey and no bar of the mix', async () => {
+  it('stack a year\'s months in the order of the rows, with the others in grey and no bar of the shares', async () => {
     const shapes = await cardOf({ workouts: [...many(6), did('yoga', '2025-05-04T07:00', 100)] }, { kind: 'year' })
     const parts = shapes.filter(({ kind, paint, width }) => kind === 'mark' && paint !== 'line' && width > 60)
     expect(parts.map(part => part.paint)).toEqual(['mindAndBody', 'running', 'cycling', 'other', 'mindAndBody'])
@@ -205,8 +205,8 @@ it('has no delta, and no footer, against an estimate', async () => {
 })
 
 it('highlights rises, and leaves drops quiet', async () => {
-  const runs = (await cardOf(EVERYTHING)).flatMap(shape => shape.runs ?? [])
-  const paintsOf = sign => [...new Set(runs.filter(run => run.text.includes(sign)).map(run => run.paint))]
+  const pieces = (await cardOf(EVERYTHING)).flatMap(shape => shape.pieces ?? [])
+  const paintsOf = sign => [...new Set(pieces.filter(piece => piece.text.includes(sign)).map(piece => piece.paint))]
   expect([paintsOf('▲'), paintsOf('▼')]).toEqual([['soft'], ['muted']])
 })
 

@@ -5,11 +5,15 @@ import { CARD_SIZE } from '@/theme/metrics'
 import { barPaint } from '../bar-chart'
 import { after, bold, CAP_HEIGHT, muted, paintOf, widthFor } from '../shapes'
 import { widthOf } from '../text-fit'
-import { groupsOf } from './bars'
-import { drawStack } from './stack'
+import { barsGroup, smallSectionsBlock } from './bars'
+import { dayGroups } from './day'
+import { drawStack, minHeightOf } from './stack'
 import { FINE, lineOf, sizeToFit } from './text'
+import { typesBlock, typesGroup } from './type-breakdown'
+import { sideBySideBlock, workoutsGroups } from './workouts'
 
-import type { Box, Line, Run, Shape } from '../shapes'
+import type { Box, Line, Piece, Shape, Size } from '../shapes'
+import type { Block } from './stack'
 import type { CardContent, CardSection } from '@/report/card/card'
 import type { Paint } from '@/theme/palette'
 
@@ -20,8 +24,8 @@ const TITLE_BASELINE = MARGIN + TITLE_SIZE * CAP_HEIGHT
 const FOOT_BASELINE = CARD_SIZE.height - 60
 const FOOT_PITCH = 44
 
-function rightLine(runs: Run[], baseline: number): Line {
-  return lineOf(runs, after(PAGE, PAGE.width - widthFor(runs)), baseline, 'right')
+function rightLine(pieces: Piece[], baseline: number): Line {
+  return lineOf(pieces, after(PAGE, PAGE.width - widthFor(pieces)), baseline, 'right')
 }
 
 function drawTitle({ title, inProgress }: CardContent): Line[] {
@@ -42,18 +46,44 @@ function drawFootnote(text: string): Line[] {
   return [lineOf(muted(first, FINE), PAGE, FOOT_BASELINE - FOOT_PITCH), ...drawFootnote(second)]
 }
 
+function leadGroups(lead: CardSection, alone: boolean, width: number): Block[][] {
+  switch (lead.kind) {
+    case 'workouts': return workoutsGroups(lead, alone, width)
+    case 'day': return dayGroups(lead)
+    case 'types': return [typesGroup(lead, width)]
+    case 'bars': return [barsGroup(lead, width)]
+  }
+}
+
+/** The first section has the hero and the large picture, which the sports' rows explain. The others share a row. */
+function groupsOf([lead, ...later]: CardSection[], { width, height }: Size): Block[][] {
+  const [first, ...rest] = leadGroups(lead, later.length === 0, width)
+  const types = later.find(section => section.kind === 'types')
+  const above = [types ? [...first, typesBlock(types)] : first, ...rest]
+  const small = later.filter(section => section.kind === 'bars')
+  if (small.length === 0)
+    return above
+  const plain = [smallSectionsBlock(small, false)]
+  const fitsAbove = (last: Block[]): boolean => minHeightOf([...above, last]) <= height
+  if (types && lead.kind === 'workouts' && lead.calendar.form === 'discs' && !fitsAbove(plain))
+    return [[sideBySideBlock(lead), typesBlock(types)], plain]
+  const withBars = [smallSectionsBlock(small, true)]
+  const hasBars = !types && small.some(({ chart }) => chart && chart.kind !== 'day')
+  return [...above, hasBars && fitsAbove(withBars) ? withBars : plain]
+}
+
 function paintOfLead(section: CardSection): Paint {
   switch (section.kind) {
-    case 'calendar': return paintOf(section.sport)
+    case 'workouts': return paintOf(section.sport)
     case 'day': return paintOf(section.workouts[0].sport)
-    case 'mix': return section.rows[0].sport.family
+    case 'types': return section.rows[0].sport.family
     case 'bars': return barPaint(section.key)
   }
 }
 
 /** The colour of the light in the card's corner: the top sport's where sports are shown, or the first section's. */
 export function glowOf({ sections }: CardContent): Paint {
-  return paintOfLead(sections.find(section => section.kind === 'mix') ?? sections[0])
+  return paintOfLead(sections.find(section => section.kind === 'types') ?? sections[0])
 }
 
 /** Every shape of the card, in the order in which a screen reader takes them. */
@@ -63,8 +93,8 @@ export function layOutCard(content: CardContent): Shape[] {
   const bottom = footnote[0].baseline - FINE * CAP_HEIGHT - 48
   const room = { ...PAGE, y: top, height: bottom - top }
   const body = drawStack(groupsOf(content.sections, room), room)
-  const hasDelta = body.some(shape => shape.kind === 'line' && shape.runs.some(run => run.isDelta))
+  const hasDelta = body.some(shape => shape.kind === 'line' && shape.pieces.some(piece => piece.isDelta))
   const footer = hasDelta || content.historyNote ? [...footnote, WORDMARK] : [WORDMARK]
   const shapes = [...drawTitle(content), ...body, ...footer]
-  return shapes.filter(shape => shape.kind !== 'line' || shape.runs.some(run => run.text !== ''))
+  return shapes.filter(shape => shape.kind !== 'line' || shape.pieces.some(piece => piece.text !== ''))
 }

@@ -2,9 +2,9 @@ import clamp from 'lodash/clamp'
 
 import { after, below, bold, CAP_HEIGHT, disc, iconIn, paintOf, pill } from '../shapes'
 import { drawColumn, heroEms, stripBlock } from './figures'
-import { figureLines, figureRuns, lineOf, sizeToFit, widest } from './text'
+import { figureLines, figurePieces, lineOf, sizeToFit, widest } from './text'
 
-import type { Box, Run, Shape } from '../shapes'
+import type { Box, Piece, Shape } from '../shapes'
 import type { Block } from './stack'
 import type { DaySection, DayWorkout } from '@/report/card/day'
 import type { Sport } from '@/report/format/sports'
@@ -17,12 +17,12 @@ const MORE_ROOM = 76
 export function drawSportName(sport: Sport | null, box: Box): Shape[] {
   const badge = { ...box, width: box.height }
   const place = after(box, box.height * 1.22)
-  const runsAt = (size: number): Run[] => bold(sport?.word ? sport.name : 'Workout', size)
-  const size = sizeToFit(trial => [runsAt(trial)], Math.max(44, box.height * 0.62), place.width)
+  const piecesAt = (size: number): Piece[] => bold(sport?.word ? sport.name : 'Workout', size)
+  const size = sizeToFit(trial => [piecesAt(trial)], Math.max(44, box.height * 0.62), place.width)
   return [
     disc(badge, box.height, paintOf(sport)),
     iconIn(badge, sport?.icon ?? 'lightning-bolt', Math.round(box.height * 0.64)),
-    lineOf(runsAt(size), place, box.y + (box.height + size * CAP_HEIGHT) / 2),
+    lineOf(piecesAt(size), place, box.y + (box.height + size * CAP_HEIGHT) / 2),
   ]
 }
 
@@ -32,12 +32,12 @@ function drawWorkout({ sport, figures: [hero, ...others] }: DayWorkout, box: Box
   const room = below(box, nameHeight * 1.35)
   const besideWidth = Math.min(widest(figureLines(others, 52)), box.width / 2)
   const left = { ...room, width: room.width - besideWidth - (others.length > 0 ? 24 : 0) }
-  const size = sizeToFit(trial => [figureRuns(hero, trial)], room.height / heroEms(hero), left.width)
+  const size = sizeToFit(trial => [figurePieces(hero, trial)], room.height / heroEms(hero), left.width)
   const baseline = box.y + box.height - size * (heroEms(hero) - CAP_HEIGHT)
   const column = { ...after(room, room.width - besideWidth), height: baseline - room.y }
   return [
     ...drawSportName(sport, { ...box, height: nameHeight }),
-    lineOf(figureRuns(hero, size), left, baseline),
+    lineOf(figurePieces(hero, size), left, baseline),
     ...drawColumn(others, column, 'right'),
   ]
 }

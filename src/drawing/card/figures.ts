@@ -1,9 +1,9 @@
 import { after, bold, CAP_HEIGHT, iconIn } from '../shapes'
 import { widthOf } from '../text-fit'
 import { columnsOf } from './stack'
-import { changeRuns, figureLines, figureRuns, FINE, lineOf, sizeToFit, widest } from './text'
+import { changePieces, figureLines, figurePieces, FINE, lineOf, sizeToFit, widest } from './text'
 
-import type { Box, Line, Run, Shape } from '../shapes'
+import type { Box, Line, Piece, Shape } from '../shapes'
 import type { Block } from './stack'
 import type { CardFigure } from '@/report/card/figures'
 import type { Sport } from '@/report/format/sports'
@@ -31,8 +31,8 @@ export function heroEms({ value }: CardFigure): number {
   return CAP_HEIGHT + (value.includes(',') ? 0.15 : 0.03)
 }
 
-function unitRuns({ unit, longUnit = unit, change }: CardFigure, size = UNIT_SIZE): Run[] {
-  return [{ text: longUnit, size, paint: 'ink' }, ...changeRuns(change)]
+function unitPieces({ unit, longUnit = unit, change }: CardFigure, size = UNIT_SIZE): Piece[] {
+  return [{ text: longUnit, size, paint: 'ink' }, ...changePieces(change)]
 }
 
 /** One line above the other, up from the last baseline. */
@@ -40,12 +40,12 @@ export function drawColumn(figures: CardFigure[], box: Box, align?: 'right'): Li
   const size = sizeToFit(trial => figureLines(figures, trial), SUPPORT_SIZE.max, box.width)
   const lines = figureLines(figures, size)
   const firstBaseline = box.y + box.height - (lines.length - 1) * SUPPORT_PITCH
-  return lines.map((runs, place) => lineOf(runs, box, firstBaseline + place * SUPPORT_PITCH, align))
+  return lines.map((pieces, place) => lineOf(pieces, box, firstBaseline + place * SUPPORT_PITCH, align))
 }
 
 /** The width in which the hero's unit, with its icon and its delta, is still a good size. */
 export function unitWidth({ hero, sport }: Headline): number {
-  return (sport ? ICON_ROOM : 0) + widthOf(unitRuns(hero, SUPPORT_SIZE.min))
+  return (sport ? ICON_ROOM : 0) + widthOf(unitPieces(hero, SUPPORT_SIZE.min))
 }
 
 /** The column beside the hero ends level with the unit, unless that is so long that it must pass underneath. */
@@ -76,11 +76,11 @@ export function headlineBlock(headline: Headline, width: number): Block {
     const right = { ...after(box, width - column.width), height: (column.level ? unitBaseline : heroBaseline) - box.y }
     const iconPlace = { x: box.x, y: unitBaseline - UNIT_SIZE * CAP_HEIGHT / 2, width: UNIT_SIZE, height: 0 }
     const unitPlace = after(column.level ? left : box, sport ? ICON_ROOM : 0)
-    const unitSize = sizeToFit(trial => [unitRuns(hero, trial)], UNIT_SIZE, unitPlace.width)
+    const unitSize = sizeToFit(trial => [unitPieces(hero, trial)], UNIT_SIZE, unitPlace.width)
     return [
       lineOf(bold(hero.value, size), left, heroBaseline),
       ...sport ? [iconIn(iconPlace, sport.icon, UNIT_SIZE + 4, sport.family)] : [],
-      lineOf(unitRuns(hero, unitSize), unitPlace, unitBaseline),
+      lineOf(unitPieces(hero, unitSize), unitPlace, unitBaseline),
       ...drawColumn(beside, right, beside.length === 1 ? 'right' : undefined),
       ...drawColumn(under, box),
     ]
@@ -94,14 +94,14 @@ export function stripBlock(figures: CardFigure[], maxSize = 64): Block {
   const height = maxSize * CAP_HEIGHT + changeRoom
 
   function draw(box: Box): Shape[] {
-    const runsAt = ({ value, unit }: CardFigure, size: number): Run[] => figureRuns({ value, unit }, size)
-    const needs = figures.map(figure => widest([runsAt(figure, FINE), changeRuns(figure.change, '')]))
+    const piecesAt = ({ value, unit }: CardFigure, size: number): Piece[] => figurePieces({ value, unit }, size)
+    const needs = figures.map(figure => widest([piecesAt(figure, FINE), changePieces(figure.change, '')]))
     const cells = columnsOf(needs, box, 24)
-    const sizes = figures.map((figure, at) => sizeToFit(size => [runsAt(figure, size)], maxSize, cells[at].width))
+    const sizes = figures.map((figure, at) => sizeToFit(size => [piecesAt(figure, size)], maxSize, cells[at].width))
     const baseline = box.y + maxSize * CAP_HEIGHT
     return figures.flatMap((figure, column) => [
-      lineOf(runsAt(figure, Math.min(...sizes)), cells[column], baseline),
-      lineOf(changeRuns(figure.change, ''), cells[column], baseline + changeRoom),
+      lineOf(piecesAt(figure, Math.min(...sizes)), cells[column], baseline),
+      lineOf(changePieces(figure.change, ''), cells[column], baseline + changeRoom),
     ])
   }
   return { minHeight: height, maxHeight: height, draw }

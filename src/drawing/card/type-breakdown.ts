@@ -4,20 +4,22 @@ import uniq from 'lodash/uniq'
 
 import { after, below, bold, CAP_HEIGHT, disc, gridOf, iconIn, muted, pill } from '../shapes'
 import { widthOf } from '../text-fit'
+import { drawSportName } from './day'
+import { headlineBlock } from './figures'
 import { FINE, lineOf, sizeToFit } from './text'
 
-import type { Box, Run, Shape } from '../shapes'
+import type { Box, Piece, Shape } from '../shapes'
 import type { Block } from './stack'
-import type { MixSection, SportRow } from '@/report/card/type-breakdown'
+import type { TypeRow, TypesSection } from '@/report/card/type-breakdown'
 
 const BAR_HEIGHT = 24
 const BAR_ROOM = BAR_HEIGHT + 12
 const ROW_PITCH = { min: 52, max: 76 }
 const MAX_DOTS = 3
-const GAP = 16
+const CELL_GAP = 16
 
 /** One stacked bar. A sport with next to no time still gets a sliver. */
-function drawBar(rows: SportRow[], box: Box): Shape[] {
+function drawBar(rows: TypeRow[], box: Box): Shape[] {
   const sliver = Math.min(14, box.width / rows.length / 4)
   const gap = sliver / 2
   const room = box.width - gap * (rows.length - 1)
@@ -40,8 +42,8 @@ function listOf(names: string[], count: number): string {
 }
 
 /** The sports without a row of their own, after dots in their colours. */
-function drawOthers(others: SportRow[], row: Box, iconSize: number): Shape[] {
-  const place = after(row, iconSize + GAP)
+function drawOthers(others: TypeRow[], row: Box, iconSize: number): Shape[] {
+  const place = after(row, iconSize + CELL_GAP)
   const names = others.map(({ sport }) => sport.name)
   let count = names.length
   while (count > 0 && widthOf(muted(listOf(names, count), FINE)) > place.width)
@@ -54,33 +56,33 @@ function drawOthers(others: SportRow[], row: Box, iconSize: number): Shape[] {
   ]
 }
 
-function nameRuns({ sport }: SportRow, size: number): Run[] {
+function namePieces({ sport }: TypeRow, size: number): Piece[] {
   return [{ text: sport.name, size, paint: 'ink' }]
 }
 
-function detailRuns(details: string[]): Run[] {
+function detailPieces(details: string[]): Piece[] {
   return muted(details.join(' · '), FINE)
 }
 
-function drawRows({ rows, others }: MixSection, box: Box, pitch: number): Shape[] {
+function drawRows({ rows, others }: TypesSection, box: Box, pitch: number): Shape[] {
   const iconSize = Math.round(pitch * 0.8)
-  const text = after(box, iconSize + GAP)
+  const text = after(box, iconSize + CELL_GAP)
   const rowAt = (place: number): Box => ({ ...below(box, place * pitch + 6), height: pitch })
   const between = (from: number, to: number): Box => ({ ...after(text, from), width: to - from })
   const widestValue = maxBy(rows, row => widthOf(bold(row.value, FINE)))?.value ?? ''
-  const linesAt = (trial: number): Run[][] => (
-    rows.map(row => [...nameRuns(row, trial), ...detailRuns(row.details), ...bold(widestValue, trial)])
+  const linesAt = (trial: number): Piece[][] => (
+    rows.map(row => [...namePieces(row, trial), ...detailPieces(row.details), ...bold(widestValue, trial)])
   )
-  const size = sizeToFit(linesAt, Math.min(pitch * 0.72, 46), text.width - 2 * GAP)
-  const valueAt = text.width - widthOf(bold(widestValue, size)) - GAP
+  const size = sizeToFit(linesAt, Math.min(pitch * 0.72, 46), text.width - 2 * CELL_GAP)
+  const valueAt = text.width - widthOf(bold(widestValue, size)) - CELL_GAP
 
   const lines = rows.flatMap((row, place): Shape[] => {
     const baseline = baselineIn(rowAt(place), size)
-    const name = nameRuns(row, size)
+    const name = namePieces(row, size)
     // A row that is too wide even in the smallest text goes without its distance.
-    const fits = widthOf([...name, ...detailRuns(row.details)]) + GAP <= valueAt
-    const details = detailRuns(fits ? row.details : row.details.slice(0, 1))
-    const detailsAt = valueAt - widthOf(details) - GAP
+    const fits = widthOf([...name, ...detailPieces(row.details)]) + CELL_GAP <= valueAt
+    const details = detailPieces(fits ? row.details : row.details.slice(0, 1))
+    const detailsAt = valueAt - widthOf(details) - CELL_GAP
     return [
       iconIn({ ...rowAt(place), width: iconSize }, row.sport.icon, iconSize, row.sport.family),
       lineOf(name, between(0, detailsAt), baseline),
@@ -92,7 +94,7 @@ function drawRows({ rows, others }: MixSection, box: Box, pitch: number): Shape[
 }
 
 /** The bar of all sports, then the `rows`, and a line for the others. */
-export function mixBlock(section: MixSection, rows = section.rows): Block {
+export function typesBlock(section: TypesSection, rows = section.rows): Block {
   const { others, hasBar } = section
   const timed = [...section.rows, ...others].filter(row => row.value !== '')
   const barRoom = hasBar ? BAR_ROOM : 0
@@ -105,4 +107,17 @@ export function mixBlock(section: MixSection, rows = section.rows): Block {
       ...drawRows({ ...section, rows }, below(box, barRoom), (box.height - barRoom) / lineCount),
     ],
   }
+}
+
+/** The top sport is the headline, so the rows begin with the second. */
+export function typesGroup(section: TypesSection, width: number): Block[] {
+  const [{ sport, value }, ...later] = section.rows
+  // Timers left running have no time to share out.
+  if (value === '')
+    return [typesBlock(section)]
+  return [
+    { minHeight: 80, maxHeight: 120, draw: box => drawSportName(sport, box) },
+    headlineBlock({ hero: { value, unit: 'of workout time' } }, width),
+    typesBlock(section, later),
+  ]
 }

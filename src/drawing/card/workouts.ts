@@ -10,14 +10,13 @@ import { FINE } from './text'
 
 import type { Box, Shape } from '../shapes'
 import type { Block } from './stack'
-import type { CardCalendar } from '@/report/card/calendar'
 import type { CardFigure } from '@/report/card/figures'
-import type { CalendarSection } from '@/report/card/workouts'
+import type { CardCalendar, WorkoutsSection } from '@/report/card/workouts'
 
 export const PICTURE_HEIGHT = { bars: 300, dots: 560, weekOfDiscs: 84, max: 720 }
 /** Of the headline, where it stands to the left of a month's discs. */
 const COLUMN = { minWidth: 420, maxWidth: 500, maxHeight: 560 }
-const GAP = 12
+const CALENDAR_GAP = 12
 
 function drawCardCalendar(calendar: CardCalendar, box: Box): Shape[] {
   const { form, caption } = calendar
@@ -25,7 +24,7 @@ function drawCardCalendar(calendar: CardCalendar, box: Box): Shape[] {
     return drawTrainingBars(calendar, { box, textSize: FINE }, caption).shapes
   const height = box.height - (caption ? FINE : 0)
   const { shapes } = drawCalendar(calendar, { box: { ...box, height }, textSize: FINE })
-  return [...shapes, labelIn(below(box, height + GAP), muted(caption, FINE), 'right')]
+  return [...shapes, labelIn(below(box, height + CALENDAR_GAP), muted(caption, FINE), 'right')]
 }
 
 function calendarBlock(calendar: CardCalendar): Block {
@@ -37,24 +36,24 @@ function calendarBlock(calendar: CardCalendar): Block {
 }
 
 /** The figures after the hero, each on one line. */
-function supportOf({ figures: [, ...others], longest }: CalendarSection): CardFigure[] {
+function supportOf({ figures: [, ...others], longest }: WorkoutsSection): CardFigure[] {
   return longest ? [...others, { value: longest.value, unit: `${longest.unit} ${longest.note}` }] : others
 }
 
 /** For a month whose discs would be too small under the headline. */
-export function sideBySideBlock(section: CalendarSection): Block {
+export function sideBySideBlock(section: WorkoutsSection): Block {
   const { sport, calendar, figures: [hero] } = section
   const width = clamp(unitWidth({ hero, sport }), COLUMN.minWidth, COLUMN.maxWidth)
   const headline = headlineBlock({ hero, sport, under: supportOf(section) }, width)
   const draw = (box: Box): Shape[] => [
     ...headline.draw({ ...box, width, height: Math.min(box.height, headline.maxHeight) }),
-    ...calendarBlock(calendar).draw(after(box, width + GAP)),
+    ...calendarBlock(calendar).draw(after(box, width + CALENDAR_GAP)),
   ]
   return { minHeight: headline.minHeight, maxHeight: COLUMN.maxHeight, draw }
 }
 
 /** The figures stand beside the hero. With nothing else on the card, they get a strip under the calendar. */
-export function calendarGroups(section: CalendarSection, alone: boolean, width: number): Block[][] {
+export function workoutsGroups(section: WorkoutsSection, alone: boolean, width: number): Block[][] {
   const { sport, longest, calendar, figures: [hero, ...others] } = section
   if (!alone)
     return [[headlineBlock({ hero, sport, beside: supportOf(section) }, width), calendarBlock(calendar)]]

@@ -57,7 +57,7 @@ function pairsOf({ recap, display, options }, seen) {
     return [marked, meant].map(slots => slots.map(({ date, label }) => [date, label]))
   }
 
-  function calendar({ sport, figures, longest, calendar }) {
+  function workouts({ sport, figures, longest, calendar }) {
     const meant = figures.map((figure) => {
       if (keyOf(WORKOUT_UNITS, figure))
         return totalFor(figure)
@@ -135,9 +135,9 @@ function pairsOf({ recap, display, options }, seen) {
   }
 
   return {
-    calendar,
+    workouts,
     day,
-    mix: ({ rows }) => options.showWorkouts ? rows.map(sportRow) : [],
+    types: ({ rows }) => options.showWorkouts ? rows.map(sportRow) : [],
     bars: ({ key, figures, total, chart }) => [
       ...figures.map(daily),
       [total?.value, total && inAll(key)],

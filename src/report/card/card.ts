@@ -7,18 +7,18 @@ import { comparedLine, historyLine, periodTitle } from '../format/period-text'
 import { SECTIONS } from '../sections'
 import { barsSection } from './bars'
 import { daySection } from './day'
-import { mixSection } from './type-breakdown'
-import { calendarSection } from './workouts'
+import { typesSection } from './type-breakdown'
+import { workoutsSection } from './workouts'
 
 import type { CardOptions, Section } from '../sections'
 import type { BarsSection } from './bars'
 import type { DaySection } from './day'
 import type { CardInput } from './figures'
-import type { MixSection } from './type-breakdown'
-import type { CalendarSection } from './workouts'
+import type { TypesSection } from './type-breakdown'
+import type { WorkoutsSection } from './workouts'
 import type { DisplaySettings, RecapResult, Scheme } from '@/core/types'
 
-export type CardSection = CalendarSection | DaySection | MixSection | BarsSection
+export type CardSection = WorkoutsSection | DaySection | TypesSection | BarsSection
 
 /** All that the card is drawn from. What the user has hidden never gets in. */
 export interface CardContent {
@@ -37,9 +37,9 @@ function sectionOf(input: CardInput, section: Section): CardSection | null {
   const { recap, options, byType } = input
   const day = recap.period.kind === 'day'
   switch (section.id) {
-    case 'workouts': return day ? daySection(input) : calendarSection(input)
+    case 'workouts': return day ? daySection(input) : workoutsSection(input)
     // Workouts names a lone sport itself, and each of a day's.
-    case 'types': return options.showWorkouts && (day || byType.length === 1) ? null : mixSection(input)
+    case 'types': return options.showWorkouts && (day || byType.length === 1) ? null : typesSection(input)
     default: return barsSection(input, section)
   }
 }

@@ -10,7 +10,7 @@ import type { Sport } from '../format/sports'
 import type { CardInput } from './figures'
 import type { KeptWorkout } from '@/core/types'
 
-export interface SportRow {
+export interface TypeRow {
   sport: Sport
   /** Of all workout time, as a whole percentage. */
   share: number
@@ -20,11 +20,11 @@ export interface SportRow {
   value: string
 }
 
-export interface MixSection {
-  kind: 'mix'
-  rows: SportRow[]
+export interface TypesSection {
+  kind: 'types'
+  rows: TypeRow[]
   /** The sports that are only named. */
-  others: SportRow[]
+  others: TypeRow[]
   hasBar: boolean
 }
 
@@ -48,20 +48,20 @@ function shareText(share: number, hasTime: boolean, { byType }: CardInput): stri
 }
 
 /** The distance of the sport that `leads` is the card's headline. */
-function rowText(type: string, leads: boolean, { recap, display }: CardInput): Pick<SportRow, 'details' | 'value'> {
+function rowText(type: string, leads: boolean, { recap, display }: CardInput): Pick<TypeRow, 'details' | 'value'> {
   const { count, distanceM, durationSec } = typeFiguresOf(recap, type, display)
   const distance = !leads && isWorthShowing(distanceM, display) ? [amountText(distanceM.current)] : []
   const value = isWorthShowing(durationSec, display) ? amountText(durationSec.current) : ''
   return { details: [`${count.current.value}×`, ...distance], value }
 }
 
-export function mixSection(input: CardInput): MixSection {
+export function typesSection(input: CardInput): TypesSection {
   const { recap: { period }, options: { showWorkouts }, byType } = input
   const allTime = sumBy(byType, type => type.durationSec)
   const rowCount = rowCountOf(input)
   // A year's month bars show the shares themselves, with the other sports as one grey part.
   const hasBar = !showWorkouts || period.kind !== 'year'
-  const all = byType.map(({ activityType, durationSec }, place): SportRow => {
+  const all = byType.map(({ activityType, durationSec }, place): TypeRow => {
     const sport = sportOf(activityType)
     const share = roundMagnitude(durationSec / (allTime || 1) * 100)
     // Hours and counts would add up to the hidden totals, so without Workouts a type has its share and nothing else.
@@ -70,5 +70,5 @@ export function mixSection(input: CardInput): MixSection {
       : { details: [], value: shareText(share, durationSec > 0, input) }
     return { sport: hasBar || place < rowCount ? sport : { ...sport, family: 'other' }, share, ...text }
   })
-  return { kind: 'mix', rows: all.slice(0, rowCount), others: all.slice(rowCount), hasBar }
+  return { kind: 'types', rows: all.slice(0, rowCount), others: all.slice(rowCount), hasBar }
 }

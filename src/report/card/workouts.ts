@@ -1,20 +1,66 @@
+import { format } from 'date-fns/format'
+import difference from 'lodash/difference'
+import sumBy from 'lodash/sumBy'
+
 import { onlyTypeOf } from '@/core/measure'
 
+import { peakSlot, slotsOf, trainingCalendarOf } from '../charts/training-calendar'
 import { figureOf, typeFiguresOf } from '../figures'
+import { unitOf } from '../format/amounts'
 import { sportOf } from '../format/sports'
 import { longestWorkout } from '../longest-workout'
 import { SECTION_TABLE } from '../sections'
-import { cardCalendarOf } from './calendar'
 import { cardFigures } from './figures'
-import { leadingWorkouts } from './type-breakdown'
+import { leadingWorkouts, rowCountOf } from './type-breakdown'
 
+import type { CalendarSlot, TrainingCalendar } from '../charts/training-calendar'
 import type { Sport } from '../format/sports'
-import type { CardCalendar } from './calendar'
 import type { CardFigure, CardInput, FigureDraft } from './figures'
 import type { KeptWorkout } from '@/core/types'
 
-export interface CalendarSection {
-  kind: 'calendar'
+export interface CardCalendar extends TrainingCalendar {
+  form: 'bars' | 'discs' | 'dots'
+  /** Gives the unit of the picture's numbers. On bars it follows the tallest one's amount. */
+  caption: string
+}
+
+/** With workouts in fewer months, a year's dots would be mostly rest days. */
+const MIN_MONTHS_FOR_DOTS = 6
+
+/** Every month has its parts in the order of the rows, and the other sports as one part on top. */
+function stacked(month: CalendarSlot, sports: Sport[]): CalendarSlot {
+  const listed = sports.flatMap(sport => month.trainings.filter(training => training.sport === sport))
+  const others = difference(month.trainings, listed)
+  const rest = others.length > 0 ? [{ sport: sportOf('other'), amount: sumBy(others, 'amount') }] : []
+  return { ...month, trainings: [...listed, ...rest] }
+}
+
+function cardCalendarOf(input: CardInput): CardCalendar {
+  const { recap, options, display, workouts, byType } = input
+  const shown = { workouts: recap.workouts, marked: workouts, showsSports: options.showTypes }
+  const calendar = trainingCalendarOf(recap, shown, display)
+  const { kind, measure, months, severalSports } = calendar
+  const peak = peakSlot(slotsOf(calendar))
+  const unit = unitOf(measure, display)
+  const captionBy = (slot: string): string => peak.label && `${measure === 'duration' ? 'hours' : unit} by ${slot}`
+
+  if (kind === 'week')
+    return { ...calendar, form: 'bars', caption: unit }
+  if (kind === 'month')
+    return { ...calendar, form: 'discs', caption: severalSports ? '' : captionBy('day') }
+  if (!severalSports && months.filter(month => month.trainings.length > 0).length >= MIN_MONTHS_FOR_DOTS)
+    return { ...calendar, form: 'dots', caption: captionBy('month') }
+  const sports = byType.slice(0, rowCountOf(input)).map(type => sportOf(type.activityType))
+  return {
+    ...calendar,
+    form: 'bars',
+    caption: `${unit} in ${format(peak.date, 'MMMM')}`,
+    months: severalSports ? months.map(month => stacked(month, sports)) : months,
+  }
+}
+
+export interface WorkoutsSection {
+  kind: 'workouts'
   /** The main sport or the only one. Null with Type breakdown off. */
   sport: Sport | null
   figures: CardFigure[]
@@ -22,7 +68,7 @@ export interface CalendarSection {
   calendar: CardCalendar
 }
 
-type Headline = Pick<CalendarSection, 'sport' | 'figures' | 'longest'>
+type Headline = Pick<WorkoutsSection, 'sport' | 'figures' | 'longest'>
 export type WorkoutsKey = typeof SECTION_TABLE.workouts.figures[number]
 
 /** Recap's figures of all workouts, less those that the card says another way. */
@@ -70,9 +116,9 @@ export function byCount(days: number, input: CardInput): Headline {
   }
 }
 
-export function calendarSection(input: CardInput): CalendarSection {
+export function workoutsSection(input: CardInput): WorkoutsSection {
   const calendar = cardCalendarOf(input)
   const own = leadingWorkouts(input)
   const headline = own.length > 0 ? byDistance(own, input) : byCount(calendar.trainedDays, input)
-  return { kind: 'calendar', calendar, ...headline }
+  return { kind: 'workouts', calendar, ...headline }
 }
