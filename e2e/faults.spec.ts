@@ -3,7 +3,7 @@ import { app, workout } from '@test/builders'
 import range from 'lodash/range'
 
 import { seededRandom } from '@/health/fake/seeded-random'
-import { READ_TIMEOUT_MS } from '@/health/load-recap'
+import { READ_TIMEOUT_MS } from '@/health/read-guard'
 
 import { choose, leaveAndReturn, openTab, press } from '../scripts/lib/preview-page'
 import {

@@ -6,7 +6,7 @@ import orderBy from 'lodash/orderBy'
 import range from 'lodash/range'
 
 import { areDuplicates } from './duplicates'
-import { mergeDuplicates } from './kept-workouts'
+import { mergeDuplicates } from './merge-duplicates'
 import { isTimerLeftRunning } from './timers'
 
 it.each([

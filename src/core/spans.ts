@@ -17,25 +17,25 @@ function joinSorted(starts: Float64Array, ends: Float64Array): Span[] {
 
 /** Sorted, disjoint spans that cover exactly the time that the given ones do. */
 export function mergeSpans<T extends Span>(spans: readonly T[], counts: (span: T) => boolean = () => true): Span[] {
-  // Stores reply in runs of touching samples, so joining neighbours first leaves little to sort.
-  const runStarts: number[] = []
-  const runEnds: number[] = []
+  // Stores reply with chains of touching samples, so joining neighbours first leaves little to sort.
+  const starts: number[] = []
+  const ends: number[] = []
   let last = -1
   for (let index = 0; index < spans.length; index++) {
     const span = spans[index]
     if (!counts(span))
       continue
     const { start, end } = span
-    if (last >= 0 && start <= runEnds[last] && end >= runStarts[last]) {
-      runStarts[last] = Math.min(runStarts[last], start)
-      runEnds[last] = Math.max(runEnds[last], end)
+    if (last >= 0 && start <= ends[last] && end >= starts[last]) {
+      starts[last] = Math.min(starts[last], start)
+      ends[last] = Math.max(ends[last], end)
     }
     else {
-      runStarts.push(start)
-      last = runEnds.push(end) - 1
+      starts.push(start)
+      last = ends.push(end) - 1
     }
   }
-  return joinSorted(new Float64Array(runStarts).sort(), new Float64Array(runEnds).sort())
+  return joinSorted(new Float64Array(starts).sort(), new Float64Array(ends).sort())
 }
 
 /** Index of the first item that passes `test`, in a list where all after it pass too. */

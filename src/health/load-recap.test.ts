@@ -3,7 +3,9 @@ import { at, historyOf, LATER, recapFrom, workout } from '@test/builders'
 import { periodOf } from '@/core/periods'
 
 import { FakeHealthReader } from './fake/fake-health-reader'
-import { loadRecap, loadSources, READ_TIMEOUT_MS } from './load-recap'
+import { loadRecap } from './load-recap'
+import { READ_TIMEOUT_MS } from './read-guard'
+import { loadSources } from './sources'
 
 function readerWith(faults) {
   const history = historyOf({ workouts: [workout('a', '2025-03-04T07:00', 30)] })

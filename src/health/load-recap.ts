@@ -8,9 +8,7 @@ import { guardRead, NO_GUARD } from './read-guard'
 import type { HealthReader, ReadContext } from './health-reader'
 import type { ReadGuard } from './read-guard'
 import type { DailyReplies, RecapRequest, StoreReplies } from '@/core/recap'
-import type { QuantityKind, RecapResult, SeenSource, Span } from '@/core/types'
-
-export { READ_TIMEOUT_MS } from './read-guard'
+import type { QuantityKind, RecapResult, Span } from '@/core/types'
 
 export async function readReplies(
   reader: HealthReader,
@@ -57,9 +55,4 @@ export function loadRecap(reader: HealthReader, request: RecapRequest, signal?: 
   const recap = guardRead(async guard => calculateRecap(request, await readReplies(reader, request, guard)), signal)
   recap.then(() => reader.onReadEnd?.(span), (error: Error) => reader.onReadEnd?.(span, error))
   return recap
-}
-
-/** The sources that have written from `since` on, before exclusions. */
-export function loadSources(reader: HealthReader, since: number, signal?: AbortSignal): Promise<SeenSource[]> {
-  return guardRead(guard => guard.call(() => reader.listSources(since, guard)), signal)
 }

@@ -8,7 +8,8 @@ import sumBy from 'lodash/sumBy'
 import { dailyInstants, HOUR_MS } from '@/core/calendar'
 import { periodOf } from '@/core/periods'
 
-import { loadRecap, READ_TIMEOUT_MS } from './load-recap'
+import { loadRecap } from './load-recap'
+import { READ_TIMEOUT_MS } from './read-guard'
 
 const YEAR = { kind: 'year', date: '2024-01-01' }
 

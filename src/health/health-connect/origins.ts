@@ -1,4 +1,4 @@
-import type { SourceRow } from '../seen-sources'
+import type { SourceRow } from '../sources'
 
 const PHONE = { sourceId: 'android', sourceName: 'This phone' }
 

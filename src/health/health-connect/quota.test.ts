@@ -7,7 +7,7 @@ import range from 'lodash/range'
 import { dailyInstants, HOUR_MS, MINUTE_MS } from '@/core/calendar'
 
 import { QuotaError } from '../health-reader'
-import { loadSources } from '../load-recap'
+import { loadSources } from '../sources'
 
 const YEAR = { kind: 'year', date: '2024-01-01' }
 const lateCallsEnd = () => new Promise(resolve => setTimeout(resolve))

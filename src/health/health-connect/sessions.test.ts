@@ -5,7 +5,8 @@ import range from 'lodash/range'
 import { shiftDays } from '@/core/calendar'
 import { periodOf } from '@/core/periods'
 
-import { loadSources, readReplies } from '../load-recap'
+import { readReplies } from '../load-recap'
+import { loadSources } from '../sources'
 import { MAX_SEARCH_CALLS } from './sessions'
 
 const YEAR = { kind: 'year', date: '2024-01-01' }

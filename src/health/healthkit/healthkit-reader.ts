@@ -6,7 +6,7 @@ import { withFailureLog } from '@/lib/failure-log'
 
 import { OPEN_ACCESS } from '../health-reader'
 import { checkedWorkouts, isValidSpan } from '../record-checks'
-import { seenSources, writtenWith } from '../seen-sources'
+import { seenSources, writtenWith } from '../sources'
 import { dayBefore, isProratedAt } from '../whole-day'
 import { TYPE_BY_ACTIVITY_ID } from './activity-ids'
 import { readDailyTotals } from './daily-totals'

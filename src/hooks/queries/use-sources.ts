@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router'
 
 import { shiftDays } from '@/core/calendar'
-import { loadSources } from '@/health/load-recap'
 import { platformStore } from '@/health/platform-store'
+import { loadSources } from '@/health/sources'
 import { useMoment } from '@/stores/moment'
 
 import { useHealthQuery } from './use-health-query'

@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import keyBy from 'lodash/keyBy'
 import pick from 'lodash/pick'
 
-import { mergeDuplicates } from './kept-workouts'
+import { mergeDuplicates } from './merge-duplicates'
 import { isTimerLeftRunning } from './timers'
 import { WORKOUT_FIGURES } from './types'
 

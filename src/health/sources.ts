@@ -3,6 +3,9 @@ import differenceBy from 'lodash/differenceBy'
 import { isAsleep } from '@/core/sleep'
 import { DATA_KINDS } from '@/core/types'
 
+import { guardRead } from './read-guard'
+
+import type { HealthReader } from './health-reader'
 import type { DataKind, HealthWorkout, SeenSource, SleepSample, Source } from '@/core/types'
 
 export interface SourceRow {
@@ -31,4 +34,9 @@ export function seenSources(written: Written): SeenSource[] {
     }
   }
   return [...seen.values()]
+}
+
+/** The sources that have written from `since` on, before exclusions. */
+export function loadSources(reader: HealthReader, since: number, signal?: AbortSignal): Promise<SeenSource[]> {
+  return guardRead(guard => guard.call(() => reader.listSources(since, guard)), signal)
 }
