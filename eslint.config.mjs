@@ -102,6 +102,7 @@ export default antfu(
   ...pure('report', ['@/core/']),
   ...pure('drawing', ['@/core/', '@/report/', '@/theme/palette', '@/theme/metrics']),
   forbidImports('src/health/**', '^@/(stores|hooks|components|report)/', 'Data flows from the readers, never back.'),
+  forbidImports('src/components/ui/**', '^(@/components|\\.\\.)/', 'The other components use ui/, never the reverse.'),
   forbidImports('src/lib/**', '^@/(stores|hooks|components)/', 'The app uses these wrappers, never the reverse.'),
   {
     files: ['src/{components,providers}/**/*.tsx'],

@@ -1,7 +1,20 @@
+import once from 'lodash/once'
+import { createMMKV } from 'react-native-mmkv'
+
 import { logFailure } from './failure-log'
-import { keyValue } from './key-value'
 
 import type * as z from 'zod/mini'
+
+/** Opened on first use, where a failure can be caught. */
+const mmkv = once(() => createMMKV({ id: 'workout-recap' }))
+
+/** The app's only storage. It holds choices and notes, never health data. */
+const keyValue = {
+  get: (key: string): string | undefined => mmkv().getString(key),
+  set: (key: string, value: string): void => mmkv().set(key, value),
+  delete: (key: string): void => void mmkv().remove(key),
+  keys: (): string[] => mmkv().getAllKeys(),
+}
 
 /** Raise this, and migrate, before changing the meaning of anything stored. */
 const FORMAT_VERSION = 1

@@ -6,7 +6,7 @@ import { denseHistory } from '@test/stand-ins/dense-history'
 import { act, renderRouter, screen, within } from 'expo-router/testing-library'
 import { AppState } from 'react-native'
 
-import { READ_TIMEOUT_MS } from '@/health/load-recap'
+import { READ_TIMEOUT_MS } from '@/health/read-guard'
 import { renewMoment } from '@/stores/moment'
 import { changePeriod } from '@/stores/selection'
 

@@ -10,9 +10,8 @@ import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
 import { Panel } from '@/components/ui/panel'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { refreshHint } from '@/hooks/queries/read-state'
+import { refreshHint } from '@/hooks/queries/use-health-query'
 import { useRecap } from '@/hooks/queries/use-recap'
-import { schemeStyles } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { exportText } from '@/report/export/text'
 import { useExportOptions } from '@/stores/export-options'
@@ -21,6 +20,7 @@ import { useNote, useNoteKey } from '@/stores/notes'
 import { changeExportPeriod, exportChoiceOf, useSelection } from '@/stores/selection'
 import { CORNER, GAP } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
+import { schemeStyles } from '@/theme/scheme'
 
 import { ExportActions } from './export-actions'
 import { QuestionPicker } from './question-picker'
@@ -91,7 +91,7 @@ export function ExportScreen(): ReactElement {
         data={chunks}
         renderItem={({ item, index }) => (
           <View style={[styles.chunk, index === 0 && styles.first, index === chunks.length - 1 && styles.last]}>
-            <Label testID={`export-text-${index}`} selectable={IS_SELECTABLE} look="fine" style={styles.text}>
+            <Label testID={`export-text-${index}`} selectable={IS_SELECTABLE} variant="fine" style={styles.text}>
               {item}
             </Label>
           </View>

@@ -5,10 +5,10 @@ import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
-import { schemeStyles } from '@/hooks/use-colors'
 import { QUESTIONS } from '@/report/export/text'
 import { useExportOptions } from '@/stores/export-options'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { ReactElement } from 'react'
 
@@ -35,8 +35,8 @@ export function QuestionPicker(): ReactElement {
     <>
       <Tappable label={`Question: ${chosen.text}`} expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
         <Row wrap spread style={styles.text}>
-          <Label look="strong">Question</Label>
-          <Label look="small" tone="muted">{chosen.text}</Label>
+          <Label variant="strong">Question</Label>
+          <Label variant="small" tone="muted">{chosen.text}</Label>
         </Row>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
       </Tappable>
@@ -53,7 +53,7 @@ export function QuestionPicker(): ReactElement {
               style={styles.row}
             >
               {choice === chosen ? <Icon name="radiobox-marked" tone="accent" /> : <Icon name="radiobox-blank" />}
-              <Label look="small">{choice.text}</Label>
+              <Label variant="small">{choice.text}</Label>
             </Tappable>
           ))}
         </View>

@@ -3,10 +3,10 @@ import { ActivityIndicator, View } from 'react-native'
 import { Label } from '@/components/ui/label'
 import { Notice } from '@/components/ui/notice'
 import { useAnnouncement } from '@/hooks/use-announcement'
-import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
-import type { ReadState } from '@/hooks/queries/read-state'
+import type { ReadState } from '@/hooks/queries/use-health-query'
 import type { ReactElement } from 'react'
 
 const BUSY_TEXT = 'Reading Health data'
@@ -36,7 +36,7 @@ export function PendingRead({ state }: { state: ReadState<unknown> }): ReactElem
   return (
     <View style={styles.busy}>
       <ActivityIndicator aria-label={BUSY_TEXT} size="large" color={colors.bar} />
-      <Label look="small" tone="muted" centered>{`${BUSY_TEXT}…`}</Label>
+      <Label variant="small" tone="muted" centered>{`${BUSY_TEXT}…`}</Label>
     </View>
   )
 }

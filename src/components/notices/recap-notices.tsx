@@ -6,14 +6,14 @@ import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { isAllRefused } from '@/core/figure-status'
 import { platformStore } from '@/health/platform-store'
+import { useSources } from '@/hooks/queries/use-sources'
 import { historyLine } from '@/report/format/period-text'
 import { kindsText } from '@/report/format/source-text'
 import { exclusionRemark, unreadableRemark } from '@/report/remarks'
 import { isBlank } from '@/report/sections'
 
 import { AccessNotice } from './access-notice'
-import { BlankYearHint } from './blank-year-hint'
-import { SyncHint } from './sync-hint'
+import { PendingRead } from './pending-read'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -22,6 +22,24 @@ const STORE_TITLES = { missing: 'Health Connect is missing', outdated: 'Health C
 const STORE_TEXT = 'Workout Recap reads your data from it. Install its latest version, then come back.'
 const NO_ACCESS_TEXT = 'Without access, Workout Recap has nothing to show.'
 const HISTORY_TEXT = 'Without access to older data, the figures leave out those days and nothing is compared.'
+
+const NOTHING_FOUND = 'Nothing was found in the last year, so access may be off.'
+
+/** HealthKit answers a refusal with empty results, so a year with nothing in it is the only sign of one. */
+function BlankYearHint({ recap, brief }: { recap: RecapResult, brief?: boolean }): ReactElement | null {
+  const state = useSources()
+  if (state.status === 'failed')
+    return <PendingRead state={state} />
+  if (state.data?.length !== 0 || platformStore.syncHint || recap.access.refused.length > 0)
+    return null
+  return <AccessNotice access={recap.access} brief={brief} title="Check Health access" text={NOTHING_FOUND} />
+}
+
+/** Shown while the last year holds no workout, before exclusions. */
+function SyncHint({ text }: { text: string }): ReactElement | null {
+  const hasNoWorkouts = useSources().data?.every(source => !source.supplies.includes('workouts'))
+  return hasNoWorkouts ? <Remarks centered lines={[text]} /> : null
+}
 
 /** Where they may be why a period is blank, the line leads to their switches. */
 function SourcesOff({ recap }: { recap: RecapResult }): ReactElement {

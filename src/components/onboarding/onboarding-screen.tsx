@@ -1,6 +1,6 @@
 import noop from 'lodash/noop'
 import { useState } from 'react'
-import { View } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 
 import { DISCLAIMER } from '@/components/settings/privacy-statement'
 import { IconBadge } from '@/components/ui/icon-badge'
@@ -10,12 +10,11 @@ import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { platformStore } from '@/health/platform-store'
-import { schemeStyles } from '@/hooks/use-colors'
 import { renewMoment } from '@/stores/moment'
 import { useSettings } from '@/stores/settings'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
-import { AccessWait } from './access-wait'
 import { AppMark } from './app-mark'
 
 import type { IconName } from '@/components/ui/icon'
@@ -50,6 +49,7 @@ const useStyles = schemeStyles(() => ({
   head: { gap: GAP.s },
   point: { alignItems: 'flex-start', columnGap: GAP.l },
   text: { flex: 1 },
+  centered: { justifyContent: 'center' },
 }))
 
 function historyPoints(): Point[] {
@@ -59,6 +59,22 @@ function historyPoints(): Point[] {
 
 function goOn(): void {
   useSettings.setState({ onboarded: true })
+}
+
+const WAITING = 'Waiting for Health access'
+
+/** The system's prompt has no time limit, and a store that hangs looks the same, so the user can go on without it. */
+function AccessWait({ onSkip }: { onSkip: () => void }): ReactElement {
+  const colors = useColors()
+  return (
+    <>
+      <Row style={useStyles().centered}>
+        <ActivityIndicator aria-label={WAITING} color={colors.bar} />
+        <Label variant="small" tone="muted">{`${WAITING}…`}</Label>
+      </Row>
+      <PillButton label="Continue to Recap" onPress={onSkip} />
+    </>
+  )
 }
 
 export function OnboardingScreen(): ReactElement {
@@ -84,19 +100,19 @@ export function OnboardingScreen(): ReactElement {
       <ScrollBody contentContainerStyle={styles.body}>
         <AppMark size={72} />
         <View style={styles.head}>
-          <Label role="heading" look="title">Workout Recap</Label>
+          <Label role="heading" variant="title">Workout Recap</Label>
           <Label tone="muted">Look back on any day, week, month or year, next to the one before.</Label>
         </View>
         {[...POINTS, ...historyPoints()].map(({ icon, title, text }) => (
           <Row key={title} style={styles.point}>
             <IconBadge name={icon} />
             <View style={styles.text}>
-              <Label look="strong">{title}</Label>
-              <Label look="small" tone="muted">{text}</Label>
+              <Label variant="strong">{title}</Label>
+              <Label variant="small" tone="muted">{text}</Label>
             </View>
           </Row>
         ))}
-        <Label look="small" tone="muted">{DISCLAIMER}</Label>
+        <Label variant="small" tone="muted">{DISCLAIMER}</Label>
       </ScrollBody>
     </Page>
   )

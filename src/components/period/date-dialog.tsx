@@ -19,10 +19,10 @@ import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { dailyInstants } from '@/core/calendar'
 import { placeInWeek } from '@/core/periods'
-import { schemeStyles } from '@/hooks/use-colors'
 import { usePeriodContext } from '@/hooks/use-period-context'
 import { weekdayInitials } from '@/report/format/period-text'
 import { CORNER, GAP, TOUCH_SIZE } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { Period } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -59,7 +59,7 @@ function MonthGrid({ start, period, onPick }: GridProps): ReactElement[] {
       onPress={() => onPick(month)}
       style={[styles.month, month === startOfMonth(period.start).getTime() && styles.shown]}
     >
-      <Label look="strong" centered maxScale={1.5}>{format(month, 'MMM')}</Label>
+      <Label variant="strong" centered maxScale={1.5}>{format(month, 'MMM')}</Label>
     </Tappable>
   ))
 }
@@ -70,7 +70,7 @@ function DayGrid({ start, period, onPick }: GridProps): ReactElement {
   return (
     <>
       {weekdayInitials(weekStart).map(({ weekday, initial }) => (
-        <Label key={weekday} aria-hidden look="fine" tone="muted" centered maxScale={1} style={styles.weekday}>
+        <Label key={weekday} aria-hidden variant="fine" tone="muted" centered maxScale={1} style={styles.weekday}>
           {initial}
         </Label>
       ))}
@@ -84,7 +84,7 @@ function DayGrid({ start, period, onPick }: GridProps): ReactElement {
           onPress={() => onPick(date)}
           style={[styles.day, date >= period.start && date < period.end && styles.shown]}
         >
-          <Label look="strong" centered tabular maxScale={1.25}>{index + 1}</Label>
+          <Label variant="strong" centered tabular maxScale={1.25}>{index + 1}</Label>
         </Tappable>
       ))}
     </>
@@ -106,7 +106,7 @@ export function DateDialog({ period, onClose }: DateDialogProps): ReactElement {
   const start = showsDays ? month : startOfYear(month).getTime()
   const turned = (by: number): number => startOfMonth(addMonths(start, showsDays ? by : 12 * by)).getTime()
   const title = format(start, showsDays ? 'MMM yyyy' : 'yyyy')
-  const heading = <Label role="heading" look="heading" maxScale={1.25}>{title}</Label>
+  const heading = <Label role="heading" variant="heading" maxScale={1.25}>{title}</Label>
 
   function openMonth(picked: number): void {
     setMonth(picked)

@@ -10,11 +10,11 @@ import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
 import { TextButton } from '@/components/ui/text-button'
 import { choiceAt, choiceEnding, shiftChoice, withKind } from '@/core/periods'
-import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { comparedLine, periodTitle } from '@/report/format/period-text'
 import { useMoment } from '@/stores/moment'
 import { GAP, TOUCH_SIZE } from '@/theme/metrics'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
 import { DateDialog } from './date-dialog'
 
@@ -55,7 +55,7 @@ function Title({ period, onChange }: PeriodPickerProps): ReactElement {
   const styles = useStyles()
   const [choosing, setChoosing] = useState(false)
   const title = periodTitle(period, useMoment(moment => moment.now))
-  const text = <Label testID="period-title" role="heading" look="heading" centered maxScale={1.5}>{title}</Label>
+  const text = <Label testID="period-title" role="heading" variant="heading" centered maxScale={1.5}>{title}</Label>
   const open = (): void => setChoosing(true)
 
   function close(date: number | null): void {
@@ -99,7 +99,7 @@ export function PeriodPicker({ refreshing, ...props }: ControlProps & { refreshi
       <KindBar kind={kind} onChange={onChange} />
       <Stepper {...props} />
       <Row spread style={useStyles().foot}>
-        <Label testID="compared-line" look="small" tone="muted" maxScale={1.5}>{compared}</Label>
+        <Label testID="compared-line" variant="small" tone="muted" maxScale={1.5}>{compared}</Label>
         {refreshing && <ActivityIndicator aria-label="Refreshing" color={colors.muted} />}
         <View>
           {period.inProgress

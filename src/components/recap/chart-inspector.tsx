@@ -6,11 +6,11 @@ import { DrawingView } from '@/components/ui/drawing-view'
 import { Label } from '@/components/ui/label'
 import { TextButton } from '@/components/ui/text-button'
 import { periodKey } from '@/core/periods'
-import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { useTextScale } from '@/hooks/use-text-scale'
 import { tapHaptic } from '@/lib/haptics'
-import { TEXT_LOOKS } from '@/theme/fonts'
+import { TEXT_VARIANTS } from '@/theme/fonts'
 import { CORNER, GAP, WIDEST_PHONE } from '@/theme/metrics'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
 import { slotControls } from './slot-controls'
 
@@ -34,7 +34,7 @@ interface ChartInspectorProps {
 
 /** The page's and the panel's padding, and the panel's border. */
 const SIDE_ROOM = 4 * GAP.l + 2
-const READOUT_HEIGHT = TEXT_LOOKS.fine.lineHeight + 2 * TEXT_LOOKS.smallStrong.lineHeight + 2
+const READOUT_HEIGHT = TEXT_VARIANTS.fine.lineHeight + 2 * TEXT_VARIANTS.smallStrong.lineHeight + 2
 const READOUT_MAX_SCALE = 1.5
 
 const useStyles = schemeStyles(colors => ({
@@ -62,12 +62,12 @@ function ReadoutLines({ summary, chosen }: { summary: Readout, chosen: Readout |
   const text = chosen ? `${chosen.name} · ${chosen.value}` : summary.value
   return (
     <View testID="chart-readout" style={{ height }}>
-      <Label look="fine" tone="muted" numberOfLines={1} maxScale={1} style={chosen?.opens && styles.besideOpener}>
+      <Label variant="fine" tone="muted" numberOfLines={1} maxScale={1} style={chosen?.opens && styles.besideOpener}>
         {summary.name}
       </Label>
       {text === ''
-        ? <Label look="small" tone="muted" {...lines}>Touch a bar for its value</Label>
-        : <Label look="smallStrong" {...lines}>{text}</Label>}
+        ? <Label variant="small" tone="muted" {...lines}>Touch a bar for its value</Label>
+        : <Label variant="smallStrong" {...lines}>{text}</Label>}
     </View>
   )
 }
@@ -81,7 +81,7 @@ export function ChartInspector(props: ChartInspectorProps): ReactElement {
   const [width, setWidth] = useState(expected)
   const [chosen, setChosen] = useState<{ key: string, index: number | null }>()
   const size = { width, height: props.height(width) }
-  const { shapes, cells } = draw({ box: { x: 0, y: 0, ...size }, textSize: TEXT_LOOKS.fine.fontSize })
+  const { shapes, cells } = draw({ box: { x: 0, y: 0, ...size }, textSize: TEXT_VARIANTS.fine.fontSize })
   const key = periodKey(period)
   const index = chosen?.key === key ? chosen.index : null
   const readout = index === null ? null : readoutAt(index)

@@ -1,11 +1,11 @@
 import { View } from 'react-native'
 
 import { Label } from '@/components/ui/label'
-import { schemeStyles } from '@/hooks/use-colors'
 import { useSingleColumn } from '@/hooks/use-text-scale'
 import { hasAmount } from '@/report/figures'
 import { amountText } from '@/report/format/amounts'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { DeltaChip } from './delta-chip'
 
@@ -26,13 +26,13 @@ const useStyles = schemeStyles(() => ({
 
 interface FigureGridProps {
   figures: Figure[]
-  look?: 'title' | 'heading'
+  variant?: 'title' | 'heading'
   /** A tile's test id is this and the figure's key. */
   idPrefix?: string
 }
 
 /** Each figure with its delta and what it was. */
-export function FigureGrid({ figures, look = 'title', idPrefix = '' }: FigureGridProps): ReactElement {
+export function FigureGrid({ figures, variant = 'title', idPrefix = '' }: FigureGridProps): ReactElement {
   const styles = useStyles()
   const values = figures.flatMap(({ current, previous }) => [current.value, previous.value])
   const singleColumn = useSingleColumn() || values.some(value => value.length > LONGEST_PAIRED_VALUE)
@@ -41,14 +41,14 @@ export function FigureGrid({ figures, look = 'title', idPrefix = '' }: FigureGri
     <View style={styles.grid}>
       {figures.map(({ key, label, current, previous, delta, raw }, place) => (
         <View key={key} testID={idPrefix + key} style={[styles.tile, widths[place % widths.length]]}>
-          <Label look="fine" tone="muted">{label}</Label>
-          <Label look={look} tabular maxScale={1.6}>
+          <Label variant="fine" tone="muted">{label}</Label>
+          <Label variant={variant} tabular maxScale={1.6}>
             {current.value}
-            {current.unit !== '' && <Label look="smallStrong" tone="muted">{` ${current.unit}`}</Label>}
+            {current.unit !== '' && <Label variant="smallStrong" tone="muted">{` ${current.unit}`}</Label>}
           </Label>
           <DeltaChip delta={delta} />
           {raw.previous !== null && hasAmount({ raw }) && delta.kind !== 'new' && (
-            <Label look="fine" tone="muted" tabular>{`was ${amountText(previous)}`}</Label>
+            <Label variant="fine" tone="muted" tabular>{`was ${amountText(previous)}`}</Label>
           )}
         </View>
       ))}

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
-import { openWorkoutList } from '@/components/workouts/period-link'
+import { openWorkoutList } from '@/components/workouts/routes'
 import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts'
 import { WorkoutRow } from '@/components/workouts/workout-row'
 import { formatCount } from '@/report/format/amounts'

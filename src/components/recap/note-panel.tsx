@@ -8,7 +8,6 @@ import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
 import { Row } from '@/components/ui/row'
 import { NOTE_LIMIT, noteLength } from '@/core/notes'
-import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { placeCaret } from '@/lib/caret'
 import { errorHaptic } from '@/lib/haptics'
 import { MANUAL_TEXT_SCALE } from '@/lib/text-scale'
@@ -17,8 +16,9 @@ import { periodTitle } from '@/report/format/period-text'
 import { useMoment } from '@/stores/moment'
 import { editNote, saveNotes, useNote, useNoteFailed, useNoteKey } from '@/stores/notes'
 import { stayOnPeriod } from '@/stores/selection'
-import { TEXT_LOOKS } from '@/theme/fonts'
+import { TEXT_VARIANTS } from '@/theme/fonts'
 import { CORNER, GAP } from '@/theme/metrics'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
 import type { Period } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -30,8 +30,8 @@ const useStyles = schemeStyles(colors => ({
     borderRadius: CORNER.inner,
     backgroundColor: colors.inset,
     color: colors.ink,
-    fontFamily: TEXT_LOOKS.body.fontFamily,
-    fontSize: TEXT_LOOKS.body.fontSize * MANUAL_TEXT_SCALE,
+    fontFamily: TEXT_VARIANTS.body.fontFamily,
+    fontSize: TEXT_VARIANTS.body.fontSize * MANUAL_TEXT_SCALE,
     textAlignVertical: 'top',
   },
 }))
@@ -43,7 +43,7 @@ function refusalText(excess: number): string {
 }
 
 function Alert({ text }: { text: string }): ReactElement {
-  return <AnnouncedLabel role="alert" look="smallStrong">{text}</AnnouncedLabel>
+  return <AnnouncedLabel role="alert" variant="smallStrong">{text}</AnnouncedLabel>
 }
 
 /** Give each period's panel its own `key`, so that no late keystroke or Undo carries text into another period. */
@@ -103,8 +103,8 @@ export function NotePanel({ period }: { period: Period }): ReactElement {
       {failed && <Alert text="Not saved. This text is lost if the app closes." />}
       {failed && <PillButton label="Save again" onPress={saveNotes} />}
       <Row spread wrap>
-        <Label look="fine" tone="muted">{`For ${periodTitle(period, null)}`}</Label>
-        <Label look="fine" tone="muted" tabular>{`${formatCount(noteLength(text))} / ${LIMIT_TEXT}`}</Label>
+        <Label variant="fine" tone="muted">{`For ${periodTitle(period, null)}`}</Label>
+        <Label variant="fine" tone="muted" tabular>{`${formatCount(noteLength(text))} / ${LIMIT_TEXT}`}</Label>
       </Row>
     </Panel>
   )

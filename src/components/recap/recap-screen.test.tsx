@@ -6,7 +6,7 @@ import { getCalendars } from 'expo-localization'
 import { act, fireEvent, screen, within } from 'expo-router/testing-library'
 import { Platform, RefreshControl } from 'react-native'
 
-import { READ_TIMEOUT_MS } from '@/health/load-recap'
+import { READ_TIMEOUT_MS } from '@/health/read-guard'
 import { healthCache, UNSEEN_RECAP_MS } from '@/lib/health-cache'
 import { setExcluded } from '@/stores/exclusions'
 import { SCHEME_COLORS } from '@/theme/palette'

@@ -1,28 +1,44 @@
 import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
+import { LinkRow } from '@/components/ui/link-row'
 import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { Row } from '@/components/ui/row'
+import { openWorkoutList } from '@/components/workouts/routes'
+import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { figureOf, hasAmount } from '@/report/figures'
 import { emptyLineOf, isBlank, isUnused, remarksOf } from '@/report/sections'
+import { SUBSET_IDS, subsetOf } from '@/report/workout-subsets'
 
 import { DailyChart } from './daily-chart'
 import { DaySleeps } from './day-sleeps'
 import { FigureGrid } from './figure-grid'
 import { LatestWorkouts } from './latest-workouts'
-import { SubsetLinks } from './subset-links'
 import { TrainingChart } from './training-chart'
-import { TypeChart } from './type-chart'
+import { TypeBreakdown } from './type-breakdown'
 
 import type { SectionProps } from './section-props'
-import type { ReactElement } from 'react'
+import type { RecapResult } from '@/core/types'
+import type { ReactElement, ReactNode } from 'react'
+
+const SUBSET_ICONS = { merged: 'call-merge', timers: 'timer-alert-outline' } as const
+
+/** The lines that count merged duplicates and timers left running. Each opens those workouts. */
+function SubsetLinks({ recap }: { recap: RecapResult }): ReactNode {
+  const filtered = useFilteredWorkouts(recap)
+  return SUBSET_IDS.map((id) => {
+    const { name, workouts } = subsetOf(filtered, id)
+    const open = (): void => openWorkoutList(recap.period, id)
+    return workouts.length > 0 && <LinkRow key={id} compact icon={SUBSET_ICONS[id]} label={name} onPress={open} />
+  })
+}
 
 function FiguresPanel(props: SectionProps): ReactElement {
   const { recap, section } = props
   const display = useDisplaySettings()
   const emptyLine = emptyLineOf(recap, section.id)
-  const empty = emptyLine && <Label look="small" tone="muted">{emptyLine}</Label>
+  const empty = emptyLine && <Label variant="small" tone="muted">{emptyLine}</Label>
   const unused = isUnused(recap, section)
   // Zeros and dashes would only stand between the user and the sections that have something.
   if (unused && !isBlank(recap)) {
@@ -51,7 +67,7 @@ export function SectionPanel(props: SectionProps): ReactElement | null {
     return <FiguresPanel {...props} />
   return (
     <>
-      {!isUnused(recap, section) && <TypeChart {...props} />}
+      {!isUnused(recap, section) && <TypeBreakdown {...props} />}
       {recap.workoutCount > 0 && <LatestWorkouts recap={recap} />}
     </>
   )

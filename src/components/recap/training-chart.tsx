@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst'
 
 import { LinkRow } from '@/components/ui/link-row'
-import { openWorkout } from '@/components/workouts/period-link'
+import { openWorkout } from '@/components/workouts/routes'
 import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts'
 import { drawCalendar, weeksIn } from '@/drawing/training-calendar'
 import { useDisplaySettings } from '@/hooks/use-display-settings'

@@ -1,10 +1,10 @@
 import { View } from 'react-native'
+import Svg, { Rect } from 'react-native-svg'
 
 import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Row } from '@/components/ui/row'
 import { Tappable } from '@/components/ui/tappable'
-import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { deltaInWords } from '@/report/deltas'
 import { hasAmount, isWorthShowing, typeFiguresOf } from '@/report/figures'
@@ -13,10 +13,10 @@ import { sportOf } from '@/report/format/sports'
 import { toggleType, useTypeFilter } from '@/stores/type-filter'
 import { CORNER, GAP } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
 import { DeltaChip } from './delta-chip'
 import { FigureGrid } from './figure-grid'
-import { LevelBar } from './level-bar'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -26,6 +26,20 @@ const useStyles = schemeStyles(colors => ({
   text: { flex: 1, gap: 2 },
   figures: { ...outlined(colors, CORNER.inner), marginBottom: GAP.s, padding: GAP.m, borderColor: colors.grid },
 }))
+
+const BAR_HEIGHT = 6
+const SHORTEST_PERCENT = 2.5
+
+/** One horizontal bar on its track. `length` is from 0 to 1. */
+function LevelBar({ length, color }: { length: number, color: string }): ReactElement {
+  const shape = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 }
+  return (
+    <Svg width="100%" height={BAR_HEIGHT}>
+      <Rect width="100%" {...shape} fill={useColors().inset} />
+      <Rect width={`${Math.max(length * 100, SHORTEST_PERCENT)}%`} {...shape} fill={color} />
+    </Svg>
+  )
+}
 
 /** Choosing a type opens all its figures, and narrows the calendar and the list to it. */
 export function TypeRow({ recap, type }: { recap: RecapResult, type: string }): ReactElement {
@@ -53,19 +67,19 @@ export function TypeRow({ recap, type }: { recap: RecapResult, type: string }): 
         <IconBadge name={chosen ? 'check' : icon} paint={family} />
         <View style={styles.text}>
           <Row wrap spread>
-            <Label look="smallStrong">{name}</Label>
-            <Label look="smallStrong" tabular>{amountText(time.current)}</Label>
+            <Label variant="smallStrong">{name}</Label>
+            <Label variant="smallStrong" tabular>{amountText(time.current)}</Label>
           </Row>
           {recap.byType.length > 1 && <LevelBar length={length} color={colors[family]} />}
           <Row wrap spread>
-            <Label look="fine" tone="muted" tabular>{amounts.join(' · ')}</Label>
+            <Label variant="fine" tone="muted" tabular>{amounts.join(' · ')}</Label>
             <DeltaChip delta={time.delta} />
           </Row>
         </View>
       </Tappable>
       {opened && (
         <View style={styles.figures}>
-          <FigureGrid look="heading" idPrefix={`${type}-`} figures={Object.values(figures).filter(hasAmount)} />
+          <FigureGrid variant="heading" idPrefix={`${type}-`} figures={Object.values(figures).filter(hasAmount)} />
         </View>
       )}
     </>

@@ -6,9 +6,9 @@ import { Label } from '@/components/ui/label'
 import { LinkRow } from '@/components/ui/link-row'
 import { Panel } from '@/components/ui/panel'
 import { Row } from '@/components/ui/row'
-import { schemeStyles } from '@/hooks/use-colors'
 import { changeWeekStart } from '@/stores/selection'
 import { useSettings } from '@/stores/settings'
+import { schemeStyles } from '@/theme/scheme'
 
 import { ResetNotes } from './reset-notes'
 
@@ -31,7 +31,7 @@ function ChoiceRow<Value extends string>(props: ChoiceBarProps<Value>): ReactEle
   const styles = useStyles()
   return (
     <Row wrap style={styles.row}>
-      <Label look="strong" style={styles.name}>{props.label}</Label>
+      <Label variant="strong" style={styles.name}>{props.label}</Label>
       <View style={styles.bar}><ChoiceBar {...props} /></View>
     </Row>
   )

@@ -4,28 +4,46 @@ import { View } from 'react-native'
 import { PendingRead } from '@/components/notices/pending-read'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
-import { schemeStyles } from '@/hooks/use-colors'
-import { distinctName } from '@/report/format/source-text'
+import { SwitchRow } from '@/components/ui/switch-row'
+import { distinctName, suppliesText } from '@/report/format/source-text'
+import { setExcluded, useExclusions } from '@/stores/exclusions'
 import { GAP } from '@/theme/metrics'
+import { outlined } from '@/theme/outlined'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Preferences } from './preferences'
-import { SourceSwitch } from './source-switch'
 import { useSourceRows } from './use-source-rows'
 
+import type { ListedSource } from './use-source-rows'
 import type { ReactElement } from 'react'
 
-const useStyles = schemeStyles(() => ({
+const useStyles = schemeStyles(colors => ({
   list: { paddingHorizontal: GAP.l, paddingTop: GAP.xs, paddingBottom: GAP.m },
   apart: { marginTop: GAP.m },
+  // Tall enough for two lines of detail, so that it does not grow when they arrive.
+  row: { ...outlined(colors), minHeight: 62, marginTop: GAP.s, paddingHorizontal: GAP.l },
 }))
 
 function Head(): ReactElement {
   return (
     <>
       <Preferences />
-      <Label role="heading" look="heading" style={useStyles().apart}>Sources</Label>
-      <Label look="small" tone="muted">Switch one off to leave out its data.</Label>
+      <Label role="heading" variant="heading" style={useStyles().apart}>Sources</Label>
+      <Label variant="small" tone="muted">Switch one off to leave out its data.</Label>
     </>
+  )
+}
+
+function SourceSwitch({ source, name }: { source: ListedSource, name: string }): ReactElement {
+  const excluded = useExclusions(({ sources }) => sources.some(({ id }) => id === source.id))
+  return (
+    <SwitchRow
+      label={name}
+      detail={suppliesText(source.supplies)}
+      on={!excluded}
+      onChange={on => setExcluded(source, !on)}
+      style={useStyles().row}
+    />
   )
 }
 
@@ -36,7 +54,7 @@ export function SettingsScreen(): ReactElement {
   const footer = (
     <View style={styles.apart}>
       {!state.data && <PendingRead state={state} />}
-      {state.data && rows.length === 0 && <Label look="smallStrong">No source was found in the last year.</Label>}
+      {state.data && rows.length === 0 && <Label variant="smallStrong">No source was found in the last year.</Label>}
     </View>
   )
   return (

@@ -11,7 +11,7 @@ import { exportChoiceOf, useSelection } from '@/stores/selection'
 
 import type { PeriodChoice } from '@/core/periods'
 import type { SeenSource, Source, SuppliedKind } from '@/core/types'
-import type { ReadState } from '@/hooks/queries/read-state'
+import type { ReadState } from '@/hooks/queries/use-health-query'
 
 export interface ListedSource extends Source {
   /** Null until the store has answered. */

@@ -1,9 +1,9 @@
 import { View } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { POINTS_PER_CARD_PIXEL } from '@/lib/card-image'
 import { CARD_SIZE, CORNER } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
+import { schemeStyles } from '@/theme/scheme'
 
 import { RecapCard } from './recap-card'
 

@@ -2,11 +2,11 @@ import { useState } from 'react'
 
 import { Panel } from '@/components/ui/panel'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { schemeStyles } from '@/hooks/use-colors'
 import { useTextScale } from '@/hooks/use-text-scale'
 import { SECTIONS } from '@/report/sections'
 import { useCardOptions } from '@/stores/card-options'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'

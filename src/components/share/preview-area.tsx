@@ -5,7 +5,7 @@ import { Dialog } from '@/components/ui/dialog'
 import { Icon } from '@/components/ui/icon'
 import { PillButton } from '@/components/ui/pill-button'
 import { Tappable } from '@/components/ui/tappable'
-import { schemeStyles } from '@/hooks/use-colors'
+import { schemeStyles } from '@/theme/scheme'
 
 import { CardPreview } from './card-preview'
 

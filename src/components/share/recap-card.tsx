@@ -3,10 +3,10 @@ import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg'
 
 import { DrawingView } from '@/components/ui/drawing-view'
 import { glowOf, layOutCard } from '@/drawing/card/card'
-import { schemeStyles } from '@/hooks/use-colors'
 import { POINTS_PER_CARD_PIXEL } from '@/lib/card-image'
 import { CARD_SIZE } from '@/theme/metrics'
 import { DAY_GLOW, GLOW_OPACITY, SCHEME_COLORS } from '@/theme/palette'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { CardContent } from '@/report/card/card'
 import type { ReactElement, Ref } from 'react'

@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router'
 import { Platform } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { useSettings } from '@/stores/settings'
+import { schemeStyles } from '@/theme/scheme'
 
 import { CrashScreen } from './crash-screen'
 

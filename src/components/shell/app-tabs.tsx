@@ -2,11 +2,11 @@ import { Tabs } from 'expo-router/js-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon } from '@/components/ui/icon'
-import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { acceptTap } from '@/lib/double-tap'
 import { tapHaptic } from '@/lib/haptics'
-import { TEXT_LOOKS } from '@/theme/fonts'
+import { TEXT_VARIANTS } from '@/theme/fonts'
 import { TAB_BAR_HEIGHT } from '@/theme/metrics'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
 import type { ReactElement } from 'react'
 
@@ -36,7 +36,7 @@ export function AppTabs(): ReactElement {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TEXT_LOOKS.fine,
+        tabBarLabelStyle: TEXT_VARIANTS.fine,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],
       }}
     >

@@ -2,8 +2,8 @@ import { View } from 'react-native'
 
 import { Label } from '@/components/ui/label'
 import { previewHistory } from '@/health/fake/preview-history'
-import { schemeStyles } from '@/hooks/use-colors'
 import { WIDEST_PHONE } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { PropsWithChildren, ReactNode } from 'react'
 
@@ -20,7 +20,7 @@ export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
     <View style={styles.window}>
       <View style={styles.phone}>
         <View style={styles.banner}>
-          <Label look="fine" tone="accent" centered maxScale={1}>{previewHistory.problem ?? 'Sample data'}</Label>
+          <Label variant="fine" tone="accent" centered maxScale={1}>{previewHistory.problem ?? 'Sample data'}</Label>
         </View>
         {children}
       </View>

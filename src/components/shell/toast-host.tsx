@@ -4,9 +4,9 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Label } from '@/components/ui/label'
-import { schemeStyles } from '@/hooks/use-colors'
 import { useToast } from '@/stores/toast'
 import { CORNER, GAP, TAB_BAR_HEIGHT } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { ReactElement } from 'react'
 
@@ -46,7 +46,7 @@ export function ToastHost(): ReactElement | null {
       exiting={FadeOut.duration(SLIDE_MS)}
       style={[styles.toast, { bottom }]}
     >
-      <Label look="smallStrong" tone="onSolid">{message}</Label>
+      <Label variant="smallStrong" tone="onSolid">{message}</Label>
     </Animated.View>
   )
 }

@@ -1,5 +1,5 @@
-import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Label } from './label'
 
@@ -21,5 +21,5 @@ export function Chip({ text, label, highlighted }: ChipProps): ReactElement {
   const styles = useStyles()
   const tone = highlighted ? 'accent' : 'muted'
   const style = [styles.chip, highlighted && styles.highlighted]
-  return <Label accessible role="img" aria-label={label} look="fine" tone={tone} tabular style={style}>{text}</Label>
+  return <Label accessible role="img" aria-label={label} variant="fine" tone={tone} tabular style={style}>{text}</Label>
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Label } from './label'
 import { Tappable } from './tappable'
@@ -40,7 +40,7 @@ export function ChoiceBar<Value extends string>(props: ChoiceBarProps<Value>): R
           style={styles.option}
         >
           <View style={[styles.pill, option === value && styles.chosen]}>
-            <Label look="smallStrong" tone={option === value ? 'ink' : 'muted'} centered maxScale={1.25}>
+            <Label variant="smallStrong" tone={option === value ? 'ink' : 'muted'} centered maxScale={1.25}>
               {names[option]}
             </Label>
           </View>

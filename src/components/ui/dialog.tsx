@@ -2,9 +2,9 @@ import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { acceptTap, noteTouch } from '@/lib/double-tap'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { ReactElement, ReactNode } from 'react'
 

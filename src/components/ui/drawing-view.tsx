@@ -8,7 +8,7 @@ import Svg, { Path } from 'react-native-svg'
 
 import { FONT } from '@/theme/fonts'
 import { DIM_OPACITY } from '@/theme/palette'
-import { schemeStyles } from '@/hooks/use-colors'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { Line, Mark, Piece, Shape, Size } from '@/drawing/shapes'
 import type { Colors } from '@/theme/palette'

@@ -6,8 +6,8 @@ import type { ReactElement } from 'react'
 export function FactRow({ name, value }: { name: string, value: string }): ReactElement {
   return (
     <Row spread wrap>
-      <Label look="small" tone="muted">{name}</Label>
-      <Label look="smallStrong">{value}</Label>
+      <Label variant="small" tone="muted">{name}</Label>
+      <Label variant="smallStrong">{value}</Label>
     </Row>
   )
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
-import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { CORNER } from '@/theme/metrics'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
 import { Icon } from './icon'
 

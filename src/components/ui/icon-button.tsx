@@ -1,6 +1,6 @@
-import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Icon } from './icon'
 import { Tappable } from './tappable'

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 
-import { useColors } from '@/hooks/use-colors'
+import { useColors } from '@/theme/scheme'
 
 import type { Colors } from '@/theme/palette'
 import type { ComponentProps, ReactElement } from 'react'

@@ -1,14 +1,14 @@
 import { Text } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { MANUAL_TEXT_SCALE } from '@/lib/text-scale'
-import { TEXT_LOOKS } from '@/theme/fonts'
+import { TEXT_VARIANTS } from '@/theme/fonts'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { ReactElement } from 'react'
 import type { TextProps } from 'react-native'
 
 interface LabelProps extends TextProps {
-  look?: keyof typeof TEXT_LOOKS
+  variant?: keyof typeof TEXT_VARIANTS
   tone?: 'ink' | 'muted' | 'accent' | 'onSolid'
   /** Digits of equal width, for figures. */
   tabular?: boolean
@@ -18,7 +18,7 @@ interface LabelProps extends TextProps {
 }
 
 const useStyles = schemeStyles(colors => ({
-  ...TEXT_LOOKS,
+  ...TEXT_VARIANTS,
   text: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   ink: { color: colors.ink },
   muted: { color: colors.muted },
@@ -29,11 +29,12 @@ const useStyles = schemeStyles(colors => ({
 }))
 
 export function Label(props: LabelProps): ReactElement {
-  const { look = 'body', tone = 'ink', tabular, centered, maxScale = 2, style, ...others } = props
+  const { variant = 'body', tone = 'ink', tabular, centered, maxScale = 2, style, ...others } = props
   const styles = useStyles()
   const scale = Math.min(MANUAL_TEXT_SCALE, maxScale)
-  const { fontSize, lineHeight } = TEXT_LOOKS[look]
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant]
   const scaled = scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale }
-  const own = [styles.text, styles[look], styles[tone], scaled, tabular && styles.tabular, centered && styles.centered]
+  const font = [styles[variant], styles[tone], scaled, tabular && styles.tabular]
+  const own = [styles.text, font, centered && styles.centered]
   return <Text maxFontSizeMultiplier={maxScale} style={[own, style]} {...others} />
 }

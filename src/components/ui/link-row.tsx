@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Icon } from './icon'
 import { Label } from './label'
@@ -31,8 +31,8 @@ export function LinkRow({ label, detail, icon, compact, onPress }: LinkRowProps)
     <Tappable preventDoubleTap label={detail ? `${label}, ${detail}` : label} onPress={onPress} style={styles.row}>
       {icon && <Icon name={icon} size={20} tone="accent" />}
       <View style={styles.text}>
-        <Label look={compact ? 'smallStrong' : 'strong'} maxScale={compact ? 1.25 : 2}>{label}</Label>
-        {detail && <Label look="fine" tone="muted" maxScale={1.25}>{detail}</Label>}
+        <Label variant={compact ? 'smallStrong' : 'strong'} maxScale={compact ? 1.25 : 2}>{label}</Label>
+        {detail && <Label variant="fine" tone="muted" maxScale={1.25}>{detail}</Label>}
       </View>
       <Icon name="chevron-right" size={20} tone="muted" />
     </Tappable>

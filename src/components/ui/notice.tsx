@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Label } from './label'
 import { LinkRow } from './link-row'
@@ -31,7 +31,7 @@ export function Notice(props: NoticeProps): ReactElement {
   const { title, text, icon = 'information-outline', action, onAction, brief } = props
   const styles = useStyles()
   const [open, setOpen] = useState(false)
-  const explanation = <Label look="small" tone="muted">{text}</Label>
+  const explanation = <Label variant="small" tone="muted">{text}</Label>
   const close = (): void => setOpen(false)
 
   function act(): void {

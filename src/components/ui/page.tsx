@@ -1,9 +1,8 @@
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { goBack } from '@/components/shell/navigation'
-import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { AnnouncedLabel } from './announced-label'
 import { IconButton } from './icon-button'
@@ -16,8 +15,7 @@ interface PageProps {
   title?: string
   /** A screen without the tab bar keeps clear of the home bar by itself. */
   outsideTabs?: boolean
-  /** Adds a way back, which also works when a link opened the screen. */
-  back?: boolean
+  onBack?: () => void
   /** Stays in view under the content. */
   footer?: ReactNode
   /** Says why the footer's button is off. */
@@ -31,7 +29,7 @@ const useStyles = schemeStyles(colors => ({
   footer: { gap: GAP.s, paddingHorizontal: GAP.l, paddingVertical: GAP.s },
 }))
 
-export function Page({ title, back, outsideTabs = back, footer, hint, children }: PageProps): ReactElement {
+export function Page({ title, onBack, outsideTabs = !!onBack, footer, hint, children }: PageProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
@@ -39,15 +37,15 @@ export function Page({ title, back, outsideTabs = back, footer, hint, children }
       <View style={[styles.page, { paddingTop: insets.top, paddingBottom: outsideTabs ? insets.bottom : 0 }]}>
         {title && (
           <Row style={styles.head}>
-            {back && <IconButton preventDoubleTap label="Back" icon="chevron-left" onPress={goBack} />}
-            <Label role="heading" look={back ? 'heading' : 'title'} maxScale={1.4}>{title}</Label>
+            {onBack && <IconButton preventDoubleTap label="Back" icon="chevron-left" onPress={onBack} />}
+            <Label role="heading" variant={onBack ? 'heading' : 'title'} maxScale={1.4}>{title}</Label>
           </Row>
         )}
         {children}
         {footer && (
           <View style={styles.footer}>
             {hint && (
-              <AnnouncedLabel role="status" look="small" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>
+              <AnnouncedLabel role="status" variant="small" tone="muted" centered maxScale={1.5}>{hint}</AnnouncedLabel>
             )}
             {footer}
           </View>

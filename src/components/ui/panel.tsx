@@ -1,8 +1,8 @@
 import { View } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
 import { outlined } from '@/theme/outlined'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Icon } from './icon'
 import { Label } from './label'
@@ -26,13 +26,13 @@ const useStyles = schemeStyles(colors => ({
 
 export function Panel({ title, icon, ofRows, style, children, ...props }: PanelProps): ReactElement {
   const styles = useStyles()
-  const look = [styles.panel, ofRows && styles.ofRows, style]
+  const panelStyle = [styles.panel, ofRows && styles.ofRows, style]
   return (
-    <View role={title ? 'region' : undefined} aria-label={title} style={look} {...props}>
+    <View role={title ? 'region' : undefined} aria-label={title} style={panelStyle} {...props}>
       {title && (
         <Row>
           {icon && <Icon name={icon} size={20} tone="accent" />}
-          <Label role="heading" look="heading">{title}</Label>
+          <Label role="heading" variant="heading">{title}</Label>
         </Row>
       )}
       {children}

@@ -1,5 +1,5 @@
-import { schemeStyles } from '@/hooks/use-colors'
 import { CORNER, GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Icon } from './icon'
 import { Label } from './label'
@@ -41,7 +41,7 @@ export function PillButton({ icon, primary, grow, ...props }: PillButtonProps): 
   return (
     <Tappable preventDoubleTap {...props} style={[styles.button, primary && styles.primary, grow && styles.grow]}>
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Label look="strong" tone={tone} centered maxScale={1.5}>{props.label}</Label>
+      <Label variant="strong" tone={tone} centered maxScale={1.5}>{props.label}</Label>
     </Tappable>
   )
 }

@@ -1,4 +1,4 @@
-import { schemeStyles } from '@/hooks/use-colors'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Dialog } from './dialog'
 import { Label } from './label'
@@ -21,7 +21,7 @@ export function PromptDialog({ title, text, onClose, children }: PromptDialogPro
   return (
     <Dialog label={title} onClose={onClose}>
       <Panel title={title} style={useStyles().panel}>
-        <Label look="small" tone="muted" maxScale={1.5}>{text}</Label>
+        <Label variant="small" tone="muted" maxScale={1.5}>{text}</Label>
         {children}
       </Panel>
     </Dialog>

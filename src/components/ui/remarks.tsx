@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Label } from './label'
 
@@ -14,7 +14,7 @@ export function Remarks({ lines, centered }: { lines: string[], centered?: boole
   const styles = useStyles()
   const labels = lines.map((line, place) => (
     // eslint-disable-next-line react/no-array-index-key -- Refilling the lines is quicker than rebuilding them.
-    <Label key={place} look="fine" tone="muted" centered={centered}>{line}</Label>
+    <Label key={place} variant="fine" tone="muted" centered={centered}>{line}</Label>
   ))
   return lines.length > 0 ? <View style={styles.lines}>{labels}</View> : null
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { ReactElement } from 'react'
 import type { ViewProps } from 'react-native'

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { ReactElement, Ref } from 'react'
 import type { ScrollViewProps } from 'react-native'

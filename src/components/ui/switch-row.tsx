@@ -1,9 +1,9 @@
 import { Pressable, Switch, View } from 'react-native'
 
-import { schemeStyles, useColors } from '@/hooks/use-colors'
 import { acceptTap } from '@/lib/double-tap'
 import { tapHaptic } from '@/lib/haptics'
 import { GAP, TOUCH_SIZE } from '@/theme/metrics'
+import { schemeStyles, useColors } from '@/theme/scheme'
 
 import { Label } from './label'
 
@@ -49,8 +49,8 @@ export function SwitchRow(props: SwitchRowProps): ReactElement {
     <View testID="switch-row" style={[styles.row, style]}>
       <Pressable aria-hidden accessible={false} tabIndex={-1} disabled={disabled} onPress={flip} style={styles.area} />
       <View style={styles.text}>
-        <Label look={compact ? 'smallStrong' : 'strong'} numberOfLines={3}>{label}</Label>
-        {detail && <Label look="fine" tone="muted">{detail}</Label>}
+        <Label variant={compact ? 'smallStrong' : 'strong'} numberOfLines={3}>{label}</Label>
+        {detail && <Label variant="fine" tone="muted">{detail}</Label>}
       </View>
       <Switch
         // A phone's Switch does not pass on `aria-label`.

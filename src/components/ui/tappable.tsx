@@ -1,9 +1,9 @@
 import { Pressable } from 'react-native'
 
-import { schemeStyles } from '@/hooks/use-colors'
 import { acceptTap } from '@/lib/double-tap'
 import { tapHaptic } from '@/lib/haptics'
 import { TOUCH_SIZE } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import type { ReactElement, ReactNode } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'

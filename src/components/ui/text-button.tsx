@@ -1,5 +1,5 @@
-import { schemeStyles } from '@/hooks/use-colors'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
 import { Icon } from './icon'
 import { Label } from './label'
@@ -22,7 +22,7 @@ const useStyles = schemeStyles(() => ({
 export function TextButton({ label, icon, onPress }: TextButtonProps): ReactElement {
   return (
     <Tappable preventDoubleTap label={label} onPress={onPress} style={useStyles().button}>
-      <Label look="smallStrong" tone="accent" maxScale={1.25}>{label}</Label>
+      <Label variant="smallStrong" tone="accent" maxScale={1.25}>{label}</Label>
       <Icon name={icon} size={18} tone="accent" />
     </Tappable>
   )

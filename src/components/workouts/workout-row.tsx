@@ -4,15 +4,15 @@ import { Icon } from '@/components/ui/icon'
 import { IconBadge } from '@/components/ui/icon-badge'
 import { Label } from '@/components/ui/label'
 import { Tappable } from '@/components/ui/tappable'
-import { schemeStyles } from '@/hooks/use-colors'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { DASH } from '@/report/format/amounts'
 import { dayName, formatClock } from '@/report/format/period-text'
 import { sportOf } from '@/report/format/sports'
 import { rowRemarks, workoutFigures } from '@/report/format/workout-text'
 import { GAP } from '@/theme/metrics'
+import { schemeStyles } from '@/theme/scheme'
 
-import { openWorkout } from './period-link'
+import { openWorkout } from './routes'
 
 import type { KeptWorkout, RecapResult } from '@/core/types'
 import type { ReactElement } from 'react'
@@ -48,11 +48,11 @@ export function WorkoutRow({ workout, recap }: { workout: KeptWorkout, recap: Re
     >
       <IconBadge name={icon} paint={family} />
       <View style={styles.text}>
-        <Label look="strong" style={styles.name}>{name}</Label>
+        <Label variant="strong" style={styles.name}>{name}</Label>
         <Icon name="chevron-right" size={18} tone="muted" style={styles.chevron} />
-        <Label look="small" tabular>{figures.map(figure => figure.replace(' ', '\u00A0')).join(' · ')}</Label>
-        <Label look="fine" tone="muted" numberOfLines={2}>{`${date} · ${workout.sourceName}`}</Label>
-        {remarks.length > 0 && <Label look="fine" tone="muted">{remarks.join(' · ')}</Label>}
+        <Label variant="small" tabular>{figures.map(figure => figure.replace(' ', '\u00A0')).join(' · ')}</Label>
+        <Label variant="fine" tone="muted" numberOfLines={2}>{`${date} · ${workout.sourceName}`}</Label>
+        {remarks.length > 0 && <Label variant="fine" tone="muted">{remarks.join(' · ')}</Label>}
       </View>
     </Tappable>
   )

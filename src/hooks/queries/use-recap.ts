@@ -6,7 +6,7 @@ import { useExclusions } from '@/stores/exclusions'
 
 import { useHealthQuery } from './use-health-query'
 
-import type { ReadState } from './read-state'
+import type { ReadState } from './use-health-query'
 import type { PeriodChoice } from '@/core/periods'
 import type { Period, RecapResult } from '@/core/types'
 

@@ -7,7 +7,7 @@ import { useMoment } from '@/stores/moment'
 
 import { useHealthQuery } from './use-health-query'
 
-import type { ReadState } from './read-state'
+import type { ReadState } from './use-health-query'
 import type { SeenSource } from '@/core/types'
 
 const SOURCE_DAYS = 365

@@ -1,11 +1,14 @@
 import mapValues from 'lodash/mapValues'
-import { use } from 'react'
+import { createContext, use } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { SCHEME_COLORS } from '@/theme/palette'
-import { SchemeContext } from '@/theme/scheme-context'
+import { SCHEME_COLORS } from './palette'
 
-import type { Colors } from '@/theme/palette'
+import type { Colors } from './palette'
+import type { Scheme } from '@/core/types'
+
+/** The system's scheme, read once at the root so that each label need not subscribe to it. */
+export const SchemeContext = createContext<Scheme>('light')
 
 export function useColors(): Colors {
   return SCHEME_COLORS[use(SchemeContext)]

@@ -20,7 +20,7 @@ function lapsedLine(recap: RecapResult, type: string, units: Units): string {
   return `${sportOf(type).name}: none${raw.previous === null ? '' : `, was ${amountText(withNoun(previous, noun))}`}`
 }
 
-export function TypeChart({ recap, section }: SectionProps): ReactElement {
+export function TypeBreakdown({ recap, section }: SectionProps): ReactElement {
   const display = useDisplaySettings()
   return (
     <Panel testID="type-breakdown" title={section.title} icon={section.icon}>
