@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from '@/components/shell/unknown-link-screen'
+export { UnknownLinkScreen as default } from '@/components/shell/fault-screens'

@@ -1,7 +1,8 @@
 import without from 'lodash/without'
 import { create } from 'zustand'
 
-import type { RecapSummary } from '@/core/types'
+import type { RecapResult, RecapSummary } from '@/core/types'
+import type { FilteredWorkouts } from '@/report/workout-subsets'
 
 interface TypeFilter {
   /** The activity type that the calendar and the workout list are narrowed to. */
@@ -11,6 +12,13 @@ interface TypeFilter {
 }
 
 export const useTypeFilter = create<TypeFilter>(() => ({ type: null, opened: [] }))
+
+/** The workouts of the chosen type, or all of them where the period has none of it. */
+export function useFilteredWorkouts(recap: RecapResult): FilteredWorkouts {
+  const type = useTypeFilter(filter => filter.type)
+  const workouts = recap.workouts.filter(workout => workout.activityType === type)
+  return workouts.length > 0 ? { type, workouts } : { type: null, workouts: recap.workouts }
+}
 
 /** Chooses a type, or lets go of the chosen one. */
 export function toggleType(type: string): void {

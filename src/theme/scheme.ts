@@ -2,10 +2,12 @@ import mapValues from 'lodash/mapValues'
 import { createContext, use } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { CORNER } from './metrics'
 import { SCHEME_COLORS } from './palette'
 
 import type { Colors } from './palette'
 import type { Scheme } from '@/core/types'
+import type { ViewStyle } from 'react-native'
 
 /** The system's scheme, read once at the root so that each label need not subscribe to it. */
 export const SchemeContext = createContext<Scheme>('light')
@@ -25,4 +27,9 @@ export function schemeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useSchemeStyles() {
     return sheets[use(SchemeContext)]
   }
+}
+
+/** The ground and the line of a panel. */
+export function outlined(colors: Colors, borderRadius: number = CORNER.panel): ViewStyle {
+  return { borderRadius, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.panel }
 }

@@ -9,20 +9,24 @@ import { CompactPeriodPicker } from '@/components/period/period-picker'
 import { Label } from '@/components/ui/label'
 import { Page } from '@/components/ui/page'
 import { Panel } from '@/components/ui/panel'
+import { PillButton } from '@/components/ui/pill-button'
+import { Row } from '@/components/ui/row'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { refreshHint } from '@/hooks/queries/use-health-query'
 import { useRecap } from '@/hooks/queries/use-recap'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
+import { copyText } from '@/lib/clipboard'
+import { withFailureLog } from '@/lib/failure-log'
+import { shareText } from '@/lib/share-text'
 import { exportText } from '@/report/export/text'
 import { useExportOptions } from '@/stores/export-options'
 import { useMoment } from '@/stores/moment'
 import { useNote, useNoteKey } from '@/stores/notes'
 import { changeExportPeriod, exportChoiceOf, useSelection } from '@/stores/selection'
+import { showError, showToast } from '@/stores/toast'
 import { CORNER, GAP } from '@/theme/metrics'
-import { outlined } from '@/theme/outlined'
-import { schemeStyles } from '@/theme/scheme'
+import { outlined, schemeStyles } from '@/theme/scheme'
 
-import { ExportActions } from './export-actions'
 import { QuestionPicker } from './question-picker'
 
 import type { ReactElement } from 'react'
@@ -63,6 +67,27 @@ function ExportChoices(): ReactElement {
       <SwitchRow label="Include daily data" on={options.includeDaily} onChange={on => setState({ includeDaily: on })} />
       <QuestionPicker />
     </Panel>
+  )
+}
+
+function copy(text: string): Promise<void> {
+  return withFailureLog('copyText', copyText(text))
+    .then(() => showToast('Copied'), () => showError('Couldn’t copy. Try Share instead.'))
+}
+
+function share(text: string): Promise<void> {
+  return withFailureLog('shareText', shareText(text))
+    .catch(() => showError('Sharing isn’t available here. Use Copy instead.'))
+}
+
+/** `text` is the previewed string, or null while there is none to send. */
+function ExportActions({ text }: { text: string | null }): ReactElement {
+  const off = text === null
+  return (
+    <Row>
+      <PillButton grow primary label="Copy" icon="content-copy" disabled={off} onPress={() => text && copy(text)} />
+      <PillButton grow label="Share" icon="export-variant" disabled={off} onPress={() => text && share(text)} />
+    </Row>
   )
 }
 

@@ -1,6 +1,7 @@
 import noop from 'lodash/noop'
 import { useState } from 'react'
 import { ActivityIndicator, View } from 'react-native'
+import Svg, { Path, Rect } from 'react-native-svg'
 
 import { DISCLAIMER } from '@/components/settings/privacy-statement'
 import { IconBadge } from '@/components/ui/icon-badge'
@@ -12,10 +13,10 @@ import { ScrollBody } from '@/components/ui/scroll-body'
 import { platformStore } from '@/health/platform-store'
 import { renewMoment } from '@/stores/moment'
 import { useSettings } from '@/stores/settings'
+import { MARK_STROKES } from '@/theme/app-mark-shape'
 import { GAP } from '@/theme/metrics'
+import { BRAND } from '@/theme/palette'
 import { schemeStyles, useColors } from '@/theme/scheme'
-
-import { AppMark } from './app-mark'
 
 import type { IconName } from '@/components/ui/icon'
 import type { ReactElement } from 'react'
@@ -51,6 +52,17 @@ const useStyles = schemeStyles(() => ({
   text: { flex: 1 },
   centered: { justifyContent: 'center' },
 }))
+
+const PEN = { fill: 'none', stroke: BRAND.mark, strokeLinecap: 'round', strokeLinejoin: 'round' } as const
+
+function AppMark({ size }: { size: number }): ReactElement {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 100 100">
+      <Rect width={100} height={100} rx={24} fill={BRAND.ground} />
+      {MARK_STROKES.map(({ path, width }) => <Path key={path} d={path} strokeWidth={width} {...PEN} />)}
+    </Svg>
+  )
+}
 
 function historyPoints(): Point[] {
   const text = platformStore.historyHint

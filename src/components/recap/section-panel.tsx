@@ -1,3 +1,6 @@
+import { format } from 'date-fns/format'
+
+import { FactRow } from '@/components/ui/fact-row'
 import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { LinkRow } from '@/components/ui/link-row'
@@ -5,14 +8,15 @@ import { Panel } from '@/components/ui/panel'
 import { Remarks } from '@/components/ui/remarks'
 import { Row } from '@/components/ui/row'
 import { openWorkoutList } from '@/components/workouts/routes'
-import { useFilteredWorkouts } from '@/components/workouts/use-filtered-workouts'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { figureOf, hasAmount } from '@/report/figures'
+import { formatWithUnit } from '@/report/format/amounts'
+import { formatClock } from '@/report/format/period-text'
 import { emptyLineOf, isBlank, isUnused, remarksOf } from '@/report/sections'
 import { SUBSET_IDS, subsetOf } from '@/report/workout-subsets'
+import { useFilteredWorkouts } from '@/stores/type-filter'
 
 import { DailyChart } from './daily-chart'
-import { DaySleeps } from './day-sleeps'
 import { FigureGrid } from './figure-grid'
 import { LatestWorkouts } from './latest-workouts'
 import { TrainingChart } from './training-chart'
@@ -32,6 +36,19 @@ function SubsetLinks({ recap }: { recap: RecapResult }): ReactNode {
     const open = (): void => openWorkoutList(recap.period, id)
     return workouts.length > 0 && <LinkRow key={id} compact icon={SUBSET_ICONS[id]} label={name} onPress={open} />
   })
+}
+
+/** Each sleep of a day, so that a nap can be told from the night. A time on the day before has its weekday. */
+function DaySleeps({ recap: { sleeps, period } }: { recap: RecapResult }): ReactElement[] {
+  const display = useDisplaySettings()
+  const clock = (time: number): string => (time < period.start ? format(time, 'EEE ') : '') + formatClock(time, display)
+  return sleeps.map(({ start, end, asleepSec }) => (
+    <FactRow
+      key={start}
+      name={`${clock(start)} – ${clock(end)}`}
+      value={`${formatWithUnit(asleepSec, 'duration', display)} asleep`}
+    />
+  ))
 }
 
 function FiguresPanel(props: SectionProps): ReactElement {

@@ -2,8 +2,7 @@ import { View } from 'react-native'
 
 import { POINTS_PER_CARD_PIXEL } from '@/lib/card-image'
 import { CARD_SIZE, CORNER } from '@/theme/metrics'
-import { outlined } from '@/theme/outlined'
-import { schemeStyles } from '@/theme/scheme'
+import { outlined, schemeStyles } from '@/theme/scheme'
 
 import { RecapCard } from './recap-card'
 

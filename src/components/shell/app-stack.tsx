@@ -4,7 +4,7 @@ import { Platform } from 'react-native'
 import { useSettings } from '@/stores/settings'
 import { schemeStyles } from '@/theme/scheme'
 
-import { CrashScreen } from './crash-screen'
+import { CrashScreen } from './fault-screens'
 
 import type { ReactElement } from 'react'
 

@@ -1,6 +1,5 @@
 import { CORNER } from '@/theme/metrics'
-import { outlined } from '@/theme/outlined'
-import { schemeStyles } from '@/theme/scheme'
+import { outlined, schemeStyles } from '@/theme/scheme'
 
 import { Icon } from './icon'
 import { Tappable } from './tappable'

@@ -1,8 +1,7 @@
 import { View } from 'react-native'
 
 import { GAP } from '@/theme/metrics'
-import { outlined } from '@/theme/outlined'
-import { schemeStyles } from '@/theme/scheme'
+import { outlined, schemeStyles } from '@/theme/scheme'
 
 import { Icon } from './icon'
 import { Label } from './label'

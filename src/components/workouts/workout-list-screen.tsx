@@ -13,11 +13,11 @@ import { countOf } from '@/report/format/amounts'
 import { periodTitle } from '@/report/format/period-text'
 import { emptyLineOf } from '@/report/sections'
 import { subsetOf } from '@/report/workout-subsets'
+import { useFilteredWorkouts } from '@/stores/type-filter'
 import { GAP } from '@/theme/metrics'
 import { schemeStyles } from '@/theme/scheme'
 
 import { useLinkedRecap, useLinkedSubset } from './routes'
-import { useFilteredWorkouts } from './use-filtered-workouts'
 import { WorkoutRow } from './workout-row'
 
 import type { KeptWorkout, RecapResult } from '@/core/types'
