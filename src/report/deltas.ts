@@ -56,10 +56,10 @@ export function deltaText(delta: Delta): string {
   return 'amount' in delta ? `${signOf(delta)} ${delta.amount.value} (${chipPercent(delta.percent)}%)` : signOf(delta)
 }
 
-/** "▲ 29%", for the card. Null where there is no such plain percentage. */
-export function percentText(delta: Delta): string | null {
+/** "▲ 29%", for the card. Nothing where there is no such plain percentage. */
+export function percentText(delta: Delta): string | undefined {
   const isPlain = 'percent' in delta && !delta.estimated && delta.percent <= LARGEST_CHIP_PERCENT
-  return isPlain ? `${signOf(delta)} ${delta.percent || '<1'}%` : null
+  return isPlain ? `${signOf(delta)} ${delta.percent || '<1'}%` : undefined
 }
 
 /** For screen readers, and with the percentage `inFull` for the export. */

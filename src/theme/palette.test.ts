@@ -67,8 +67,6 @@ describe.each(Object.entries(SCHEME_COLORS))('%s', (scheme, colors) => {
 
   // Only the title's line lies in the corner itself.
   it('keeps the card\'s text at 4.5 under its glow', () => {
-    expect(
-      Math.min(worst('ink', glowing(DAY_GLOW)), worst('soft', glowing(0.7)), worst('muted', glowing(0.7))),
-    ).toBeGreaterThanOrEqual(4.5)
+    expect(Math.min(worst('ink', glowing(DAY_GLOW)), worst('muted', glowing(0.7)))).toBeGreaterThanOrEqual(4.5)
   })
 })

@@ -75,8 +75,6 @@ const light = {
   line: zinc[200],
   grid: zinc[300],
   ink: zinc[950],
-  /** Between the two, for a rise on the card. */
-  soft: zinc[700],
   muted: zinc[600],
   /** Shapes that must stand out from a panel, but never text. */
   faint: zinc[500],
@@ -108,7 +106,6 @@ const dark: Colors = {
   line: zinc[800],
   grid: zinc[700],
   ink: zinc[50],
-  soft: zinc[300],
   muted: zinc[400],
   faint: '#7E7E87',
   accent: blue[300],

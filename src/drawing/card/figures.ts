@@ -1,7 +1,7 @@
 import { after, bold, CAP_HEIGHT, iconIn } from '../shapes'
 import { widthOf } from '../text-fit'
 import { columnsOf } from './stack'
-import { changePieces, figureLines, figurePieces, FINE, lineOf, sizeToFit, widest } from './text'
+import { deltaPieces, figureLines, figurePieces, FINE, lineOf, sizeToFit, widest } from './text'
 
 import type { Box, Line, Piece, Shape } from '../shapes'
 import type { Block } from './stack'
@@ -31,8 +31,8 @@ export function heroEms({ value }: CardFigure): number {
   return CAP_HEIGHT + (value.includes(',') ? 0.15 : 0.03)
 }
 
-function unitPieces({ unit, longUnit = unit, change }: CardFigure, size = UNIT_SIZE): Piece[] {
-  return [{ text: longUnit, size, paint: 'ink' }, ...changePieces(change)]
+function unitPieces({ unit, longUnit = unit, delta }: CardFigure, size = UNIT_SIZE): Piece[] {
+  return [{ text: longUnit, size, paint: 'ink' }, ...deltaPieces(delta)]
 }
 
 /** One line above the other, up from the last baseline. */
@@ -90,18 +90,18 @@ export function headlineBlock(headline: Headline, width: number): Block {
 
 /** Figures side by side, each over its delta. */
 export function stripBlock(figures: CardFigure[], maxSize = 64): Block {
-  const changeRoom = figures.some(figure => figure.change) ? 52 : 0
-  const height = maxSize * CAP_HEIGHT + changeRoom
+  const deltaRoom = figures.some(figure => figure.delta) ? 52 : 0
+  const height = maxSize * CAP_HEIGHT + deltaRoom
 
   function draw(box: Box): Shape[] {
     const piecesAt = ({ value, unit }: CardFigure, size: number): Piece[] => figurePieces({ value, unit }, size)
-    const needs = figures.map(figure => widest([piecesAt(figure, FINE), changePieces(figure.change, '')]))
+    const needs = figures.map(figure => widest([piecesAt(figure, FINE), deltaPieces(figure.delta, '')]))
     const cells = columnsOf(needs, box, 24)
     const sizes = figures.map((figure, at) => sizeToFit(size => [piecesAt(figure, size)], maxSize, cells[at].width))
     const baseline = box.y + maxSize * CAP_HEIGHT
     return figures.flatMap((figure, column) => [
       lineOf(piecesAt(figure, Math.min(...sizes)), cells[column], baseline),
-      lineOf(changePieces(figure.change, ''), cells[column], baseline + changeRoom),
+      lineOf(deltaPieces(figure.delta, ''), cells[column], baseline + deltaRoom),
     ])
   }
   return { minHeight: height, maxHeight: height, draw }

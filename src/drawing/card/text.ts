@@ -2,21 +2,20 @@ import { bold, muted } from '../shapes'
 import { shortened, widthOf } from '../text-fit'
 
 import type { Box, Line, Piece } from '../shapes'
-import type { CardFigure, Change } from '@/report/card/figures'
+import type { CardFigure } from '@/report/card/figures'
 
 // How the card sets its text. Sizes are in pixels of the image.
 
 /** The smallest text. */
 export const FINE = 34
 
-export function changePieces(change: Change | undefined, before = '\u2002'): Piece[] {
-  const paint = change?.rise ? 'soft' : 'muted'
-  return change ? [{ text: before + change.text, size: FINE, paint, isDelta: true }] : []
+export function deltaPieces(delta: string | undefined, before = '\u2002'): Piece[] {
+  return delta ? [{ text: before + delta, size: FINE, paint: 'muted', isDelta: true }] : []
 }
 
 /** A number, its unit and its delta. The unit of a large number grows with it. */
-export function figurePieces({ value, unit, change }: CardFigure, size: number): Piece[] {
-  return [...bold(value, size), ...muted(` ${unit}`, Math.max(FINE, Math.round(size * 0.32))), ...changePieces(change)]
+export function figurePieces({ value, unit, delta }: CardFigure, size: number): Piece[] {
+  return [...bold(value, size), ...muted(` ${unit}`, Math.max(FINE, Math.round(size * 0.32))), ...deltaPieces(delta)]
 }
 
 /** A line for each figure, and one for its note. */

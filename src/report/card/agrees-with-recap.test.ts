@@ -35,14 +35,14 @@ function pairsOf({ recap, display, options }, seen) {
   const totalFor = figure => figureOf(recap, keyOf(WORKOUT_UNITS, figure), display)
 
   /** The arrow and the percentage of a chip such as "▲ 5 (29%)". */
-  function changeOf({ delta }) {
+  function chipOf({ delta }) {
     const [, arrow, percent] = deltaText(delta).match(/^([▲▼]) \S+ \((\d+%)\)$/) ?? []
     return options.showComparison && arrow ? `${arrow} ${percent.replace(/^0/, '<1')}` : undefined
   }
 
   const paired = (shown, meant) => [
-    shown.map(({ value, change }) => [value, change?.text]),
-    meant.map(figure => [figure.current.value, changeOf(figure)]),
+    shown.map(({ value, delta }) => [value, delta]),
+    meant.map(figure => [figure.current.value, chipOf(figure)]),
   ]
 
   /** A calendar by distance is Recap's with its sport chosen. Only a slot of slight sports may lack Recap's label. */
@@ -88,7 +88,7 @@ function pairsOf({ recap, display, options }, seen) {
     const texts = figures.map(amountText)
     return [
       [texts, rows.some(row => texts.every(text => Object.values(row).includes(text))) ? texts : rows],
-      [figures.map(figure => figure.change?.text), totals.map(total => isLone ? changeOf(total) : undefined)],
+      [figures.map(figure => figure.delta), totals.map(total => isLone ? chipOf(total) : undefined)],
     ]
   }
 
@@ -114,9 +114,9 @@ function pairsOf({ recap, display, options }, seen) {
     const [now, before] = [recap, recap.previous].map(({ coverage }) => coverage[QUANTITIES[figure.key]] ?? {})
     const isCompared = !now.patchy && !before.patchy && figure.key !== 'nightsRecorded'
     seen.add(now.patchy ? 'gaps' : `${before.patchy ? '' : 'no '}gaps before`)
-    return [[shown.value, shown.unit.match(/on (\d+) day/)?.[1], shown.change?.text], [
+    return [[shown.value, shown.unit.match(/on (\d+) day/)?.[1], shown.delta], [
       ...now.patchy ? [inAll(figure.key), `${now.daysWithData}`] : [figure.current.value, undefined],
-      isCompared ? changeOf(figure) : undefined,
+      isCompared ? chipOf(figure) : undefined,
     ]]
   }
 

@@ -92,6 +92,6 @@ export function barsSection(input: CardInput, section: Section): BarsSection | n
     figures,
     total: key === 'avgStepsPerDay' && days > 1 && !patchy ? { value: formatCount(total), unit: 'in all' } : undefined,
     // A day's chart is its comparison with the day before.
-    chart: isDay && !figures[0].change ? null : cardChartOf(key, input),
+    chart: isDay && !figures[0].delta ? null : cardChartOf(key, input),
   }
 }

@@ -1,4 +1,4 @@
-import { isRise, percentText } from '../deltas'
+import { percentText } from '../deltas'
 import { isWorthShowing } from '../figures'
 import { formatAmount, withNoun } from '../format/amounts'
 
@@ -22,17 +22,12 @@ export interface FigureDraft extends Figure {
   longSuffix?: string
 }
 
-/** A delta as the card writes it. */
-export interface Change {
-  text: string
-  rise: boolean
-}
-
 /** A number with a unit that needs no label, such as "412 kcal/day" or "7 nights". */
 export interface CardFigure extends Amount {
   /** The unit in words, for a line of its own. There, "h" would leave "0:48" to read as a time of day. */
   longUnit?: string
-  change?: Change
+  /** As "▲ 12%". */
+  delta?: string
   /** A quiet line under it. */
   note?: string
 }
@@ -47,12 +42,11 @@ export function cardFigures(drafts: FigureDraft[], { options, display }: CardInp
   return drafts.filter(draft => isWorthShowing(draft, display)).map((draft) => {
     const { raw, delta, dimension, noun, decimals, suffix = '', longSuffix = suffix } = draft
     const { value, unit } = withNoun(formatAmount(raw.current, dimension, display, decimals), noun)
-    const text = options.showComparison && percentText(delta)
     return {
       value,
       unit: unit + suffix,
       longUnit: (dimension === 'duration' ? 'hours' : unit) + longSuffix,
-      change: text ? { text, rise: isRise(delta) } : undefined,
+      delta: options.showComparison ? percentText(delta) : undefined,
     }
   })
 }
