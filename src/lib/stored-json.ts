@@ -5,16 +5,8 @@ import { logFailure } from './failure-log'
 
 import type * as z from 'zod/mini'
 
-/** Opened on first use, where a failure can be caught. */
+/** The app's only storage, for choices and notes. It is opened on first use, where a failure can be caught. */
 const mmkv = once(() => createMMKV({ id: 'workout-recap' }))
-
-/** The app's only storage. It holds choices and notes, never health data. */
-const keyValue = {
-  get: (key: string): string | undefined => mmkv().getString(key),
-  set: (key: string, value: string): void => mmkv().set(key, value),
-  delete: (key: string): void => void mmkv().remove(key),
-  keys: (): string[] => mmkv().getAllKeys(),
-}
 
 /** Raise this, and migrate, before changing the meaning of anything stored. */
 const FORMAT_VERSION = 1
@@ -24,7 +16,7 @@ export type StorageProblem = 'unreadable' | 'newerFormat'
 
 function readEverything(): { entries: Map<string, string | undefined>, problem: StorageProblem | null } {
   try {
-    const entries = new Map(keyValue.keys().map(key => [key, keyValue.get(key)]))
+    const entries = new Map(mmkv().getAllKeys().map(key => [key, mmkv().getString(key)]))
     const newer = Number(entries.get(FORMAT_KEY)) > FORMAT_VERSION
     return newer ? { entries: new Map(), problem: 'newerFormat' } : { entries, problem: null }
   }
@@ -64,12 +56,12 @@ export function readJson<Value>(key: string, schema: z.ZodMiniType<Value>, fallb
 
 function write(key: string, value: unknown): void {
   if (value === null) {
-    keyValue.delete(key)
+    mmkv().remove(key)
     entries.delete(key)
   }
   else {
     const text = JSON.stringify(value)
-    keyValue.set(key, text)
+    mmkv().set(key, text)
     entries.set(key, text)
   }
 }

@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format'
-import sumBy from 'lodash/sumBy'
 import upperFirst from 'lodash/upperFirst'
 
 import { averageOf, coverageOf, readableDays } from '@/core/averages'
@@ -98,20 +97,19 @@ function captionOf(kind: PeriodKind, key: ChartedKey, { energyUnit }: Units): st
 /** Null for a day with no day before to stand beside, since a lone bar says nothing. */
 export function barChartOf(recap: RecapResult, key: ChartedKey, display: DisplaySettings): BarChart | null {
   const { kind } = recap.period
-  const { dimension, daily: { metric } } = FIGURE_KINDS[key]
+  const { dimension, quantity, daily: { metric } } = FIGURE_KINDS[key]
   const bars = kind === 'day' ? dayBars(recap, key, display) : (kind === 'year' ? monthBars : dateBars)(recap, metric)
   const peak = Math.max(...bars.map(bar => bar.value ?? 0))
   if (kind === 'day' ? bars[0].value === null : peak === 0)
     return null
 
-  const days = readableDays(recap.daily, recap.access.readableFrom)
   const top = roundTop(inUserUnit(peak, dimension, display))
   return {
     kind,
     key,
     caption: captionOf(kind, key, display),
     bars,
-    total: kind === 'day' || metric === 'sleepSec' ? null : sumBy(days, day => day[metric] ?? 0),
+    total: kind !== 'day' && quantity ? recap.coverage[quantity].total : null,
     axis: { top: top / inUserUnit(1, dimension, display), labels: [axisLabel(top), axisLabel(top / 2)] },
   }
 }
