@@ -126,6 +126,15 @@ describe('iOS', () => {
     expect(queries).toMatch(/calculating the statistics.*\n\s+completionHandler\(nil, error\);/)
   })
 
+  it.each([
+    'ios/utils/RuntimeError.hpp',
+    'cpp/core/Promise.hpp',
+  ])('needs nothing of iOS 18 in Nitro\'s %s', (header) => {
+    const source = read('node_modules/react-native-nitro-modules', header)
+    expect(source).not.toContain('make_exception_ptr')
+    expect(source).toMatch(/throw std::runtime_error\(message\);\s+\} catch \(\.\.\.\) \{\s+.*current_exception/)
+  })
+
   it('compiles none of the library\'s clinical records code', () => {
     const library = 'node_modules/react-native-health'
     const [, folder] = read(library, 'RNAppleHealthKit.podspec').match(/source_files = '(\w+)\/\*\*\/\*'/)
