@@ -58,6 +58,7 @@ const config: ExpoConfig = {
     ],
     // A build from Xcode 27 ends at launch without the scene lifecycle.
     ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
+    './plugins/without-clinical-records',
     [
       'react-native-health',
       {

@@ -76,7 +76,7 @@ describe('iOS', () => {
 
   it('has HealthKit, with no background delivery or clinical records', () => {
     const entitlements = read('ios/WorkoutRecap/WorkoutRecap.entitlements').match(/(?<=<key>)[^<]+/g)
-    expect(entitlements).toEqual(['com.apple.developer.healthkit', 'com.apple.developer.healthkit.access'])
+    expect(entitlements).toEqual(['com.apple.developer.healthkit'])
     expect(plist()).not.toMatch(/UIBackgroundModes|Clinical/)
   })
 
