@@ -5,6 +5,8 @@ import type { ExpoConfig } from 'expo/config'
 const APP_ID = 'app.workoutrecap'
 /** Both stores need a higher one with each upload. */
 const BUILD_NUMBER = 1
+/** Whether R8 shrinks an Android release. Google Play can restrict an app that is not shrunk. */
+const SHRINK_RELEASE = true
 const BRAND_BLUE = '#2563EB'
 const HEALTH_READS = ['EXERCISE', 'STEPS', 'ACTIVE_CALORIES_BURNED', 'DISTANCE', 'SLEEP', 'HEALTH_DATA_HISTORY']
 
@@ -56,8 +58,20 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#09090B' },
       },
     ],
-    // A build from Xcode 27 ends at launch without the scene lifecycle.
-    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          minSdkVersion: 26,
+          enableMinifyInReleaseBuilds: SHRINK_RELEASE,
+          enableShrinkResourcesInReleaseBuilds: SHRINK_RELEASE,
+          // Expo finds this class by its name, and its own rules keep only the members.
+          extraProguardRules: '-keep class expo.modules.ExpoModulesPackageList',
+        },
+        // A build from Xcode 27 ends at launch without the scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     './plugins/without-clinical-records',
     [
       'react-native-health',
@@ -72,6 +86,7 @@ const config: ExpoConfig = {
     'react-native-health-connect',
     './plugins/with-offline-release',
     './plugins/with-privacy-link',
+    './plugins/with-release-gradle',
   ],
 
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process'
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
@@ -59,6 +59,25 @@ describe('android', () => {
     expect(read('android/gradle.properties')).toContain('android.minSdkVersion=26')
   })
 
+  it.each(['Minify', 'ShrinkResources'])('turns on %s in a release, by a property that Gradle reads', (step) => {
+    const property = `android.enable${step}InReleaseBuilds`
+    expect(read('android/gradle.properties').split('\n')).toContain(`${property}=true`)
+    expect(read('android/app/build.gradle')).toContain(`findProperty('${property}')`)
+  })
+
+  it('optimises a release, and keeps the class that Expo finds by its name', () => {
+    expect(read('android/app/build.gradle').match(/proguardFiles .*/g))
+      .toEqual(['proguardFiles getDefaultProguardFile("proguard-android-optimize.txt"), "proguard-rules.pro"'])
+    const lookup = read('node_modules/expo/android/src/main/java/expo/modules/ExpoModulesPackage.kt')
+    const [, name] = lookup.match(/Class\.forName\("([\w.]+)"\)/)
+    expect(read('android/app/proguard-rules.pro').split('\n')).toContain(`-keep class ${name}`)
+  })
+
+  it('gives Gradle the memory for a release', () => {
+    expect(read('android/gradle.properties').match(/^org\.gradle\.jvmargs=.*/gm))
+      .toEqual(['org.gradle.jvmargs=-Xmx4096m -XX:MaxMetaspaceSize=1024m'])
+  })
+
   it.each([
     'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
     'android.intent.action.VIEW_PERMISSION_USAGE',
@@ -68,6 +87,23 @@ describe('android', () => {
     expect(activity).toContain(action)
     expect(activity).toContain('workoutrecap://privacy')
     expect(activity).toMatch(/fun onCreate\(.*\n\s+intent = asPrivacyLink\(intent\)/)
+  })
+})
+
+describe('a plugin whose line is gone', () => {
+  it.each([
+    ['android/app/build.gradle', 'proguard-android-optimize', /no default ProGuard file/],
+    ['android/gradle.properties', 'org.gradle.jvmargs', /no org\.gradle\.jvmargs/],
+    ['app.config.ts', /\[\s+'react-native-health',[^\]]+\],/, /no com\.apple\.developer\.healthkit\.access/],
+  ])('from %s stops the prebuild', (file, line, message) => {
+    const whole = read(file)
+    writeFileSync(path.join(scratch, file), whole.replace(line, ''))
+    try {
+      expect(() => expo(scratch, 'prebuild', '--no-install', '--no-clean')).toThrow(message)
+    }
+    finally {
+      writeFileSync(path.join(scratch, file), whole)
+    }
   })
 })
 
@@ -83,6 +119,10 @@ describe('iOS', () => {
   it('says what it reads, and that it never writes', () => {
     expect(plist()).toMatch(/NSHealthShareUsageDescription<\/key>\s*<string>Workout Recap reads/)
     expect(plist()).toMatch(/NSHealthUpdateUsageDescription<\/key>\s*<string>Workout Recap never writes/)
+  })
+
+  it('runs from iOS 16.4', () => {
+    expect(read('ios/Podfile')).toMatch(/^platform :ios, .* '16\.4'$/m)
   })
 
   it('starts through the scene lifecycle', () => {
@@ -132,7 +172,7 @@ describe('iOS', () => {
   ])('needs nothing of iOS 18 in Nitro\'s %s', (header) => {
     const source = read('node_modules/react-native-nitro-modules', header)
     expect(source).not.toContain('make_exception_ptr')
-    expect(source).toMatch(/throw std::runtime_error\(message\);\s+\} catch \(\.\.\.\) \{\s+.*current_exception/)
+    expect(source).toMatch(/throw std::runtime_error\(message\);\s+\} catch \(\.\.\.\) \{\s+(?:\S.*)?current_exception/)
   })
 
   it('compiles none of the library\'s clinical records code', () => {
