@@ -78,6 +78,8 @@ export class HealthConnectStandIn {
   quota = Infinity
   /** Only the message tells, and it differs between versions. */
   quotaError = { code: 'SERVICE_UNAVAILABLE', message: 'API call quota exceeded' }
+  /** How far the phone's clock times are ahead of those that the JavaScript engine calculates. */
+  clockErrorMs = 0
   storedFirstGrant: number | null = null
   grantedAt: number
   now: number
@@ -191,7 +193,7 @@ export class HealthConnectStandIn {
     const buckets: Span[] = []
     for (let day = 0; edge(day) < span.end; day++)
       buckets.push({ start: edge(day), end: edge(day + 1) })
-    const local = (instant: number): string => format(instant, 'yyyy-MM-dd\'T\'HH:mm')
+    const local = (instant: number): string => format(instant + this.clockErrorMs, 'yyyy-MM-dd\'T\'HH:mm')
     return this.totals(near.filter(isVisible), buckets).map((total, index) => ({
       startTime: local(buckets[index].start),
       endTime: local(buckets[index].end),

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO'
 
-import { MINUTE_MS, shiftDays } from '@/core/calendar'
+import { DAY_MS, MINUTE_MS, shiftDays } from '@/core/calendar'
 
 import { checkedDays } from '../record-checks'
 import { dayBefore, isProratedAt } from '../whole-day'
@@ -63,8 +63,8 @@ export async function readDailyTotals(query: DailyQuery, span: Span): Promise<Da
     ...origins && { dataOriginFilter: origins },
   })))
   return checkedDays(buckets.flat().map(({ startTime, result }) => ({
-    // Bucket times are local and carry no zone.
-    date: parseISO(startTime.slice(0, 10)).getTime(),
+    // Bucket times are local and carry no zone. Hermes can miss a past midnight by an hour, so the nearest one counts.
+    date: shiftDays(parseISO(startTime).getTime() + DAY_MS / 2, 0),
     value: totalOf(result as Aggregate),
   })))
 }

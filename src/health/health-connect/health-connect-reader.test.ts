@@ -208,3 +208,16 @@ describe('sleep', () => {
     expect(sources).toMatchObject([{ id: 'ring', supplies: ['sleep'] }, { id: 'watch', supplies: ['sleep'] }])
   })
 })
+
+describe.each([-1, 1])('where the engine\'s midnight is off by %d h', (hours) => {
+  const quantities = range(2, 6).map(day => steps(`2025-03-0${day}T12:00`, 60, day * 1000))
+  const phone = () => android({ quantities }, NOW, { clockErrorMs: hours * 3_600_000 })
+
+  it('a day has its own steps, and the day before has its own', async () => {
+    expect(await phone().recap(DAY)).toMatchObject({ avgStepsPerDay: 3000, previous: { avgStepsPerDay: 2000 } })
+  })
+
+  it('a week has each day\'s steps on that day', async () => {
+    expect((await phone().recap()).daily.map(day => day.steps)).toEqual([3000, 4000, 5000, null, null, null, null])
+  })
+})
