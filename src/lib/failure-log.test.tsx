@@ -6,6 +6,8 @@ import { isAvailableAsync } from 'expo-sharing'
 import uniq from 'lodash/uniq'
 import { captureRef } from 'react-native-view-shot'
 
+import { logFailure } from './failure-log'
+
 const failure = (code, message) => Object.assign(new Error(message), { code })
 
 function failingIphone(call) {
@@ -54,4 +56,11 @@ describe.each(['development', 'production'])('in %s', (mode) => {
     await fail().catch(() => {})
     expect(uniq(warn.mock.calls.flat())).toEqual(mode === 'production' ? [] : [`[Workout Recap] ${line}`])
   })
+})
+
+it.each([[null, 'null'], [undefined, 'undefined'], ['No 12', 'No #']])('logs a rejection with %p', (reason, text) => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation()
+  jest.replaceProperty(process.env, 'NODE_ENV', 'development')
+  logFailure('copyText')(reason)
+  expect(warn.mock.calls).toEqual([[`[Workout Recap] copyText failed (no code): ${text}`]])
 })

@@ -2,7 +2,7 @@
 export function logFailure(call: string): (error: unknown) => void {
   return (error) => {
     if (process.env.NODE_ENV === 'development') {
-      const { code = 'no code', message } = error as { code?: string, message?: string }
+      const { code = 'no code', message = error } = (error ?? {}) as { code?: string, message?: unknown }
       // A store's message can quote the figure or the time that it rejects.
       console.warn(`[Workout Recap] ${call} failed (${code}): ${String(message).replace(/\d+/g, '#')}`)
     }
