@@ -1,17 +1,51 @@
 import { launchApp, setAppState, settle, tap } from '@test/phone-app'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
-import { AccessibilityInfo, Keyboard, ScrollView, TextInput } from 'react-native'
+import { AccessibilityInfo, DeviceEventEmitter, ScrollView, TextInput } from 'react-native'
 
 const field = () => screen.getByLabelText('Note for this period')
 const storedText = key => JSON.parse(stored.get(`note:${key}`) ?? '{}').text
 
-it('saves a note on going to the background, and scrolls it clear of the keyboard', async () => {
-  const listen = jest.spyOn(Keyboard, 'addListener')
-  await launchApp()
-  const scrollToEnd = jest.spyOn(screen.UNSAFE_getByType(ScrollView).instance, 'scrollToEnd')
-  act(() => listen.mock.calls.filter(([event]) => event === 'keyboardDidShow').forEach(([, listener]) => listener({})))
-  expect(scrollToEnd).toHaveBeenCalled()
+describe('the keyboard', () => {
+  const page = () => screen.UNSAFE_getAllByType(ScrollView)[0]
+  const emit = event => act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 500, height: 300 } }))
+  const resize = () => act(() => page().props.onContentSizeChange(390, 2000))
 
+  async function openKeyboard({ onNote }) {
+    await launchApp()
+    screen.UNSAFE_getByType(TextInput).instance.isFocused = () => onNote
+    const scrollToEnd = page().instance.scrollToEnd = jest.fn()
+    emit('keyboardDidShow')
+    return scrollToEnd
+  }
+
+  afterEach(() => emit('keyboardDidHide'))
+
+  it('leaves the note in view as it opens and as the page grows, and goes on a drag', async () => {
+    const scrollToEnd = await openKeyboard({ onNote: true })
+    resize()
+    expect(scrollToEnd).toHaveBeenCalledTimes(2)
+    expect(page().props.keyboardDismissMode).toBe('on-drag')
+  })
+
+  it.each([
+    ['on its way out after a change of period', () => tap('Previous week')],
+    ['closed with the note still focused', () => emit('keyboardDidHide')],
+  ])('scrolls no further once it is %s', async (_, leave) => {
+    const scrollToEnd = await openKeyboard({ onNote: true })
+    await leave()
+    resize()
+    expect(scrollToEnd).toHaveBeenCalledTimes(1)
+  })
+
+  it('scrolls nothing when it opens for anything else', async () => {
+    const scrollToEnd = await openKeyboard({ onNote: false })
+    resize()
+    expect(scrollToEnd).not.toHaveBeenCalled()
+  })
+})
+
+it('saves a note on going to the background', async () => {
+  await launchApp()
   fireEvent.changeText(field(), 'Typed')
   await setAppState('background')
   expect(storedText('week:2025-03-03')).toBe('Typed')

@@ -21,7 +21,12 @@ import { CORNER, GAP } from '@/theme/metrics'
 import { schemeStyles, useColors } from '@/theme/scheme'
 
 import type { Period } from '@/core/types'
-import type { ReactElement } from 'react'
+import type { ReactElement, RefObject } from 'react'
+
+interface NotePanelProps {
+  period: Period
+  fieldRef: RefObject<TextInput | null>
+}
 
 const useStyles = schemeStyles(colors => ({
   field: {
@@ -47,7 +52,7 @@ function Alert({ text }: { text: string }): ReactElement {
 }
 
 /** Give each period's panel its own `key`, so that no late keystroke or Undo carries text into another period. */
-export function NotePanel({ period }: { period: Period }): ReactElement {
+export function NotePanel({ period, fieldRef }: NotePanelProps): ReactElement {
   const colors = useColors()
   const styles = useStyles()
   const noteKey = useNoteKey(period)
@@ -55,7 +60,6 @@ export function NotePanel({ period }: { period: Period }): ReactElement {
   const failed = useNoteFailed(noteKey)
   const [writing, setWriting] = useState(false)
   const [refusal, setRefusal] = useState<{ excess: number, start: number, end: number } | null>(null)
-  const fieldRef = useRef<TextInput>(null)
   const caretRef = useRef({ start: 0, end: 0 })
 
   function leave(): void {
@@ -70,7 +74,7 @@ export function NotePanel({ period }: { period: Period }): ReactElement {
   useLayoutEffect(() => {
     if (refusal && fieldRef.current)
       placeCaret(fieldRef.current, refusal.start, refusal.end)
-  }, [refusal])
+  }, [refusal, fieldRef])
 
   // An edit past the limit is refused whole. `maxLength` would cut a paste without a word.
   function edit(edited: string): void {

@@ -23,7 +23,7 @@ import { useWithoutFlash } from './use-without-flash'
 
 import type { PeriodKind } from '@/core/types'
 import type { ReactElement } from 'react'
-import type { ScrollView } from 'react-native'
+import type { ScrollView, TextInput } from 'react-native'
 
 export function RecapScreen(): ReactElement {
   const { muted } = useColors()
@@ -31,7 +31,8 @@ export function RecapScreen(): ReactElement {
   const selected = useRecap(useSelection(selection => selection.choice))
   const { period, state } = useWithoutFlash(selected)
   const scrollRef = useRef<ScrollView>(null)
-  const scrolling = useEndAboveKeyboard(scrollRef)
+  const fieldRef = useRef<TextInput>(null)
+  const scrolling = useEndAboveKeyboard(scrollRef, fieldRef)
   const recap = state.data
   const refreshing = state.status === 'refreshing'
   useScrollToTop(scrollRef)
@@ -57,7 +58,7 @@ export function RecapScreen(): ReactElement {
         {recap ? <RecapNotices recap={recap} /> : <PendingRead state={state} />}
         {recap && <EndedPeriodLink recap={recap} />}
         {recap && SECTIONS.map(one => <SectionPanel key={one.id} recap={recap} section={one} onOpen={open} />)}
-        <NotePanel key={periodKey(period)} period={period} />
+        <NotePanel key={periodKey(period)} period={period} fieldRef={fieldRef} />
       </ScrollBody>
     </Page>
   )
