@@ -6,7 +6,7 @@ import { acceptTap } from '@/lib/double-tap'
 import { tapHaptic } from '@/lib/haptics'
 import { TEXT_VARIANTS } from '@/theme/fonts'
 import { TAB_BAR_HEIGHT } from '@/theme/metrics'
-import { schemeStyles, useColors } from '@/theme/scheme'
+import { useColors } from '@/theme/scheme'
 
 import type { ReactElement } from 'react'
 
@@ -17,13 +17,7 @@ const TABS = [
   { name: 'settings', title: 'Settings', icon: 'cog' },
 ] as const
 
-const useStyles = schemeStyles(colors => ({
-  page: { backgroundColor: colors.page },
-  bar: { backgroundColor: colors.panel, borderColor: colors.line },
-}))
-
 export function AppTabs(): ReactElement {
-  const styles = useStyles()
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
   return (
@@ -31,13 +25,11 @@ export function AppTabs(): ReactElement {
       screenListeners={{ tabPress: event => acceptTap() ? tapHaptic() : event.preventDefault() }}
       screenOptions={{
         headerShown: false,
-        sceneStyle: styles.page,
-        tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TEXT_VARIANTS.fine,
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
     >
       {TABS.map(({ name, title, icon }) => (
