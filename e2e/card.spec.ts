@@ -38,6 +38,7 @@ for (const [scene, kind, words, combinations = [SECTION_IDS]] of [
   ['corrupt', 'week', /999,999/],
   ['one-workout', 'month', /km by day/],
   ['main-sport', 'month', /km longest run/],
+  ['fullest', 'month', /km longest ride/],
   ['runner', 'year', /km by month/, [SECTION_IDS, ['workouts', 'types']]],
   ['lifter', 'month', /hours by day/],
   ['first-year', 'year', /steps on \d+ days/],

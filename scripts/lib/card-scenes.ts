@@ -21,6 +21,7 @@ export const SCENES = [
   'extreme',
   'corrupt',
   'six-weeks',
+  'fullest',
 ] as const
 export type Scene = (typeof SCENES)[number]
 
@@ -128,6 +129,13 @@ const PEOPLE: Partial<Record<Scene, (sample: HealthHistory) => HealthHistory>> =
   },
 }
 
+/** Long rides on most days, with a little of the sample's other sports beside them. */
+function cyclist(sample: HealthHistory): HealthHistory {
+  return training(sample, ({ activityType, durationSec }) => ['running', 'cycling'].includes(activityType)
+    ? { activityType: 'cycling', distanceM: durationSec * 14 }
+    : { durationSec: durationSec / 2 })
+}
+
 /** A preview whose current period of `kind` shows the scene. */
 export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup & { now: string } {
   // The dates are Berlin's, as the preview's are, whichever zone this process was started in.
@@ -137,6 +145,8 @@ export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup & { now:
     return { now: SAMPLE_NOW, history: person(sampleHistory(Date.parse(SAMPLE_NOW))) }
   if (scene === 'six-weeks')
     return { now: SIX_WEEKS_NOW }
+  if (scene === 'fullest')
+    return { now: SIX_WEEKS_NOW, history: cyclist(sampleHistory(Date.parse(SIX_WEEKS_NOW))) }
   if (scene === 'none')
     return { now: NEW_YEAR_NOW, history: EMPTY_HISTORY }
 

@@ -11,6 +11,9 @@ import type { CalendarSlot, Training, TrainingCalendar } from '@/report/charts/t
 /** Of a month's and a year's largest disc, the diameter of the smallest, which must still differ from a rest day. */
 const MIN_DISC = { month: 0.3, year: 0.36 }
 
+/** In rows lower than this many lines of text, discs around numbers would all be of one size. */
+const MIN_ROW_FOR_DISCS = 1.9
+
 function peakOf(slots: CalendarSlot[]): number {
   return peakSlot(slots).amount || 1
 }
@@ -30,21 +33,26 @@ export function weeksIn({ days, weekStart }: TrainingCalendar): number {
   return Math.ceil((placeInWeek(days[0].date, weekStart) + days.length) / 7)
 }
 
-/** A disc for each day, as large as its amount. One that is too narrow for its number widens into a pill. */
+/**
+ * A disc for each day, as large as its amount. One that is too narrow for its number widens into a pill. In low rows
+ * all are pills, as wide as their amounts.
+ */
 function drawMonth(calendar: TrainingCalendar, { box, textSize }: ChartFrame): ChartDrawing {
   const { days, weekStart, severalSports } = calendar
   const cellAt = gridOf(below(box, textSize * 1.4), 7, weeksIn(calendar))
   const blanks = placeInWeek(days[0].date, weekStart)
   const cells = days.map((_, index) => cellAt((blanks + index) % 7, Math.floor((blanks + index) / 7)))
-  const maxDiameter = Math.min(cells[0].width, cells[0].height) * 0.94
+  const isLow = !severalSports && cells[0].height < textSize * MIN_ROW_FOR_DISCS
+  const maxDiameter = Math.min(cells[0].width, cells[0].height) * (isLow ? 0.84 : 0.94)
   const minDiameter = severalSports ? maxDiameter * MIN_DISC.month : Math.min(maxDiameter, textSize * 1.35)
   const peak = peakOf(days)
 
   function drawDay(day: CalendarSlot, cell: Box): Shape[] {
     const height = diameterAt(day.amount / peak, minDiameter, maxDiameter)
+    const width = isLow ? height + (cell.width * 0.94 - height) * day.amount / peak : height
     const amount = bold(day.label, textSize, 'onMark')
     const labelled = !severalSports && day.label !== '' && widthFor(amount) <= cell.width * 0.96
-    const place = centeredIn(cell, { width: Math.max(height, labelled ? widthFor(amount) : 0), height })
+    const place = centeredIn(cell, { width: Math.max(width, labelled ? widthFor(amount) : 0), height })
     const icon = severalSports ? sportIcon(day.trainings[0], place, textSize) : []
     return [...splitMark(day.trainings, place), ...labelled ? [labelIn(cell, amount)] : icon]
   }

@@ -58,8 +58,8 @@ export function deltaText(delta: Delta): string {
 
 /** "▲ 29%", for the card. Nothing where there is no such plain percentage. */
 export function percentText(delta: Delta): string | undefined {
-  const isPlain = 'percent' in delta && !delta.estimated && delta.percent <= LARGEST_CHIP_PERCENT
-  return isPlain ? `${signOf(delta)} ${delta.percent || '<1'}%` : undefined
+  const isPlain = 'percent' in delta && !delta.estimated && delta.percent > 0 && delta.percent <= LARGEST_CHIP_PERCENT
+  return isPlain ? `${signOf(delta)} ${delta.percent}%` : undefined
 }
 
 /** For screen readers, and with the percentage `inFull` for the export. */

@@ -1,4 +1,5 @@
 import differenceBy from 'lodash/differenceBy'
+import mapValues from 'lodash/mapValues'
 
 import { isRecordedSum } from '@/core/figure-status'
 
@@ -17,6 +18,8 @@ interface FigureKind {
   noun?: string
   /** Follows the unit where the figure stands without its label, as in "7:12 h asleep". */
   suffix?: string
+  /** For one workout's distance, which is shown more finely than a total. */
+  decimals?: number
   /** For steps and energy, which can be patchy. */
   quantity?: QuantityKind
   /** For an average: the field of each day that it is taken over, and its words when the period is that one day. */
@@ -110,24 +113,24 @@ export function figureOf(recap: RecapResult, key: FigureKey, units: Units): Figu
   return compare(recap, summary => ({ value: summary[key], status: summary.status[key] }), key, units)
 }
 
-type TypeFigureKey = Exclude<keyof TypeTotals, 'activityType'>
+export type TypeFigureKey = Exclude<keyof TypeTotals, 'activityType'>
+
+/** Each figure of one type, and the total of all workouts that it is part of. */
+export const TOTAL_KEYS: Record<TypeFigureKey, FigureKey> = {
+  count: 'workoutCount',
+  durationSec: 'totalDurationSec',
+  distanceM: 'totalDistanceM',
+  energyKcal: 'totalEnergyKcal',
+}
 
 /** Each figure of one activity type, compared with that type's own. */
 export function typeFiguresOf(recap: RecapResult, type: string, units: Units): Record<TypeFigureKey, Figure> {
-  function figure(field: TypeFigureKey, key: FigureKey): Figure {
-    return compare(recap, ({ byType, status }) => {
-      const totals = byType.find(({ activityType }) => activityType === type)
-      const value = totals?.[field] ?? 0
-      const recorded = isRecordedSum(value, totals?.count ?? 0)
-      return { value, status: recorded || status.byType !== 'known' ? status.byType : 'notRecorded' }
-    }, key, units)
-  }
-  return {
-    count: figure('count', 'workoutCount'),
-    durationSec: figure('durationSec', 'totalDurationSec'),
-    distanceM: figure('distanceM', 'totalDistanceM'),
-    energyKcal: figure('energyKcal', 'totalEnergyKcal'),
-  }
+  return mapValues(TOTAL_KEYS, (key, field) => compare(recap, ({ byType, status }) => {
+    const totals = byType.find(({ activityType }) => activityType === type)
+    const value = totals?.[field as TypeFigureKey] ?? 0
+    const recorded = isRecordedSum(value, totals?.count ?? 0)
+    return { value, status: recorded || status.byType !== 'known' ? status.byType : 'notRecorded' }
+  }, key, units))
 }
 
 /** The types that the previous period had and this one lacks. */
@@ -141,6 +144,6 @@ export function hasAmount({ raw }: Pick<Figure, 'raw'>): boolean {
 }
 
 /** False where the present value reads as a dash or a zero. */
-export function isWorthShowing({ raw, dimension }: Figure, units: Units): boolean {
-  return inShownUnits(raw.current ?? 0, dimension, units) > 0
+export function isWorthShowing({ raw, dimension, decimals }: Figure, units: Units): boolean {
+  return inShownUnits(raw.current ?? 0, dimension, units, decimals) > 0
 }

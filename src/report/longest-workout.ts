@@ -1,4 +1,4 @@
-import { mainSportWorkouts, withoutSlightSports } from '@/core/main-sport'
+import { mainSportWorkouts } from '@/core/main-sport'
 import { longestOf, measureOf, onlyTypeOf, sumIn } from '@/core/measure'
 
 import { formatAmount, WORKOUT_DECIMALS } from './format/amounts'
@@ -16,7 +16,7 @@ interface LongestWorkout {
 
 /** As Recap and the card both show it. With a main sport, it is that sport's. */
 export function longestWorkout(workouts: KeptWorkout[], units: Units): LongestWorkout | undefined {
-  const main = mainSportWorkouts(withoutSlightSports(workouts))
+  const main = mainSportWorkouts(workouts)
   const candidates = main.length > 0 ? main : workouts
   const workout = longestOf(candidates)
   const measure = measureOf(candidates)

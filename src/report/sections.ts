@@ -1,6 +1,6 @@
 import compact from 'lodash/compact'
 
-import { isCharted } from './figures'
+import { isCharted, TOTAL_KEYS } from './figures'
 import { estimateRemark, patchyRemarks, previousTimerRemark, sleepRemarks } from './remarks'
 
 import type { ChartedKey } from './figures'
@@ -30,7 +30,7 @@ export const SECTION_TABLE = {
     title: 'Workouts',
     icon: 'lightning-bolt',
     option: 'showWorkouts',
-    figures: ['workoutCount', 'totalDurationSec', 'totalDistanceM', 'totalEnergyKcal'],
+    figures: Object.values(TOTAL_KEYS),
     hasData: ({ workoutCount }) => workoutCount > 0,
     emptyLine: ({ status }) => explain([status.workoutCount], 'workouts'),
     remarks: recap => [previousTimerRemark(recap)],

@@ -35,15 +35,16 @@ function faultsOf(content) {
   const inks = lines.map(inkOf)
   const texts = inks.map(ink => ink.text)
   const [lead] = content.sections
-  const leadSport = lead.kind === 'types' ? lead.rows[0].sport : lead.sport
+  const leadSport = lead.kind === 'types' ? lead.rows[0].sports[0] : lead.sport
   const names = lines.filter(line => line.pieces[0].text === leadSport?.name)
   const leaves = ink => !(ink.left >= 20 && ink.right <= CARD_SIZE.width - 20 && ink.bottom < CARD_SIZE.height - 20)
   const compares = lines.some(line => line.pieces.some(piece => piece.isDelta))
   return Object.entries({
-    'repeats its headline': names.slice(content.sections.some(({ kind }) => kind === 'types') ? 1 : 0).map(textOf),
+    'repeats its headline': names.slice(lead.kind === 'types' ? 1 : 0).map(textOf),
     'zero': texts.filter(text => /(?:^|\s)0(?:[.:]0+)?(?:[\s%×]|$)/.test(text)),
     'huge percentage': texts.filter(text => Number(text.match(/([\d,]+)%/)?.[1].replaceAll(',', '')) > 999),
-    'odd delta': texts.filter(text => /was|new|[≈±]/.test(text)),
+    'odd delta': texts.filter(text => /was|new|[≈±]|[▲▼] </.test(text)),
+    'deltas': texts.filter(text => /[▲▼]/.test(text)).slice(content.sections.length),
     'no number': texts.filter(text => /NaN|Infinity|undefined/.test(text)),
     'cut short': texts.filter(text => text.includes('…') && !MAY_BE_CUT.test(text)),
     'small': lines.filter(line => line.pieces.some(piece => piece.size < 34)).map(textOf),

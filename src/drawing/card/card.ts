@@ -15,6 +15,7 @@ import { sideBySideBlock, workoutsGroups } from './workouts'
 import type { Box, Line, Piece, Shape, Size } from '../shapes'
 import type { Block } from './stack'
 import type { CardContent, CardSection } from '@/report/card/card'
+import type { WorkoutsSection } from '@/report/card/workouts'
 import type { Paint } from '@/theme/palette'
 
 const MARGIN = 68
@@ -55,35 +56,38 @@ function leadGroups(lead: CardSection, alone: boolean, width: number): Block[][]
   }
 }
 
+/** Beside the headline there is room for a month's icons, but not for its numbers. */
+function hasIconDiscs({ calendar }: WorkoutsSection): boolean {
+  return calendar.form === 'discs' && calendar.severalSports
+}
+
 /** The first section has the hero and the large picture, which the sports' rows explain. The others share a row. */
 function groupsOf([lead, ...later]: CardSection[], { width, height }: Size): Block[][] {
   const [first, ...rest] = leadGroups(lead, later.length === 0, width)
-  const types = later.find(section => section.kind === 'types')
-  const above = [types ? [...first, typesBlock(types)] : first, ...rest]
+  const rows = later.filter(section => section.kind === 'types').map(types => typesBlock(types))
+  const hasRows = rows.length > 0
+  // The other sports are no part of one sport's picture, so they stand under a rule.
+  const above = hasRows && 'sport' in lead && lead.sport ? [first, rows] : [[...first, ...rows], ...rest]
   const small = later.filter(section => section.kind === 'bars')
   if (small.length === 0)
     return above
   const plain = [smallSectionsBlock(small, false)]
   const fitsAbove = (last: Block[]): boolean => minHeightOf([...above, last]) <= height
-  if (types && lead.kind === 'workouts' && lead.calendar.form === 'discs' && !fitsAbove(plain))
-    return [[sideBySideBlock(lead), typesBlock(types)], plain]
+  if (lead.kind === 'workouts' && hasIconDiscs(lead) && !fitsAbove(plain))
+    return [[sideBySideBlock(lead), ...rows], plain]
   const withBars = [smallSectionsBlock(small, true)]
-  const hasBars = !types && small.some(({ chart }) => chart && chart.kind !== 'day')
+  const hasBars = !hasRows && small.some(({ chart }) => chart && chart.kind !== 'day')
   return [...above, hasBars && fitsAbove(withBars) ? withBars : plain]
 }
 
-function paintOfLead(section: CardSection): Paint {
-  switch (section.kind) {
-    case 'workouts': return paintOf(section.sport)
-    case 'day': return paintOf(section.workouts[0].sport)
-    case 'types': return section.rows[0].sport.family
-    case 'bars': return barPaint(section.key)
-  }
-}
-
 /** The colour of the light in the card's corner: the top sport's where sports are shown, or the first section's. */
-export function glowOf({ sections }: CardContent): Paint {
-  return paintOfLead(sections.find(section => section.kind === 'types') ?? sections[0])
+export function glowOf({ sections: [lead, next] }: CardContent): Paint {
+  switch (lead.kind) {
+    case 'workouts': return paintOf(lead.sport ?? (next?.kind === 'types' ? next.rows[0].sports[0] : null))
+    case 'day': return paintOf(lead.workouts[0].sport)
+    case 'types': return paintOf(lead.rows[0].sports[0])
+    case 'bars': return barPaint(lead.key)
+  }
 }
 
 /** Every shape of the card, in the order in which a screen reader takes them. */

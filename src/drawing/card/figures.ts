@@ -1,7 +1,9 @@
+import sum from 'lodash/sum'
+
 import { after, bold, CAP_HEIGHT, iconIn } from '../shapes'
 import { widthOf } from '../text-fit'
 import { columnsOf } from './stack'
-import { deltaPieces, figureLines, figurePieces, FINE, lineOf, sizeToFit, widest } from './text'
+import { deltaPieces, figureLines, lineOf, sizeToFit, widest } from './text'
 
 import type { Box, Line, Piece, Shape } from '../shapes'
 import type { Block } from './stack'
@@ -88,21 +90,18 @@ export function headlineBlock(headline: Headline, width: number): Block {
   return { minHeight: heightAt(Math.min(HERO_SIZE.min, maxSize)), maxHeight: heightAt(maxSize), draw }
 }
 
-/** Figures side by side, each over its delta. */
+/** Figures side by side. */
 export function stripBlock(figures: CardFigure[], maxSize = 64): Block {
-  const deltaRoom = figures.some(figure => figure.delta) ? 52 : 0
-  const height = maxSize * CAP_HEIGHT + deltaRoom
+  const height = maxSize * CAP_HEIGHT
 
   function draw(box: Box): Shape[] {
-    const piecesAt = ({ value, unit }: CardFigure, size: number): Piece[] => figurePieces({ value, unit }, size)
-    const needs = figures.map(figure => widest([piecesAt(figure, FINE), deltaPieces(figure.delta, '')]))
-    const cells = columnsOf(needs, box, 24)
-    const sizes = figures.map((figure, at) => sizeToFit(size => [piecesAt(figure, size)], maxSize, cells[at].width))
-    const baseline = box.y + maxSize * CAP_HEIGHT
-    return figures.flatMap((figure, column) => [
-      lineOf(piecesAt(figure, Math.min(...sizes)), cells[column], baseline),
-      lineOf(deltaPieces(figure.delta, ''), cells[column], baseline + deltaRoom),
-    ])
+    const room = box.width - COLUMN_GAP * (figures.length - 1)
+    const size = sizeToFit(trial => [figureLines(figures, trial).flat()], maxSize, room - 1)
+    const lines = figureLines(figures, size)
+    // Only the first can hold a sport's name, so it is the one to give way.
+    const [first, ...later] = lines.map(widthOf)
+    const cells = columnsOf([Math.min(first, room - 1 - sum(later)), ...later], box, COLUMN_GAP)
+    return lines.map((pieces, column) => lineOf(pieces, cells[column], box.y + height))
   }
   return { minHeight: height, maxHeight: height, draw }
 }

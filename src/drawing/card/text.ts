@@ -9,8 +9,8 @@ import type { CardFigure } from '@/report/card/figures'
 /** The smallest text. */
 export const FINE = 34
 
-export function deltaPieces(delta: string | undefined, before = '\u2002'): Piece[] {
-  return delta ? [{ text: before + delta, size: FINE, paint: 'muted', isDelta: true }] : []
+export function deltaPieces(delta: string | undefined): Piece[] {
+  return delta ? [{ text: `\u2002${delta}`, size: FINE, paint: 'muted', isDelta: true }] : []
 }
 
 /** A number, its unit and its delta. The unit of a large number grows with it. */

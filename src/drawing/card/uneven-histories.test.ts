@@ -1,36 +1,11 @@
 import { energy, sleep, steps } from '@test/builders'
-import { daily, did, RUNS } from '@test/card-histories'
+import { daily, did } from '@test/card-histories'
 import { cardOf, expectWords, wordsOf } from '@test/card-shapes'
 import range from 'lodash/range'
 
 const [DAY, MONTH, YEAR] = ['day', 'month', 'year'].map(kind => ({ kind }))
-const WALK = did('walking', '2025-03-04T12:00', 30, 2400, 100)
 const run = (day, metres, clock = '07:00') => did('running', `2025-${day}T${clock}`, 60, metres)
 const sameSteps = (from, days, value) => daily(steps, `2025-${from}T12:00`, range(days).map(() => value))
-
-describe('a main sport', () => {
-  it('leads with its distance and its longest, beside the totals of all workouts', async () => {
-    await expectWords(
-      { workouts: [...RUNS, WALK] },
-      {},
-      `
-      Week of 3 Mar 2025 | 15.4 | km running ▼ 23% | 3 workouts ▲ 200% | 2:00 h | 1,000 kcal ▲ 25%
-      | 10.00 km longest run | [1:00 h 0:30 0:30] | Running | 2× | 1:30 h | Walking | 1× · 2.4 km | 0:30 h
-      | vs 24 Feb – 2 Mar 2025`,
-    )
-  })
-
-  it('is not displaced by a timer left running, whose row has no time', async () => {
-    const words = await wordsOf({ workouts: [...RUNS, did('walking', '2025-03-06T12:00', 1800, 2400)] })
-    expect(words).toMatch(/15.4 \| km running .* 1:30 h ▼ 25% .* Walking \| 1× · 2.4 km \| vs/)
-  })
-
-  it('comes first among a day\'s workouts', async () => {
-    const runs = ['07:00', '12:00', '18:00'].map(clock => run('03-03', 9000, clock))
-    const workouts = [...runs, did('yoga', '2025-03-03T09:00', 70)]
-    expect(await wordsOf({ workouts }, DAY)).toMatch(/^Mon 3 Mar 2025 \| Running \| 9.00 km/)
-  })
-})
 
 it.each([
   [5, '[14.9 km in May]'],
@@ -40,16 +15,17 @@ it.each([
   expect(await wordsOf({ workouts }, YEAR)).toContain(picture)
 })
 
-describe('a figure that names no sport has Recap\'s delta', () => {
-  it('on a day of runs after a day with rides', async () => {
-    const rides = ['10', '15'].map(hour => did('cycling', `2025-03-02T${hour}:00`, 60))
-    const workouts = [run('03-02', 5000), ...rides, run('03-03', 5000), run('03-03', 5000, '18:00')]
-    expect(await wordsOf({ workouts }, DAY)).toContain('2 workouts | ▼ 33%')
-  })
+describe('a delta', () => {
+  const rides = ['10', '15'].map(hour => did('cycling', `2025-03-02T${hour}:00`, 60))
+  const before = [run('03-02', 5000), ...rides]
 
-  it('in a month of running after one with lifting', async () => {
-    const workouts = [run('02-03', 5000), did('strengthTraining', '2025-02-04T07:00', 180), run('03-03', 6000)]
-    expect(await wordsOf({ workouts }, MONTH)).toMatch(/km running ▲ 20% .* 1 run \| 1:00 h \| ▼ 75%/)
+  it.each([
+    ['running', 'running', '2 runs ▲ 100%'],
+    ['running', 'yoga', '2 workouts ▼ 33%'],
+    ['other', 'other', '2 workouts ▼ 33%'],
+  ])('of %s and %s, after a run and two rides, is "%s"', async (first, second, words) => {
+    const workouts = [...before, did(first, '2025-03-03T07:00', 60), did(second, '2025-03-03T18:00', 60)]
+    expect(await wordsOf({ workouts }, DAY)).toContain(words)
   })
 })
 
@@ -72,13 +48,28 @@ describe('a workout of a few seconds', () => {
     await expectWords({ workouts }, DAY, 'Mon 3 Mar 2025 | Running | 5.00 km | 1:00 h')
   })
 
-  it('leaves a month of runs the card of one sport, and stays in its time', async () => {
+  it('leaves a month of runs the card of those runs', async () => {
     const runs = [run('03-04', 5000), run('03-06', 8000)]
     const workouts = [...runs, did('other', '2025-03-10T12:00', 1)]
-    const words = 'March 2025 | 13.0 | km running | 8.00 km | longest run | [5.0 8.0 km by day] | 2 runs | 2:01 h'
+    const words = 'March 2025 | 13.0 | km running | 8.00 km | longest run | [5.0 8.0 km by day] | 2 runs | 2:00 h'
     await expectWords({ workouts }, MONTH, words)
-    const marksOf = async records => (await cardOf(records, MONTH)).filter(shape => shape.kind === 'mark')
-    expect(await marksOf({ workouts })).toEqual(await marksOf({ workouts: runs }))
+    expect(await cardOf({ workouts }, MONTH)).toEqual(await cardOf({ workouts: runs }, MONTH))
+  })
+})
+
+describe('a walk of four minutes', () => {
+  const walk = did('walking', '2025-03-04T12:00', 4, 300)
+  const lift = did('strengthTraining', '2025-03-03T18:00', 60)
+
+  it('gives a week of lifting no distance', async () => {
+    const workouts = [run('02-25', 15_000), lift, walk]
+    await expectWords({ workouts }, {}, 'Week of 3 Mar 2025 | 1 | strength workout | 1:00 h | [1:00 h]')
+  })
+
+  it('has its row and its bar on a card of all workouts', async () => {
+    await expectWords({ workouts: [run('03-05', 9000), lift, walk] }, {}, `
+      Week of 3 Mar 2025 | 3 | workouts | 2:04 h | 9.3 km | [1:00 h 0:04 1:00] | Running | 1× · 9.0 km | 1:00 h
+      | Strength training | 1× | 1:00 h | Walking | 1× · 0.3 km | 0:04 h`)
   })
 })
 

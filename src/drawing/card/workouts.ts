@@ -22,9 +22,10 @@ function drawCardCalendar(calendar: CardCalendar, box: Box): Shape[] {
   const { form, caption } = calendar
   if (form === 'bars')
     return drawTrainingBars(calendar, { box, textSize: FINE }, caption).shapes
-  const height = box.height - (caption ? FINE : 0)
+  // A sixth week has two days at most, so the caption fits beside them.
+  const height = box.height - (caption && weeksIn(calendar) !== 6 ? FINE : 0)
   const { shapes } = drawCalendar(calendar, { box: { ...box, height }, textSize: FINE })
-  return [...shapes, labelIn(below(box, height + CALENDAR_GAP), muted(caption, FINE), 'right')]
+  return [...shapes, labelIn(below(box, box.height - FINE + CALENDAR_GAP), muted(caption, FINE), 'right')]
 }
 
 function calendarBlock(calendar: CardCalendar): Block {
@@ -40,11 +41,10 @@ function supportOf({ figures: [, ...others], longest }: WorkoutsSection): CardFi
   return longest ? [...others, { value: longest.value, unit: `${longest.unit} ${longest.note}` }] : others
 }
 
-/** For a month whose discs would be too small under the headline. */
-export function sideBySideBlock(section: WorkoutsSection): Block {
-  const { sport, calendar, figures: [hero] } = section
-  const width = clamp(unitWidth({ hero, sport }), COLUMN.minWidth, COLUMN.maxWidth)
-  const headline = headlineBlock({ hero, sport, under: supportOf(section) }, width)
+/** For a month of several sports whose discs would be too small under the headline. */
+export function sideBySideBlock({ calendar, figures: [hero, ...under] }: WorkoutsSection): Block {
+  const width = clamp(unitWidth({ hero }), COLUMN.minWidth, COLUMN.maxWidth)
+  const headline = headlineBlock({ hero, under }, width)
   const draw = (box: Box): Shape[] => [
     ...headline.draw({ ...box, width, height: Math.min(box.height, headline.maxHeight) }),
     ...calendarBlock(calendar).draw(after(box, width + CALENDAR_GAP)),
@@ -52,11 +52,11 @@ export function sideBySideBlock(section: WorkoutsSection): Block {
   return { minHeight: headline.minHeight, maxHeight: COLUMN.maxHeight, draw }
 }
 
-/** The figures stand beside the hero. With nothing else on the card, they get a strip under the calendar. */
+/** The figures stand beside the hero. With nothing else on the card, two or more get a strip under the calendar. */
 export function workoutsGroups(section: WorkoutsSection, alone: boolean, width: number): Block[][] {
   const { sport, longest, calendar, figures: [hero, ...others] } = section
-  if (!alone)
-    return [[headlineBlock({ hero, sport, beside: supportOf(section) }, width), calendarBlock(calendar)]]
-  const top = [headlineBlock({ hero, sport, beside: longest && [longest] }, width), calendarBlock(calendar)]
-  return others.length > 0 ? [top, [stripBlock(others)]] : [top]
+  const hasStrip = alone && others.length > 1
+  const beside = hasStrip ? longest && [longest] : supportOf(section)
+  const top = [headlineBlock({ hero, sport, beside }, width), calendarBlock(calendar)]
+  return hasStrip ? [top, [stripBlock(others)]] : [top]
 }

@@ -67,7 +67,7 @@ function dayDrafts(figure: FigureDraft, { recap, options }: CardInput): FigureDr
 function periodDrafts(figure: FigureDraft, { recap }: CardInput): FigureDraft[] {
   const kind = FIGURE_KINDS[figure.key].quantity
   if (!kind)
-    return [figure.key === 'avgSleepSec' ? { ...figure, longSuffix: ' asleep a night' } : uncompared(figure)]
+    return [figure.key === 'avgSleepSec' ? { ...figure, longSuffix: ' asleep a night' } : figure]
   const { patchy, total, daysWithData } = recap.coverage[kind]
   if (patchy)
     return [{ ...uncompared(figure, total), suffix: ` on ${countOf(daysWithData, 'day')}` }]

@@ -5,20 +5,20 @@ import { formatAmount, withNoun } from '../format/amounts'
 import type { Figure } from '../figures'
 import type { Amount } from '../format/amounts'
 import type { CardOptions } from '../sections'
-import type { DisplaySettings, KeptWorkout, RecapResult, TypeTotals } from '@/core/types'
+import type { DisplaySettings, KeptWorkout, RecapResult } from '@/core/types'
 
 export interface CardInput {
   recap: RecapResult
   options: CardOptions
   display: DisplaySettings
-  /** The recap's, less the slight sports where Workouts and Type breakdown are both on. */
+  /** The sport that the card is about, or null for a card of all workouts. */
+  type: string | null
+  /** That sport's, or all. */
   workouts: KeptWorkout[]
-  byType: TypeTotals[]
 }
 
 /** One of Recap's figures, with what the card must know to write it. */
 export interface FigureDraft extends Figure {
-  decimals?: number
   longSuffix?: string
 }
 
@@ -37,16 +37,16 @@ export function uncompared(figure: FigureDraft, current = figure.raw.current): F
   return { ...figure, raw: { current, previous: null }, delta: { kind: 'none' } }
 }
 
-/** Leaves off what would read as a zero or a dash. */
+/** Leaves off what would read as a zero or a dash. Only the first figure has its delta. */
 export function cardFigures(drafts: FigureDraft[], { options, display }: CardInput): CardFigure[] {
-  return drafts.filter(draft => isWorthShowing(draft, display)).map((draft) => {
+  return drafts.filter(draft => isWorthShowing(draft, display)).map((draft, place) => {
     const { raw, delta, dimension, noun, decimals, suffix = '', longSuffix = suffix } = draft
     const { value, unit } = withNoun(formatAmount(raw.current, dimension, display, decimals), noun)
     return {
       value,
       unit: unit + suffix,
       longUnit: (dimension === 'duration' ? 'hours' : unit) + longSuffix,
-      delta: options.showComparison ? percentText(delta) : undefined,
+      delta: options.showComparison && place === 0 ? percentText(delta) : undefined,
     }
   })
 }

@@ -1,74 +1,65 @@
+import compact from 'lodash/compact'
 import sumBy from 'lodash/sumBy'
 
-import { mainSportWorkouts } from '@/core/main-sport'
+import { withoutSlightSports } from '@/core/main-sport'
+import { addTypeTotals } from '@/core/type-totals'
 
-import { isWorthShowing, typeFiguresOf } from '../figures'
-import { amountText, inShownUnits, roundMagnitude } from '../format/amounts'
+import { formatCount, formatUnlessZero, roundMagnitude } from '../format/amounts'
 import { sportOf } from '../format/sports'
 
 import type { Sport } from '../format/sports'
 import type { CardInput } from './figures'
-import type { KeptWorkout } from '@/core/types'
+import type { TypeTotals } from '@/core/types'
 
 export interface TypeRow {
-  sport: Sport
-  /** Of all workout time, as a whole percentage. */
-  share: number
-  /** Its count and distance. */
+  /** One sport, or in the last row all that are left. */
+  sports: Sport[]
+  /** Their count and distance. */
   details: string[]
-  /** Its time or its share, and empty where it has no time. */
+  /** Their time or their share, and empty where they have no time. */
   value: string
 }
 
 export interface TypesSection {
   kind: 'types'
   rows: TypeRow[]
-  /** The sports that are only named. */
-  others: TypeRow[]
-  hasBar: boolean
+  /** Each sport's whole percentage of the time. It is empty where the card has no bar. */
+  bar: { sport: Sport, share: number }[]
 }
 
-/** The main sport's workouts, where the card may name it and has a distance to lead with. */
-export function leadingWorkouts({ workouts, options, display }: CardInput): KeptWorkout[] {
-  const own = options.showTypes ? mainSportWorkouts(workouts) : []
-  return own.some(({ distanceM }) => inShownUnits(distanceM ?? 0, 'distance', display) > 0) ? own : []
+const MAX_ROWS = { underWorkouts: 4, leading: 6 }
+
+/** The sports of each row. A card of one sport has rows for the others that are not slight. */
+export function typesByRow({ recap: { byType }, options, type }: CardInput): TypeTotals[][] {
+  const types = type === null ? byType : withoutSlightSports(byType).filter(other => other.activityType !== type)
+  const last = (options.showWorkouts ? MAX_ROWS.underWorkouts : MAX_ROWS.leading) - 1
+  return [...types.slice(0, last).map(one => [one]), types.slice(last)].filter(row => row.length > 0)
 }
 
-/** How many sports get a row. A line that named one other sport would take the room of its row. */
-export function rowCountOf({ byType, options }: CardInput): number {
-  const maxRows = options.showWorkouts ? 3 : 5
-  return byType.length > maxRows + 1 ? maxRows : byType.length
-}
+export function typesSection(input: CardInput): TypesSection | null {
+  const { recap: { period, byType }, options: { showWorkouts }, display, type } = input
+  const shareOf = (seconds: number): number => roundMagnitude(seconds / sumBy(byType, 'durationSec') * 100)
+  // A year's month bars show the shares themselves, with the sports of a shared row as one grey part.
+  const isStacked = showWorkouts && type === null && period.kind === 'year'
 
-/** An only sport has all of the time. Among several, none has all of it or none of it. */
-function shareText(share: number, hasTime: boolean, { byType }: CardInput): string {
-  if (byType.length === 1)
-    return '100%'
-  return hasTime ? { 0: '<1%', 100: '>99%' }[share] ?? `${share}%` : ''
-}
+  /** An only sport has all of the time. Among several, none has all of it or none of it. */
+  function shareText(seconds: number): string {
+    if (byType.length === 1)
+      return '100%'
+    return seconds > 0 ? { 0: '<1%', 100: '>99%' }[shareOf(seconds)] ?? `${shareOf(seconds)}%` : ''
+  }
 
-/** The distance of the sport that `leads` is the card's headline. */
-function rowText(type: string, leads: boolean, { recap, display }: CardInput): Pick<TypeRow, 'details' | 'value'> {
-  const { count, distanceM, durationSec } = typeFiguresOf(recap, type, display)
-  const distance = !leads && isWorthShowing(distanceM, display) ? [amountText(distanceM.current)] : []
-  const value = isWorthShowing(durationSec, display) ? amountText(durationSec.current) : ''
-  return { details: [`${count.current.value}×`, ...distance], value }
-}
-
-export function typesSection(input: CardInput): TypesSection {
-  const { recap: { period }, options: { showWorkouts }, byType } = input
-  const allTime = sumBy(byType, type => type.durationSec)
-  const rowCount = rowCountOf(input)
-  // A year's month bars show the shares themselves, with the other sports as one grey part.
-  const hasBar = !showWorkouts || period.kind !== 'year'
-  const all = byType.map(({ activityType, durationSec }, place): TypeRow => {
-    const sport = sportOf(activityType)
-    const share = roundMagnitude(durationSec / (allTime || 1) * 100)
+  const rows = typesByRow(input).map((types): TypeRow => {
+    const { count, durationSec, distanceM } = addTypeTotals(types)
+    const sports = types.map(one => sportOf(one.activityType))
+      .map((sport): Sport => isStacked && types.length > 1 ? { ...sport, family: 'other' } : sport)
     // Hours and counts would add up to the hidden totals, so without Workouts a type has its share and nothing else.
-    const text = showWorkouts
-      ? rowText(activityType, place === 0 && leadingWorkouts(input).length > 0, input)
-      : { details: [], value: shareText(share, durationSec > 0, input) }
-    return { sport: hasBar || place < rowCount ? sport : { ...sport, family: 'other' }, share, ...text }
+    if (!showWorkouts)
+      return { sports, details: [], value: shareText(durationSec) }
+    const details = compact([`${formatCount(count)}×`, formatUnlessZero(distanceM, 'distance', display)])
+    return { sports, details, value: formatUnlessZero(durationSec, 'duration', display) }
   })
-  return { kind: 'types', rows: all.slice(0, rowCount), others: all.slice(rowCount), hasBar }
+  const timed = type === null && !isStacked ? byType.filter(one => one.durationSec > 0) : []
+  const bar = timed.map(one => ({ sport: sportOf(one.activityType), share: shareOf(one.durationSec) }))
+  return rows.length > 0 ? { kind: 'types', rows, bar } : null
 }

@@ -1,22 +1,22 @@
 import { format } from 'date-fns/format'
-import difference from 'lodash/difference'
+import mapValues from 'lodash/mapValues'
 import sumBy from 'lodash/sumBy'
 
-import { onlyTypeOf } from '@/core/measure'
+import { measureOf } from '@/core/measure'
 
 import { peakSlot, slotsOf, trainingCalendarOf } from '../charts/training-calendar'
-import { figureOf, typeFiguresOf } from '../figures'
+import { figureOf, isWorthShowing, TOTAL_KEYS, typeFiguresOf } from '../figures'
 import { unitOf } from '../format/amounts'
 import { sportOf } from '../format/sports'
 import { longestWorkout } from '../longest-workout'
-import { SECTION_TABLE } from '../sections'
 import { cardFigures } from './figures'
-import { leadingWorkouts, rowCountOf } from './type-breakdown'
+import { typesByRow } from './type-breakdown'
 
 import type { CalendarSlot, TrainingCalendar } from '../charts/training-calendar'
+import type { Figure, TypeFigureKey } from '../figures'
 import type { Sport } from '../format/sports'
-import type { CardFigure, CardInput, FigureDraft } from './figures'
-import type { KeptWorkout } from '@/core/types'
+import type { CardFigure, CardInput } from './figures'
+import type { TypeTotals } from '@/core/types'
 
 export interface CardCalendar extends TrainingCalendar {
   form: 'bars' | 'discs' | 'dots'
@@ -27,18 +27,20 @@ export interface CardCalendar extends TrainingCalendar {
 /** With workouts in fewer months, a year's dots would be mostly rest days. */
 const MIN_MONTHS_FOR_DOTS = 6
 
-/** Every month has its parts in the order of the rows, and the other sports as one part on top. */
-function stacked(month: CalendarSlot, sports: Sport[]): CalendarSlot {
-  const listed = sports.flatMap(sport => month.trainings.filter(training => training.sport === sport))
-  const others = difference(month.trainings, listed)
-  const rest = others.length > 0 ? [{ sport: sportOf('other'), amount: sumBy(others, 'amount') }] : []
-  return { ...month, trainings: [...listed, ...rest] }
+/** Every month has a part for each row, in their order. That of a row of several sports is grey. */
+function stacked(month: CalendarSlot, rows: TypeTotals[][]): CalendarSlot {
+  const trainings = rows.flatMap((types) => {
+    const sports = types.map(type => sportOf(type.activityType))
+    const own = month.trainings.filter(({ sport }) => sport && sports.includes(sport))
+    const sport = types.length > 1 ? sportOf('other') : sports[0]
+    return own.length > 0 ? { sport, amount: sumBy(own, 'amount') } : []
+  })
+  return { ...month, trainings }
 }
 
 function cardCalendarOf(input: CardInput): CardCalendar {
-  const { recap, options, display, workouts, byType } = input
-  const shown = { workouts: recap.workouts, marked: workouts, showsSports: options.showTypes }
-  const calendar = trainingCalendarOf(recap, shown, display)
+  const { recap, options, display, workouts } = input
+  const calendar = trainingCalendarOf(recap, { workouts, showsSports: options.showTypes }, display)
   const { kind, measure, months, severalSports } = calendar
   const peak = peakSlot(slotsOf(calendar))
   const unit = unitOf(measure, display)
@@ -48,77 +50,57 @@ function cardCalendarOf(input: CardInput): CardCalendar {
     return { ...calendar, form: 'bars', caption: unit }
   if (kind === 'month')
     return { ...calendar, form: 'discs', caption: severalSports ? '' : captionBy('day') }
-  if (!severalSports && months.filter(month => month.trainings.length > 0).length >= MIN_MONTHS_FOR_DOTS)
+  const rows = typesByRow(input)
+  // Dots would not fit above the rows of other sports.
+  const hasRows = severalSports || (input.type !== null && rows.length > 0)
+  if (!hasRows && months.filter(month => month.trainings.length > 0).length >= MIN_MONTHS_FOR_DOTS)
     return { ...calendar, form: 'dots', caption: captionBy('month') }
-  const sports = byType.slice(0, rowCountOf(input)).map(type => sportOf(type.activityType))
   return {
     ...calendar,
     form: 'bars',
     caption: `${unit} in ${format(peak.date, 'MMMM')}`,
-    months: severalSports ? months.map(month => stacked(month, sports)) : months,
+    months: severalSports ? months.map(month => stacked(month, rows)) : months,
   }
 }
 
-export interface WorkoutsSection {
-  kind: 'workouts'
-  /** The main sport or the only one. Null with Type breakdown off. */
+interface Headline {
+  /** Null on a card of all workouts. */
   sport: Sport | null
   figures: CardFigure[]
   longest?: CardFigure
+}
+
+export interface WorkoutsSection extends Headline {
+  kind: 'workouts'
   calendar: CardCalendar
 }
 
-type Headline = Pick<WorkoutsSection, 'sport' | 'figures' | 'longest'>
-export type WorkoutsKey = typeof SECTION_TABLE.workouts.figures[number]
-
-/** Recap's figures of all workouts, less those that the card says another way. */
-export function totalsExcept(keys: WorkoutsKey[], { recap, display }: CardInput): FigureDraft[] {
-  return SECTION_TABLE.workouts.figures.filter(key => !keys.includes(key)).map(key => figureOf(recap, key, display))
-}
-
-/** The type that every workout has, where the card may show it and has a name for it. */
-export function namedType({ workouts, options }: CardInput): string | null {
-  const type = options.showTypes ? onlyTypeOf(workouts) : null
-  return type !== null && sportOf(type).word ? type : null
-}
-
-/** "14 runs" and "4 strength workouts" name a sport, so they compare with it. "22 workouts" is Recap's. */
-function countFigure(input: CardInput): FigureDraft {
-  const type = namedType(input)
+/** Recap's figures of all workouts, or those of the card's sport, as in "14 runs" and "4 strength workouts". */
+export function totalsOf({ recap, display, type }: CardInput): Record<TypeFigureKey, Figure> {
   if (type === null)
-    return figureOf(input.recap, 'workoutCount', input.display)
+    return mapValues(TOTAL_KEYS, key => figureOf(recap, key, display))
   const { word, noun = `${word} workout` } = sportOf(type)
-  return { ...typeFiguresOf(input.recap, type, input.display).count, noun }
+  const figures = typeFiguresOf(recap, type, display)
+  return { ...figures, count: { ...figures.count, noun } }
 }
 
-/** "134.0 km running", then the figures of all workouts. */
-function byDistance(own: KeptWorkout[], input: CardInput): Headline {
-  const { recap, display } = input
-  const sport = sportOf(own[0].activityType)
-  const hero = { ...typeFiguresOf(recap, own[0].activityType, display).distanceM, suffix: ` ${sport.word}` }
-  const count = sport.noun ? countFigure(input) : figureOf(recap, 'workoutCount', display)
-  const longest = own.length > 1 ? longestWorkout(own, display) : undefined
-  return {
-    sport,
-    figures: cardFigures([hero, count, ...totalsExcept(['workoutCount', 'totalDistanceM'], input)], input),
-    longest: longest && { ...longest.amount, note: longest.name },
+/** Leads with "134.0 km running" or the count. Where no delta takes the room, that is "231 workouts on 224 days". */
+export function headlineOf(input: CardInput, days = 1): Headline {
+  const { type, workouts, options, display } = input
+  const sport = type === null ? null : sportOf(type)
+  const totals = totalsOf(input)
+  const { distanceM, ...others } = totals
+  if (sport && measureOf(workouts) === 'distance' && isWorthShowing(distanceM, display)) {
+    const longest = workouts.length > 1 ? longestWorkout(workouts, display) : undefined
+    const figures = cardFigures([{ ...distanceM, suffix: ` ${sport.word}` }, ...Object.values(others)], input)
+    return { sport, figures, longest: longest && { ...longest.amount, note: longest.name } }
   }
-}
-
-/** "4 strength workouts", or where no delta takes the room "231 workouts on 224 days". */
-export function byCount(days: number, input: CardInput): Headline {
-  const type = namedType(input)
-  const showsDays = type === null && !input.options.showComparison && days > 1 && days < input.recap.workoutCount
-  const hero = { ...countFigure(input), suffix: showsDays ? ` on ${days} days` : '' }
-  return {
-    sport: type === null ? null : sportOf(type),
-    figures: cardFigures([hero, ...totalsExcept(['workoutCount'], input)], input),
-  }
+  const showsDays = !sport && !options.showComparison && days > 1 && days < workouts.length
+  const count = { ...totals.count, suffix: showsDays ? ` on ${days} days` : '' }
+  return { sport, figures: cardFigures(Object.values({ ...totals, count }), input) }
 }
 
 export function workoutsSection(input: CardInput): WorkoutsSection {
   const calendar = cardCalendarOf(input)
-  const own = leadingWorkouts(input)
-  const headline = own.length > 0 ? byDistance(own, input) : byCount(calendar.trainedDays, input)
-  return { kind: 'workouts', calendar, ...headline }
+  return { kind: 'workouts', calendar, ...headlineOf(input, calendar.trainedDays) }
 }

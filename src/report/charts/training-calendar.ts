@@ -44,21 +44,15 @@ export interface TrainingCalendar {
 interface Shown {
   workouts: readonly KeptWorkout[]
   showsSports: boolean
-  /** Those that get a mark and decide the measure, if not all. The others only add to a marked slot's time. */
-  marked?: readonly KeptWorkout[]
 }
 
 /** A month's discs hold whole km or miles, unless even the largest is under this. */
 const FINE_DISTANCES_UNDER = 10
 
-function startOf({ start }: KeptWorkout): number {
-  return start
-}
-
 export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: DisplaySettings): TrainingCalendar {
-  const { workouts, showsSports, marked = workouts } = shown
+  const { workouts, showsSports } = shown
   const { kind } = recap.period
-  const measure = showsSports ? measureOf(marked) : 'duration'
+  const measure = showsSports ? measureOf(workouts) : 'duration'
 
   function trainingsOf(own: KeptWorkout[]): Training[] {
     const trainings = Object.values(groupBy(own, workout => showsSports && workout.activityType))
@@ -72,9 +66,8 @@ export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: Di
   }
 
   function filled(slots: Slot[], labelled = true): CalendarSlot[] {
-    const groups = bySlot(slots, marked, startOf)
-    const summed = measure === 'duration' ? bySlot(slots, workouts, startOf) : groups
-    const amounts = summed.map((own, index) => groups[index].length > 0 ? sumIn(own, measure) : 0)
+    const groups = bySlot(slots, workouts, workout => workout.start)
+    const amounts = groups.map(own => sumIn(own, measure))
     const whole = kind === 'month' && inUserUnit(Math.max(...amounts), measure, display) >= FINE_DISTANCES_UNDER
     return slots.map(({ date, counted }, index) => {
       const amount = amounts[index]
@@ -84,14 +77,14 @@ export function trainingCalendarOf(recap: RecapResult, shown: Shown, display: Di
     })
   }
 
-  const dates = dateSlots(recap)
+  const days = filled(dateSlots(recap), kind !== 'year')
   return {
     kind,
     weekStart: display.weekStart,
     measure,
-    severalSports: showsSports && onlyTypeOf(marked) === null,
-    trainedDays: bySlot(dates, workouts, startOf).filter(own => own.length > 0).length,
-    days: filled(dates, kind !== 'year'),
+    severalSports: showsSports && onlyTypeOf(workouts) === null,
+    trainedDays: days.filter(day => day.trainings.length > 0).length,
+    days,
     months: kind === 'year' ? filled(monthSlots(recap)) : [],
   }
 }

@@ -74,3 +74,8 @@ export function countOf(count: number, noun: string): string {
 export function formatWithUnit(...args: Parameters<typeof formatAmount>): string {
   return amountText(formatAmount(...args))
 }
+
+/** Empty where the amount would read as zero. */
+export function formatUnlessZero(...args: Parameters<typeof inShownUnits>): string {
+  return inShownUnits(...args) > 0 ? formatWithUnit(...args) : ''
+}

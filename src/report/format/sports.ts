@@ -57,7 +57,7 @@ const SPORTS = {
   play: ['games', 'human-handsup'],
   preparationAndRecovery: ['mindAndBody', 'human-handsup'],
   racquetball: ['games', 'racquetball'],
-  rowing: ['water', 'rowing'],
+  rowing: ['cardio', 'rowing'],
   rugby: ['games', 'rugby'],
   running: ['running', 'run'],
   sailing: ['water', 'sail-boat'],
