@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import orderBy from 'lodash/orderBy'
 import range from 'lodash/range'
 
-import { areDuplicates } from './duplicates'
+import { areDuplicates, asMatched } from './duplicates'
 import { mergeDuplicates } from './merge-duplicates'
 import { isTimerLeftRunning } from './timers'
 
@@ -167,6 +167,7 @@ it('merges a chain in which each record outranks the one before', () => {
 })
 
 describe('for any workouts', () => {
+  const match = (a, b) => areDuplicates(asMatched(a), asMatched(b))
   const workouts = arbitraryHistory('2025-03-03', 3).map(history => history.workouts)
 
   it('the input\'s order never matters', () => {
@@ -189,7 +190,7 @@ describe('for any workouts', () => {
           [isTimerLeftRunning, 'isFromWatch', record => record.activityType === 'other', 'durationSec', 'start', 'id'],
           ['asc', 'desc', 'asc', 'desc', 'asc', 'asc'],
         )) {
-          const original = kept.find(better => areDuplicates(better, record))
+          const original = kept.find(better => match(better, record))
           if (original)
             original.mergedFrom = [...original.mergedFrom, record.id].sort()
           else kept.push({ ...record, mergedFrom: [] })
@@ -204,8 +205,8 @@ describe('for any workouts', () => {
       fc.property(workouts, (list) => {
         const asRecorded = best => ({ ...best, ...list.find(({ id }) => id === best.id) })
         const kept = mergeDuplicates(list).map(asRecorded)
-        expect(kept.filter(a => kept.some(b => a !== b && areDuplicates(a, b)))).toEqual([])
-        expect(kept.every(best => best.duplicates.every(copy => areDuplicates(best, copy)))).toBe(true)
+        expect(kept.filter(a => kept.some(b => a !== b && match(a, b)))).toEqual([])
+        expect(kept.every(best => best.duplicates.every(copy => match(best, copy)))).toBe(true)
         expect(kept.flatMap(best => [best.id, ...best.mergedFrom]).sort()).toEqual(list.map(({ id }) => id).sort())
       }),
     )

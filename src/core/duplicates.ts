@@ -1,18 +1,19 @@
 import partition from 'lodash/partition'
 
-import { DAY_MS, MINUTE_MS } from './calendar'
+import { DAY_MS, HOUR_MS } from './calendar'
 import { byStart, lengthOf, overlapMs } from './spans'
 import { isTimerLeftRunning } from './timers'
 
 import type { HealthWorkout, Span } from './types'
 
 const MIN_OVERLAP_SHARE = 0.5
-/** A record that was left open has the workout at its start. What starts later than this is another workout. */
-const MAX_COPY_DELAY_MS = 30 * MINUTE_MS
+/** A record was left open if it is a timer, or goes over one of these. */
+const LEFT_OPEN = { spanMs: DAY_MS, pausesMs: 6 * HOUR_MS }
 
 /** A kept record, and the records that were dropped into it. */
 export interface Group {
   kept: HealthWorkout
+  matched: HealthWorkout
   copies: HealthWorkout[]
 }
 
@@ -26,21 +27,19 @@ export function liesHalfInside(inner: Span, outer: Span): boolean {
   return overlapMs(inner, outer) >= lengthOf(inner) * MIN_OVERLAP_SHARE
 }
 
-function wasLeftOpen(record: HealthWorkout): boolean {
-  return lengthOf(record) > DAY_MS || isTimerLeftRunning(record)
+/** A record that was left open has its workout at its start, so it is matched by its first hour. */
+export function asMatched(record: HealthWorkout): HealthWorkout {
+  const { start, end, durationSec } = record
+  const span = end - start
+  if (span > LEFT_OPEN.spanMs || span - durationSec * 1000 > LEFT_OPEN.pausesMs || isTimerLeftRunning(record))
+    return { ...record, end: Math.min(end, start + HOUR_MS), durationSec: Math.min(durationSec, HOUR_MS / 1000) }
+  return record
 }
 
-/** For how long two workouts went on together. A record that was left open hides no later one. */
-export function sharedMs(a: HealthWorkout, b: HealthWorkout): number {
-  const earlier = a.start < b.start ? a : b
-  const laterStart = Math.max(a.start, b.start)
-  const isOver = earlier.end <= laterStart || (laterStart - earlier.start > MAX_COPY_DELAY_MS && wasLeftOpen(earlier))
-  return isOver ? 0 : overlapMs(a, b)
-}
-
+/** Takes both records as they are matched. */
 export function areDuplicates(a: HealthWorkout, b: HealthWorkout): boolean {
-  const sharedSec = sharedMs(a, b) / 1000
-  if (sharedSec === 0 || sharedSec < Math.min(a.durationSec, b.durationSec) * MIN_OVERLAP_SHARE)
+  const sharedSec = overlapMs(a, b) / 1000
+  if (sharedSec <= 0 || sharedSec < Math.min(a.durationSec, b.durationSec) * MIN_OVERLAP_SHARE)
     return false
   if (a.activityType === b.activityType)
     return true
@@ -76,10 +75,10 @@ export function groupDuplicates(records: readonly HealthWorkout[]): Grouping {
   const groupsByDay = new Map<number, Group[]>()
   const groupsNear = (record: HealthWorkout): Group[] => groupsByDay.get(dayNumber(record)) ?? []
 
-  function keep(record: HealthWorkout): void {
-    const group = { kept: record, copies: [] }
+  function keep(group: Group): void {
+    const own = dayNumber(group.kept)
     groups.push(group)
-    for (let day = dayNumber(record) - 1; day <= dayNumber(record) + 1; day++) {
+    for (let day = own - 1; day <= own + 1; day++) {
       const near = groupsByDay.get(day)
       if (near)
         near.push(group)
@@ -90,11 +89,12 @@ export function groupDuplicates(records: readonly HealthWorkout[]): Grouping {
 
   const [timers, sound] = partition(records, isTimerLeftRunning)
   for (const record of [...sound.sort(byRank), ...timers.sort(byRank)]) {
-    const original = groupsNear(record).find(({ kept }) => areDuplicates(kept, record))
+    const matched = asMatched(record)
+    const original = groupsNear(record).find(group => areDuplicates(group.matched, matched))
     if (original)
       original.copies.push(record)
     else
-      keep(record)
+      keep({ kept: record, matched, copies: [] })
   }
   return { groups, groupsNear }
 }

@@ -25,8 +25,7 @@ export function sumIn(workouts: readonly WorkoutFigures[], measure: Measure): nu
   return sumBy(workouts, workout => (measure === 'distance' ? workout.distanceM : workout.durationSec) ?? 0)
 }
 
-/** Of equals, the first in the list. A timer left running is never the longest. */
+/** Of equals, the first in the list. A timer left running has no time, so it can be the longest only by distance. */
 export function longestOf(workouts: readonly KeptWorkout[]): KeptWorkout | undefined {
-  const timed = workouts.filter(workout => workout.durationSec !== null)
-  return maxBy(timed, measureOf(workouts) === 'distance' ? 'distanceM' : 'durationSec')
+  return maxBy(workouts, measureOf(workouts) === 'distance' ? 'distanceM' : 'durationSec')
 }

@@ -3,7 +3,8 @@ import uniq from 'lodash/uniq'
 
 import { takesDistance } from './activity-types'
 import { MINUTE_MS } from './calendar'
-import { areDuplicates, byId, groupDuplicates, liesHalfInside, sharedMs } from './duplicates'
+import { areDuplicates, asMatched, byId, groupDuplicates, liesHalfInside } from './duplicates'
+import { overlapMs } from './spans'
 import { isTimerLeftRunning } from './timers'
 import { COPIED_FIGURES } from './types'
 
@@ -20,16 +21,12 @@ interface Contribution {
   amount: number
 }
 
-function sumOwn(records: readonly HealthWorkout[], figure: CopiedFigure): number {
-  return sumBy(records, record => record[figure] ?? 0)
-}
-
 /** Two copies of one ride count once, and a triathlon's legs add up. None gives what another kept record counts. */
 function contributionsTo({ kept, copies }: Group, figure: CopiedFigure, { groupsNear }: Grouping): Contribution[] {
-  const usable = copies.filter(copy => copy[figure] !== null && liesHalfInside(copy, kept))
-  return groupDuplicates(usable).groups.flatMap(({ kept: copy }) => {
-    const others = groupsNear(copy).map(near => near.kept).filter(other => other !== kept && areDuplicates(other, copy))
-    const amount = sumOwn([copy], figure) - sumOwn(others, figure)
+  const usable = copies.filter(copy => copy[figure] !== null && liesHalfInside(asMatched(copy), kept))
+  return groupDuplicates(usable).groups.flatMap(({ matched: copy }) => {
+    const others = groupsNear(copy).filter(other => other.kept !== kept && areDuplicates(other.matched, copy))
+    const amount = (copy[figure] ?? 0) - sumBy(others, other => other.kept[figure] ?? 0)
     return amount > 0 ? { sourceName: copy.sourceName, amount } : []
   })
 }
@@ -80,10 +77,10 @@ function workoutOf(group: Group, grouping: Grouping): KeptWorkout {
 
 /** Both lists are in the same order, by start. */
 function noteOverlaps(workouts: KeptWorkout[], groups: Group[]): void {
-  groups.forEach(({ kept }, index) => {
+  groups.forEach(({ matched: kept }, index) => {
     for (let later = index + 1; later < groups.length && groups[later].kept.start < kept.end; later++) {
-      const other = groups[later].kept
-      if (other.activityType !== kept.activityType && sharedMs(kept, other) >= MIN_NOTED_OVERLAP_MS) {
+      const other = groups[later].matched
+      if (other.activityType !== kept.activityType && overlapMs(kept, other) >= MIN_NOTED_OVERLAP_MS) {
         workouts[index].overlapsType ??= other.activityType
         workouts[later].overlapsType ??= kept.activityType
       }

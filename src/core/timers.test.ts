@@ -28,6 +28,12 @@ it.each([
   ['running', 10.01, null, true],
   ['strengthTraining', 10, null, false],
   ['strengthTraining', 12, null, true],
+  ['strengthTraining', 22, 1000, true],
+  ['yoga', 12, 200, true],
+  ['yoga', 10, 200, false],
+  ['golf', 11, 10_999, true],
+  ['golf', 11, 11_000, false],
+  ['other', 12, 200, false],
 ])('%s for %d hours over %p m is a timer left running: %p', (activityType, hours, distanceM, expected) => {
   expect(isTimerLeftRunning(on('a', '07:00', hours * 60, { activityType, distanceM }))).toBe(expected)
 })
@@ -52,17 +58,17 @@ describe('a timer left running overnight', () => {
     expect([recap.workoutCount, recap.totalDurationSec, longestOf(recap.workouts).id]).toEqual([2, 2100, 'next'])
   })
 
-  it('is not the longest by distance either, and alone it leaves none', async () => {
+  it('can be the longest by distance, and without one is none', async () => {
     const next = workout('next', '2025-03-06T07:00', 15, { distanceM: 2000 })
-    expect(longestOf((await recapOf({ workouts: [timer, next] })).workouts).id).toBe('next')
-    expect(longestOf((await recapOf({ workouts: [timer] })).workouts)).toBeUndefined()
+    expect(longestOf((await recapOf({ workouts: [timer, next] })).workouts).id).toBe('timer')
+    expect(longestOf((await recapOf({ workouts: [{ ...timer, distanceM: null }] })).workouts)).toBeUndefined()
   })
 
   it.each([
     ['starts first', on('b', '18:55', 13, TRAIL)],
-    ['starts 30 minutes later', on('b', '19:30', 13, TRAIL)],
+    ['lies half in its first hour', on('b', '19:53:30', 13, TRAIL)],
     ['is from the same watch', on('b', '18:57', 13)],
-  ])('gives way to a sound copy that %s, whole', async (_, copy) => {
+  ])('gives way to a sound copy that %s', async (_, copy) => {
     expect(await recapOf({ workouts: [timer, { ...copy, distanceM: 2050 }] })).toMatchObject({
       timerCount: 0,
       workouts: [{ id: 'b', durationSec: 780, distanceM: 2050, energyKcal: null, mergedFrom: ['timer'] }],
@@ -71,7 +77,7 @@ describe('a timer left running overnight', () => {
 
   it.each([
     ['two sound copies', [on('b', '19:01', 40, TRAIL), on('c', '19:02', 38, CLUB)], { b: ['c', 'timer'] }, 2400],
-    ['a run that starts over 30 minutes later', [on('b', '19:30:01', 40, TRAIL)], { timer: [], b: [] }, 2400],
+    ['a run that lies mostly after its first hour', [on('b', '19:40:01', 40, TRAIL)], { timer: [], b: [] }, 2400],
     ['another timer', [on('b', '19:01', 840, { ...TRAIL, distanceM: 5000 })], { timer: ['b'] }, 0],
     [
       'its copy and the next morning\'s run',
