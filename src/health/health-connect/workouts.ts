@@ -27,7 +27,14 @@ const PAUSE_SEGMENT = 39
 /** A watch and a fitness band. The library's enum lacks the first. */
 const WRIST_DEVICES: (number | undefined)[] = [1, 6]
 /** An all-day distance stream is mostly steps. These types take a share of it only from this speed. */
-const MIN_METRES_PER_HOUR: Partial<Record<string, number>> = { cycling: 5000, other: 3000 }
+const MIN_METRES_PER_HOUR: Partial<Record<string, number>> = {
+  cycling: 5000,
+  rowing: 5000,
+  other: 3000,
+  snowSports: 2000,
+}
+/** An all-day energy stream is often worked out from steps too. */
+const MIN_KCAL_PER_HOUR = 50
 
 function toWorkout(session: ExerciseSession): HealthWorkout {
   const span = spanOf(session)
@@ -57,7 +64,8 @@ async function workoutsOfApp(
       return new Map()
     const spans = workouts.map(({ id, start, end, activityType, durationSec }, index): WorkoutSpan => {
       const ownRecordOnly = kind === 'distance' && !takesDistance(activityType)
-      const minShare = kind === 'distance' ? (MIN_METRES_PER_HOUR[activityType] ?? 0) * durationSec / 3600 : 0
+      const perHour = kind === 'distance' ? MIN_METRES_PER_HOUR[activityType] ?? 0 : MIN_KCAL_PER_HOUR
+      const minShare = perHour * durationSec / 3600
       return { id, start, end, written: writtenAt(records[index]), ownRecordOnly, minShare }
     })
     const query = { api, recordType: RECORD_TYPES[kind], origins: [origin] }
