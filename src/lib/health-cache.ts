@@ -10,7 +10,11 @@ export const UNSEEN_RECAP_MS = 5 * MINUTE_MS
 
 /** In memory only. Persisting it would write health data to disk. */
 export const healthCache = new QueryClient({
-  queryCache: new QueryCache({ onError: (error, { queryKey: [topic] }) => logFailure(`Reading the ${topic}`)(error) }),
+  queryCache: new QueryCache({
+    onError: (error, { queryKey: [topic] }) => logFailure(`Reading the ${topic}`)(error),
+    // The screens count failures in a row.
+    onSuccess: (_, query) => query.setState({ errorUpdateCount: 0 }),
+  }),
   defaultOptions: {
     queries: {
       // The default pauses every query in airplane mode.

@@ -43,6 +43,20 @@ it('reads once for a tab that was out of view during a return', async () => {
   expect(reader.faults.mock.calls).toEqual([['listSources']])
 })
 
+it('counts only failures in a row', async () => {
+  const reader = await launchApp(RUN)
+  const counts = []
+  const fail = () => ({ outcome: 'throw' })
+  const retry = () => tap('Retry')
+  for (const [faults, read] of [[fail, leaveAndReturn], [fail, retry], [() => {}, retry], [fail, leaveAndReturn]]) {
+    reader.faults = faults
+    await read()
+    await settle(1000)
+    counts.push(screen.queryByText(/The health store failed/)?.props.children.split('The')[0])
+  }
+  expect(counts).toEqual(['', 'Failed 2 times. ', undefined, ''])
+})
+
 describe('a screen that is out of view while a read fails', () => {
   async function hiddenDuringFailure(choice) {
     const reader = await launchApp(RUN)
