@@ -6,6 +6,7 @@ import { act, screen } from 'expo-router/testing-library'
 import { AccessibilityInfo, Share } from 'react-native'
 
 import { setExcluded } from '@/stores/exclusions'
+import { editNote } from '@/stores/notes'
 
 const chunks = () => screen.getAllByTestId(/^export-text-/).map(chunk => chunk.props.children)
 
@@ -28,7 +29,20 @@ it('shows a year in short chunks that cannot be selected, and copies it whole', 
   const copied = recorder.copied.pop()
   expect([copied.startsWith(chunks().join('\n')), copied.match(/^2024-/gm).length]).toEqual([true, 366])
   expect(screen.getByTestId('export-text-0').props.selectable).toBe(false)
-  expect(Math.max(...chunks().map(chunk => chunk.split('\n').length))).toBe(40)
+  expect(Math.max(...chunks().map(chunk => chunk.split(/\n+/).length))).toBe(40)
+})
+
+it('ends no chunk with a blank line, wherever a note pushes one', async () => {
+  await launchApp({ workouts: [workout('a', '2025-03-04T07:00', 30)] }, { url: '/export' })
+  const texts = []
+  for (let lines = 1; lines <= 40; lines++) {
+    act(() => editNote('week:2025-03-03', 'Line\n'.repeat(lines).trim()))
+    await settle()
+    texts.push(...chunks())
+  }
+  act(() => editNote('week:2025-03-03', ''))
+  expect(texts.filter(text => text.endsWith('\n'))).toEqual([])
+  expect(texts).toContainEqual(expect.stringMatching(/^\nRetrospective results/))
 })
 
 it('can share again after a sheet that never settles', async () => {

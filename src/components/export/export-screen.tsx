@@ -99,7 +99,8 @@ export function ExportScreen(): ReactElement {
   const timeZone = useMoment(moment => moment.timeZone)
   const note = useNote(useNoteKey(period))
   const text = state.data ? exportText({ recap: state.data, note, options, units: display, timeZone }) : null
-  const chunks = chunk(text?.split('\n'), LINES_PER_CHUNK).map(lines => lines.join('\n'))
+  // A blank line goes with the one after it, since a text does not show one at its end.
+  const chunks = chunk(text?.split(/(?<!\n)\n/), LINES_PER_CHUNK).map(lines => lines.join('\n'))
 
   const head = (
     <View style={styles.head}>
