@@ -12,16 +12,14 @@ import type { View } from 'react-native'
 /** The card is laid out at one device pixel per image pixel, so the capture is never rescaled. */
 export const POINTS_PER_CARD_PIXEL: number = 1 / PixelRatio.get()
 
-function removeCardFiles(): void {
+/** A phone captures with the fonts that are on screen. */
+export function preloadCardFonts(): void {}
+
+export async function removeCardFiles(): Promise<void> {
   for (const entry of Paths.cache.list()) {
     if (entry.name.startsWith(CARD_FILE_PREFIX))
       entry.delete()
   }
-}
-
-/** Called at launch: removes the last shared card. */
-export async function prepareCardImages(): Promise<void> {
-  removeCardFiles()
 }
 
 export async function shareCardImage(card: View): Promise<'shared' | 'unavailable'> {
@@ -32,7 +30,7 @@ export async function shareCardImage(card: View): Promise<'shared' | 'unavailabl
   const size = { width: CARD_SIZE.width * scale, height: CARD_SIZE.height * scale }
   // Its own files land in folders that differ by platform, so the app writes the one file that it can later remove.
   const base64 = await captureRef(card, { format: 'png', result: 'base64', ...size })
-  removeCardFiles()
+  await removeCardFiles()
   const file = new File(Paths.cache, newCardFileName())
   file.write(base64, { encoding: 'base64' })
   await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' })

@@ -17,23 +17,22 @@ const CARD_STYLES = [
   ...['color', 'font-family', 'font-size', 'line-height', 'letter-spacing', 'text-align', 'white-space'],
 ]
 
-const cardFontCss = once((): Promise<string> => {
+/** Called at launch too, so that Share still works once the browser is offline. */
+export const preloadCardFonts = once((): Promise<string> => {
   const probe = document.createElement('span')
   probe.style.fontFamily = `${FONT.medium}, ${FONT.bold}, ${MaterialCommunityIcons.getFontFamily()}`
   return getFontEmbedCSS(probe)
 })
 
-/** Called at launch: reads the fonts now, so that Share still works once the browser is offline. */
-export async function prepareCardImages(): Promise<void> {
-  await cardFontCss()
-}
+/** A download leaves no file of the app's. */
+export async function removeCardFiles(): Promise<void> {}
 
 /** Downloads the PNG. view-shot's web capture blurs, so this uses html-to-image. */
 export async function shareCardImage(card: View): Promise<'shared' | 'unavailable'> {
   const canvas = await toCanvas(card as unknown as HTMLElement, {
     ...CARD_SIZE,
     pixelRatio: 1,
-    fontEmbedCSS: await cardFontCss(),
+    fontEmbedCSS: await preloadCardFonts(),
     includeStyleProperties: CARD_STYLES,
   })
   const link = { href: canvas.toDataURL('image/png'), download: newCardFileName() }

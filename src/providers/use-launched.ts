@@ -3,7 +3,7 @@ import { loadAsync } from 'expo-font'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 
-import { prepareCardImages } from '@/lib/card-image'
+import { preloadCardFonts, removeCardFiles } from '@/lib/card-image'
 import { logFailure } from '@/lib/failure-log'
 import { FONT_FILES } from '@/theme/fonts'
 
@@ -11,8 +11,10 @@ preventAutoHideAsync().catch(logFailure('preventAutoHideAsync'))
 
 /** A failure of either step is no reason to keep the app shut. */
 async function prepareLaunch(): Promise<void> {
-  await loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font }).catch(logFailure('Loading the fonts'))
-  await prepareCardImages().catch(logFailure('prepareCardImages'))
+  await loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font })
+    .then(preloadCardFonts)
+    .catch(logFailure('Loading the fonts'))
+  await removeCardFiles().catch(logFailure('removeCardFiles'))
 }
 
 /** False, with the splash screen up, until a card can be both drawn and captured. */
