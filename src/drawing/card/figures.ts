@@ -45,15 +45,9 @@ export function drawColumn(figures: CardFigure[], box: Box, align?: 'right'): Li
   return lines.map((pieces, place) => lineOf(pieces, box, firstBaseline + place * SUPPORT_PITCH, align))
 }
 
-/** The width in which the hero's unit, with its icon and its delta, is still a good size. */
-export function unitWidth({ hero, sport }: Headline): number {
-  return (sport ? ICON_ROOM : 0) + widthOf(unitPieces(hero, SUPPORT_SIZE.min))
-}
-
 /** The column beside the hero ends level with the unit, unless that is so long that it must pass underneath. */
-function besideColumn(headline: Headline, width: number): { level: boolean, width: number } {
-  const { beside = [] } = headline
-  const afterUnit = width - unitWidth(headline) - COLUMN_GAP
+function besideColumn({ hero, sport, beside = [] }: Headline, width: number): { level: boolean, width: number } {
+  const afterUnit = width - (sport ? ICON_ROOM : 0) - widthOf(unitPieces(hero, SUPPORT_SIZE.min)) - COLUMN_GAP
   const level = beside.length > 1 && afterUnit >= widest(figureLines(beside, SUPPORT_SIZE.min))
   const maxWidth = level ? afterUnit : width * 0.55
   return { level, width: Math.min(widest(figureLines(beside, SUPPORT_SIZE.max)), maxWidth) }

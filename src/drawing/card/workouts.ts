@@ -1,21 +1,18 @@
-import clamp from 'lodash/clamp'
-
 import { countOf } from '@/report/format/amounts'
 
 import { after, below, labelIn, muted } from '../shapes'
 import { drawTrainingBars } from '../training-bars'
 import { drawCalendar, weeksIn } from '../training-calendar'
-import { headlineBlock, stripBlock, unitWidth } from './figures'
+import { headlineBlock, stripBlock } from './figures'
 import { FINE } from './text'
 
 import type { Box, Shape } from '../shapes'
 import type { Block } from './stack'
-import type { CardFigure } from '@/report/card/figures'
 import type { CardCalendar, WorkoutsSection } from '@/report/card/workouts'
 
 export const PICTURE_HEIGHT = { bars: 300, dots: 560, weekOfDiscs: 84, max: 720 }
 /** Of the headline, where it stands to the left of a month's discs. */
-const COLUMN = { minWidth: 420, maxWidth: 500, maxHeight: 560 }
+const COLUMN = { width: 420, maxHeight: 560 }
 const CALENDAR_GAP = 12
 
 function drawCardCalendar(calendar: CardCalendar, box: Box): Shape[] {
@@ -36,27 +33,23 @@ function calendarBlock(calendar: CardCalendar): Block {
   return { minHeight, maxHeight: PICTURE_HEIGHT.max, shrinks: true, draw }
 }
 
-/** The figures after the hero, each on one line. */
-function supportOf({ figures: [, ...others], longest }: WorkoutsSection): CardFigure[] {
-  return longest ? [...others, { value: longest.value, unit: `${longest.unit} ${longest.note}` }] : others
-}
-
 /** For a month of several sports whose discs would be too small under the headline. */
 export function sideBySideBlock({ calendar, figures: [hero, ...under] }: WorkoutsSection): Block {
-  const width = clamp(unitWidth({ hero }), COLUMN.minWidth, COLUMN.maxWidth)
+  const { width, maxHeight } = COLUMN
   const headline = headlineBlock({ hero, under }, width)
   const draw = (box: Box): Shape[] => [
     ...headline.draw({ ...box, width, height: Math.min(box.height, headline.maxHeight) }),
     ...calendarBlock(calendar).draw(after(box, width + CALENDAR_GAP)),
   ]
-  return { minHeight: headline.minHeight, maxHeight: COLUMN.maxHeight, draw }
+  return { minHeight: headline.minHeight, maxHeight, draw }
 }
 
 /** The figures stand beside the hero. With nothing else on the card, two or more get a strip under the calendar. */
 export function workoutsGroups(section: WorkoutsSection, alone: boolean, width: number): Block[][] {
   const { sport, longest, calendar, figures: [hero, ...others] } = section
   const hasStrip = alone && others.length > 1
-  const beside = hasStrip ? longest && [longest] : supportOf(section)
+  const inOneLine = longest ? [{ value: longest.value, unit: `${longest.unit} ${longest.note}` }] : []
+  const beside = hasStrip ? longest && [longest] : [...others, ...inOneLine]
   const top = [headlineBlock({ hero, sport, beside }, width), calendarBlock(calendar)]
   return hasStrip ? [top, [stripBlock(others)]] : [top]
 }
