@@ -47,7 +47,7 @@ export function FigureGrid({ figures, variant = 'title', idPrefix = '' }: Figure
             {current.unit !== '' && <Label variant="smallStrong" tone="muted">{` ${current.unit}`}</Label>}
           </Label>
           <DeltaChip delta={delta} />
-          {raw.previous !== null && hasAmount({ raw }) && delta.kind !== 'new' && (
+          {raw.previous !== null && hasAmount({ raw }) && delta.kind !== 'new' && delta.kind !== 'same' && (
             <Label variant="fine" tone="muted" tabular>{`was ${amountText(previous)}`}</Label>
           )}
         </View>

@@ -67,11 +67,11 @@ export function TypeRow({ recap, type }: { recap: RecapResult, type: string }): 
         <View style={styles.text}>
           <Row wrap spread>
             <Label variant="smallStrong">{name}</Label>
-            <Label variant="smallStrong" tabular>{amountText(time.current)}</Label>
+            <Label variant="fine" tone="muted" tabular>{amounts.join(' · ')}</Label>
           </Row>
           {recap.byType.length > 1 && <LevelBar length={length} color={colors[family]} />}
-          <Row wrap spread>
-            <Label variant="fine" tone="muted" tabular>{amounts.join(' · ')}</Label>
+          <Row wrap>
+            <Label variant="smallStrong" tabular>{amountText(time.current)}</Label>
             <DeltaChip delta={time.delta} />
           </Row>
         </View>

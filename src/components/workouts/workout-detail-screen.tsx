@@ -14,7 +14,7 @@ import { Row } from '@/components/ui/row'
 import { ScrollBody } from '@/components/ui/scroll-body'
 import { useDisplaySettings } from '@/hooks/use-display-settings'
 import { sportOf } from '@/report/format/sports'
-import { dateAndClock, detailRemarks, mergedLine, workoutFigures } from '@/report/format/workout-text'
+import { dateAndClock, detailRemarks, droppedRemarks, mergedLine, workoutFigures } from '@/report/format/workout-text'
 
 import { useLinkedRecap } from './routes'
 
@@ -51,7 +51,10 @@ function WorkoutDetail({ workout }: { workout: KeptWorkout }): ReactElement {
         </View>
       )}
       {workout.duplicates.map(duplicate => (
-        <Panel key={duplicate.id} testID="dropped-record"><RecordFacts record={duplicate} /></Panel>
+        <Panel key={duplicate.id} testID="dropped-record">
+          <RecordFacts record={duplicate} />
+          <Remarks lines={droppedRemarks(duplicate)} />
+        </Panel>
       ))}
     </>
   )

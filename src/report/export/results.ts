@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format'
 import compact from 'lodash/compact'
 
-import { isAllRefused } from '@/core/figure-status'
+import { isAllRefused, startsBeforeHistory } from '@/core/figure-status'
 
 import { bySlot, monthSlots } from '../charts/slots'
 import { deltaInWords } from '../deltas'
@@ -26,8 +26,11 @@ import type { Section } from '../sections'
 import type { ExportInput } from './input'
 import type { RecapResult } from '@/core/types'
 
-/** An iPhone answers a refusal with no records, so a blank period is never called rest. */
-const NOTHING_FOUND = 'Nothing was found in this period. Health access may be off.'
+/** An iPhone answers a refusal with no records, so a blank period that nothing else explains is not called rest. */
+function blankLine({ previous, excludedCount, someUnreadable, window, access }: RecapResult): string {
+  const isExplained = !isBlank(previous) || excludedCount > 0 || someUnreadable || startsBeforeHistory(window, access)
+  return `Nothing was found in this period.${isExplained ? '' : ' Health access may be off.'}`
+}
 
 function methodLines(recap: RecapResult): string[] {
   const days = countOf(recap.coverage.steps.days, 'day')
@@ -43,7 +46,9 @@ function comparisonText({ noun, previous, delta, raw, comparable }: Figure): str
     return 'cannot be compared with the previous period'
   const before = `previous: ${raw.previous === null ? NO_DATA : amountText(withNoun(previous, noun))}`
   const counted = 'amount' in delta ? { ...delta, amount: withNoun(delta.amount, noun) } : delta
-  return delta.kind === 'none' ? before : `${before}; ${deltaInWords(counted, { inFull: true })}`
+  // Two rounded values can differ where their difference rounds to nothing.
+  const change = deltaInWords(counted, { inFull: true })
+  return compact([delta.kind !== 'same' && before, delta.kind !== 'none' && change]).join('; ')
 }
 
 function figureLine(figure: Figure): string {
@@ -106,5 +111,5 @@ export function resultsPart(input: ExportInput): string[] {
   const figures = [...methodLines(recap), ...SECTIONS.flatMap(section => sectionLines(input, section))]
   if (!isBlank(recap) || recap.onlyInBed)
     return [...figures, ...basisLines(recap)]
-  return [NOTHING_FOUND, ...isBlank(recap.previous) ? [] : figures, ...basisLines(recap)]
+  return [blankLine(recap), ...isBlank(recap.previous) ? [] : figures, ...basisLines(recap)]
 }

@@ -7,11 +7,11 @@ import { sumIn } from '@/core/measure'
 import { isTimerLeftRunning } from '@/core/timers'
 import { COPIED_FIGURES } from '@/core/types'
 
-import { countOf, formatWithUnit, inShownUnits, WORKOUT_DECIMALS } from './amounts'
+import { countOf, formatUnlessZero, formatWithUnit, WORKOUT_DECIMALS } from './amounts'
 import { formatClock, formatDate } from './period-text'
 import { sportOf } from './sports'
 
-import type { DisplaySettings, KeptWorkout, Units, WorkoutFigures } from '@/core/types'
+import type { DisplaySettings, HealthWorkout, KeptWorkout, Units, WorkoutFigures } from '@/core/types'
 
 /** A dropped record this many times as long suggests that the kept one stopped early. */
 const MUCH_LONGER = 2
@@ -33,8 +33,7 @@ export function timeText(timed: readonly WorkoutFigures[], units: Units): string
 
 /** "12:40 h, 118.2 km", without a distance that would read as zero. */
 export function timeAndDistance(workouts: readonly WorkoutFigures[], units: Units, decimals?: number): string {
-  const metres = sumIn(workouts, 'distance')
-  const distance = inShownUnits(metres, 'distance', units) > 0 && formatWithUnit(metres, 'distance', units, decimals)
+  const distance = formatUnlessZero(sumIn(workouts, 'distance'), 'distance', units, decimals)
   return compact([timeText(workouts, units), distance]).join(', ')
 }
 
@@ -62,6 +61,11 @@ export function detailRemarks({ timerSec, takenFrom }: KeptWorkout, units: Units
   return compact([timerSec !== null && `${timer}, which is not counted`, ...taken])
 }
 
+/** Why even a watch's record was dropped. */
+export function droppedRemarks(record: HealthWorkout): string[] {
+  return isTimerLeftRunning(record) ? ['The timer was left running. Such a record gives way to a sound copy'] : []
+}
+
 /** Names a sound dropped record that lasted much longer than the kept one, which may have stopped early. */
 export function longerCopyRemark({ duplicates, durationSec }: KeptWorkout, units: Units): string | null {
   const copy = maxBy(duplicates.filter(duplicate => !isTimerLeftRunning(duplicate)), 'durationSec')
@@ -69,12 +73,11 @@ export function longerCopyRemark({ duplicates, durationSec }: KeptWorkout, units
   return isMuchLonger ? `A dropped record lasted ${timeAndDistance([copy], units, WORKOUT_DECIMALS)}` : null
 }
 
-/** What a row says about the records behind a workout, and about another workout at the same time. */
+/** What a row says where a workout's figures may surprise. */
 export function rowRemarks(workout: KeptWorkout, units: Units): string[] {
-  const { duplicates, timerSec, overlapsType } = workout
+  const { timerSec, overlapsType } = workout
   return compact([
     timerSec !== null && 'Timer left running, time not counted',
-    duplicates.length > 0 && `${countOf(duplicates.length + 1, 'record')} merged`,
     longerCopyRemark(workout, units),
     overlapsType !== null && `Overlaps ${sportOf(overlapsType).name}, counted too`,
   ])
