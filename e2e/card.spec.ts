@@ -32,13 +32,13 @@ const EACH_LEAD = [SECTION_IDS, ['workouts'], ['types', 'sleep'], ['daily', 'sle
 // Jest lays out every combination by estimated text widths. This holds each layout to the font's real ones.
 for (const [scene, kind, words, combinations = [SECTION_IDS]] of [
   ['extreme', 'day', /\+\d+ more/, EACH_LEAD],
-  ['extreme', 'week', /\d{3},\d{3} kJ\s▲ 900%/],
+  ['extreme', 'week', /▲ 500%.*\d{3},\d{3} kJ.*vs 30 Dec 2024/],
   ['extreme', 'month', /and \d more/],
   ['extreme', 'year', /h in January/, EACH_LEAD],
   ['corrupt', 'week', /999,999/],
   ['one-workout', 'month', /km by day/],
   ['main-sport', 'month', /km longest run/],
-  ['fullest', 'month', /km longest ride/],
+  ['fullest', 'month', /km longest ride(?:.*?\d×){4}/],
   ['runner', 'year', /km by month/, [SECTION_IDS, ['workouts', 'types']]],
   ['lifter', 'month', /hours by day/],
   ['first-year', 'year', /steps on \d+ days/],
@@ -166,7 +166,7 @@ for (const [hidden, change, changed] of [
     RUNS.map(run => workout(run.id, '2025-03-04T09:00', run.durationSec / 60, { activityType: run.activityType })),
   ],
   ['Type breakdown', 'changing the sport', RUNS.map(run => ({ ...run, activityType: 'swimming' }))],
-  ['Comparison', 'adding a week before', [...RUNS, workout('c', '2025-02-25T07:00', 90)]],
+  ['Comparison', 'adding a week before', [...RUNS, workout('c', '2025-02-25T07:00', 90, { distanceM: 12_000 })]],
 ]) {
   test(`with ${hidden} off, ${change} changes neither the pixels nor what is read out`, async ({ context }) => {
     async function cardsFor(workouts) {

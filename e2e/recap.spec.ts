@@ -26,7 +26,7 @@ const MIXED = {
 
 test('choosing a type shows its figures and narrows the calendar and the list', async ({ page }) => {
   await openWith(page, MIXED)
-  await expect(page.getByRole('checkbox')).toHaveText([/Running0:40 h1 workout · 8\.0 kmnew/, /Yoga0:20 h1 workoutnew/])
+  await expect(page.getByRole('checkbox')).toHaveText([/Running1 workout · 8\.0 km0:40 hnew/, /Yoga1 workout0:20 hnew/])
   await expect(page.getByText('Golf: none, was 0:20 h')).toBeVisible()
   const bars = await page
     .getByRole('checkbox')

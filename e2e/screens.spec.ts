@@ -26,14 +26,13 @@ async function walkScreens(page, look) {
   await page.getByTestId('all-workouts').getByRole('button').first().waitFor()
   await look('Workout list')
   await press(page, 'Back')
-  await page
-    .getByTestId('workout-list')
-    .getByRole('button', { name: /merged$/ })
-    .first()
-    .click()
+  await page.getByRole('button', { name: /duplicates merged/ }).click()
+  // By key, since a quick tap near the last one would count as half of a double tap.
+  await page.getByTestId('all-workouts').getByRole('button', { name: /, / }).first().press('Enter')
   await page.getByText('Merged duplicate from').waitFor()
   await look('Workout Detail')
-  await press(page, 'Back')
+  await page.goBack()
+  await page.goBack()
   for (const [tab, content] of [
     ['Share', page.getByTestId('card')],
     ['Export', exportStart(page)],

@@ -30,7 +30,7 @@ export const SAMPLE_NOW = '2026-10-16T14:05:00+02:00'
 const NEW_YEAR_NOW = '2025-01-08T14:05:00+01:00'
 
 /** The last day of a month that touches six weeks. */
-const SIX_WEEKS_NOW = '2026-08-31T21:05:00+02:00'
+const SIX_WEEKS_NOW = '2026-03-31T21:05:00+02:00'
 
 const SOURCE = { id: 'watch', name: 'Watch' }
 const TWELVE_TYPES = [
@@ -163,14 +163,14 @@ export function cardScene(scene: Scene, kind: PeriodKind): PreviewSetup & { now:
     const quantities = current.quantities.map(sample => ({ ...sample, value: CORRUPT }))
     return { now: NEW_YEAR_NOW, history: { ...current, sources: [SOURCE], workouts, quantities } }
   }
-  // A tenth of everything makes each delta +900%.
+  // A tenth of each figure, and a sixth of the workouts, give each delta three digits.
   const before = extremeRecords(previousWindow(period), 1 / 10)
   return {
     now: NEW_YEAR_NOW,
     stored: { settings: '{"onboarded":true,"energyUnit":"kJ"}' },
     history: {
       sources: [SOURCE],
-      workouts: [...before.workouts, ...current.workouts],
+      workouts: [...before.workouts.slice(0, 2), ...current.workouts],
       quantities: [...before.quantities, ...current.quantities],
       sleep: [...before.sleep, ...current.sleep],
     },
